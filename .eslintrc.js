@@ -1,0 +1,115 @@
+/** Imports point down this list and never up. */
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['hooks'],
+  ['store'],
+  ['services'],
+  ['domain'],
+  ['theme', 'types', 'utils', 'assets'],
+].map(layer => layer.map(directory => `./src/${directory}`));
+
+const layerZones = LAYERS.slice(1).map((target, index) => ({
+  target,
+  from: LAYERS.slice(0, index + 1).flat(),
+  message: 'Imports point down the layer list in docs/architecture.md.',
+}));
+
+const nativeImportRestrictions = [
+  {
+    group: [
+      '@react-native-async-storage/async-storage',
+      '@sayem314/react-native-keep-awake',
+      'react-native-ble-plx',
+      'react-native-fs',
+      'react-native-html-to-pdf',
+      'react-native-localize',
+      'react-native-permissions',
+      'react-native-share',
+      'react-native-sound',
+    ],
+    allowTypeImports: true,
+    message: 'Only a createNative*.ts adapter imports a native library.',
+  },
+  { group: ['**/createNative*'], message: 'Only index.js reaches the native adapters.' },
+];
+
+const iconImportRestriction = {
+  name: 'lucide-react-native',
+  allowTypeImports: true,
+  message: 'Import from lucide-react-native/icons/NAME; the package root adds 1.9 MB.',
+};
+
+const message = 'Hermes does not implement it.';
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  plugins: ['import'],
+  ignorePatterns: ['build/', 'coverage/', 'test-results/'],
+  settings: { 'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } } },
+  rules: {
+    curly: 'error',
+    'import/no-restricted-paths': [
+      'error',
+      {
+        zones: [
+          ...layerZones,
+          {
+            target: ['./src', './App.tsx', './index.js'],
+            from: ['./bench', './dev', './e2e', './test'],
+            message: 'The phone app imports no development code.',
+          },
+        ],
+      },
+    ],
+    'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+  },
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx', '*.mts'],
+      parser: '@typescript-eslint/parser',
+      plugins: ['@typescript-eslint'],
+      rules: {
+        '@typescript-eslint/consistent-type-imports': 'error',
+        '@typescript-eslint/no-explicit-any': 'error',
+      },
+    },
+    {
+      files: ['App.tsx', 'src/**/*.{ts,tsx}'],
+      rules: {
+        '@typescript-eslint/explicit-module-boundary-types': 'error',
+        '@typescript-eslint/no-non-null-assertion': 'error',
+        '@typescript-eslint/no-restricted-imports': [
+          'error',
+          { paths: [iconImportRestriction], patterns: nativeImportRestrictions },
+        ],
+        // Student data must not reach a log or the network.
+        'no-console': 'error',
+        'no-restricted-globals': [
+          'error',
+          ...['fetch', 'WebSocket', 'XMLHttpRequest', 'document', 'navigator', 'window'],
+          ...['crypto', 'structuredClone', 'TextDecoder'].map(name => ({ name, message })),
+        ],
+        'no-restricted-properties': [
+          'error',
+          ...['toSorted', 'toReversed', 'toSpliced', 'at'].map(property => ({ property, message })),
+          { object: 'Object', property: 'groupBy', message },
+          { object: 'Map', property: 'groupBy', message },
+          { object: 'Intl', property: 'PluralRules', message },
+          { object: 'Intl', property: 'RelativeTimeFormat', message },
+          { object: 'Intl', property: 'Segmenter', message },
+        ],
+        'react-native/no-color-literals': 'error',
+        'react-native/no-raw-text': ['error', { skip: ['AppText', 'FieldError', 'SvgText'] }],
+        'react-native/no-unused-styles': 'error',
+      },
+    },
+    {
+      files: ['src/services/**/createNative*.ts'],
+      rules: { '@typescript-eslint/no-restricted-imports': 'off' },
+    },
+    { files: ['test/**/*.{ts,tsx}'], env: { jest: true } },
+  ],
+};

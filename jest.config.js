@@ -1,0 +1,17 @@
+const ES_MODULE_PACKAGES = [
+  'react-native.*',
+  '@react-native',
+  '@react-navigation',
+  'lucide-react-native',
+  'nanoid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/test'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  testTimeout: 60_000,
+  transform: { '^.+\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+};
