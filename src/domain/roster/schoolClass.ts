@@ -1,0 +1,63 @@
+import * as z from 'zod';
+import { clampNumber, getSum } from '../../utils/math';
+import { getComparisonKey } from '../../utils/text';
+import { createIntegerSchema, createTextSchema } from '../fieldSchemas';
+import { mapZones, type ZoneValues } from '../zones';
+
+export const DEFAULT_ZONE_NAMES: ZoneValues<string> = ['Rest', 'Easy', 'Steady', 'Push', 'Max'];
+export const MAX_SEGMENT_COUNT = 12;
+export const MAX_GOAL_MINUTES = 600;
+const DEFAULT_GOAL_MINUTES = 30;
+const DEFAULT_LESSON_MINUTES = 40;
+
+export const segmentSchema = z.object({
+  id: z.string(),
+  name: createTextSchema('Segment name', 30),
+  minutes: createIntegerSchema('Minutes', 1, 60),
+});
+export type Segment = z.infer<typeof segmentSchema>;
+
+export const zoneNameSchema = createTextSchema('Zone name', 12);
+
+const zoneNamesSchema = z.tuple(mapZones(() => zoneNameSchema)).superRefine((names, context) => {
+  const keys = names.map(getComparisonKey);
+  keys.forEach((key, index) => {
+    if (keys.indexOf(key) < index) {
+      context.addIssue({ code: 'custom', path: [index], message: 'Another zone has this name' });
+    }
+  });
+});
+
+export const schoolClassSchema = z.object({
+  id: z.string(),
+  name: createTextSchema('Class name', 60),
+  zoneNames: zoneNamesSchema,
+  mvpaGoalMinutes: createIntegerSchema('The goal', 1, MAX_GOAL_MINUTES),
+  segments: z.array(segmentSchema).max(MAX_SEGMENT_COUNT),
+  /** When true, the wall board shows only the goal and the donut. */
+  hidesInitials: z.boolean(),
+  createdAt: z.iso.datetime(),
+});
+export type SchoolClass = z.infer<typeof schoolClassSchema>;
+
+export function createSchoolClass(
+  fields: Pick<SchoolClass, 'id' | 'name' | 'createdAt'>,
+): SchoolClass {
+  return {
+    ...fields,
+    zoneNames: DEFAULT_ZONE_NAMES,
+    mvpaGoalMinutes: DEFAULT_GOAL_MINUTES,
+    segments: [],
+    hidesInitials: false,
+  };
+}
+
+export function getPlannedMinutes(segments: Segment[]): number {
+  return getSum(segments.map(segment => segment.minutes));
+}
+
+/** The class total when every student spends half of the lesson in MVPA. */
+export function suggestGoalMinutes(studentCount: number, segments: Segment[]): number {
+  const lessonMinutes = segments.length > 0 ? getPlannedMinutes(segments) : DEFAULT_LESSON_MINUTES;
+  return clampNumber(Math.round((studentCount * lessonMinutes) / 2), 1, MAX_GOAL_MINUTES);
+}

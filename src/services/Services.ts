@@ -1,0 +1,20 @@
+import type { Billing } from './billing/Billing';
+import type { BluetoothPermission } from './bluetoothPermission/BluetoothPermission';
+import type { HeartRateSource } from './heartRate/HeartRateSource';
+import type { KeepAwake } from './keepAwake/KeepAwake';
+import type { Locale } from './locale/Locale';
+import type { ReportExporter } from './reportExport/ReportExporter';
+import type { KeyValueStorage } from './storage/KeyValueStorage';
+import type { TonePlayer } from './tones/TonePlayer';
+
+/** Every external dependency of the app. An entry point passes one set of these to `App`. */
+export interface Services {
+  billing: Billing;
+  bluetoothPermission: BluetoothPermission;
+  heartRateSource: HeartRateSource;
+  keepAwake: KeepAwake;
+  locale: Locale;
+  reportExporter: ReportExporter;
+  storage: KeyValueStorage;
+  tonePlayer: TonePlayer;
+}

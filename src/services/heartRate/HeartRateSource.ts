@@ -1,0 +1,30 @@
+export type BluetoothState = 'on' | 'off' | 'unauthorized' | 'unsupported' | 'locationOff';
+
+export type MonitoringTarget =
+  /** No scan and no connection. */
+  | { mode: 'idle' }
+  /** Scans, and reads every strap in range. */
+  | { mode: 'discovery' }
+  /** Scans, and connects only to `strapIds`. A new `sessionId` resets the connection limit. */
+  | { mode: 'lesson'; sessionId: string; strapIds: string[] };
+
+export type HeartRateEvent =
+  /** A strap is in range: it advertises, or it is connected and notifies. */
+  | { type: 'detection'; strapId: string; name: string | null; rssi: number | null }
+  | { type: 'reading'; strapId: string; bpm: number }
+  | { type: 'battery'; strapId: string; isLow: boolean }
+  | { type: 'bluetoothState'; state: BluetoothState }
+  /** `intervalSeconds` is the typical time between a strap's readings, or null without rotation. */
+  | { type: 'rotation'; intervalSeconds: number | null };
+
+export type HeartRateListener = (event: HeartRateEvent) => void;
+
+export interface HeartRateSource {
+  /**
+   * The source starts idle, and must not trigger a permission prompt before another target is set.
+   * Setting an equal target has no effect.
+   */
+  setTarget(target: MonitoringTarget): void;
+  /** Returns a function that removes `listener`. */
+  addListener(listener: HeartRateListener): () => void;
+}

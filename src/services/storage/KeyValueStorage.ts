@@ -1,0 +1,8 @@
+/** The subset of AsyncStorage that the app uses. Each write method is one transaction. */
+export interface KeyValueStorage {
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+  clear(): Promise<void>;
+}

@@ -1,0 +1,5 @@
+export type Tone = 'start' | 'stop';
+
+export interface TonePlayer {
+  playTone(tone: Tone): void;
+}
