@@ -1,0 +1,67 @@
+import fc from 'fast-check';
+import { deriveInitials, findDuplicateInitials } from '../../../src/domain/roster/initials';
+import { studentSchema } from '../../../src/domain/roster/student';
+
+describe('deriveInitials', () => {
+  test.each([
+    ['Ana Ruiz', 'AR'],
+    ['ana maría de la cruz', 'AC'],
+    ['Ana Ruiz 2', 'AR'],
+    ['Zed', 'Z'],
+    ['Zed 2', 'Z'],
+    ['A\u030Ase Sørli', 'ÅS'],
+    ["Sione 'Ulu", 'SU'],
+    ['李明', '李'],
+    ['𠮷田 太郎', '𠮷太'],
+    ['ß', 'S'],
+    ['🙂🙂', '🙂'],
+    ['1041', '1'],
+    ['=1+1', '='],
+    [' ', '?'],
+  ])('derives from "%s" the initials "%s"', (displayName, expected) => {
+    expect(deriveInitials(displayName, [])).toBe(expected);
+  });
+
+  test('adds the second surname letter on a collision', () => {
+    expect(deriveInitials('Alex REED', ['AR'])).toBe('ARe');
+  });
+
+  test('leaves a collision that the second letter does not resolve', () => {
+    expect(deriveInitials('Amy Reyes', ['AR', 'ARe'])).toBe('ARe');
+  });
+
+  test('leaves a collision when the surname has one letter', () => {
+    expect(deriveInitials('Amy R.', ['AR'])).toBe('AR');
+  });
+
+  test('gives one word one letter on a collision too', () => {
+    expect(deriveInitials('Al', ['A'])).toBe('A');
+  });
+
+  test('stays within three code points when case conversion expands letters', () => {
+    expect(deriveInitials('ß ßİ', ['SS'])).toBe('SSi');
+  });
+
+  test('returns valid initials for any valid name, with or without a collision', () => {
+    const word = fc.string({ unit: 'binary', minLength: 1, maxLength: 9 });
+    const name = fc.array(word, { minLength: 1, maxLength: 4 }).map(words => words.join(' '));
+
+    fc.assert(
+      fc.property(name, fc.boolean(), (displayName, hasCollision) => {
+        const existingInitials = hasCollision ? [deriveInitials(displayName, [])] : [];
+        const initials = deriveInitials(displayName, existingInitials);
+
+        expect(studentSchema.shape.initials.safeParse(initials).success).toBe(true);
+      }),
+      { seed: 1, numRuns: 1_000 },
+    );
+  });
+});
+
+describe('findDuplicateInitials', () => {
+  test('returns only the initials that students share', () => {
+    const students = ['AR', 'ARe', 'LP', 'ARe'].map(initials => ({ initials }));
+
+    expect(findDuplicateInitials(students)).toEqual(new Set(['ARe']));
+  });
+});
