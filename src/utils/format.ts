@@ -16,3 +16,9 @@ export function formatMinutes(seconds: number, decimalSeparator = '.'): string {
   const tenths = Math.round(seconds / 6);
   return `${Math.floor(tenths / 10)}${decimalSeparator}${tenths % 10}`;
 }
+
+/** A whole percentage, or a dash for null. Rounds down, so that 49.6% never reads as 50%. */
+export function formatPercent(share: number | null): string {
+  // Rounding to millionths first removes floating-point error: 0.58 * 100 is below 58.
+  return share === null ? '–' : `${Math.floor(Math.round(share * 1e6) / 1e4)}%`;
+}

@@ -1,0 +1,52 @@
+import { isValidBpm } from '../heartRate';
+import { SIGNAL_TIMEOUT_MS } from '../session/freshness';
+import type { NearbyStrap } from './detections';
+
+const DETECTION_TIMEOUT_MS = 10_000;
+
+interface TrackedStrap extends NearbyStrap {
+  detectedAtMs: number;
+  readAtMs: number;
+}
+
+/** Accumulates radio events into the list of straps in range. All times are on one clock. */
+export class NearbyStrapTracker {
+  private readonly straps = new Map<string, TrackedStrap>();
+
+  /** A null `name` or `rssi` keeps the previous value, since some packets omit them. */
+  recordDetection(id: string, name: string | null, rssi: number | null, nowMs: number): void {
+    const strap = this.markDetected(id, nowMs);
+    strap.name = name ?? strap.name;
+    strap.rssi = rssi ?? strap.rssi;
+  }
+
+  recordReading(id: string, bpm: number, nowMs: number): void {
+    const strap = this.markDetected(id, nowMs);
+    if (isValidBpm(bpm)) {
+      strap.bpm = bpm;
+      strap.readAtMs = nowMs;
+    }
+  }
+
+  listStraps(nowMs: number): NearbyStrap[] {
+    return [...this.straps.values()]
+      .filter(strap => nowMs - strap.detectedAtMs <= DETECTION_TIMEOUT_MS)
+      .map(({ id, name, rssi, bpm, readAtMs }) => ({
+        id,
+        name,
+        rssi,
+        bpm: nowMs - readAtMs <= SIGNAL_TIMEOUT_MS ? bpm : undefined,
+      }));
+  }
+
+  clear(): void {
+    this.straps.clear();
+  }
+
+  private markDetected(id: string, nowMs: number): TrackedStrap {
+    const strap = this.straps.get(id) ?? { id, detectedAtMs: nowMs, readAtMs: nowMs };
+    strap.detectedAtMs = nowMs;
+    this.straps.set(id, strap);
+    return strap;
+  }
+}
