@@ -1,0 +1,38 @@
+import { getRoster } from '../domain/roster/roster';
+import type { Student } from '../domain/roster/student';
+import type { SessionRef } from '../domain/session/session';
+import type { AppStores } from './AppStores';
+import { selectActiveClassId } from './SessionState';
+
+/** Exports hold student names. Start-up repeats this, so a failure needs no handling here. */
+export function clearExports({ services }: AppStores): void {
+  services.reportExporter.clearCache().catch(() => undefined);
+}
+
+export function deleteStudent(stores: AppStores, student: Student): void {
+  assertNoActiveSession(stores, student.classId);
+  stores.strapStore.getState().unassignStudents([student.id]);
+  stores.rosterStore.getState().removeStudent(student.id);
+  clearExports(stores);
+}
+
+/** Deletes the sessions first, so that a kill in between leaves no session without a class. */
+export async function deleteClass(stores: AppStores, classId: string): Promise<void> {
+  assertNoActiveSession(stores, classId);
+  await stores.repository.deleteClassSessions(classId);
+  const roster = getRoster(stores.rosterStore.getState().students, classId);
+  stores.strapStore.getState().unassignStudents(roster.map(student => student.id));
+  stores.rosterStore.getState().removeClass(classId);
+  clearExports(stores);
+}
+
+export async function deleteSession(stores: AppStores, ref: SessionRef): Promise<void> {
+  await stores.repository.deleteSession(ref);
+  clearExports(stores);
+}
+
+function assertNoActiveSession({ sessionStore }: AppStores, classId: string): void {
+  if (selectActiveClassId(sessionStore.getState()) === classId) {
+    throw new Error(`classId "${classId}" has a running session`);
+  }
+}

@@ -1,0 +1,136 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { NearbyStrap } from '../domain/straps/detections';
+import { NearbyStrapTracker } from '../domain/straps/NearbyStrapTracker';
+import type {
+  BluetoothState,
+  HeartRateEvent,
+  MonitoringTarget,
+} from '../services/heartRate/HeartRateSource';
+import type { Services } from '../services/Services';
+import { SECOND_MS } from '../utils/time';
+import type { StrapState } from './strapStore';
+
+interface LessonStraps {
+  sessionId: string;
+  strapIds: string[];
+}
+
+export interface RadioState {
+  /** True while a lesson with straps, or a list of nearby straps, needs Bluetooth. */
+  isNeeded: boolean;
+  permission: 'notRequested' | 'requesting' | 'granted' | 'denied';
+  bluetoothState: BluetoothState;
+  /** Null unless straps share the connections by rotation. */
+  rotationIntervalSeconds: number | null;
+  isBatteryLowByStrap: Record<string, boolean>;
+  /** Updated once a second during discovery. */
+  nearbyStraps: NearbyStrap[];
+  /** Keeps `nearbyStraps` current until the returned function is called. */
+  startDiscovery(): () => void;
+  setLesson(lesson: LessonStraps | null): void;
+  /** Detects a permission that was granted in the system's Settings. */
+  recheckPermission(): Promise<void>;
+  handleEvent(event: HeartRateEvent): void;
+}
+
+/** What keeps straps from being read while they are needed, or null. */
+export function selectBluetoothProblem(state: RadioState): Exclude<BluetoothState, 'on'> | null {
+  const problem = state.permission === 'denied' ? 'unauthorized' : state.bluetoothState;
+  return state.isNeeded && problem !== 'on' ? problem : null;
+}
+
+export function createRadioStore(
+  { bluetoothPermission, heartRateSource }: Services,
+  strapStore: StoreApi<StrapState>,
+): StoreApi<RadioState> {
+  const tracker = new NearbyStrapTracker();
+  let lesson: LessonStraps | null = null;
+  let discoveryCount = 0;
+  let publishTimer: ReturnType<typeof setInterval> | undefined;
+
+  return createStore<RadioState>((set, get) => {
+    function getTarget(): MonitoringTarget {
+      if (!get().isNeeded || get().permission !== 'granted') {
+        return { mode: 'idle' };
+      }
+      return lesson ? { mode: 'lesson', ...lesson } : { mode: 'discovery' };
+    }
+
+    function updateRadio(): void {
+      const isNeeded = discoveryCount > 0 || (lesson !== null && lesson.strapIds.length > 0);
+      set({ isNeeded });
+      heartRateSource.setTarget(getTarget());
+      clearInterval(publishTimer);
+      if (!isNeeded) {
+        tracker.clear();
+        return;
+      }
+      publishTimer = setInterval(publishNearbyStraps, SECOND_MS);
+      if (get().permission === 'notRequested') {
+        set({ permission: 'requesting' });
+        applyPermission(bluetoothPermission.requestPermission());
+      }
+    }
+
+    async function applyPermission(result: Promise<boolean>): Promise<void> {
+      const isGranted = await result.catch(() => false);
+      set({ permission: isGranted ? 'granted' : 'denied' });
+      updateRadio();
+    }
+
+    function publishNearbyStraps(): void {
+      const nearbyStraps = tracker.listStraps(Date.now());
+      strapStore.getState().recordDetections(nearbyStraps);
+      if (discoveryCount > 0) {
+        set({ nearbyStraps });
+      }
+    }
+
+    return {
+      isNeeded: false,
+      permission: 'notRequested',
+      bluetoothState: 'on',
+      rotationIntervalSeconds: null,
+      isBatteryLowByStrap: {},
+      nearbyStraps: [],
+
+      startDiscovery() {
+        discoveryCount += 1;
+        updateRadio();
+        publishNearbyStraps();
+        return () => {
+          discoveryCount -= 1;
+          updateRadio();
+        };
+      },
+
+      setLesson(newLesson) {
+        lesson = newLesson;
+        updateRadio();
+      },
+
+      async recheckPermission() {
+        if (get().permission === 'denied') {
+          await applyPermission(bluetoothPermission.isGranted());
+        }
+      },
+
+      handleEvent(event) {
+        switch (event.type) {
+          case 'detection':
+            return tracker.recordDetection(event.strapId, event.name, event.rssi, Date.now());
+          case 'reading':
+            return tracker.recordReading(event.strapId, event.bpm, Date.now());
+          case 'battery':
+            return set({
+              isBatteryLowByStrap: { ...get().isBatteryLowByStrap, [event.strapId]: event.isLow },
+            });
+          case 'bluetoothState':
+            return set({ bluetoothState: event.state });
+          case 'rotation':
+            return set({ rotationIntervalSeconds: event.intervalSeconds });
+        }
+      },
+    };
+  });
+}

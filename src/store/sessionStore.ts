@@ -1,0 +1,176 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { getRoster } from '../domain/roster/roster';
+import { endSession } from '../domain/session/endSession';
+import { acknowledgeAlerts, addParticipants } from '../domain/session/liveSession';
+import {
+  createRenewals,
+  createResets,
+  getObservableStudentIds,
+} from '../domain/session/observation';
+import { skipSegment, undoSkip } from '../domain/session/segments';
+import { createParticipant, createSession, setAttendance } from '../domain/session/session';
+import type { KeepAwake } from '../services/keepAwake/KeepAwake';
+import type { SessionRepository, StoredRecording } from '../services/storage/SessionRepository';
+import { createId } from '../utils/createId';
+import type { RadioState } from './radioStore';
+import type { RosterState } from './rosterStore';
+import { SessionRunner } from './SessionRunner';
+import { selectActiveClassId, type SessionState } from './SessionState';
+import type { SettingsState } from './settingsStore';
+import type { StrapState } from './strapStore';
+
+interface SessionStoreDependencies {
+  keepAwake: KeepAwake;
+  repository: SessionRepository;
+  radioStore: StoreApi<RadioState>;
+  rosterStore: StoreApi<RosterState>;
+  settingsStore: StoreApi<SettingsState>;
+  strapStore: StoreApi<StrapState>;
+}
+
+export async function loadSessionStore(
+  dependencies: SessionStoreDependencies,
+): Promise<StoreApi<SessionState>> {
+  const { keepAwake, repository, radioStore, rosterStore, settingsStore, strapStore } =
+    dependencies;
+  const storedRunningRef = await repository.readRunningRef();
+  let runner: SessionRunner | null = null;
+
+  return createStore<SessionState>((set, get) => {
+    function startRunner(recording: StoredRecording): void {
+      runner = new SessionRunner(recording, strapStore.getState().assignments, {
+        repository,
+        getAlertOptions: () => ({
+          alertsEnabled: settingsStore.getState().settings.alertsEnabled,
+          isRotating: radioStore.getState().rotationIntervalSeconds !== null,
+        }),
+        onPublish: session => set({ session, interruptedRef: null }),
+      });
+      runner.start();
+      updateDevices();
+    }
+
+    function stopRunner(): StoredRecording | undefined {
+      const recording = runner?.stop();
+      runner = null;
+      updateDevices();
+      return recording;
+    }
+
+    function updateDevices(): void {
+      const { session } = get();
+      const lesson = runner && session && { sessionId: session.id, strapIds: runner.getStrapIds() };
+      keepAwake.setEnabled(lesson !== null);
+      radioStore.getState().setLesson(lesson);
+    }
+
+    rosterStore.subscribe(({ students }) => {
+      const { settings } = settingsStore.getState();
+      runner?.updateSession(session => {
+        const roster = getRoster(students, session.classId);
+        const participants = roster.map(student => createParticipant(student, settings));
+        return addParticipants(session, participants);
+      });
+    });
+
+    strapStore.subscribe(({ assignments }, previous) => {
+      if (runner && assignments !== previous.assignments) {
+        runner.setAssignments(assignments);
+        updateDevices();
+      }
+    });
+
+    return {
+      session: null,
+      interruptedRef: storedRunningRef,
+
+      startSession(classId, board) {
+        const schoolClass = rosterStore.getState().classes.find(({ id }) => id === classId);
+        const students = getRoster(rosterStore.getState().students, classId);
+        if (selectActiveClassId(get()) !== undefined || !schoolClass || students.length === 0) {
+          return;
+        }
+        const session = createSession({
+          id: createId(),
+          startedAt: new Date().toISOString(),
+          board,
+          schoolClass,
+          students,
+          settings: settingsStore.getState().settings,
+        });
+        startRunner({ session, samples: {}, sampleKeyCount: 0, isIncomplete: false });
+      },
+
+      async endSession(endMs) {
+        const recording = stopRunner();
+        if (!recording) {
+          return;
+        }
+        try {
+          await repository.saveEndedSession(endSession(recording, endMs), recording.isIncomplete);
+        } catch (error) {
+          startRunner(recording);
+          throw error;
+        }
+        set({ session: null });
+      },
+
+      suspendSession: stopRunner,
+
+      resumeInterruptedSession(recording) {
+        if (get().interruptedRef) {
+          startRunner(recording);
+        }
+      },
+
+      async endInterruptedSession(recording) {
+        const ended = endSession(recording, recording.session.elapsedMs);
+        await repository.saveEndedSession(ended, recording.isIncomplete);
+        set({ interruptedRef: null });
+      },
+
+      async deleteInterruptedSession() {
+        const { interruptedRef } = get();
+        if (interruptedRef) {
+          await repository.deleteSession(interruptedRef);
+          set({ interruptedRef: null });
+        }
+      },
+
+      flushSession: () => runner?.updateSession(session => session),
+
+      addReading: (strapId, bpm) => runner?.addReading(strapId, bpm),
+
+      addSamples: drafts => runner?.addSamples(() => drafts),
+
+      rateStudents(zone, onlyStudentId) {
+        runner?.addSamples(session =>
+          getObservableStudentIds(session)
+            .filter(studentId => onlyStudentId === undefined || studentId === onlyStudentId)
+            .map(studentId => ({ studentId, source: 'observed', zone })),
+        );
+      },
+
+      renewHolds: () => runner?.addSamples(createRenewals),
+
+      setAbsent(studentId, isAbsent) {
+        if (isAbsent) {
+          runner?.addSamples(({ participants }) =>
+            createResets(participants.filter(participant => participant.studentId === studentId)),
+          );
+        }
+        runner?.updateSession(session => setAttendance(session, studentId, isAbsent));
+        updateDevices();
+      },
+
+      acknowledgeAlerts: alerts =>
+        runner?.updateSession(session => acknowledgeAlerts(session, alerts)),
+
+      skipSegment: index => runner?.updateSession(session => skipSegment(session, index)),
+
+      undoSkip: index => runner?.updateSession(session => undoSkip(session, index)),
+
+      setBoard: board => runner?.updateSession(session => ({ ...session, board })),
+    };
+  });
+}
