@@ -1,0 +1,3 @@
+<resources>
+    <color name="navy">#1A1A2E</color>
+</resources>
