@@ -1,0 +1,22 @@
+import { createNativeBilling } from './billing/createNativeBilling';
+import { createNativeBluetoothPermission } from './bluetoothPermission/createNativeBluetoothPermission';
+import { createNativeHeartRateSource } from './heartRate/createNativeHeartRateSource';
+import { createNativeKeepAwake } from './keepAwake/createNativeKeepAwake';
+import { createNativeLocale } from './locale/createNativeLocale';
+import { createNativeReportExporter } from './reportExport/createNativeReportExporter';
+import type { Services } from './Services';
+import { createNativeStorage } from './storage/createNativeStorage';
+import { createNativeTonePlayer } from './tones/createNativeTonePlayer';
+
+export function createNativeServices(): Services {
+  return {
+    billing: createNativeBilling(),
+    bluetoothPermission: createNativeBluetoothPermission(),
+    heartRateSource: createNativeHeartRateSource(),
+    keepAwake: createNativeKeepAwake(),
+    locale: createNativeLocale(),
+    reportExporter: createNativeReportExporter(),
+    storage: createNativeStorage(),
+    tonePlayer: createNativeTonePlayer(),
+  };
+}

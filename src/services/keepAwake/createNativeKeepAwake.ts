@@ -1,0 +1,14 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import type { KeepAwake } from './KeepAwake';
+
+export function createNativeKeepAwake(): KeepAwake {
+  return {
+    setEnabled(isEnabled) {
+      if (isEnabled) {
+        activateKeepAwake();
+      } else {
+        deactivateKeepAwake();
+      }
+    },
+  };
+}
