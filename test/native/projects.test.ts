@@ -1,0 +1,60 @@
+import { name as componentName } from '../../app.json';
+import { version } from '../../package.json';
+import { listFileNames, listXcodeBuildFiles, readProjectFile } from './projectFiles';
+
+const fontFileNames = listFileNames('src/assets/fonts', /\.otf$/);
+const toneFileNames = listFileNames('src/assets/tones', /\.wav$/);
+
+describe('iOS', () => {
+  test.each([...fontFileNames, ...toneFileNames, 'PrivacyInfo.xcprivacy'])(
+    'bundles %s',
+    fileName => {
+      expect(listXcodeBuildFiles('Resources')).toContain(fileName);
+    },
+  );
+
+  test.each(fontFileNames)('registers the font %s', fileName => {
+    expect(readProjectFile('ios/Rallybeat/Info.plist')).toContain(`<string>${fileName}</string>`);
+  });
+
+  test.each(listFileNames('ios/Rallybeat', /\.(swift|mm)$/))('has %s in its target', fileName => {
+    expect(listXcodeBuildFiles('Sources')).toContain(fileName);
+  });
+
+  test('has the version of package.json in both configurations', () => {
+    const project = readProjectFile('ios/Rallybeat.xcodeproj/project.pbxproj');
+
+    expect(project.match(/(?<=MARKETING_VERSION = )[^;]+/g)).toEqual([version, version]);
+  });
+
+  test('starts the component that index.js registers', () => {
+    const appDelegate = readProjectFile('ios/Rallybeat/AppDelegate.swift');
+
+    expect(appDelegate).toContain(`withModuleName: "${componentName}"`);
+  });
+});
+
+describe('Android', () => {
+  const buildScript = readProjectFile('android/app/build.gradle');
+
+  test.each([
+    ['src/assets/fonts', 'assets/fonts'],
+    ['src/assets/tones', 'res/raw'],
+  ])('copies %s to %s', (source, destination) => {
+    expect(buildScript).toContain(`from("../../${source}") { into("${destination}") }`);
+  });
+
+  test.each(toneFileNames)('accepts %s as a resource name', fileName => {
+    expect(fileName).toMatch(/^[a-z][a-z0-9_]*\.wav$/);
+  });
+
+  test('has the version of package.json', () => {
+    expect(buildScript).toContain(`versionName "${version}"`);
+  });
+
+  test('starts the component that index.js registers', () => {
+    const activity = readProjectFile('android/app/src/main/java/com/rallybeat/app/MainActivity.kt');
+
+    expect(activity).toContain(`getMainComponentName(): String = "${componentName}"`);
+  });
+});
