@@ -2,6 +2,7 @@ import { getComparisonKey, normalizeText } from '../../utils/text';
 import { MAX_DISPLAY_NAME_LENGTH } from './student';
 
 const FIRST_SUFFIX_NUMBER = 2;
+const GENERATIONAL_SUFFIX = /^(?:[JjSs][Rr]|II|III|IV)\.?$/;
 
 /** Returns `displayName` normalized, with the lowest free suffix if `existingNames` contains it. */
 export function getUniqueName(displayName: string, existingNames: string[]): string {
@@ -21,6 +22,10 @@ export function getUniqueNameByKeys(
     suffixNumber += 1;
   }
   return candidate;
+}
+
+export function isGenerationalSuffix(word: string): boolean {
+  return GENERATIONAL_SUFFIX.test(word);
 }
 
 function appendSuffix(baseName: string, suffix: string): string {

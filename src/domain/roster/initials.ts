@@ -1,4 +1,5 @@
 import { normalizeText } from '../../utils/text';
+import { isGenerationalSuffix } from './displayName';
 import type { Student } from './student';
 
 const LETTERS = /\p{L}/gu;
@@ -8,12 +9,13 @@ const FALLBACK_INITIALS = '?';
 
 /**
  * Returns the first letters of the first and last word. If `existingInitials` contains them, the
- * last word's second letter follows. Words without a letter, such as a suffix, do not count.
+ * last word's second letter follows. A suffix such as "2" or "Jr." does not count as a word.
  */
 export function deriveInitials(displayName: string, existingInitials: string[]): string {
   const name = normalizeText(displayName);
   const [firstWord, ...otherWords] = name
     .split(' ')
+    .filter((word, index) => index === 0 || !isGenerationalSuffix(word))
     .map(word => word.match(LETTERS))
     .filter(letters => letters !== null);
   const lastWord = otherWords.pop();

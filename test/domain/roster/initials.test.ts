@@ -7,6 +7,8 @@ describe('deriveInitials', () => {
     ['Ana Ruiz', 'AR'],
     ['ana maría de la cruz', 'AC'],
     ['Ana Ruiz 2', 'AR'],
+    ['Leo Park Jr.', 'LP'],
+    ['JR Park', 'JP'],
     ['Zed', 'Z'],
     ['Zed 2', 'Z'],
     ['A\u030Ase Sørli', 'ÅS'],
