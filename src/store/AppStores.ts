@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Services } from '../services/Services';
 import type { SessionRepository } from '../services/storage/SessionRepository';
 import type { WriteBuffer } from '../services/storage/WriteBuffer';
+import type { Formatters } from '../utils/formatters';
 import type { EntitlementState } from './entitlementStore';
 import type { NoticeState } from './noticeStore';
 import type { RadioState } from './radioStore';
@@ -13,6 +14,7 @@ import type { StrapState } from './strapStore';
 
 export interface AppStores {
   services: Services;
+  formatters: Formatters;
   queryClient: QueryClient;
   repository: SessionRepository;
   writeBuffer: WriteBuffer;

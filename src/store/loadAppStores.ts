@@ -4,6 +4,7 @@ import { Database } from '../services/storage/Database';
 import { SessionIndex } from '../services/storage/SessionIndex';
 import { SessionRepository } from '../services/storage/SessionRepository';
 import { WriteBuffer } from '../services/storage/WriteBuffer';
+import { createFormatters } from '../utils/formatters';
 import type { AppStores } from './AppStores';
 import { clearExports } from './deletions';
 import { loadEntitlementStore } from './entitlementStore';
@@ -39,6 +40,7 @@ export async function loadAppStores(services: Services): Promise<AppStores> {
   return {
     ...dependencies,
     services,
+    formatters: createFormatters(services.locale),
     queryClient,
     writeBuffer,
     entitlementStore,

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { clampNumber, getSum } from '../../utils/math';
 import { getComparisonKey } from '../../utils/text';
-import { createIntegerSchema, createTextSchema } from '../fieldSchemas';
+import { createIntegerSchema, createTextInputSchema, createTextSchema } from '../fieldSchemas';
 import { mapZones, type ZoneValues } from '../zones';
 
 export const DEFAULT_ZONE_NAMES: ZoneValues<string> = ['Rest', 'Easy', 'Steady', 'Push', 'Max'];
@@ -39,6 +39,15 @@ export const schoolClassSchema = z.object({
   createdAt: z.iso.datetime(),
 });
 export type SchoolClass = z.infer<typeof schoolClassSchema>;
+
+/** Validates a typed class name. Filters and reports identify a class by name, so it is unique. */
+export function createClassNameSchema(otherClasses: SchoolClass[]): z.ZodType<string, string> {
+  const usedKeys = otherClasses.map(({ name }) => getComparisonKey(name));
+  return createTextInputSchema(schoolClassSchema.shape.name).refine(
+    name => !usedKeys.includes(getComparisonKey(name)),
+    'Another class has this name',
+  );
+}
 
 export function createSchoolClass(
   fields: Pick<SchoolClass, 'id' | 'name' | 'createdAt'>,

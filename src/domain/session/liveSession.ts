@@ -2,7 +2,13 @@ import { getSum } from '../../utils/math';
 import { MINUTE_MS } from '../../utils/time';
 import { getMvpaTime } from '../zones';
 import type { AlertType } from './alert';
-import { closeSignalAlert, raiseAlerts, type AlertContext, type AlertOptions } from './alertRules';
+import {
+  closeSignalAlert,
+  getOpenAlerts,
+  raiseAlerts,
+  type AlertContext,
+  type AlertOptions,
+} from './alertRules';
 import {
   applySample,
   computeProgress,
@@ -80,6 +86,15 @@ export function addParticipants(session: LiveSession, candidates: Participant[])
     .filter(candidate => findParticipant(session, candidate.studentId) === undefined)
     .map(candidate => ({ ...candidate, progress: INITIAL_PROGRESS }));
   return { ...session, participants: [...session.participants, ...added] };
+}
+
+export function listOpenAlerts(
+  session: LiveSession,
+  alertsEnabled: AlertOptions['alertsEnabled'],
+): StudentAlert[] {
+  return session.participants.flatMap(({ studentId, alerts }) =>
+    getOpenAlerts(alerts, alertsEnabled).map(({ type }) => ({ studentId, type })),
+  );
 }
 
 export function acknowledgeAlerts(session: LiveSession, targets: StudentAlert[]): LiveSession {

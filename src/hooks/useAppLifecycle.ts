@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useStores } from './useStores';
+
+export function useAppLifecycle(): void {
+  const { entitlementStore, radioStore, sessionStore, writeBuffer } = useStores();
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState => {
+      // The system can kill a backgrounded app without another event.
+      sessionStore.getState().flushSession();
+      writeBuffer.flush();
+      if (appState === 'active') {
+        radioStore.getState().recheckPermission();
+        entitlementStore.getState().refreshEntitlement();
+      }
+    });
+    return () => subscription.remove();
+  }, [entitlementStore, radioStore, sessionStore, writeBuffer]);
+}

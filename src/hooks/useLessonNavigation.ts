@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { getSessionRef, type Board, type SessionRef } from '../domain/session/session';
+import { selectActiveClassId } from '../store/SessionState';
+import { useStores } from './useStores';
+
+interface LessonNavigation {
+  /** Opens the running lesson instead if it belongs to `classId`. */
+  startLesson(classId: string, board: Board): void;
+  openBoard(board: Board): void;
+  /** Replaces the lesson screens with the summary of an ended session. */
+  openSummary(ref: SessionRef): void;
+}
+
+const BOARD_ROUTES = { teacher: 'LiveBoard', wall: 'WallBoard' } as const;
+
+export function useLessonNavigation(): LessonNavigation {
+  const navigation = useNavigation();
+  const { noticeStore, sessionStore } = useStores();
+
+  function startLesson(classId: string, board: Board): void {
+    sessionStore.getState().startSession(classId, board);
+    if (selectActiveClassId(sessionStore.getState()) === classId) {
+      openBoard(board);
+    } else {
+      noticeStore.getState().showToast('End the running lesson before you start another');
+    }
+  }
+
+  function openBoard(board: Board): void {
+    sessionStore.getState().setBoard(board);
+    // A reset leaves no screen with student names mounted below the wall board.
+    navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: BOARD_ROUTES[board] }] });
+  }
+
+  function openSummary(ref: SessionRef): void {
+    const summaryRoute = { name: 'SessionSummary', params: getSessionRef(ref) } as const;
+    navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, summaryRoute] });
+  }
+
+  return { startLesson, openBoard, openSummary };
+}
