@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Play from 'lucide-react-native/icons/play';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { SchoolClass } from '../../domain/roster/schoolClass';
+import { useLastSessionTotals } from '../../hooks/queries/useLastSessionTotals';
+import { useDialog } from '../../hooks/useDialog';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLessonNavigation } from '../../hooks/useLessonNavigation';
+import { useRoster } from '../../hooks/useRoster';
+import { useSessionStore } from '../../hooks/useStores';
+import { SPACING } from '../../theme';
+import { formatCount } from '../../utils/format';
+import { AppPressable } from '../AppPressable';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { IconBadge } from '../IconBadge';
+import { IconButton } from '../IconButton';
+import { ClassMenuDialog } from './ClassMenuDialog';
+import { LastLessonResult } from './LastLessonResult';
+
+interface ClassCardProps {
+  schoolClass: SchoolClass;
+}
+
+const NO_RESULT_TEXTS = {
+  pending: 'Loading…',
+  error: "Couldn't read the last lesson",
+  success: 'No lessons yet',
+};
+
+export function ClassCard({ schoolClass }: ClassCardProps): JSX.Element {
+  const { id: classId, name } = schoolClass;
+  const navigation = useNavigation();
+  const { openDialog } = useDialog();
+  const { formatShortDate } = useFormatters();
+  const { startLesson } = useLessonNavigation();
+  const { data: totals, status } = useLastSessionTotals(classId);
+  const studentCount = useRoster(classId).length;
+  const isRunning = useSessionStore(state => state.session?.classId === classId);
+  const startLabel = isRunning ? 'Open lesson' : 'Start lesson';
+
+  const openDetail = (): void => navigation.navigate('ClassDetail', { classId });
+
+  return (
+    <Card style={styles.card}>
+      <AppPressable onPress={openDetail} style={styles.summary}>
+        <View style={styles.header}>
+          <IconBadge icon={Users} />
+          <View style={styles.title}>
+            <AppText variant="heading" size={18}>
+              {name} · {formatCount(studentCount, 'student')}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {totals
+                ? `Last lesson ${formatShortDate(totals.startedAt)}`
+                : NO_RESULT_TEXTS[status]}
+            </AppText>
+          </View>
+        </View>
+        {totals && <LastLessonResult totals={totals} />}
+      </AppPressable>
+      <IconButton
+        icon={EllipsisVertical}
+        accessibilityLabel={`More for ${name}`}
+        onPress={() => openDialog(<ClassMenuDialog schoolClass={schoolClass} />)}
+        style={styles.menuButton}
+      />
+      {studentCount > 0 ? (
+        <Button
+          label={startLabel}
+          accessibilityLabel={`${startLabel} for ${name}`}
+          variant="accent"
+          icon={Play}
+          onPress={() => startLesson(classId, 'teacher')}
+        />
+      ) : (
+        <Button
+          label="Add students"
+          accessibilityLabel={`Add students to ${name}`}
+          variant="secondary"
+          icon={UserPlus}
+          onPress={openDetail}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: SPACING.md },
+  summary: { flexGrow: 1, gap: SPACING.sm, justifyContent: 'space-between' },
+  header: { alignItems: 'center', flexDirection: 'row', gap: 12, paddingRight: SPACING.xl },
+  title: { flex: 1 },
+  menuButton: { position: 'absolute', right: SPACING.sm, top: SPACING.md },
+});

@@ -1,0 +1,80 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Presentation from 'lucide-react-native/icons/presentation';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import type { JSX } from 'react';
+import type { SchoolClass } from '../../domain/roster/schoolClass';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDialog } from '../../hooks/useDialog';
+import { useLessonNavigation } from '../../hooks/useLessonNavigation';
+import { useRoster } from '../../hooks/useRoster';
+import { useRosterStore, useSessionStore, useStores } from '../../hooks/useStores';
+import { deleteClass } from '../../store/deletions';
+import { selectActiveClassId } from '../../store/SessionState';
+import { formatCount } from '../../utils/format';
+import { MenuDialog } from '../MenuDialog';
+import { TypedConfirmDialog } from '../TypedConfirmDialog';
+import { ClassNameDialog } from './ClassNameDialog';
+
+interface ClassMenuDialogProps {
+  schoolClass: SchoolClass;
+}
+
+export function ClassMenuDialog({ schoolClass }: ClassMenuDialogProps): JSX.Element {
+  const classId = schoolClass.id;
+  const stores = useStores();
+  const { openDialog } = useDialog();
+  const { startLesson } = useLessonNavigation();
+  const updateClass = useRosterStore(state => state.updateClass);
+  const isRunning = useSessionStore(selectActiveClassId) === classId;
+  const studentCount = useRoster(classId).length;
+  const deletion = useAsyncAction(
+    () => deleteClass(stores, classId),
+    `Couldn't delete ${schoolClass.name}. Try again.`,
+  );
+
+  function handleRename(): void {
+    openDialog(
+      <ClassNameDialog
+        schoolClass={schoolClass}
+        onSubmit={name => updateClass(classId, { name })}
+      />,
+    );
+  }
+
+  function handleDelete(): void {
+    openDialog(
+      <TypedConfirmDialog
+        title={`Delete ${schoolClass.name}?`}
+        message={`This deletes its ${formatCount(studentCount, 'student')}, their strap assignments and all of its lessons for good.`}
+        expectedText="DELETE"
+        confirmLabel="Delete class"
+        onConfirm={deletion.runAction}
+      />,
+    );
+  }
+
+  return (
+    <MenuDialog
+      icon={Users}
+      title={schoolClass.name}
+      message={isRunning ? 'End the running lesson before you delete this class.' : undefined}
+      items={[
+        {
+          label: isRunning ? 'Open wall board' : 'Start on wall board',
+          icon: Presentation,
+          isDisabled: studentCount === 0,
+          onPress: () => startLesson(classId, 'wall'),
+        },
+        { label: 'Rename', icon: Pencil, onPress: handleRename },
+        {
+          label: 'Delete',
+          icon: Trash,
+          variant: 'dangerSoft',
+          isDisabled: isRunning,
+          onPress: handleDelete,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import type { JSX } from 'react';
+import { TypedConfirmDialog } from '../TypedConfirmDialog';
+
+interface EraseDataDialogProps {
+  onConfirm(): void;
+}
+
+export function EraseDataDialog({ onConfirm }: EraseDataDialogProps): JSX.Element {
+  return (
+    <TypedConfirmDialog
+      title="Erase all data?"
+      message="Every class, student, strap, lesson and setting on this device is erased for good. This does not cancel a Pro subscription."
+      expectedText="ERASE"
+      confirmLabel="Erase"
+      onConfirm={onConfirm}
+    />
+  );
+}

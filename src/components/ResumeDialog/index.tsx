@@ -1,0 +1,91 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { JSX } from 'react';
+import type { SessionRef } from '../../domain/session/session';
+import { canResume } from '../../domain/session/sessionClock';
+import { useRecording } from '../../hooks/queries/useRecording';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLessonNavigation } from '../../hooks/useLessonNavigation';
+import { useSchoolClass } from '../../hooks/useRoster';
+import { useSessionStore } from '../../hooks/useStores';
+import type { StoredRecording } from '../../services/storage/SessionRepository';
+import { SECOND_MS } from '../../utils/time';
+import type { ButtonProps } from '../Button';
+import { Dialog } from '../Dialog';
+import { Skeleton } from '../Skeleton';
+
+interface ResumeDialogProps {
+  sessionRef: SessionRef;
+}
+
+/** No other lesson can start until the teacher has chosen, so the dialog cannot be dismissed. */
+function ignoreDismissal(): void {}
+
+/** Offers to resume or end the lesson that was running when the app was killed. */
+export function ResumeDialog({ sessionRef }: ResumeDialogProps): JSX.Element {
+  const { formatLongDate, formatTime, formatMinutes } = useFormatters();
+  const { openBoard, openSummary } = useLessonNavigation();
+  const { name } = useSchoolClass(sessionRef.classId);
+  const { data: recording, isError, refetch } = useRecording(sessionRef);
+  const resumeSession = useSessionStore(state => state.resumeInterruptedSession);
+  const endSession = useSessionStore(state => state.endInterruptedSession);
+  const deleteSession = useSessionStore(state => state.deleteInterruptedSession);
+  const deletion = useAsyncAction(deleteSession, "Couldn't delete the lesson. Try again.");
+  const ending = useAsyncAction(async (interrupted: StoredRecording) => {
+    await endSession(interrupted);
+    openSummary(sessionRef);
+  }, "Couldn't end the lesson. Try again.");
+
+  function handleResume(interrupted: StoredRecording): void {
+    resumeSession(interrupted);
+    openBoard(interrupted.session.board);
+  }
+
+  const dialogProps = { title: `The ${name} lesson was interrupted`, onDismiss: ignoreDismissal };
+  if (isError) {
+    return (
+      <Dialog
+        {...dialogProps}
+        icon={TriangleAlert}
+        message="What it saved couldn't be read. Your other lessons are not affected."
+        actions={[
+          { label: 'Delete lesson', variant: 'dangerSoft', onPress: deletion.runAction },
+          { label: 'Try again', onPress: refetch },
+        ]}
+      />
+    );
+  }
+  if (recording === undefined) {
+    return (
+      <Dialog {...dialogProps} icon={RotateCcw} actions={[]}>
+        <Skeleton rowCount={2} rowHeight={40} />
+      </Dialog>
+    );
+  }
+
+  const { startedAt, elapsedMs } = recording.session;
+  const isResumable = canResume(recording.session, Date.now());
+  const endAction: ButtonProps = {
+    label: 'End lesson',
+    variant: isResumable ? 'secondary' : 'primary',
+    isBusy: ending.isPending,
+    onPress: () => ending.runAction(recording),
+  };
+  const resumeAction: ButtonProps = {
+    label: 'Resume',
+    isDisabled: ending.isPending,
+    onPress: () => handleResume(recording),
+  };
+  return (
+    <Dialog
+      {...dialogProps}
+      icon={RotateCcw}
+      message={
+        `It started on ${formatLongDate(startedAt)} at ${formatTime(startedAt)}, and ` +
+        `${formatMinutes(elapsedMs / SECOND_MS)} minutes are saved. Ending it keeps them.`
+      }
+      actions={isResumable ? [endAction, resumeAction] : [endAction]}
+    />
+  );
+}

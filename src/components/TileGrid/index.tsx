@@ -1,0 +1,83 @@
+import { useState, type JSX, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
+import { getBestColumnCount, getCellSize } from '../../utils/gridLayout';
+
+interface TileGridProps {
+  itemCount: number;
+  /** The preferred cell width over cell height. */
+  aspectRatio: number;
+  maxCellWidth: number;
+  /** The grid scrolls instead of making its cells narrower than this. */
+  minCellWidth?: number;
+  /** Returns `itemCount` views of the given size. The gap between tiles is part of each cell. */
+  renderCells(cellSize: { width: number; height: number }): ReactNode;
+}
+
+interface Viewport {
+  width: number;
+  height: number;
+  /** The first height at this width. It selects the columns, so that a banner moves no tile. */
+  initialHeight: number;
+}
+
+/** Fills its parent with the largest equal cells that fit. */
+export function TileGrid({
+  minCellWidth = 0,
+  renderCells,
+  ...constraints
+}: TileGridProps): JSX.Element {
+  const windowSize = useWindowDimensions();
+  const [measured, setMeasured] = useState<Viewport | null>(null);
+  const { width, height, initialHeight } = measured ?? {
+    ...windowSize,
+    initialHeight: windowSize.height,
+  };
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen that another one covers can report an empty layout.
+    if (layout.width > 0) {
+      setMeasured(previous => ({
+        width: layout.width,
+        height: layout.height,
+        initialHeight: previous?.width === layout.width ? previous.initialHeight : layout.height,
+      }));
+    }
+  }
+
+  const initialGrid = { ...constraints, width, height: initialHeight };
+  const fittedColumnCount = getBestColumnCount(initialGrid);
+  const isScrolling = getCellSize(initialGrid, fittedColumnCount).width < minCellWidth;
+  const columnCount = isScrolling
+    ? Math.max(Math.floor(width / minCellWidth), 1)
+    : fittedColumnCount;
+  const cellSize = getCellSize(
+    { ...constraints, width, height: isScrolling ? Infinity : height },
+    columnCount,
+  );
+
+  return (
+    <ScrollView
+      scrollEnabled={isScrolling}
+      onLayout={handleLayout}
+      style={[styles.viewport, measured === null && styles.unmeasured]}
+      contentContainerStyle={styles.content}
+    >
+      <View style={[styles.cells, { width: columnCount * cellSize.width }]}>
+        {renderCells(cellSize)}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1 },
+  unmeasured: { opacity: 0 },
+  content: { alignItems: 'center', flexGrow: 1, justifyContent: 'center' },
+  cells: { flexDirection: 'row', flexWrap: 'wrap' },
+});

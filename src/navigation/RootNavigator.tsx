@@ -1,0 +1,51 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { JSX } from 'react';
+import { DialogProvider } from '../components/Dialog/DialogProvider';
+import { useAppLifecycle } from '../hooks/useAppLifecycle';
+import { ClassDetailScreen } from '../screens/ClassDetailScreen';
+import { LegalScreen } from '../screens/LegalScreen';
+import { LessonPlanScreen } from '../screens/LessonPlanScreen';
+import { LiveBoardScreen } from '../screens/LiveBoardScreen';
+import { PasteRosterScreen } from '../screens/PasteRosterScreen';
+import { PulseCheckScreen } from '../screens/PulseCheckScreen';
+import { SessionSummaryScreen } from '../screens/SessionSummaryScreen';
+import { StudentHistoryScreen } from '../screens/StudentHistoryScreen';
+import { TermReportScreen } from '../screens/TermReportScreen';
+import { WallBoardScreen } from '../screens/WallBoardScreen';
+import { useTheme } from '../theme';
+import type { RootStackParamList } from '../types/navigation';
+import { BottomTabs } from './BottomTabs';
+import { renderLessonScreen } from './RunningSessionGate';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+// A transition would show names on the projector, and a swipe must not leave the wall board.
+const BOARD_OPTIONS = { animation: 'none', gestureEnabled: false } as const;
+
+export function RootNavigator(): JSX.Element {
+  const { isDark } = useTheme();
+  useAppLifecycle();
+
+  return (
+    <NavigationContainer theme={isDark ? DarkTheme : DefaultTheme}>
+      <DialogProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={BottomTabs} />
+          <Stack.Screen name="ClassDetail" component={ClassDetailScreen} />
+          <Stack.Screen name="PasteRoster" component={PasteRosterScreen} />
+          <Stack.Screen name="LessonPlan" component={LessonPlanScreen} />
+          <Stack.Group screenLayout={renderLessonScreen}>
+            <Stack.Screen name="LiveBoard" component={LiveBoardScreen} options={BOARD_OPTIONS} />
+            <Stack.Screen name="WallBoard" component={WallBoardScreen} options={BOARD_OPTIONS} />
+            <Stack.Screen name="PulseCheck" component={PulseCheckScreen} />
+          </Stack.Group>
+          <Stack.Screen name="SessionSummary" component={SessionSummaryScreen} />
+          <Stack.Screen name="StudentHistory" component={StudentHistoryScreen} />
+          <Stack.Screen name="TermReport" component={TermReportScreen} />
+          <Stack.Screen name="Legal" component={LegalScreen} />
+        </Stack.Navigator>
+      </DialogProvider>
+    </NavigationContainer>
+  );
+}
