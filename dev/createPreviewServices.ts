@@ -1,0 +1,52 @@
+import startToneUrl from '../src/assets/tones/pulse_start.wav';
+import stopToneUrl from '../src/assets/tones/pulse_stop.wav';
+import type { Services } from '../src/services/Services';
+import { FakeBluetoothPermission } from '../test/fakes/FakeBluetoothPermission';
+import { FakeHeartRateSource } from '../test/fakes/FakeHeartRateSource';
+import { browserReportExporter } from './browserReportExporter';
+import { browserStorage } from './browserStorage';
+import { FakeBilling } from './FakeBilling';
+import { usePreviewStore, type PreviewState } from './previewStore';
+import { startStrapSimulation } from './simulatedStraps';
+
+const TONE_URLS = { start: startToneUrl, stop: stopToneUrl };
+
+/** Stand-ins that follow the control bar. */
+export function createPreviewServices(): Services {
+  const billing = new FakeBilling(() => usePreviewStore.setState({ isSubscribed: true }));
+  const bluetoothPermission = new FakeBluetoothPermission();
+  const heartRateSource = new FakeHeartRateSource();
+
+  function applyState(state: PreviewState): void {
+    billing.outcome = state.billingOutcome;
+    billing.isSubscribed = state.isSubscribed;
+    bluetoothPermission.isDenied = state.isPermissionDenied;
+    const poweredState = state.isPermissionDenied ? 'unauthorized' : 'on';
+    heartRateSource.setBluetoothState(state.isBluetoothOff ? 'off' : poweredState);
+  }
+
+  applyState(usePreviewStore.getState());
+  usePreviewStore.subscribe((state, previous) => {
+    applyState(state);
+    // A tablet's user changes these outside the app, which then becomes active again.
+    if (
+      state.isPermissionDenied !== previous.isPermissionDenied ||
+      state.isSubscribed !== previous.isSubscribed
+    ) {
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+  startStrapSimulation(heartRateSource);
+
+  return {
+    billing,
+    bluetoothPermission,
+    heartRateSource,
+    // The preview has no reason to keep a developer's screen on.
+    keepAwake: { setEnabled() {} },
+    locale: { countryCode: 'GB', decimalSeparator: '.', uses24HourClock: true },
+    reportExporter: browserReportExporter,
+    storage: browserStorage,
+    tonePlayer: { playTone: tone => new Audio(TONE_URLS[tone]).play() },
+  };
+}

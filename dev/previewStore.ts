@@ -1,0 +1,36 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import type { BillingOutcome } from './FakeBilling';
+
+/** The world outside the app. It survives a reload, as a real tablet's surroundings do. */
+export interface PreviewState {
+  isCollapsed: boolean;
+  strapCount: number;
+  /** By strap index. A strap without an entry follows the simulation. */
+  strapOverrides: Record<number, number | 'stopped' | undefined>;
+  isBluetoothOff: boolean;
+  isPermissionDenied: boolean;
+  isRotating: boolean;
+  failsWrites: boolean;
+  failsExports: boolean;
+  billingOutcome: BillingOutcome;
+  isSubscribed: boolean;
+}
+
+export const usePreviewStore = create<PreviewState>()(
+  persist(
+    (): PreviewState => ({
+      isCollapsed: false,
+      strapCount: 6,
+      strapOverrides: {},
+      isBluetoothOff: false,
+      isPermissionDenied: false,
+      isRotating: false,
+      failsWrites: false,
+      failsExports: false,
+      billingOutcome: 'success',
+      isSubscribed: false,
+    }),
+    { name: 'rallybeat-preview' },
+  ),
+);

@@ -1,0 +1,41 @@
+import { FakeBilling } from '../../dev/FakeBilling';
+import type { KeepAwake } from '../../src/services/keepAwake/KeepAwake';
+import type { Services } from '../../src/services/Services';
+import type { Tone, TonePlayer } from '../../src/services/tones/TonePlayer';
+import { FakeBluetoothPermission } from './FakeBluetoothPermission';
+import { FakeHeartRateSource } from './FakeHeartRateSource';
+import { FakeReportExporter } from './FakeReportExporter';
+import { MemoryStorage } from './MemoryStorage';
+
+export interface FakeServices extends Services {
+  billing: FakeBilling;
+  bluetoothPermission: FakeBluetoothPermission;
+  heartRateSource: FakeHeartRateSource;
+  keepAwake: KeepAwake & { isEnabled: boolean };
+  reportExporter: FakeReportExporter;
+  storage: MemoryStorage;
+  tonePlayer: TonePlayer & { playedTones: Tone[] };
+}
+
+export function createFakeServices(storage = new MemoryStorage()): FakeServices {
+  return {
+    billing: new FakeBilling(),
+    bluetoothPermission: new FakeBluetoothPermission(),
+    heartRateSource: new FakeHeartRateSource(),
+    keepAwake: {
+      isEnabled: false,
+      setEnabled(isEnabled) {
+        this.isEnabled = isEnabled;
+      },
+    },
+    locale: { countryCode: 'GB', decimalSeparator: '.', uses24HourClock: true },
+    reportExporter: new FakeReportExporter(),
+    storage,
+    tonePlayer: {
+      playedTones: [],
+      playTone(tone) {
+        this.playedTones.push(tone);
+      },
+    },
+  };
+}
