@@ -1,3 +1,6 @@
+// Expected dates and times in tests are in UTC.
+process.env.TZ = 'UTC';
+
 const ES_MODULE_PACKAGES = [
   'react-native.*',
   '@react-native',

@@ -3,3 +3,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-08T10:05:00Z') });
+});
