@@ -1,5 +1,5 @@
 import { getComparisonKey } from '../../utils/text';
-import { MINUTE_MS } from '../../utils/time';
+import { MINUTE_MS, SECOND_MS } from '../../utils/time';
 import type { Segment } from '../roster/schoolClass';
 import type { Session } from './session';
 
@@ -21,11 +21,17 @@ export function getSegmentIndex({ segmentStartsMs }: Timeline): number {
 }
 
 /** The session time at which the current segment expires, or null without a current segment. */
-export function getSegmentDeadlineMs(timeline: Timeline): number | null {
+function getSegmentDeadlineMs(timeline: Timeline): number | null {
   const segmentIndex = getSegmentIndex(timeline);
   const segment = timeline.segments[segmentIndex];
   const startMs = timeline.segmentStartsMs[segmentIndex];
   return segment && startMs !== undefined ? startMs + segment.minutes * MINUTE_MS : null;
+}
+
+/** Rounded up. Null without a current segment. */
+export function getSegmentRemainingSeconds(timeline: Timeline): number | null {
+  const deadlineMs = getSegmentDeadlineMs(timeline);
+  return deadlineMs === null ? null : Math.ceil((deadlineMs - timeline.elapsedMs) / SECOND_MS);
 }
 
 /** Returns `segmentStartsMs` at `elapsedMs`. Each segment starts at the previous deadline. */

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import Presentation from 'lucide-react-native/icons/presentation';
+import Square from 'lucide-react-native/icons/square';
+import Timer from 'lucide-react-native/icons/timer';
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useBreakpoints } from '../../hooks/useBreakpoints';
+import { useDialog } from '../../hooks/useDialog';
+import { useLessonNavigation } from '../../hooks/useLessonNavigation';
+import { useStores } from '../../hooks/useStores';
+import { SPACING } from '../../theme';
+import { Button, type ButtonProps } from '../Button';
+import { RateAllBar } from '../RateAllBar';
+import { EndLessonDialog } from './EndLessonDialog';
+
+export function LessonControls(): JSX.Element {
+  const navigation = useNavigation();
+  const { sessionStore } = useStores();
+  const { openDialog } = useDialog();
+  const { openBoard } = useLessonNavigation();
+  const { isNarrow, isWide, isShort } = useBreakpoints();
+  const isOneRow = isWide || (isShort && !isNarrow);
+  const isCompact = isNarrow || isShort;
+
+  function handleEnd(): void {
+    // The lesson ends at this tap, however long the confirmation takes.
+    sessionStore.getState().flushSession();
+    const { session } = sessionStore.getState();
+    if (session) {
+      openDialog(<EndLessonDialog session={session} />);
+    }
+  }
+
+  const actions: ButtonProps[] = [
+    { label: 'Pulse Check', icon: Timer, onPress: () => navigation.navigate('PulseCheck') },
+    { label: 'Wall board', icon: Presentation, onPress: () => openBoard('wall') },
+    { label: 'End lesson', icon: Square, variant: 'primary', onPress: handleEnd },
+  ];
+
+  return (
+    <View style={isOneRow ? styles.oneRow : styles.twoRows}>
+      <RateAllBar style={isOneRow && styles.rateAll} />
+      <View style={styles.actions}>
+        {actions.map(({ icon, ...action }) => (
+          <Button
+            key={action.label}
+            variant="secondary"
+            icon={isCompact ? undefined : icon}
+            isCompact={isCompact}
+            style={!isOneRow && styles.action}
+            {...action}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  oneRow: { flexDirection: 'row', gap: SPACING.md, justifyContent: 'space-between' },
+  twoRows: { gap: SPACING.sm },
+  rateAll: { flex: 1, maxWidth: 600 },
+  actions: { flexDirection: 'row', gap: SPACING.sm },
+  action: { flex: 1 },
+});

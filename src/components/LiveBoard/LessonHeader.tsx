@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useBreakpoints } from '../../hooks/useBreakpoints';
+import { SPACING } from '../../theme';
+import { Card } from '../Card';
+import { IconButton } from '../IconButton';
+import { AlertCountButton } from './AlertCountButton';
+import { LessonProgress } from './LessonProgress';
+import { SegmentStatus } from './SegmentStatus';
+
+export function LessonHeader(): JSX.Element {
+  const navigation = useNavigation();
+  const { isNarrow, isWide, isShort } = useBreakpoints();
+  const isOneRow = isWide || (isShort && !isNarrow);
+  const groupStyle = [styles.group, isOneRow && styles.halfRow];
+
+  return (
+    <Card variant="panel" style={[styles.panel, isOneRow && styles.oneRow]}>
+      <View style={groupStyle}>
+        <IconButton
+          icon={ChevronLeft}
+          accessibilityLabel="Back to classes"
+          color="onPanel"
+          onPress={navigation.goBack}
+          style={styles.backButton}
+        />
+        <SegmentStatus />
+      </View>
+      <View style={groupStyle}>
+        <LessonProgress />
+        <AlertCountButton />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: SPACING.sm, paddingHorizontal: 12, paddingVertical: 10 },
+  oneRow: { flexDirection: 'row', gap: SPACING.lg },
+  group: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
+  halfRow: { flex: 1 },
+  backButton: { marginHorizontal: -SPACING.sm },
+});

@@ -1,0 +1,89 @@
+import BatteryLow from 'lucide-react-native/icons/battery-low';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Student } from '../../domain/roster/student';
+import { canObserve } from '../../domain/session/observation';
+import { getStudentStatus } from '../../domain/session/studentStatus';
+import { getStrapTitle } from '../../domain/straps/strap';
+import type { Zone } from '../../domain/zones';
+import { useAssignedStrap } from '../../hooks/useAssignedStrap';
+import { useDialog } from '../../hooks/useDialog';
+import { useLiveClass } from '../../hooks/useLiveSession';
+import { useParticipant } from '../../hooks/useParticipant';
+import { useRadioStore, useSessionStore } from '../../hooks/useStores';
+import { SPACING } from '../../theme';
+import { Badge } from '../Badge';
+import { Button } from '../Button';
+import { Dialog } from '../Dialog';
+import { ZoneButtons } from '../ZoneButtons';
+import { describeStatus, formatStatus } from './describeStatus';
+
+interface StudentDialogProps {
+  student: Student;
+}
+
+export function StudentDialog({ student }: StudentDialogProps): JSX.Element {
+  const { closeDialog } = useDialog();
+  const { zoneNames } = useLiveClass();
+  const status = useParticipant(student.id, getStudentStatus);
+  const isObservable = useParticipant(student.id, canObserve);
+  const strap = useAssignedStrap(student.id);
+  const isBatteryLow = useRadioStore(state => strap && state.isBatteryLowByStrap[strap.id]);
+  const rateStudents = useSessionStore(state => state.rateStudents);
+  const setAbsent = useSessionStore(state => state.setAbsent);
+  const strapTitle = strap && getStrapTitle(strap);
+  const isAbsent = status.kind === 'absent';
+
+  function handleRate(zone: Zone): void {
+    closeDialog();
+    rateStudents(zone, student.id);
+  }
+
+  function handleAttendance(): void {
+    closeDialog();
+    setAbsent(student.id, !isAbsent);
+  }
+
+  return (
+    <Dialog
+      title={student.displayName}
+      message={formatStatus(status, describeStatus(status, zoneNames, strapTitle))}
+      actions={[{ label: 'Close', onPress: closeDialog }]}
+      isWide
+    >
+      {strapTitle !== undefined && (
+        <View style={styles.badges}>
+          <Badge label={strapTitle} icon={Bluetooth} tone="accent" />
+          {isBatteryLow && <Badge label="Low battery" icon={BatteryLow} tone="danger" />}
+        </View>
+      )}
+      {isObservable && (
+        <ZoneButtons
+          zoneNames={zoneNames}
+          actionLabel={`Rate ${student.displayName}`}
+          onSelect={handleRate}
+          style={styles.zoneButtons}
+        />
+      )}
+      <View style={styles.options}>
+        <Button
+          label={isAbsent ? 'Mark present' : 'Mark absent'}
+          variant={isAbsent ? 'accent' : 'secondary'}
+          icon={isAbsent ? UserCheck : UserX}
+          onPress={handleAttendance}
+          style={styles.option}
+        />
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', gap: SPACING.sm, justifyContent: 'center' },
+  zoneButtons: { minHeight: 80 },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  option: { flexBasis: 160, flexGrow: 1 },
+});

@@ -1,0 +1,42 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useBreakpoints } from '../../hooks/useBreakpoints';
+import { useLiveClass } from '../../hooks/useLiveSession';
+import { useRoster } from '../../hooks/useRoster';
+import { TileGrid } from '../TileGrid';
+import { StudentTile } from './StudentTile';
+import { TILE_GAP } from './tileMetrics';
+
+const CELL_ASPECT_RATIO = 1.6;
+const MAX_CELL_WIDTH = 340;
+const MIN_PHONE_CELL_WIDTH = 150;
+
+export function StudentGrid(): JSX.Element {
+  const { isNarrow, isShort, screenMargin } = useBreakpoints();
+  const { id: classId, zoneNames } = useLiveClass();
+  const roster = useRoster(classId);
+  // Pulse Check covers the board, whose rings would otherwise keep animating.
+  const isFocused = useIsFocused();
+
+  return (
+    <View style={[styles.grid, { marginHorizontal: screenMargin - TILE_GAP / 2 }]}>
+      <TileGrid
+        itemCount={roster.length}
+        aspectRatio={CELL_ASPECT_RATIO}
+        maxCellWidth={MAX_CELL_WIDTH}
+        minCellWidth={isNarrow || isShort ? MIN_PHONE_CELL_WIDTH : 0}
+        renderCells={cellSize =>
+          isFocused &&
+          roster.map(student => (
+            <StudentTile key={student.id} student={student} zoneNames={zoneNames} {...cellSize} />
+          ))
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1, marginBottom: 12, marginTop: 4 },
+});
