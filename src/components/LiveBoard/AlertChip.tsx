@@ -19,7 +19,7 @@ interface AlertChipProps {
 }
 
 /** The student's newest open alert, if any. A tap acknowledges it. */
-export const AlertChip = memo(function AlertChip({
+export const AlertChip = memo(function AlertChipView({
   student,
   zoneNames,
   isDense,

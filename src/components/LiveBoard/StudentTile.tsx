@@ -25,7 +25,7 @@ interface StudentTileProps {
 }
 
 /** Subscribes to its own student, and renders only when their status changes. */
-export const StudentTile = memo(function StudentTile({
+export const StudentTile = memo(function StudentTileView({
   student,
   zoneNames,
   width,

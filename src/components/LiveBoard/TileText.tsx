@@ -15,7 +15,7 @@ interface TileTextProps {
  * Scales with its tile instead of the system's text size. The student dialog repeats it at that
  * size. Memoized, because a new reading usually changes only one of a tile's four texts.
  */
-export const TileText = memo(function TileText({
+export const TileText = memo(function TileTextView({
   text,
   size,
   color,
