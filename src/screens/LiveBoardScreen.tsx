@@ -24,5 +24,5 @@ export function LiveBoardScreen(): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.sm, marginTop: SPACING.sm },
+  header: { gap: SPACING.sm, marginTop: 12 },
 });

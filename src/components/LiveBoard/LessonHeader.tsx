@@ -14,11 +14,10 @@ export function LessonHeader(): JSX.Element {
   const navigation = useNavigation();
   const { isNarrow, isWide, isShort } = useBreakpoints();
   const isOneRow = isWide || (isShort && !isNarrow);
-  const groupStyle = [styles.group, isOneRow && styles.halfRow];
 
   return (
     <Card variant="panel" style={[styles.panel, isOneRow && styles.oneRow]}>
-      <View style={groupStyle}>
+      <View style={[styles.group, isOneRow && styles.segmentGroup]}>
         <IconButton
           icon={ChevronLeft}
           accessibilityLabel="Back to classes"
@@ -28,7 +27,7 @@ export function LessonHeader(): JSX.Element {
         />
         <SegmentStatus />
       </View>
-      <View style={groupStyle}>
+      <View style={[styles.group, isOneRow && styles.progressGroup]}>
         <LessonProgress />
         <AlertCountButton />
       </View>
@@ -40,6 +39,7 @@ const styles = StyleSheet.create({
   panel: { gap: SPACING.sm, paddingHorizontal: 12, paddingVertical: 10 },
   oneRow: { flexDirection: 'row', gap: SPACING.lg },
   group: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
-  halfRow: { flex: 1 },
+  segmentGroup: { flex: 6 },
+  progressGroup: { flex: 5 },
   backButton: { marginHorizontal: -SPACING.sm },
 });

@@ -7,7 +7,7 @@ import { SPACING } from '../../theme';
 import { SECOND_MS } from '../../utils/time';
 import { AppText } from '../AppText';
 import { ProgressBar } from '../ProgressBar';
-import { TimerText } from './TimerText';
+import { TimerText } from '../TimerText';
 
 export function LessonProgress(): JSX.Element {
   const { isNarrow, isShort } = useBreakpoints();

@@ -1,47 +1,37 @@
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getSegmentIndex, getSegmentRemainingSeconds } from '../../domain/session/segments';
+import { getSegmentRemainingSeconds } from '../../domain/session/segments';
 import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { useLiveClass, useLiveSession } from '../../hooks/useLiveSession';
-import { useNoticeStore, useSessionStore } from '../../hooks/useStores';
+import { useSegmentControls } from '../../hooks/useSegmentControls';
+import { useNoticeStore } from '../../hooks/useStores';
 import { SPACING } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { TimerText } from './TimerText';
+import { TimerText } from '../TimerText';
 
 export function SegmentStatus(): JSX.Element {
   const { isNarrow, isShort } = useBreakpoints();
   const { name: className } = useLiveClass();
-  const segments = useLiveSession(session => session.segments);
-  const segmentIndex = useLiveSession(getSegmentIndex);
+  const { segment, segmentNumber, segmentCount, title, skipSegment, undoSkip } =
+    useSegmentControls();
   const remainingSeconds = useLiveSession(getSegmentRemainingSeconds);
-  const skipSegment = useSessionStore(state => state.skipSegment);
-  const undoSkip = useSessionStore(state => state.undoSkip);
   const showToast = useNoticeStore(state => state.showToast);
   const isCompact = isNarrow || isShort;
-  const segment = segments[segmentIndex];
-  const title = segment?.name ?? (segments.length > 0 ? 'Extra time' : 'Open-ended lesson');
+  const position = `${isCompact ? '' : 'Segment '}${segmentNumber} of ${segmentCount}`;
 
   function handleSkip(): void {
-    skipSegment(segmentIndex);
-    showToast(`Skipped ${title}`, { label: 'Undo', onPress: () => undoSkip(segmentIndex) });
+    skipSegment();
+    showToast(`Skipped ${title}`, { label: 'Undo', onPress: undoSkip });
   }
 
   return (
-    <View style={[styles.status, isCompact && styles.compactStatus]}>
+    <View style={styles.status}>
       <View style={styles.text}>
-        <View style={styles.caption}>
-          <AppText variant="caption" color="onPanelSecondary" numberOfLines={1} style={styles.name}>
-            {className}
-          </AppText>
-          {segment && (
-            <AppText variant="caption" color="onPanelSecondary">
-              · {isCompact ? '' : 'Segment '}
-              {segmentIndex + 1} of {segments.length}
-            </AppText>
-          )}
-        </View>
+        <AppText variant="caption" color="onPanelSecondary" numberOfLines={1}>
+          {segment ? `${position} · ${className}` : className}
+        </AppText>
         <AppText
           variant={isCompact ? 'bodyStrong' : 'title'}
           role="heading"
@@ -67,9 +57,6 @@ export function SegmentStatus(): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  status: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: SPACING.md, minHeight: 52 },
-  compactStatus: { gap: SPACING.sm },
+  status: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: SPACING.sm, minHeight: 52 },
   text: { flex: 1 },
-  caption: { flexDirection: 'row', gap: SPACING.xs },
-  name: { flexShrink: 1 },
 });

@@ -35,6 +35,7 @@ export function StudentDialog({ student }: StudentDialogProps): JSX.Element {
   const rateStudents = useSessionStore(state => state.rateStudents);
   const setAbsent = useSessionStore(state => state.setAbsent);
   const strapTitle = strap && getStrapTitle(strap);
+  const statusText = formatStatus(status, describeStatus(status, zoneNames, strapTitle));
   const isAbsent = status.kind === 'absent';
 
   function handleRate(zone: Zone): void {
@@ -50,7 +51,7 @@ export function StudentDialog({ student }: StudentDialogProps): JSX.Element {
   return (
     <Dialog
       title={student.displayName}
-      message={formatStatus(status, describeStatus(status, zoneNames, strapTitle))}
+      message={status.kind === 'unknown' && !strap ? 'No rating right now' : statusText}
       actions={[{ label: 'Close', onPress: closeDialog }]}
       isWide
     >

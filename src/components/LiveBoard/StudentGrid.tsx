@@ -10,7 +10,7 @@ import { TILE_GAP } from './tileMetrics';
 
 const CELL_ASPECT_RATIO = 1.6;
 const MAX_CELL_WIDTH = 340;
-const MIN_PHONE_CELL_WIDTH = 150;
+const MIN_PHONE_CELL_WIDTH = 112;
 
 export function StudentGrid(): JSX.Element {
   const { isNarrow, isShort, screenMargin } = useBreakpoints();

@@ -52,7 +52,12 @@ export const StudentTile = memo(function StudentTileView({
           { backgroundColor: fill, borderColor: border, padding: metrics.padding },
         ]}
       >
-        <TileText text={student.displayName} size={metrics.nameSize} color={color} />
+        <TileText
+          text={student.displayName}
+          size={metrics.nameSize}
+          color={color}
+          lineCount={metrics.nameLineCount}
+        />
         <View style={[styles.status, { gap: metrics.padding }]}>
           {(hasZone || !metrics.isDense) && (
             <StatusRing

@@ -4,6 +4,7 @@ export const TILE_GAP = 8;
 const REFERENCE_WIDTH = 180;
 const REFERENCE_HEIGHT = 104;
 const DENSE_BELOW_SCALE = 0.85;
+const TWO_LINE_HEIGHT_EM = 2.8;
 
 export interface TileMetrics {
   /** A dense tile drops decoration, so that its text stays legible. */
@@ -11,6 +12,7 @@ export interface TileMetrics {
   padding: number;
   ringSize: number;
   nameSize: number;
+  nameLineCount: number;
   headlineSize: number;
   detailSize: number;
 }
@@ -23,12 +25,17 @@ export function getTileMetrics(cellWidth: number, cellHeight: number): TileMetri
   const scaleSize = (size: number, minSize: number): number =>
     Math.max(Math.round(size * scale), minSize);
   const isDense = scale < DENSE_BELOW_SCALE;
+  const padding = scaleSize(isDense ? 8 : 10, 3);
+  const ringSize = scaleSize(56, 30);
+  const nameSize = scaleSize(isDense ? 19 : 16, 11);
+  const nameHeight = cellHeight - TILE_GAP - 2 * padding - ringSize;
   return {
     isDense,
-    padding: scaleSize(isDense ? 8 : 10, 3),
-    ringSize: scaleSize(56, 30),
-    nameSize: scaleSize(isDense ? 18 : 16, 11),
+    padding,
+    ringSize,
+    nameSize,
+    nameLineCount: nameHeight >= TWO_LINE_HEIGHT_EM * nameSize ? 2 : 1,
     headlineSize: scaleSize(isDense ? 20 : 18, 11),
-    detailSize: scaleSize(isDense ? 16 : 13, 10),
+    detailSize: scaleSize(isDense ? 17 : 14, 10),
   };
 }

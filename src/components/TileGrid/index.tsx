@@ -56,10 +56,10 @@ export function TileGrid({
   const columnCount = isScrolling
     ? Math.max(Math.floor(width / minCellWidth), 1)
     : fittedColumnCount;
-  const cellSize = getCellSize(
-    { ...constraints, width, height: isScrolling ? Infinity : height },
-    columnCount,
-  );
+  const columnWidth = Math.floor(width / columnCount);
+  const cellSize = isScrolling
+    ? { width: columnWidth, height: Math.floor(columnWidth / constraints.aspectRatio) }
+    : getCellSize({ ...constraints, width, height }, columnCount);
 
   return (
     <ScrollView

@@ -40,7 +40,8 @@ export function ZoneButtons({
           ]}
         >
           <AppText
-            variant={isNarrow ? 'label' : 'bodyStrong'}
+            variant="bodyStrong"
+            size={isNarrow ? 12 : 15}
             numberOfLines={1}
             adjustsFontSizeToFit
             style={{ color: ZONE_COLORS[zone].text }}
