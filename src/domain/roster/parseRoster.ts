@@ -1,18 +1,25 @@
 import { getComparisonKey } from '../../utils/text';
 import { getUniqueNameByKeys } from './displayName';
-import { normalizeLine } from './paste/cells';
 import { quoteValue, type ParseFailure } from './paste/failure';
-import { parseFields, type StudentFields } from './paste/fields';
-import { isTableHeader, parseHeader, type Header } from './paste/header';
+import type { StudentFields } from './paste/fields';
+import { canFollowTitle, canReplaceHeader } from './paste/header';
 import { splitLines, type Line } from './paste/lines';
-import { detectListFormat, readListLine, type ListFormat } from './paste/listLine';
-import { readTableLine } from './paste/tableLine';
+import { detectListFormat } from './paste/listLine';
+import {
+  analyzeLine,
+  parseStudentLine,
+  type AnalyzedLine,
+  type ParserState,
+} from './paste/studentLine';
 import { MAX_STUDENTS_PER_CLASS } from './student';
 
 export const MAX_ROSTER_TEXT_LENGTH = 100_000;
 
-/** The first header and the list format are detected in this many lines. */
-const DETECTION_LINE_COUNT = 100;
+/** Parsing the rest of a whole school's list would delay each keystroke and import nothing. */
+const MAX_PARSED_LINE_COUNT = 200;
+
+const CLASS_FULL_ERROR = `No room in this class. A class can have up to ${MAX_STUDENTS_PER_CLASS} students.`;
+const LINE_COUNT_ERROR = `Only the first ${MAX_PARSED_LINE_COUNT} lines are read. Paste one class of up to ${MAX_STUDENTS_PER_CLASS} students.`;
 
 export interface ValidRosterRow extends StudentFields {
   lineNumber: number;
@@ -24,17 +31,10 @@ export type RosterRow = ValidRosterRow | FlaggedRosterRow;
 
 export interface RosterPreview {
   rows: RosterRow[];
-  /** The number of lines with content above the first header. They have no row. */
+  /** The number of title lines above the first header. They have no row. */
   skippedLineCount: number;
   /** The reason for refusing the whole text. `rows` is then empty. */
   error?: string;
-}
-
-interface ParserState {
-  header?: Header;
-  listFormat: ListFormat;
-  /** The comparison keys of the existing names and of the accepted rows. */
-  existingKeys: Set<string>;
 }
 
 export function isValidRow(row: RosterRow): row is ValidRosterRow {
@@ -54,64 +54,59 @@ export function getRosterPreview(text: string, existingNames: string[]): RosterP
     const error = `This list has more than ${limit} characters. Paste one class at a time.`;
     return { rows: [], skippedLineCount: 0, error };
   }
-  const lines = splitLines(text);
-  const headerIndex = getDetectionSample(lines).findIndex(lineText => parseHeader(lineText));
-  const skippedLineCount = Math.max(headerIndex, 0);
-  return { rows: parseLines(lines.slice(skippedLineCount), existingNames), skippedLineCount };
-}
-
-function getDetectionSample(lines: Line[]): string[] {
-  return lines.slice(0, DETECTION_LINE_COUNT).map(line => normalizeLine(line.text));
-}
-
-function parseLines(lines: Line[], existingNames: string[]): RosterRow[] {
+  const allLines = splitLines(text);
+  const lines = allLines.slice(0, MAX_PARSED_LINE_COUNT).map(analyzeLine);
   const state: ParserState = {
-    listFormat: detectListFormat(getDetectionSample(lines)),
+    listFormat: detectListFormat(lines.map(line => line.normalizedText)),
     existingKeys: new Set(existingNames.map(getComparisonKey)),
   };
-  const rows: RosterRow[] = [];
-  let studentCount = existingNames.length;
+  const headerIndex = lines.findIndex(({ header }) => header && canFollowTitle(header));
+  const startIndex = Math.max(headerIndex, 0);
 
-  for (const { lineNumber, text } of lines) {
-    // Parsing the rest of a whole school's list would delay each keystroke and import nothing.
-    if (studentCount >= MAX_STUDENTS_PER_CLASS && rows.length >= DETECTION_LINE_COUNT) {
-      rows.push({ lineNumber, text, error: getClassFullError(text) });
-      continue;
-    }
-    const normalizedText = normalizeLine(text);
+  const rowsAboveHeader = lines
+    .slice(0, startIndex)
+    .filter(line => 'age' in parseStudentLine(line, state))
+    .map(line => flagLine(line, getAboveHeaderError(line)));
+  const parsedRows = parseLines(lines.slice(startIndex), state, existingNames.length);
+  const unparsedRows = allLines
+    .slice(MAX_PARSED_LINE_COUNT)
+    .map(line => flagLine(line, LINE_COUNT_ERROR));
+  return {
+    rows: [...rowsAboveHeader, ...parsedRows, ...unparsedRows],
+    skippedLineCount: startIndex - rowsAboveHeader.length,
+  };
+}
+
+function parseLines(lines: AnalyzedLine[], state: ParserState, existingCount: number): RosterRow[] {
+  const rows: RosterRow[] = [];
+  let studentCount = existingCount;
+
+  for (const line of lines) {
     // Exports repeat the header on each page, and a second pasted table brings its own.
-    const header = parseHeader(normalizedText, state.header);
-    if (header) {
-      state.header = header;
+    if (line.header && (line === lines[0] || canReplaceHeader(line.header, state.header))) {
+      state.header = line.header;
       continue;
     }
-    const student = parseStudent(normalizedText, state);
+    const student = parseStudentLine(line, state);
     if ('error' in student) {
-      rows.push({ lineNumber, text, error: student.error });
+      rows.push(flagLine(line, student.error));
     } else if (studentCount >= MAX_STUDENTS_PER_CLASS) {
-      rows.push({ lineNumber, text, error: getClassFullError(student.displayName) });
+      rows.push(flagLine(line, CLASS_FULL_ERROR));
     } else {
       const displayName = getUniqueNameByKeys(student.displayName, state.existingKeys);
       state.existingKeys.add(getComparisonKey(displayName));
       studentCount += 1;
-      rows.push({ lineNumber, ...student, displayName });
+      rows.push({ lineNumber: line.lineNumber, ...student, displayName });
     }
   }
   return rows;
 }
 
-function parseStudent(text: string, state: ParserState): StudentFields | ParseFailure {
-  const fields = isTableHeader(state.header)
-    ? readTableLine(text, state.header)
-    : readListLine(text, state.listFormat);
-  if ('error' in fields) {
-    return fields;
-  }
-  return fields.name === ''
-    ? { error: `The name is missing in ${quoteValue(text.trim())}.` }
-    : parseFields(fields, state.existingKeys);
+function flagLine({ lineNumber, text }: Line, error: string): FlaggedRosterRow {
+  return { lineNumber, text, error };
 }
 
-function getClassFullError(value: string): string {
-  return `No room for ${quoteValue(value)}. A class can have up to ${MAX_STUDENTS_PER_CLASS} students.`;
+/** Sorting a spreadsheet together with its header row moves students above it. */
+function getAboveHeaderError({ normalizedText }: AnalyzedLine): string {
+  return `${quoteValue(normalizedText)} is above the header row. Move the header to the top.`;
 }

@@ -8,25 +8,6 @@ export type Separator = (typeof SEPARATORS)[number];
 
 const QUOTED_TEXT = /"[^"]*"/g;
 
-/** Word pastes its bullets as private-use characters, and its second-level bullet as "o". */
-const BULLET = /^(?:[•◦‣⁃∙·●○■□▪▫◆❖►➢➤→✓✔☐☑\uF000-\uF0FF]|[-–—*](?!\d)|o\t)\s*/;
-const LIST_NUMBER = /^(?:\(?\d{1,3} ?[-–.):]|#\d{1,3}\.?)(?!\d)\s*/;
-
-/** Normalizes the text between tabs, and converts smart quotes and full-width separators. */
-export function normalizeLine(text: string): string {
-  return text
-    .split('\t')
-    .map(normalizeText)
-    .join('\t')
-    .replace(/[“”„]/g, '"')
-    .replace(/[，、،]/g, ',')
-    .replace(/；/g, ';');
-}
-
-export function removeListMarker(text: string): string {
-  return text.replace(BULLET, '').replace(LIST_NUMBER, '');
-}
-
 export function detectSeparator(text: string): Separator {
   const unquotedText = text.replace(QUOTED_TEXT, '');
   return SEPARATORS.find(separator => unquotedText.includes(separator)) ?? ',';
@@ -40,5 +21,5 @@ export function splitCells(text: string, separator: Separator): string[] | Parse
   if (errors.length > 0) {
     return { error: `${quoteValue(text)} has a quotation mark that is missing or out of place.` };
   }
-  return (data[0] ?? []).map(normalizeText);
+  return (data[0] ?? []).map(cell => cell && normalizeText(cell));
 }

@@ -7,8 +7,8 @@ export interface Line {
 /** Word pastes a manual line break as a vertical tab. */
 const LINE_ENDS = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 
-/** Excludes a line's first cell: a stray quote there would merge the names that follow it. */
-const CLOSED_QUOTED_CELLS = /[\t;,](?:"[^"]*")+(?=[\t;,\n]|$)/g;
+/** Excludes a line's first cell and a ditto mark, whose quote would merge the following lines. */
+const CLOSED_QUOTED_CELLS = /[\t;,](?!"[\t;,\n])(?:"[^"]*")+(?=[\t;,\n]|$)/g;
 
 /** Marks a line break inside a cell. It cannot occur in text whose `LINE_ENDS` are replaced. */
 const CELL_LINE_BREAK = '\r';
@@ -16,10 +16,14 @@ const CELL_LINE_BREAK = '\r';
 /** An empty spreadsheet row still has separators, and sometimes quotes. */
 const CONTENT_CHARACTER = /[^\s;,"\p{Cc}\p{Cf}]/u;
 
+/** Excel's separator declaration, such as "sep=;". */
+const SEPARATOR_DECLARATION = /^\uFEFF?sep=.(?=\n)/;
+
 /** Returns the lines that have content. A quoted cell with line breaks stays in its first line. */
 export function splitLines(text: string): Line[] {
   const records = text
     .replace(LINE_ENDS, '\n')
+    .replace(SEPARATOR_DECLARATION, '')
     .replace(CLOSED_QUOTED_CELLS, cell => cell.replace(/\n/g, CELL_LINE_BREAK))
     .split('\n');
 

@@ -4,24 +4,47 @@ import { quoteValue, type ParseFailure } from './failure';
 
 const LETTER = /\p{L}/u;
 
+/** Any character but letters, digits, joiners and the punctuation of names in any script. */
+const INVALID_CHARACTER = /[^\p{L}\p{M}\p{Nd}\p{Pd}\p{Cf} .'‘’´`"()·・‧׳״་፡]/u;
+
+export const HEADING_CAUSE = 'looks like a heading or a total, not a student.';
+const SENTENCE_CAUSE = 'looks like part of a message, not a student.';
+
 /** Text that passes `studentSchema` and is still no name. The first match gives the cause. */
 const INVALID_NAME_RULES = [
   { pattern: /\S@\S/, cause: 'has an email address. Keep only the name.' },
-  { pattern: /\uFFFD/, cause: 'has a letter that was lost in copying. Type the name again.' },
+  {
+    // The replacement character, and UTF-8 that was decoded as Windows-1252.
+    pattern: /\uFFFD|[a-z]Ã|[ÂÃÄÅ][\u00A1-\u00BF]|â€/,
+    cause: 'has a letter that was damaged in copying. Type the name again.',
+  },
   { pattern: /^[^"]*"[^"]*$/, cause: 'has only one quotation mark. Remove it.' },
-  { pattern: /[;|]/, cause: 'has more than a name. Write it like “Ana Ruiz, 12”.' },
+  { pattern: /\|/, cause: 'has “|” between its columns. Write it like “Ana Ruiz, 12”.' },
   {
-    pattern: /\b(?:students|pupils|roster|class list|name\W+age)\b|^(?:total|average|teachers?)$/i,
-    cause: 'looks like a heading or a total, not a student.',
+    pattern: /(?:^| )(?:students|pupils|roster|class|school|report|attendance|education)(?: |$)/i,
+    cause: HEADING_CAUSE,
   },
   {
-    pattern: /^(?:class|period|grade|year|form|room|page|total|parent|teacher) (?:\d|name)/i,
-    cause: 'looks like a heading or a total, not a student.',
+    pattern: /\b(?:first|last|student|parent|guardian|teacher) name\b|\bname\W+(?:age|grade)\b/i,
+    cause: HEADING_CAUSE,
+  },
+  { pattern: /^(?:(?:grand )?total|average|teachers?|boys|girls)$/i, cause: HEADING_CAUSE },
+  {
+    pattern: /^(?:period|grade|year|form|room|team|group)(?: \d| [a-z]$|$)|^(?:page|total) \d/i,
+    cause: HEADING_CAUSE,
   },
   {
-    pattern: /^\d|\d[/.-]\d|(?:[(–—]| -|\baged?) ?\d|\d ?(?:years?|yrs?|yo)\b/i,
+    pattern: /^(?:hi|hello|dear|good morning|thank you|cheers)(?: |$)|\b(?:thanks|regards)\b/i,
+    cause: SENTENCE_CAUSE,
+  },
+  { pattern: / (?:is|are|by|for|from|of|with|you) /, cause: SENTENCE_CAUSE },
+  { pattern: / (?:and|[&/+•·]) |、/, cause: 'looks like two students. Put one on each line.' },
+  {
+    pattern: /^\d|\d[/.-]\d|(?:[(–—]| -|\baged?) ?\d| \d+\D/i,
     cause: 'has a number in the name. Put an age after a comma, like “Ana Ruiz, 12”.',
   },
+  { pattern: / [-–—] |\)$/, cause: 'has a note after the name. Keep only the name.' },
+  { pattern: /[-–—]$/, cause: 'ends in a dash. If the name goes on below, put it on one line.' },
   { pattern: /[:=]|^#|^(?:n\/a|null|none|tbd)$/i, cause: "doesn't look like a student's name." },
 ];
 
@@ -37,12 +60,18 @@ export function validateName(name: string): ParseFailure | undefined {
   if (!LETTER.test(name)) {
     return { error: `${quoteValue(name)} has no letters, so it can't be a name.` };
   }
+  const issue = studentSchema.shape.displayName.safeParse(name).error?.issues[0];
+  if (issue) {
+    return { error: `${quoteValue(name)} is too long. ${issue.message}.` };
+  }
   const rule = INVALID_NAME_RULES.find(({ pattern }) => pattern.test(name));
   if (rule) {
     return { error: `${quoteValue(name)} ${rule.cause}` };
   }
-  const issue = studentSchema.shape.displayName.safeParse(name).error?.issues[0];
-  return issue && { error: `${quoteValue(name)} is too long. ${issue.message}.` };
+  const [character] = INVALID_CHARACTER.exec(name) ?? [];
+  return character === undefined
+    ? undefined
+    : { error: `${quoteValue(name)} has “${character}”, which isn't part of a name.` };
 }
 
 /** Checks that `parts` can be one student's first and last name, in either order. */
@@ -52,7 +81,7 @@ export function validateNameParts(parts: string[]): ParseFailure | undefined {
   );
   if (invalidPart !== undefined) {
     const value = quoteValue(invalidPart);
-    return { error: `${value} isn't part of a name. Remove it, or add a header row.` };
+    return { error: `${value} isn't a name or an age. Remove it, or give it a column heading.` };
   }
   // A quoted or tab-separated part can itself be "Last, First".
   const names = parts.flatMap(splitAtCommas).filter(part => !isGenerationalSuffix(part));
