@@ -1,0 +1,58 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Sheet from 'lucide-react-native/icons/sheet';
+import { getPageSize } from '../../domain/reports/htmlPage';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useEntitlementStore, useNoticeStore, useServices } from '../../hooks/useStores';
+import type { CsvFile, PdfFile } from '../../services/reportExport/ReportExporter';
+import type { ButtonProps } from '../Button';
+
+type HtmlFile = Omit<PdfFile, 'pageSize'>;
+
+interface FileBuilders {
+  buildCsv(): CsvFile | Promise<CsvFile>;
+  buildPdf(): HtmlFile | Promise<HtmlFile>;
+}
+
+const FAILURE_MESSAGE = 'Export failed';
+
+/** The title bar actions "Export CSV" and "Export PDF". The PDF needs Pro. */
+export function useExportActions({ buildCsv, buildPdf }: FileBuilders): ButtonProps[] {
+  const { locale, reportExporter } = useServices();
+  const showToast = useNoticeStore(state => state.showToast);
+  const isPro = useEntitlementStore(state => state.isPro);
+  const csvExport = useAsyncAction(async () => {
+    await reportExporter.shareCsv(await buildCsv());
+  }, FAILURE_MESSAGE);
+  const pdfExport = useAsyncAction(async () => {
+    const pageSize = getPageSize(locale.countryCode);
+    await reportExporter.sharePdf({ ...(await buildPdf()), pageSize });
+  }, FAILURE_MESSAGE);
+
+  function handleExportPdf(): void {
+    if (isPro) {
+      pdfExport.runAction();
+    } else {
+      showToast('PDF export needs Pro');
+    }
+  }
+
+  // Each export disables the other, because only one share sheet can be open.
+  return [
+    {
+      label: 'Export CSV',
+      variant: 'secondary',
+      icon: Sheet,
+      isBusy: csvExport.isPending,
+      isDisabled: pdfExport.isPending,
+      onPress: csvExport.runAction,
+    },
+    {
+      label: 'Export PDF',
+      variant: 'secondary',
+      icon: FileText,
+      isBusy: pdfExport.isPending,
+      isDisabled: csvExport.isPending,
+      onPress: handleExportPdf,
+    },
+  ];
+}

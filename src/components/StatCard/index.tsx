@@ -1,0 +1,42 @@
+import type { JSX, ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useBreakpoints } from '../../hooks/useBreakpoints';
+import { SPACING } from '../../theme';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+
+interface StatCardProps {
+  value: string;
+  caption: string;
+  /** Gold on navy, for the main figure of a screen. */
+  isHighlighted?: boolean;
+  style?: StyleProp<ViewStyle>;
+  /** Shown below `caption`. */
+  children?: ReactNode;
+}
+
+/** A headline figure. Screen readers announce it and its caption together. */
+export function StatCard({
+  value,
+  caption,
+  isHighlighted = false,
+  style,
+  children,
+}: StatCardProps): JSX.Element {
+  const { isWide } = useBreakpoints();
+  return (
+    <Card accessible variant={isHighlighted ? 'panel' : 'card'} style={[styles.card, style]}>
+      <AppText variant={isWide ? 'display' : 'title'} color={isHighlighted ? 'accent' : 'text'}>
+        {value}
+      </AppText>
+      <AppText variant="caption" color={isHighlighted ? 'onPanel' : 'textSecondary'}>
+        {caption}
+      </AppText>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs },
+});

@@ -1,0 +1,13 @@
+import Papa from 'papaparse';
+
+/** Without it, Excel reads UTF-8 as the system's legacy encoding. */
+const BYTE_ORDER_MARK = '\uFEFF';
+const LINE_END = '\r\n';
+
+/**
+ * RFC 4180 text. A string that a spreadsheet would evaluate as a formula gets a leading apostrophe.
+ */
+export function formatCsv(rows: (string | number)[][]): string {
+  const text = Papa.unparse(rows, { escapeFormulae: true, newline: LINE_END });
+  return BYTE_ORDER_MARK + text + LINE_END;
+}
