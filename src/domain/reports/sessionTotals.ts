@@ -10,6 +10,20 @@ import {
 } from '../session/session';
 import { getMvpaTime, getZoneValue, mapZones } from '../zones';
 
+/** The guideline for PE: half of the lesson in MVPA. */
+export const MVPA_GUIDELINE_SHARE = 0.5;
+
+/** Below this coverage, the measured time does not represent the lesson. */
+export const MIN_VERDICT_COVERAGE = 0.8;
+
+export type Verdict = 'reached' | 'below' | 'insufficientData';
+
+export const VERDICT_LABELS: Record<Verdict, string> = {
+  reached: 'Reached 50%',
+  below: 'Below 50%',
+  insufficientData: 'Not enough data',
+};
+
 /** The class totals of an ended session, over its present students. History lists these. */
 export const sessionTotalsSchema = sessionRefSchema.extend({
   durationSeconds: z.number(),
@@ -52,4 +66,13 @@ export function getMvpaShare(
 export function getCoverage(totals: SessionTotals): number {
   const availableSeconds = totals.presentCount * totals.durationSeconds;
   return availableSeconds > 0 ? getSum(totals.secondsInZone) / availableSeconds : 0;
+}
+
+/** Compares a session with the guideline. Both limits are inclusive. */
+export function getVerdict(totals: SessionTotals): Verdict {
+  const mvpaShare = getMvpaShare(totals);
+  if (mvpaShare === null || getCoverage(totals) < MIN_VERDICT_COVERAGE) {
+    return 'insufficientData';
+  }
+  return mvpaShare >= MVPA_GUIDELINE_SHARE ? 'reached' : 'below';
 }
