@@ -13,8 +13,11 @@ export function useSchoolClass(classId: string): SchoolClass {
   return schoolClass;
 }
 
-/** The students of one class, in alphabetical order. */
-export function useRoster(classId: string): Student[] {
+/** The students of one class, in alphabetical order. An undefined `classId` has none. */
+export function useRoster(classId: string | undefined): Student[] {
   const students = useRosterStore(state => state.students);
-  return useMemo(() => getRoster(students, classId), [students, classId]);
+  return useMemo(
+    () => (classId === undefined ? [] : getRoster(students, classId)),
+    [students, classId],
+  );
 }
