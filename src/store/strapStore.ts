@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Student } from '../domain/roster/student';
+import { addAssignment } from '../domain/straps/assignments';
 import { applyDetections, type NearbyStrap } from '../domain/straps/detections';
 import {
-  addAssignment,
   strapAssignmentSchema,
   strapSchema,
   type Strap,

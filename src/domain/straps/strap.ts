@@ -1,12 +1,15 @@
 import * as z from 'zod';
+import { compareText } from '../../utils/text';
 import { createTextSchema } from '../fieldSchemas';
+
+export const strapLabelSchema = createTextSchema('Label', 20);
 
 export const strapSchema = z.object({
   /** The platform's device identifier. */
   id: z.string(),
   /** The advertised name. */
   name: z.string().optional(),
-  label: createTextSchema('Label', 20).optional(),
+  label: strapLabelSchema.optional(),
   lastSeenAt: z.iso.datetime().optional(),
 });
 export type Strap = z.infer<typeof strapSchema>;
@@ -29,14 +32,15 @@ export function findAssignedStrap(inventory: StrapInventory, studentId: string):
   return assignment && inventory.straps.find(strap => strap.id === assignment.strapId);
 }
 
-/** Replaces the student's previous strap, and takes the strap from anyone in `classmateIds`. */
-export function addAssignment(
-  assignments: StrapAssignment[],
-  added: StrapAssignment,
-  classmateIds: string[],
-): StrapAssignment[] {
-  const isReplaced = ({ strapId, studentId }: StrapAssignment): boolean =>
-    studentId === added.studentId ||
-    (strapId === added.strapId && classmateIds.includes(studentId));
-  return [...assignments.filter(assignment => !isReplaced(assignment)), added];
+/** Labelled straps by label, then the others by advertised name. */
+export function sortStraps(straps: Strap[]): Strap[] {
+  return [...straps].sort(
+    (left, right) =>
+      Number(hasLabel(right)) - Number(hasLabel(left)) ||
+      compareText(getStrapTitle(left), getStrapTitle(right)),
+  );
+}
+
+export function hasLabel(strap: Strap): boolean {
+  return strap.label !== undefined;
 }
