@@ -10,3 +10,18 @@ export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][
     items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 }
+
+/** Groups are in order of their first item, and keep the order of `items`. */
+export function groupItems<Item, Key>(
+  items: Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  items.forEach(item => {
+    const key = getKey(item);
+    const group = groups.get(key) ?? [];
+    group.push(item);
+    groups.set(key, group);
+  });
+  return groups;
+}

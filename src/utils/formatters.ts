@@ -16,6 +16,8 @@ export interface Formatters {
   formatDate(date: DateInput): string;
   /** "Thursday 7 January" */
   formatLongDate(date: DateInput): string;
+  /** "January 2027" */
+  formatMonth(date: DateInput): string;
   /** "10:05" */
   formatTime(date: DateInput): string;
   /** 100 seconds is "1.7". */
@@ -34,6 +36,7 @@ export function createFormatters(options: FormatOptions): Formatters {
     formatShortDate: createDateFormatter({ day: 'numeric', month: 'short' }),
     formatDate: createDateFormatter({ day: 'numeric', month: 'short', year: 'numeric' }),
     formatLongDate: createDateFormatter({ weekday: 'long', day: 'numeric', month: 'long' }),
+    formatMonth: createDateFormatter({ month: 'long', year: 'numeric' }),
     formatTime: createDateFormatter({ hour: 'numeric', minute: '2-digit', hourCycle }),
     formatMinutes: seconds => formatMinutes(seconds, options.decimalSeparator),
   };

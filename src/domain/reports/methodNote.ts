@@ -7,7 +7,10 @@ import {
 } from '../session/sample';
 import type { Session } from '../session/session';
 
-export type ZoneScheme = Pick<Session, 'thresholds' | 'mvpaFromZone'>;
+export interface ZoneScheme extends Pick<Session, 'thresholds' | 'mvpaFromZone'> {
+  /** Names the lessons that used the scheme, in a report with several schemes. */
+  scope?: string;
+}
 
 /** How a report's figures were measured. Both lists may contain duplicates. */
 export interface ReportMethod {
@@ -35,7 +38,8 @@ export function describeMethod({ zoneSchemes, sources }: ReportMethod): string {
   ].join(' ');
 }
 
-function describeZoneScheme({ thresholds, mvpaFromZone }: ZoneScheme): string {
+function describeZoneScheme({ thresholds, mvpaFromZone, scope }: ZoneScheme): string {
+  const prefix = scope === undefined ? '' : `${scope}: `;
   const [zone2, zone3, zone4, zone5] = thresholds;
-  return `Zones 2 to 5 start at ${zone2}%, ${zone3}%, ${zone4}% and ${zone5}% of maximum heart rate, with MVPA from zone ${mvpaFromZone}.`;
+  return `${prefix}Zones 2 to 5 start at ${zone2}%, ${zone3}%, ${zone4}% and ${zone5}% of maximum heart rate, with MVPA from zone ${mvpaFromZone}.`;
 }
