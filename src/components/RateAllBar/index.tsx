@@ -1,6 +1,7 @@
 import type { JSX } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { getObservableStudentIds, hasExpiringHold } from '../../domain/session/observation';
+import type { Zone } from '../../domain/zones';
 import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { useLiveClass, useLiveSession } from '../../hooks/useLiveSession';
 import { useSessionStore } from '../../hooks/useStores';
@@ -10,11 +11,13 @@ import { Button } from '../Button';
 import { ZoneButtons } from '../ZoneButtons';
 
 interface RateAllBarProps {
+  /** Called after a rating or a renewal is recorded. */
+  onRate?(): void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Rates every student without a recent strap reading in one tap. It shows no names. */
-export function RateAllBar({ style }: RateAllBarProps): JSX.Element {
+export function RateAllBar({ onRate, style }: RateAllBarProps): JSX.Element {
   const { isNarrow } = useBreakpoints();
   const { zoneNames } = useLiveClass();
   const observableCount = useLiveSession(session => getObservableStudentIds(session).length);
@@ -22,12 +25,22 @@ export function RateAllBar({ style }: RateAllBarProps): JSX.Element {
   const rateStudents = useSessionStore(state => state.rateStudents);
   const renewHolds = useSessionStore(state => state.renewHolds);
 
+  function handleRate(zone: Zone): void {
+    rateStudents(zone);
+    onRate?.();
+  }
+
+  function handleRenew(): void {
+    renewHolds();
+    onRate?.();
+  }
+
   return (
     <View style={[styles.bar, style]}>
       {/* The label and the button share one fixed width, so the zone buttons never move. */}
       <View style={isNarrow ? styles.narrowLabel : styles.label}>
         {offersRenewal ? (
-          <Button label="Still the same" variant="accent" isCompact onPress={renewHolds} />
+          <Button label="Still the same" variant="accent" isCompact onPress={handleRenew} />
         ) : (
           <AppText variant="captionStrong" maxFontSizeMultiplier={1.1}>
             {getLabel(observableCount)}
@@ -38,7 +51,7 @@ export function RateAllBar({ style }: RateAllBarProps): JSX.Element {
         zoneNames={zoneNames}
         actionLabel="Rate all"
         isDisabled={observableCount === 0}
-        onSelect={rateStudents}
+        onSelect={handleRate}
         style={styles.zoneButtons}
       />
     </View>

@@ -11,6 +11,8 @@ interface ZoneButtonsProps {
   /** Starts each accessibility label: "Rate all" gives "Rate all: zone 3, Steady". */
   actionLabel: string;
   onSelect(zone: Zone): void;
+  /** Shows each zone's number above its name, to match a signal given with fingers. */
+  showsNumbers?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -20,14 +22,16 @@ export function ZoneButtons({
   zoneNames,
   actionLabel,
   onSelect,
+  showsNumbers = false,
   isDisabled = false,
   style,
 }: ZoneButtonsProps): JSX.Element {
   const { colors } = useTheme();
   const { isNarrow } = useBreakpoints();
+  const isCompact = isNarrow || showsNumbers;
 
   return (
-    <View style={[styles.row, isNarrow && styles.narrowRow, style]}>
+    <View style={[styles.row, isCompact && styles.compactRow, style]}>
       {ZONES.map(zone => (
         <AppPressable
           key={zone}
@@ -39,9 +43,14 @@ export function ZoneButtons({
             { backgroundColor: ZONE_COLORS[zone].fill, borderColor: colors.tileBorder },
           ]}
         >
+          {showsNumbers && (
+            <AppText variant="title" style={{ color: ZONE_COLORS[zone].text }}>
+              {zone}
+            </AppText>
+          )}
           <AppText
             variant="bodyStrong"
-            size={isNarrow ? 12 : 15}
+            size={isCompact ? 12 : 15}
             numberOfLines={1}
             adjustsFontSizeToFit
             style={{ color: ZONE_COLORS[zone].text }}
@@ -56,7 +65,7 @@ export function ZoneButtons({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  narrowRow: { gap: SPACING.xs },
+  compactRow: { gap: SPACING.xs },
   button: {
     alignItems: 'center',
     borderRadius: RADII.md,
@@ -64,6 +73,6 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'center',
     minHeight: CONTROL_HEIGHT,
-    paddingHorizontal: 2,
+    padding: 2,
   },
 });
