@@ -1,6 +1,56 @@
 import type { JSX } from 'react';
-import { ScreenLayout } from '../components/ScreenLayout';
+import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScreenBackground } from '../components/ScreenBackground';
+import { GoalPanel } from '../components/WallBoard/GoalPanel';
+import { InitialsGrid } from '../components/WallBoard/InitialsGrid';
+import { LongPressArea } from '../components/WallBoard/LongPressArea';
+import { TeacherControlsDialog } from '../components/WallBoard/TeacherControlsDialog';
+import { useBackNavigationLock } from '../components/WallBoard/useBackNavigationLock';
+import { useWallBoardModel } from '../components/WallBoard/useWallBoardModel';
+import { ZoneMixCard } from '../components/WallBoard/ZoneMixCard';
+import { hasExpiringHold } from '../domain/session/observation';
+import { useBreakpoints } from '../hooks/useBreakpoints';
+import { useDialog } from '../hooks/useDialog';
+import { useLiveSession } from '../hooks/useLiveSession';
+import { SPACING } from '../theme';
 
+/** Students see this screen. It has no `ScreenFrame`, so no banner or toast can appear on it. */
 export function WallBoardScreen(): JSX.Element {
-  return <ScreenLayout title="Wall board">{null}</ScreenLayout>;
+  const { width, height } = useWindowDimensions();
+  const { screenMargin } = useBreakpoints();
+  const { openDialog } = useDialog();
+  const { mvpaMinutes, goalMinutes, zoneNames, slices, tiles } = useWallBoardModel();
+  const offersRenewal = useLiveSession(hasExpiringHold);
+  useBackNavigationLock();
+  const isLandscape = width > height;
+  const hasTiles = tiles.length > 0;
+
+  return (
+    <ScreenBackground>
+      <StatusBar hidden />
+      <LongPressArea
+        offersRenewal={offersRenewal}
+        onLongPress={() => openDialog(<TeacherControlsDialog />)}
+      >
+        <View style={[styles.board, { marginHorizontal: screenMargin }]}>
+          <GoalPanel mvpaMinutes={mvpaMinutes} goalMinutes={goalMinutes} />
+          <View style={[styles.panes, isLandscape && styles.landscapePanes]}>
+            <ZoneMixCard
+              slices={slices}
+              zoneNames={zoneNames}
+              isLarge={!hasTiles}
+              isHorizontal={hasTiles ? !isLandscape : isLandscape}
+            />
+            {hasTiles && <InitialsGrid tiles={tiles} zoneNames={zoneNames} />}
+          </View>
+        </View>
+      </LongPressArea>
+    </ScreenBackground>
+  );
 }
+
+const styles = StyleSheet.create({
+  board: { flex: 1, gap: SPACING.md, marginTop: SPACING.md },
+  panes: { flex: 1, gap: SPACING.md },
+  landscapePanes: { flexDirection: 'row' },
+});
