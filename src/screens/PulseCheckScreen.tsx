@@ -1,6 +1,92 @@
-import type { JSX } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import UserX from 'lucide-react-native/icons/user-x';
+import { useRef, type JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, type ButtonProps } from '../components/Button';
+import { useDiscardGuard } from '../components/DiscardDialog/useDiscardGuard';
+import { EmptyState } from '../components/EmptyState';
+import { CountdownPanel } from '../components/PulseCheck/CountdownPanel';
+import { EntryList } from '../components/PulseCheck/EntryList';
+import { EntryPad } from '../components/PulseCheck/EntryPad';
+import { usePulseForm } from '../components/PulseCheck/usePulseForm';
+import { usePulseLayout } from '../components/PulseCheck/usePulseLayout';
 import { ScreenLayout } from '../components/ScreenLayout';
+import { createPulseSamples, isBlankRow, isRejectedRow } from '../domain/session/pulseCheck';
+import { getSelectedRow } from '../domain/session/pulseForm';
+import { useBreakpoints } from '../hooks/useBreakpoints';
+import { useLiveSession } from '../hooks/useLiveSession';
+import { useNoticeStore, useSessionStore } from '../hooks/useStores';
+import { formatCount } from '../utils/format';
 
 export function PulseCheckScreen(): JSX.Element {
-  return <ScreenLayout title="Pulse Check">{null}</ScreenLayout>;
+  const navigation = useNavigation();
+  const { isShort } = useBreakpoints();
+  const { isSideBySide, spacing } = usePulseLayout();
+  const thresholds = useLiveSession(session => session.thresholds);
+  const addSamples = useSessionStore(state => state.addSamples);
+  const showToast = useNoticeStore(state => state.showToast);
+  const [form, dispatch] = usePulseForm();
+  const hasEntries = !form.rows.every(isBlankRow);
+  const leaveScreen = useDiscardGuard(hasEntries);
+  // A second tap on Save can arrive before the screen closes.
+  const isSaved = useRef(false);
+  const samples = createPulseSamples(form.rows, thresholds);
+
+  function handleSave(): void {
+    const rejectedRow = form.rows.find(isRejectedRow);
+    if (rejectedRow) {
+      dispatch({ type: 'selectRow', index: form.rows.indexOf(rejectedRow) });
+    } else if (!isSaved.current) {
+      isSaved.current = true;
+      addSamples(samples);
+      showToast(`Pulse Check saved for ${formatCount(samples.length, 'student')}`);
+      leaveScreen();
+    }
+  }
+
+  if (form.rows.length === 0) {
+    return (
+      <ScreenLayout title="Pulse Check" onBack={navigation.goBack}>
+        <EmptyState
+          icon={UserX}
+          title="Everyone is marked absent"
+          message="Go back and tap a student's tile to mark them present."
+        />
+      </ScreenLayout>
+    );
+  }
+
+  const saveAction: ButtonProps = {
+    label: 'Save',
+    icon: Check,
+    isDisabled: !hasEntries,
+    onPress: handleSave,
+  };
+  const gapStyle = { gap: spacing };
+  return (
+    <ScreenLayout
+      title="Pulse Check"
+      subtitle={`${samples.length} of ${form.rows.length} entered`}
+      actions={isShort ? [saveAction] : []}
+      onBack={navigation.goBack}
+    >
+      <View style={[styles.fill, isSideBySide && styles.sideBySide, gapStyle]}>
+        <View style={[styles.fill, gapStyle]}>
+          <CountdownPanel />
+          <EntryList form={form} dispatch={dispatch} />
+        </View>
+        <View style={[isSideBySide && styles.sidePane, gapStyle]}>
+          <EntryPad row={getSelectedRow(form)} dispatch={dispatch} />
+          {!isShort && <Button {...saveAction} />}
+        </View>
+      </View>
+    </ScreenLayout>
+  );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  sidePane: { maxWidth: '52%', width: 380 },
+});

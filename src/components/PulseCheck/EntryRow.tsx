@@ -1,0 +1,79 @@
+import { memo, type Dispatch, type JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getPulseResult, isRejectedRow, type PulseRow } from '../../domain/session/pulseCheck';
+import type { PulseFormAction } from '../../domain/session/pulseForm';
+import type { Thresholds, ZoneValues } from '../../domain/zones';
+import { RADII, SPACING, useTheme } from '../../theme';
+import { AppPressable } from '../AppPressable';
+import { AppText } from '../AppText';
+import { EntryBox } from './EntryBox';
+import { formatPulseResult } from './formatPulseResult';
+
+interface EntryRowProps {
+  row: PulseRow;
+  index: number;
+  isSelected: boolean;
+  thresholds: Thresholds;
+  zoneNames: ZoneValues<string>;
+  columnCount: number;
+  height: number;
+  dispatch: Dispatch<PulseFormAction>;
+}
+
+/** Memoized: a key press renders only the edited row and the newly selected one. */
+export const EntryRow = memo(function EntryRowView({
+  row,
+  index,
+  isSelected,
+  thresholds,
+  zoneNames,
+  columnCount,
+  height,
+  dispatch,
+}: EntryRowProps): JSX.Element {
+  const { colors } = useTheme();
+  const result = getPulseResult(row, thresholds);
+  const isRejected = isRejectedRow(row);
+  const detail = isRejected ? 'Check count' : result && formatPulseResult(result, zoneNames);
+  const colorStyle = isSelected
+    ? { backgroundColor: colors.accentSoft, borderColor: colors.primary }
+    : { borderColor: colors.card };
+
+  return (
+    <AppPressable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${row.displayName}, ${detail ?? 'not entered'}`}
+      onPress={() => dispatch({ type: 'selectRow', index })}
+      style={[styles.row, colorStyle, { height, width: `${100 / columnCount}%` }]}
+    >
+      <EntryBox row={row} result={result} size={40} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" numberOfLines={1}>
+          {row.displayName}
+        </AppText>
+        {detail !== null && (
+          <AppText
+            variant={isRejected ? 'captionStrong' : 'caption'}
+            color={isRejected ? 'danger' : 'textSecondary'}
+            numberOfLines={1}
+          >
+            {detail}
+          </AppText>
+        )}
+      </View>
+    </AppPressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    borderRadius: RADII.md,
+    borderWidth: 2,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+  },
+  text: { flex: 1 },
+});

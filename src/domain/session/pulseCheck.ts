@@ -1,0 +1,51 @@
+import { getZone, type Thresholds, type Zone } from '../zones';
+import type { SampleDraft } from './observation';
+
+export const PULSE_CHECK_SECONDS = 15;
+export const MAX_BEAT_COUNT = 60;
+const BPM_PER_BEAT = 60 / PULSE_CHECK_SECONDS;
+
+export type PulseEntry =
+  | { kind: 'blank' }
+  /** The counted beats as typed: one or two decimal digits. */
+  | { kind: 'count'; digits: string }
+  /** The zone that the student signalled with their fingers. */
+  | { kind: 'signal'; zone: Zone };
+
+export interface PulseRow {
+  studentId: string;
+  displayName: string;
+  maxHr: number;
+  entry: PulseEntry;
+}
+
+export type PulseResult = Pick<SampleDraft, 'zone' | 'bpm'>;
+
+export function isBlankRow({ entry }: PulseRow): boolean {
+  return entry.kind === 'blank';
+}
+
+export function isRejectedRow({ entry }: PulseRow): boolean {
+  return entry.kind === 'count' && Number(entry.digits) > MAX_BEAT_COUNT;
+}
+
+/** Null for a blank or rejected row. */
+export function getPulseResult(row: PulseRow, thresholds: Thresholds): PulseResult | null {
+  const { entry, maxHr } = row;
+  if (entry.kind === 'blank' || isRejectedRow(row)) {
+    return null;
+  }
+  if (entry.kind === 'signal') {
+    return { zone: entry.zone };
+  }
+  const bpm = Number(entry.digits) * BPM_PER_BEAT;
+  return { zone: getZone(bpm, maxHr, thresholds), bpm };
+}
+
+/** One sample per row that has a result. */
+export function createPulseSamples(rows: PulseRow[], thresholds: Thresholds): SampleDraft[] {
+  return rows.flatMap(row => {
+    const result = getPulseResult(row, thresholds);
+    return result ? [{ studentId: row.studentId, source: 'pulseCheck', ...result }] : [];
+  });
+}
