@@ -1,6 +1,89 @@
-import type { JSX } from 'react';
+import { useCallback, useState, type JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BluetoothBanner } from '../components/BluetoothBanner';
+import { RotationNotice } from '../components/RotationNotice';
 import { ScreenLayout } from '../components/ScreenLayout';
+import { SegmentedControl } from '../components/SegmentedControl';
+import { LessonNotice } from '../components/Straps/LessonNotice';
+import { StrapList } from '../components/Straps/StrapList';
+import { useRosterOrderAction } from '../components/Straps/useRosterOrderAction';
+import { useSelectedClass } from '../components/Straps/useSelectedClass';
+import { useStrapDiscovery } from '../components/Straps/useStrapDiscovery';
+import { WearerDialog } from '../components/Straps/WearerDialog';
+import { WearerPane } from '../components/Straps/WearerPane';
+import type { Strap } from '../domain/straps/strap';
+import { useBreakpoints } from '../hooks/useBreakpoints';
+import { useDialog } from '../hooks/useDialog';
+import { useStrapWearers } from '../hooks/useStrapWearers';
+import { SPACING } from '../theme';
 
 export function StrapsScreen(): JSX.Element {
-  return <ScreenLayout title="Straps">{null}</ScreenLayout>;
+  const { openDialog } = useDialog();
+  const { isNarrow, isShort } = useBreakpoints();
+  const { straps, statusText } = useStrapDiscovery();
+  const { classes, classId, selectClass } = useSelectedClass();
+  const { wearersByStrapId } = useStrapWearers(classId);
+  const rosterOrderAction = useRosterOrderAction(straps, classId);
+  const [selectedStrapId, setSelectedStrapId] = useState<string>();
+  const selectedStrap = straps.find(strap => strap.id === selectedStrapId);
+  const hasTwoPanes = !isNarrow && !isShort;
+
+  const handleSelectStrap = useCallback(
+    (strap: Strap) => {
+      setSelectedStrapId(strap.id);
+      if (!hasTwoPanes) {
+        openDialog(<WearerDialog strap={strap} classId={classId} />);
+      }
+    },
+    [classId, hasTwoPanes, openDialog],
+  );
+
+  const controls = (
+    <>
+      <BluetoothBanner />
+      {classId !== undefined && (
+        <SegmentedControl
+          accessibilityLabel="Class"
+          options={classes.map(({ id, name }) => ({ value: id, label: name }))}
+          selectedValue={classId}
+          onSelect={selectClass}
+          isScrollable
+        />
+      )}
+    </>
+  );
+  // These follow the list, so that one that appears during a scan moves no row.
+  const notices = (
+    <>
+      <LessonNotice />
+      <RotationNotice />
+    </>
+  );
+
+  // A short window has no height for fixed controls, so they scroll with the list.
+  return (
+    <ScreenLayout
+      title="Straps"
+      subtitle={statusText}
+      actions={classId === undefined ? [] : [rosterOrderAction]}
+    >
+      {!isShort && controls}
+      <View style={styles.panes}>
+        <StrapList
+          straps={straps}
+          wearersByStrapId={wearersByStrapId}
+          selectedStrapId={selectedStrapId}
+          onSelect={handleSelectStrap}
+          header={isShort ? controls : undefined}
+          footer={isShort ? notices : undefined}
+        />
+        {hasTwoPanes && <WearerPane strap={selectedStrap} classId={classId} />}
+      </View>
+      {!isShort && notices}
+    </ScreenLayout>
+  );
 }
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row', gap: SPACING.md },
+});

@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { NearbyStrap } from '../domain/straps/detections';
 import { NearbyStrapTracker } from '../domain/straps/NearbyStrapTracker';
+import { sortStraps, type Strap } from '../domain/straps/strap';
+import { updateStrapList } from '../domain/straps/strapList';
 import type {
   BluetoothState,
   HeartRateEvent,
@@ -25,7 +27,9 @@ export interface RadioState {
   isBatteryLowByStrap: Record<string, boolean>;
   /** Updated once a second during discovery. */
   nearbyStraps: NearbyStrap[];
-  /** Keeps `nearbyStraps` current until the returned function is called. */
+  /** The known straps, and every other strap that the current discovery has detected. */
+  listedStraps: Strap[];
+  /** Keeps both lists current until the returned function is called. */
   startDiscovery(): () => void;
   setLesson(lesson: LessonStraps | null): void;
   /** Detects a permission that was granted in the system's Settings. */
@@ -80,11 +84,29 @@ export function createRadioStore(
 
     function publishNearbyStraps(): void {
       const nearbyStraps = tracker.listStraps(Date.now());
-      strapStore.getState().recordDetections(nearbyStraps);
       if (discoveryCount > 0) {
-        set({ nearbyStraps });
+        const { straps } = strapStore.getState();
+        const listedStraps = updateStrapList(get().listedStraps, straps, nearbyStraps);
+        set({ nearbyStraps, listedStraps });
+      }
+      strapStore.getState().recordDetections(nearbyStraps);
+    }
+
+    function stopDiscovery(): void {
+      discoveryCount -= 1;
+      updateRadio();
+      if (discoveryCount === 0) {
+        set({ nearbyStraps: [], listedStraps: sortStraps(strapStore.getState().straps) });
       }
     }
+
+    strapStore.subscribe(({ straps }, previous) => {
+      // Forgetting a strap and re-linking it both remove an identifier.
+      const removedIds = new Set(previous.straps.map(strap => strap.id));
+      straps.forEach(strap => removedIds.delete(strap.id));
+      const remainingStraps = get().listedStraps.filter(strap => !removedIds.has(strap.id));
+      set({ listedStraps: updateStrapList(remainingStraps, straps, get().nearbyStraps) });
+    });
 
     return {
       isNeeded: false,
@@ -93,15 +115,13 @@ export function createRadioStore(
       rotationIntervalSeconds: null,
       isBatteryLowByStrap: {},
       nearbyStraps: [],
+      listedStraps: sortStraps(strapStore.getState().straps),
 
       startDiscovery() {
         discoveryCount += 1;
         updateRadio();
         publishNearbyStraps();
-        return () => {
-          discoveryCount -= 1;
-          updateRadio();
-        };
+        return stopDiscovery;
       },
 
       setLesson(newLesson) {

@@ -1,12 +1,13 @@
 import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Student } from '../domain/roster/student';
-import { addAssignment } from '../domain/straps/assignments';
+import { addAssignment, type StrapPair } from '../domain/straps/assignments';
 import { applyDetections, type NearbyStrap } from '../domain/straps/detections';
 import {
   strapAssignmentSchema,
   strapSchema,
   type Strap,
+  type StrapAssignment,
   type StrapInventory,
 } from '../domain/straps/strap';
 import type { Database } from '../services/storage/Database';
@@ -18,7 +19,13 @@ const ASSIGNMENTS_KEY = 'assignments';
 export interface StrapState extends StrapInventory {
   /** An undefined `label` removes the label. */
   labelStrap(strap: Strap, label: string | undefined): void;
+  /** Stores the `label` of each strap, in one write. */
+  labelStraps(labelledStraps: Strap[]): void;
   assignStrap(strap: Strap, student: Student): void;
+  /** Stores all `pairs` in one write. */
+  assignPairs(pairs: StrapPair[]): void;
+  /** Undoes `assignPairs`. An assignment that has changed since then stays. */
+  unassignPairs(pairs: StrapPair[]): void;
   unassignStudents(studentIds: string[]): void;
   /** Removes the strap and its assignments in every class. */
   forgetStrap(strapId: string): void;
@@ -43,32 +50,54 @@ export async function loadStrapStore(
     }
 
     /** A nearby strap is stored only once the teacher labels or assigns it. */
-    function getStrapsIncluding({ id, name }: Strap): Strap[] {
+    function getStrapsIncluding(includedStraps: Strap[]): Strap[] {
       const { straps } = get();
-      const isKnown = straps.some(strap => strap.id === id);
-      return isKnown ? straps : [...straps, { id, name, lastSeenAt: new Date().toISOString() }];
+      const lastSeenAt = new Date().toISOString();
+      const newStraps = includedStraps
+        .filter(({ id }) => !straps.some(strap => strap.id === id))
+        .map(({ id, name }) => ({ id, name, lastSeenAt }));
+      return [...straps, ...newStraps];
+    }
+
+    function addPair(
+      assignments: StrapAssignment[],
+      { strap, student }: StrapPair,
+    ): StrapAssignment[] {
+      const classmateIds = rosterStore
+        .getState()
+        .students.filter(other => other.classId === student.classId)
+        .map(classmate => classmate.id);
+      return addAssignment(assignments, { strapId: strap.id, studentId: student.id }, classmateIds);
     }
 
     return {
       straps: storedStraps,
       assignments: storedAssignments,
 
-      labelStrap(strap, label) {
-        const straps = getStrapsIncluding(strap).map(other =>
-          other.id === strap.id ? { ...other, label } : other,
-        );
+      labelStrap: (strap, label) => get().labelStraps([{ ...strap, label }]),
+
+      labelStraps(labelledStraps) {
+        const straps = getStrapsIncluding(labelledStraps).map(strap => {
+          const labelled = labelledStraps.find(({ id }) => id === strap.id);
+          return labelled ? { ...strap, label: labelled.label } : strap;
+        });
         saveInventory({ straps });
       },
 
-      assignStrap(strap, student) {
-        const classmateIds = rosterStore
-          .getState()
-          .students.filter(other => other.classId === student.classId)
-          .map(classmate => classmate.id);
-        const assignment = { strapId: strap.id, studentId: student.id };
+      assignStrap: (strap, student) => get().assignPairs([{ strap, student }]),
+
+      assignPairs(pairs) {
         saveInventory({
-          straps: getStrapsIncluding(strap),
-          assignments: addAssignment(get().assignments, assignment, classmateIds),
+          straps: getStrapsIncluding(pairs.map(pair => pair.strap)),
+          assignments: pairs.reduce(addPair, get().assignments),
+        });
+      },
+
+      unassignPairs(pairs) {
+        const isRemoved = ({ strapId, studentId }: StrapAssignment): boolean =>
+          pairs.some(({ strap, student }) => strap.id === strapId && student.id === studentId);
+        saveInventory({
+          assignments: get().assignments.filter(assignment => !isRemoved(assignment)),
         });
       },
 

@@ -1,5 +1,10 @@
 import type { Student } from '../roster/student';
-import type { StrapAssignment } from './strap';
+import type { Strap, StrapAssignment } from './strap';
+
+export interface StrapPair {
+  strap: Strap;
+  student: Student;
+}
 
 /** Replaces the student's previous strap, and takes the strap from anyone in `classmateIds`. */
 export function addAssignment(
@@ -26,4 +31,21 @@ export function getWearersByStrapId(
     }
   }
   return wearers;
+}
+
+/** Pairs the straps that nobody in `roster` wears with the students without one, both in order. */
+export function pairInRosterOrder(
+  straps: Strap[],
+  roster: Student[],
+  assignments: StrapAssignment[],
+): StrapPair[] {
+  const wearersByStrapId = getWearersByStrapId(assignments, roster);
+  const wearers = new Set(wearersByStrapId.values());
+  const freeStraps = straps.filter(strap => !wearersByStrapId.has(strap.id));
+  return roster
+    .filter(student => !wearers.has(student))
+    .flatMap((student, index) => {
+      const strap = freeStraps[index];
+      return strap ? [{ strap, student }] : [];
+    });
 }

@@ -13,7 +13,10 @@ export interface NearbyStrap extends Pick<Strap, 'id' | 'name'> {
   bpm?: number;
 }
 
-/** Re-links changed identifiers and updates `lastSeenAt`. Returns `inventory` if nothing changed. */
+/**
+ * Re-links changed identifiers, fills in missing names and updates `lastSeenAt`. Returns `inventory`
+ * if nothing changed.
+ */
 export function applyDetections(
   inventory: StrapInventory,
   nearbyStraps: NearbyStrap[],
@@ -23,7 +26,7 @@ export function applyDetections(
   const relinked = nearbyStraps
     .filter(strap => !knownIds.has(strap.id))
     .reduce((result, strap) => relinkStrap(result, strap, nearbyStraps), inventory);
-  return updateLastSeen(relinked, nearbyStraps, epochMs);
+  return refreshStraps(relinked, nearbyStraps, epochMs);
 }
 
 /** An identifier can change, for example with the battery. Only a unique serial number proves it. */
@@ -48,21 +51,27 @@ function relinkStrap(
   };
 }
 
-function updateLastSeen(
+function refreshStraps(
   inventory: StrapInventory,
   nearbyStraps: NearbyStrap[],
   epochMs: number,
 ): StrapInventory {
-  const nearbyIds = new Set(nearbyStraps.map(strap => strap.id));
-  const isOutdated = ({ id, lastSeenAt }: Strap): boolean =>
-    nearbyIds.has(id) &&
-    (lastSeenAt === undefined || epochMs - Date.parse(lastSeenAt) > LAST_SEEN_RESOLUTION_MS);
-  if (!inventory.straps.some(isOutdated)) {
-    return inventory;
-  }
-  const lastSeenAt = new Date(epochMs).toISOString();
-  return {
-    assignments: inventory.assignments,
-    straps: inventory.straps.map(strap => (isOutdated(strap) ? { ...strap, lastSeenAt } : strap)),
-  };
+  const nearbyById = new Map(nearbyStraps.map(strap => [strap.id, strap]));
+  const straps = inventory.straps.map(strap => {
+    const nearby = nearbyById.get(strap.id);
+    return nearby ? refreshStrap(strap, nearby, epochMs) : strap;
+  });
+  const isUnchanged = straps.every((strap, index) => strap === inventory.straps[index]);
+  return isUnchanged ? inventory : { straps, assignments: inventory.assignments };
+}
+
+/** A strap can be stored before any packet has carried its name. */
+function refreshStrap(strap: Strap, nearby: NearbyStrap, epochMs: number): Strap {
+  const name = strap.name ?? nearby.name;
+  const isRecent =
+    strap.lastSeenAt !== undefined &&
+    Math.abs(epochMs - Date.parse(strap.lastSeenAt)) <= LAST_SEEN_RESOLUTION_MS;
+  return isRecent && name === strap.name
+    ? strap
+    : { ...strap, name, lastSeenAt: new Date(epochMs).toISOString() };
 }

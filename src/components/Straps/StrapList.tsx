@@ -1,0 +1,61 @@
+import type { JSX } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import type { Student } from '../../domain/roster/student';
+import type { Strap } from '../../domain/straps/strap';
+import { SPACING } from '../../theme';
+import { Card } from '../Card';
+import { Divider } from '../Divider';
+import { LabelAllBar } from './LabelAllBar';
+import { NoStrapsState } from './NoStrapsState';
+import { StrapRow } from './StrapRow';
+
+interface StrapListProps {
+  straps: Strap[];
+  wearersByStrapId: Map<string, Student>;
+  selectedStrapId: string | undefined;
+  /** Needs a stable identity, or every row renders with the list. */
+  onSelect(strap: Strap): void;
+  /** `header` and `footer` scroll with the rows. */
+  header?: JSX.Element;
+  footer?: JSX.Element;
+}
+
+export function StrapList({
+  straps,
+  wearersByStrapId,
+  selectedStrapId,
+  onSelect,
+  header,
+  footer,
+}: StrapListProps): JSX.Element {
+  return (
+    <Card style={styles.card}>
+      <FlatList
+        data={straps}
+        keyExtractor={strap => strap.id}
+        renderItem={({ item: strap }) => (
+          <StrapRow
+            strap={strap}
+            wearerName={wearersByStrapId.get(strap.id)?.displayName}
+            isSelected={strap.id === selectedStrapId}
+            onPress={onSelect}
+          />
+        )}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={NoStrapsState}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.accessory}
+        ListFooterComponent={footer}
+        ListFooterComponentStyle={styles.accessory}
+        contentContainerStyle={styles.rows}
+      />
+      <LabelAllBar straps={straps} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 4, padding: 0 },
+  rows: { flexGrow: 1, padding: SPACING.sm },
+  accessory: { gap: SPACING.sm, padding: SPACING.sm },
+});

@@ -1,0 +1,24 @@
+import type { NearbyStrap } from './detections';
+import { hasLabel, sortStraps, type Strap } from './strap';
+
+/**
+ * Merges `knownStraps` and `nearbyStraps` into `listedStraps`. Labelled straps come first, by
+ * label. The others keep their order, stay when out of range, and new ones are appended, so that a
+ * scan moves no row. Unchanged straps keep their identity.
+ */
+export function updateStrapList(
+  listedStraps: Strap[],
+  knownStraps: Strap[],
+  nearbyStraps: NearbyStrap[],
+): Strap[] {
+  // Replacing a Map's value keeps the position of its key.
+  const strapsById = new Map(listedStraps.map(strap => [strap.id, strap]));
+  const newOrRenamedStraps = nearbyStraps
+    .filter(({ id, name }) => !strapsById.has(id) || strapsById.get(id)?.name !== name)
+    .map(({ id, name }) => ({ id, name }));
+  for (const strap of [...sortStraps(newOrRenamedStraps), ...knownStraps]) {
+    strapsById.set(strap.id, strap);
+  }
+  const straps = [...strapsById.values()];
+  return [...sortStraps(straps.filter(hasLabel)), ...straps.filter(strap => !hasLabel(strap))];
+}
