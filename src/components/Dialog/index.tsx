@@ -18,6 +18,8 @@ export interface DialogProps {
   /** Handles Android Back and a tap on the backdrop. By default they close the dialog. */
   onDismiss?(): void;
   isWide?: boolean;
+  /** Stays in view above `actions`, for the result of one of them. */
+  notice?: ReactNode;
   children?: ReactNode;
 }
 
@@ -29,6 +31,7 @@ export function Dialog({
   actions,
   onDismiss,
   isWide = false,
+  notice,
   children,
 }: DialogProps): JSX.Element {
   const { closeDialog } = useDialog();
@@ -54,6 +57,7 @@ export function Dialog({
         </View>
         {children}
       </ScrollView>
+      {notice && <View style={styles.notice}>{notice}</View>}
       <View style={styles.actions}>
         {actions.map(action => (
           <Button key={action.label} style={styles.action} {...action} />
@@ -69,6 +73,7 @@ const styles = StyleSheet.create({
   body: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.sm },
   header: { alignItems: 'center', gap: SPACING.sm },
   headerText: { alignSelf: 'stretch' },
+  notice: { paddingHorizontal: SPACING.lg },
   actions: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.md },
   action: { flex: 1, paddingHorizontal: SPACING.sm },
 });
