@@ -16,7 +16,7 @@ const TERM_WEEK_COUNT = 12;
 /** Stores two classes with straps and a term of lessons, through the app's own stores. */
 export async function storeSampleData(services: Services): Promise<void> {
   const stores = await loadAppStores(services);
-  await stores.entitlementStore.getState().purchasePro();
+  await stores.entitlementStore.getState().sendRequest('purchase');
   for (let index = 0; index < SAMPLE_STRAP_COUNT; index += 1) {
     const label = `Blue ${String(index + 1).padStart(2, '0')}`;
     stores.strapStore.getState().labelStrap(getSimulatedStrap(index), label);

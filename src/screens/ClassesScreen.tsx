@@ -6,15 +6,18 @@ import { Button } from '../components/Button';
 import { ClassGrid } from '../components/Classes/ClassGrid';
 import { ClassNameDialog } from '../components/Classes/ClassNameDialog';
 import { EmptyState } from '../components/EmptyState';
+import { PaywallDialog } from '../components/PaywallDialog';
 import { ScreenLayout } from '../components/ScreenLayout';
+import { canCreateClass } from '../domain/entitlement';
 import { useDialog } from '../hooks/useDialog';
 import { useFormatters } from '../hooks/useFormatters';
-import { useRosterStore } from '../hooks/useStores';
+import { useRosterStore, useStores } from '../hooks/useStores';
 
 export function ClassesScreen(): JSX.Element {
   const navigation = useNavigation();
   const { openDialog } = useDialog();
   const { formatLongDate } = useFormatters();
+  const { entitlementStore } = useStores();
   const classes = useRosterStore(state => state.classes);
   const addClass = useRosterStore(state => state.addClass);
   const hasClasses = classes.length > 0;
@@ -23,8 +26,17 @@ export function ClassesScreen(): JSX.Element {
     navigation.navigate('ClassDetail', { classId: addClass(name).id });
   }
 
+  function handleClassName(name: string): void {
+    // Read from the store, because the entitlement can change while the name dialog is open.
+    if (canCreateClass(classes.length, entitlementStore.getState().isPro)) {
+      createClass(name);
+    } else {
+      openDialog(<PaywallDialog reason="class" onUnlock={() => createClass(name)} />);
+    }
+  }
+
   function handleNewClass(): void {
-    openDialog(<ClassNameDialog onSubmit={createClass} />);
+    openDialog(<ClassNameDialog onSubmit={handleClassName} />);
   }
 
   return (

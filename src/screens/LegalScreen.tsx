@@ -1,6 +1,23 @@
 import type { JSX } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../components/Card';
+import { LEGAL_PAGES } from '../components/Legal/legalPages';
+import { LegalText } from '../components/Legal/LegalText';
 import { ScreenLayout } from '../components/ScreenLayout';
+import { SPACING } from '../theme';
+import type { RootScreenProps } from '../types/navigation';
 
-export function LegalScreen(): JSX.Element {
-  return <ScreenLayout title="Legal">{null}</ScreenLayout>;
+export function LegalScreen({ navigation, route }: RootScreenProps<'Legal'>): JSX.Element {
+  const { title, summary, sections } = LEGAL_PAGES[route.params.page];
+  return (
+    <ScreenLayout title={title} subtitle={summary} onBack={navigation.goBack} isScrollable>
+      <Card style={styles.card}>
+        <LegalText sections={sections} />
+      </Card>
+    </ScreenLayout>
+  );
 }
+
+const styles = StyleSheet.create({
+  card: { alignSelf: 'center', maxWidth: 800, padding: SPACING.lg, width: '100%' },
+});

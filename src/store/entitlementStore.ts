@@ -1,18 +1,23 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { entitlementSchema, type Entitlement } from '../domain/entitlement';
-import type { Billing } from '../services/billing/Billing';
+import { BillingError, type Billing, type BillingErrorCode } from '../services/billing/Billing';
 import type { Database } from '../services/storage/Database';
 
 const ENTITLEMENT_KEY = 'entitlement';
 
+export type BillingRequest = 'purchase' | 'restore';
+export type BillingResult = 'subscribed' | 'notSubscribed' | BillingErrorCode;
+
 export interface EntitlementState {
   isPro: boolean;
+  activeRequest: BillingRequest | null;
   /** Never rejects: the cached entitlement stands when the store is unreachable. */
   refreshEntitlement(): Promise<void>;
-  /** Resolves to the new `isPro`, or rejects with a `BillingError`. */
-  purchasePro(): Promise<boolean>;
-  /** Resolves to the new `isPro`, or rejects with a `BillingError`. */
-  restorePurchases(): Promise<boolean>;
+  /**
+   * Never rejects, and has no timeout, because the store's sheet may be open. A call during
+   * `activeRequest` sends nothing and resolves to `cancelled`.
+   */
+  sendRequest(request: BillingRequest): Promise<BillingResult>;
 }
 
 export async function loadEntitlementStore(
@@ -20,34 +25,57 @@ export async function loadEntitlementStore(
   billing: Billing,
 ): Promise<StoreApi<EntitlementState>> {
   const cached = await database.readValue(ENTITLEMENT_KEY, entitlementSchema);
-  let updateCount = 0;
+  // Responses can arrive out of order. A query is numbered when it starts, and a purchase or a
+  // restore when it completes, so that a slow query never overwrites a newer entitlement.
+  let lastSequenceNumber = 0;
+  let savedSequenceNumber = 0;
+
+  function createSequenceNumber(): number {
+    lastSequenceNumber += 1;
+    return lastSequenceNumber;
+  }
 
   return createStore<EntitlementState>((set, get) => {
-    function saveEntitlement(entitlement: Entitlement): boolean {
-      updateCount += 1;
+    function saveEntitlement(entitlement: Entitlement, sequenceNumber: number): void {
+      if (sequenceNumber < savedSequenceNumber) {
+        return;
+      }
+      savedSequenceNumber = sequenceNumber;
       // A missing key means Free, so a user who was never Pro needs no write.
       if (entitlement.isPro || get().isPro) {
         database.writeValue(ENTITLEMENT_KEY, entitlement);
         set({ isPro: entitlement.isPro });
       }
-      return entitlement.isPro;
     }
 
     return {
       isPro: cached?.isPro ?? false,
+      activeRequest: null,
 
       async refreshEntitlement() {
-        const initialUpdateCount = updateCount;
+        const sequenceNumber = createSequenceNumber();
         const entitlement = await billing.getEntitlement().catch(() => null);
-        // A purchase that completed during the query is newer than the query's result.
-        if (entitlement !== null && updateCount === initialUpdateCount) {
-          saveEntitlement(entitlement);
+        if (entitlement !== null) {
+          saveEntitlement(entitlement, sequenceNumber);
         }
       },
 
-      purchasePro: () => billing.purchasePro().then(saveEntitlement),
-
-      restorePurchases: () => billing.restore().then(saveEntitlement),
+      async sendRequest(request) {
+        if (get().activeRequest !== null) {
+          return 'cancelled';
+        }
+        set({ activeRequest: request });
+        try {
+          const entitlement =
+            request === 'purchase' ? await billing.purchasePro() : await billing.restore();
+          saveEntitlement(entitlement, createSequenceNumber());
+          return entitlement.isPro ? 'subscribed' : 'notSubscribed';
+        } catch (error) {
+          return error instanceof BillingError ? error.code : 'refused';
+        } finally {
+          set({ activeRequest: null });
+        }
+      },
     };
   });
 }

@@ -1,0 +1,32 @@
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../theme';
+import { AppText } from '../AppText';
+import type { LegalSection } from './legalPages';
+
+interface LegalTextProps {
+  sections: LegalSection[];
+}
+
+export function LegalText({ sections }: LegalTextProps): JSX.Element {
+  return (
+    <View style={styles.sections}>
+      {sections.map(({ heading, text }) => (
+        <View key={heading} style={styles.section}>
+          <AppText variant="heading" size={18} role="heading">
+            {heading}
+          </AppText>
+          <AppText color="textSecondary" selectable style={styles.paragraph}>
+            {text}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: SPACING.lg },
+  section: { gap: SPACING.xs },
+  paragraph: { lineHeight: 24 },
+});
