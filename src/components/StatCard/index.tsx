@@ -1,13 +1,12 @@
 import type { JSX, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { Stat } from '../../domain/reports/htmlPage';
 import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { SPACING } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 
-interface StatCardProps {
-  value: string;
-  caption: string;
+interface StatCardProps extends Stat {
   /** Gold on navy, for the main figure of a screen. */
   isHighlighted?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -19,6 +18,7 @@ interface StatCardProps {
 export function StatCard({
   value,
   caption,
+  note,
   isHighlighted = false,
   style,
   children,
@@ -32,6 +32,11 @@ export function StatCard({
       <AppText variant="caption" color={isHighlighted ? 'onPanel' : 'textSecondary'}>
         {caption}
       </AppText>
+      {note !== undefined && (
+        <AppText variant="captionStrong" color={isHighlighted ? 'onPanel' : 'text'}>
+          {note}
+        </AppText>
+      )}
       {children}
     </Card>
   );

@@ -13,6 +13,8 @@ export interface PageSize {
 export interface Stat {
   value: string;
   caption: string;
+  /** Interprets `value`, for example against a goal. */
+  note?: string;
 }
 
 interface HtmlPage {
@@ -67,8 +69,8 @@ export function renderHtmlPage({
 /** One row of headline figures. The first is on a navy panel. */
 export function renderStats(stats: Stat[]): string {
   const items = stats.map(
-    ({ value, caption }) =>
-      `<p class="stat"><strong>${escapeHtml(value)}</strong> ${escapeHtml(caption)}</p>`,
+    ({ value, caption, note = '' }) =>
+      `<p class="stat"><strong>${escapeHtml(value)}</strong> ${escapeHtml(caption)} <small>${escapeHtml(note)}</small></p>`,
   );
   return `<section class="stats">${items.join('')}</section>`;
 }

@@ -31,6 +31,7 @@ th:first-child, td:first-child { padding-left: 0; text-align: left; }
 .stat { background: ${COLORS.accentSoft}; border-radius: 8px; flex: 1; min-width: 0; padding: 8px 10px; }
 .stat + .stat { margin-left: 8px; }
 .stat strong { display: block; font-size: 20px; }
+.stat small { display: block; font-size: 10px; font-weight: bold; }
 .stat:first-child { background: ${COLORS.panel}; color: ${COLORS.onPanel}; }
 .stat:first-child strong { color: ${COLORS.accent}; }
 .legend span { margin-left: 10px; white-space: nowrap; }

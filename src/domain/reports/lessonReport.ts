@@ -1,0 +1,65 @@
+import { compareText } from '../../utils/text';
+import type { SchoolClass } from '../roster/schoolClass';
+import type { Student } from '../roster/student';
+import type { SessionRecording } from '../session/endSession';
+import type { Participant, Session, StudentSessionResult } from '../session/session';
+import { getMvpaTime, type ZoneValues } from '../zones';
+import { getLessonTimeline, type LessonTimeline } from './lessonTimeline';
+import { getSessionTotals, type SessionTotals } from './sessionTotals';
+
+export interface StudentRow extends StudentSessionResult, Pick<Participant, 'isAbsent' | 'maxHr'> {
+  displayName: string;
+  isRemoved: boolean;
+  mvpaSeconds: number;
+}
+
+/** Everything that the summary, the CSV and the PDF of an ended session show. */
+export interface LessonReport extends SessionRecording {
+  className: string;
+  zoneNames: ZoneValues<string>;
+  totals: SessionTotals;
+  timeline: LessonTimeline;
+  /** In alphabetical order, with removed students last. */
+  rows: StudentRow[];
+}
+
+export const REMOVED_STUDENT_NAME = 'Removed student';
+
+export function createLessonReport(
+  { session, samples }: SessionRecording,
+  schoolClass: SchoolClass,
+  students: Student[],
+): LessonReport {
+  return {
+    session,
+    samples,
+    className: schoolClass.name,
+    zoneNames: schoolClass.zoneNames,
+    totals: getSessionTotals(session),
+    timeline: getLessonTimeline({ session, samples }),
+    rows: getStudentRows(session, students).sort(compareRows),
+  };
+}
+
+function getStudentRows(session: Session, students: Student[]): StudentRow[] {
+  return session.participants.flatMap(({ studentId, isAbsent, maxHr }) => {
+    const student = students.find(({ id }) => id === studentId);
+    return session.results
+      .filter(result => result.studentId === studentId)
+      .map(result => ({
+        ...result,
+        isAbsent,
+        maxHr,
+        displayName: student?.displayName ?? REMOVED_STUDENT_NAME,
+        isRemoved: student === undefined,
+        mvpaSeconds: getMvpaTime(result.secondsInZone, session.mvpaFromZone),
+      }));
+  });
+}
+
+function compareRows(left: StudentRow, right: StudentRow): number {
+  return (
+    Number(left.isRemoved) - Number(right.isRemoved) ||
+    compareText(left.displayName, right.displayName)
+  );
+}
