@@ -1,0 +1,49 @@
+import { parseArgs } from 'node:util';
+import { createIntegerInputSchema } from '../../src/domain/fieldSchemas';
+import {
+  DEFAULT_SETTINGS,
+  maxHrSchema,
+  thresholdsSchema,
+  type Settings,
+} from '../../src/domain/settings';
+import type { Thresholds } from '../../src/domain/zones';
+
+interface ReplayOptions {
+  paths: string[];
+  settings: Settings;
+}
+
+const USAGE = 'npm run -s replay -- [--max-hr N] [--thresholds A,B,C,D] TRACE.csv...';
+
+export function parseOptions(args: string[]): ReplayOptions {
+  const { values, positionals: paths } = parseArgs({
+    args,
+    allowPositionals: true,
+    options: {
+      'max-hr': { type: 'string', default: String(DEFAULT_SETTINGS.defaultMaxHr) },
+      thresholds: { type: 'string', default: DEFAULT_SETTINGS.thresholds.join(',') },
+    },
+  });
+  const defaultMaxHr = parseMaxHr(values['max-hr']);
+  const thresholds = parseThresholds(values.thresholds);
+  if (paths.length === 0) {
+    throw new Error(`no trace file was given. Usage: ${USAGE}`);
+  }
+  return { paths, settings: { ...DEFAULT_SETTINGS, defaultMaxHr, thresholds } };
+}
+
+function parseMaxHr(text: string): number {
+  const result = createIntegerInputSchema(maxHrSchema).safeParse(text);
+  if (!result.success) {
+    throw new Error(`--max-hr "${text}": ${result.error.issues[0]?.message}`);
+  }
+  return result.data;
+}
+
+function parseThresholds(text: string): Thresholds {
+  const result = thresholdsSchema.safeParse(text.split(',').map(Number));
+  if (!result.success) {
+    throw new Error(`--thresholds "${text}": expected four increasing integers from 1 to 99`);
+  }
+  return result.data;
+}
