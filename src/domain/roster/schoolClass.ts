@@ -65,8 +65,18 @@ export function getPlannedMinutes(segments: Segment[]): number {
   return getSum(segments.map(segment => segment.minutes));
 }
 
+/** The planned minutes, or a typical lesson's for a class without a plan. */
+export function getLessonMinutes(segments: Segment[]): number {
+  return segments.length > 0 ? getPlannedMinutes(segments) : DEFAULT_LESSON_MINUTES;
+}
+
+/** No `lowEffort` alert is raised during such a segment. */
+export function isRestSegment(segment: Segment): boolean {
+  return getComparisonKey(segment.name) === 'rest';
+}
+
 /** The class total when every student spends half of the lesson in MVPA. */
 export function suggestGoalMinutes(studentCount: number, segments: Segment[]): number {
-  const lessonMinutes = segments.length > 0 ? getPlannedMinutes(segments) : DEFAULT_LESSON_MINUTES;
+  const lessonMinutes = getLessonMinutes(segments);
   return clampNumber(Math.round((studentCount * lessonMinutes) / 2), 1, MAX_GOAL_MINUTES);
 }

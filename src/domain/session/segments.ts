@@ -1,6 +1,5 @@
-import { getComparisonKey } from '../../utils/text';
 import { MINUTE_MS, SECOND_MS } from '../../utils/time';
-import type { Segment } from '../roster/schoolClass';
+import { isRestSegment, type Segment } from '../roster/schoolClass';
 import type { Session } from './session';
 
 type Timeline = Pick<Session, 'segments' | 'segmentStartsMs' | 'elapsedMs'>;
@@ -71,7 +70,7 @@ export function getSegmentRanges(timeline: Timeline): SegmentRange[] {
 /** The time between segments named "Rest", with adjacent segments merged. */
 export function getActivityRanges(timeline: Timeline): TimeRange[] {
   const restRanges = getSegmentRanges(timeline).filter(
-    ({ segment }) => segment !== undefined && getComparisonKey(segment.name) === 'rest',
+    ({ segment }) => segment !== undefined && isRestSegment(segment),
   );
   const startsMs = [0, ...restRanges.map(range => range.endMs)];
   return startsMs.map((startMs, index) => ({
