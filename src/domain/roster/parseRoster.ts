@@ -23,6 +23,8 @@ const LINE_COUNT_ERROR = `Only the first ${MAX_PARSED_LINE_COUNT} lines are read
 
 export interface ValidRosterRow extends StudentFields {
   lineNumber: number;
+  /** The pasted name, if it was taken and `displayName` therefore has a suffix. */
+  duplicateName?: string;
 }
 
 export interface FlaggedRosterRow extends Line, ParseFailure {}
@@ -96,7 +98,8 @@ function parseLines(lines: AnalyzedLine[], state: ParserState, existingCount: nu
       const displayName = getUniqueNameByKeys(student.displayName, state.existingKeys);
       state.existingKeys.add(getComparisonKey(displayName));
       studentCount += 1;
-      rows.push({ lineNumber: line.lineNumber, ...student, displayName });
+      const duplicateName = displayName === student.displayName ? undefined : student.displayName;
+      rows.push({ lineNumber: line.lineNumber, ...student, displayName, duplicateName });
     }
   }
   return rows;
