@@ -1,6 +1,96 @@
+import Copy from 'lucide-react-native/icons/copy';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import Plus from 'lucide-react-native/icons/plus';
 import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ButtonProps } from '../components/Button';
+import { Card } from '../components/Card';
+import { EmptyState } from '../components/EmptyState';
+import { CopyPlanDialog } from '../components/LessonPlan/CopyPlanDialog';
+import { PlanSummary } from '../components/LessonPlan/PlanSummary';
+import { SegmentDialog } from '../components/LessonPlan/SegmentDialog';
+import { SegmentList } from '../components/LessonPlan/SegmentList';
 import { ScreenLayout } from '../components/ScreenLayout';
+import type { SegmentDraft } from '../domain/roster/lessonPlan';
+import { MAX_SEGMENT_COUNT, type Segment } from '../domain/roster/schoolClass';
+import { useBreakpoints } from '../hooks/useBreakpoints';
+import { useDialog } from '../hooks/useDialog';
+import { useSchoolClass } from '../hooks/useRoster';
+import { useRosterStore } from '../hooks/useStores';
+import { SPACING } from '../theme';
+import type { RootScreenProps } from '../types/navigation';
+import { createId } from '../utils/createId';
 
-export function LessonPlanScreen(): JSX.Element {
-  return <ScreenLayout title="Lesson plan">{null}</ScreenLayout>;
+export function LessonPlanScreen({
+  navigation,
+  route,
+}: RootScreenProps<'LessonPlan'>): JSX.Element {
+  const { classId } = route.params;
+  const { openDialog } = useDialog();
+  const { isNarrow } = useBreakpoints();
+  const { name, segments } = useSchoolClass(classId);
+  const classes = useRosterStore(state => state.classes);
+  const updateClass = useRosterStore(state => state.updateClass);
+  const sourceClasses = classes.filter(other => other.id !== classId && other.segments.length > 0);
+
+  function saveSegments(updatedSegments: Segment[]): void {
+    updateClass(classId, { segments: updatedSegments });
+  }
+
+  function addSegment(draft: SegmentDraft): void {
+    saveSegments([...segments, { id: createId(), ...draft }]);
+  }
+
+  const copyAction: ButtonProps = {
+    label: 'Copy from a class',
+    icon: Copy,
+    variant: 'secondary',
+    onPress: () =>
+      openDialog(
+        <CopyPlanDialog
+          sourceClasses={sourceClasses}
+          replacesPlan={segments.length > 0}
+          onCopy={saveSegments}
+        />,
+      ),
+  };
+  const addAction: ButtonProps = {
+    label: 'Add segment',
+    icon: Plus,
+    isDisabled: segments.length >= MAX_SEGMENT_COUNT,
+    onPress: () => openDialog(<SegmentDialog onSubmit={addSegment} />),
+  };
+
+  return (
+    <ScreenLayout
+      title="Lesson plan"
+      subtitle={`${name} · Changes are saved as you go`}
+      onBack={navigation.goBack}
+      actions={sourceClasses.length > 0 ? [copyAction, addAction] : [addAction]}
+      isScrollable
+    >
+      <View style={[styles.panes, !isNarrow && styles.sideBySide]}>
+        <Card style={[styles.list, !isNarrow && styles.listPane]}>
+          {segments.length > 0 ? (
+            <SegmentList segments={segments} onChange={saveSegments} />
+          ) : (
+            <EmptyState
+              icon={ListOrdered}
+              title="No segments yet"
+              message="Add timed parts, such as Warm-up and Small games. Without them, a lesson runs until you end it."
+            />
+          )}
+        </Card>
+        <PlanSummary segments={segments} style={!isNarrow && styles.summaryPane} />
+      </View>
+    </ScreenLayout>
+  );
 }
+
+const styles = StyleSheet.create({
+  panes: { gap: SPACING.md },
+  sideBySide: { alignItems: 'flex-start', flexDirection: 'row' },
+  list: { paddingVertical: SPACING.sm },
+  listPane: { flex: 2 },
+  summaryPane: { flex: 1 },
+});

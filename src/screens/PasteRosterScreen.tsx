@@ -1,6 +1,55 @@
 import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDiscardGuard } from '../components/DiscardDialog/useDiscardGuard';
+import { PasteField } from '../components/PasteRoster/PasteField';
+import { PreviewCard } from '../components/PasteRoster/PreviewCard';
+import { useRosterImport } from '../components/PasteRoster/useRosterImport';
 import { ScreenLayout } from '../components/ScreenLayout';
+import { useBreakpoints } from '../hooks/useBreakpoints';
+import { useSchoolClass } from '../hooks/useRoster';
+import { SPACING } from '../theme';
+import type { RootScreenProps } from '../types/navigation';
+import { formatCount } from '../utils/format';
 
-export function PasteRosterScreen(): JSX.Element {
-  return <ScreenLayout title="Paste list">{null}</ScreenLayout>;
+export function PasteRosterScreen({
+  navigation,
+  route,
+}: RootScreenProps<'PasteRoster'>): JSX.Element {
+  const schoolClass = useSchoolClass(route.params.classId);
+  const { isNarrow } = useBreakpoints();
+  const { text, setText, preview, importValidRows } = useRosterImport(schoolClass.id);
+  const leaveScreen = useDiscardGuard(text.trim() !== '');
+  const validCount = preview.validRows.length;
+
+  function handleImport(): void {
+    importValidRows();
+    if (preview.flaggedRows.length === 0) {
+      leaveScreen();
+    }
+  }
+
+  return (
+    <ScreenLayout
+      title="Paste list"
+      subtitle={schoolClass.name}
+      onBack={navigation.goBack}
+      actions={[
+        {
+          label: validCount > 0 ? `Import ${formatCount(validCount, 'student')}` : 'Import',
+          isDisabled: validCount === 0,
+          onPress: handleImport,
+        },
+      ]}
+    >
+      <View style={[styles.panes, !isNarrow && styles.sideBySide]}>
+        <PasteField text={text} error={preview.error} onChangeText={setText} />
+        <PreviewCard preview={preview} />
+      </View>
+    </ScreenLayout>
+  );
 }
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, gap: SPACING.md },
+  sideBySide: { flexDirection: 'row' },
+});

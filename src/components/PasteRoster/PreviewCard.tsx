@@ -1,0 +1,70 @@
+import Check from 'lucide-react-native/icons/check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { JSX } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { SPACING } from '../../theme';
+import { formatCount } from '../../utils/format';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Card } from '../Card';
+import { Divider } from '../Divider';
+import { InlineNotice } from '../InlineNotice';
+import { PreviewRow } from './PreviewRow';
+import type { ImportPreview } from './useRosterImport';
+
+interface PreviewCardProps {
+  preview: ImportPreview;
+}
+
+/** Lists the flagged rows first, so that none is out of view in a long list. */
+export function PreviewCard({ preview }: PreviewCardProps): JSX.Element {
+  const { validRows, flaggedRows, skippedLineCount } = preview;
+
+  return (
+    <Card style={styles.card}>
+      <View aria-live="polite" style={styles.header}>
+        <View style={styles.counts}>
+          <AppText variant="heading" size={18} role="heading" style={styles.title}>
+            Preview
+          </AppText>
+          {validRows.length > 0 && (
+            <Badge label={`${validRows.length} ready`} icon={Check} tone="success" />
+          )}
+          {flaggedRows.length > 0 && (
+            <Badge label={`${flaggedRows.length} to fix`} icon={TriangleAlert} tone="danger" />
+          )}
+        </View>
+        {skippedLineCount > 0 && (
+          <InlineNotice
+            icon={Info}
+            text={`Skipped ${formatCount(skippedLineCount, 'line')} above the header row`}
+          />
+        )}
+      </View>
+      <FlatList
+        data={[...flaggedRows, ...validRows]}
+        keyExtractor={row => String(row.lineNumber)}
+        renderItem={({ item }) => <PreviewRow row={item} />}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <AppText color="textSecondary">
+            Each student appears here before you import. An age after a comma is optional. From a
+            spreadsheet, copy the header row too: only names and ages are read.
+          </AppText>
+        }
+        keyboardDismissMode="on-drag"
+        tabIndex={0}
+        contentContainerStyle={styles.rows}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, padding: 0 },
+  header: { gap: SPACING.sm, padding: SPACING.md, paddingBottom: SPACING.sm },
+  counts: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  title: { flexGrow: 1 },
+  rows: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.md },
+});

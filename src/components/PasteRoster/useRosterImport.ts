@@ -1,0 +1,64 @@
+import { useMemo, useRef, useState } from 'react';
+import {
+  getRosterPreview,
+  isValidRow,
+  type FlaggedRosterRow,
+  type RosterPreview,
+  type ValidRosterRow,
+} from '../../domain/roster/parseRoster';
+import { removeImportedLines } from '../../domain/roster/removeImportedLines';
+import type { Student } from '../../domain/roster/student';
+import { useRoster } from '../../hooks/useRoster';
+import { useNoticeStore, useRosterStore } from '../../hooks/useStores';
+import { formatCount } from '../../utils/format';
+
+export interface ImportPreview extends Omit<RosterPreview, 'rows'> {
+  validRows: ValidRosterRow[];
+  flaggedRows: FlaggedRosterRow[];
+}
+
+interface RosterImport {
+  text: string;
+  setText(text: string): void;
+  preview: ImportPreview;
+  /** Adds the valid rows to the class, and leaves the flagged lines in `text`. */
+  importValidRows(): void;
+}
+
+export function useRosterImport(classId: string): RosterImport {
+  const roster = useRoster(classId);
+  const addStudents = useRosterStore(state => state.addStudents);
+  const showToast = useNoticeStore(state => state.showToast);
+  const [text, setText] = useState('');
+  const preview = useMemo(() => getImportPreview(text, roster), [text, roster]);
+  // `preview` changes only with the next render, which a second tap can precede.
+  const importedPreview = useRef<ImportPreview>(null);
+
+  function importValidRows(): void {
+    if (importedPreview.current !== preview) {
+      importedPreview.current = preview;
+      addStudents(classId, preview.validRows);
+      setText(removeImportedLines(text, preview.validRows));
+      showToast(describeImport(preview));
+    }
+  }
+
+  return { text, setText, preview, importValidRows };
+}
+
+function getImportPreview(text: string, roster: Student[]): ImportPreview {
+  const existingNames = roster.map(student => student.displayName);
+  const { rows, ...summary } = getRosterPreview(text, existingNames);
+  return {
+    ...summary,
+    validRows: rows.filter(isValidRow),
+    flaggedRows: rows.filter(row => 'error' in row),
+  };
+}
+
+function describeImport({ validRows, flaggedRows }: ImportPreview): string {
+  const added = `Added ${formatCount(validRows.length, 'student')}`;
+  return flaggedRows.length === 0
+    ? added
+    : `${added}. ${formatCount(flaggedRows.length, 'line')} left to fix.`;
+}
