@@ -1,0 +1,88 @@
+import { fromByteArray } from 'base64-js';
+import { UUIDS, type Advertisement } from '../../../src/services/heartRate/BleClient';
+import { SECOND_MS } from '../../../src/utils/time';
+
+/** A test changes a strap's behaviour by assigning to its fields at any time. */
+export interface FakeStrap {
+  readonly id: string;
+  name: string | null;
+  bpm: number;
+  rssi: number;
+  /** Null when the strap does not support contact detection. */
+  hasContact: boolean | null;
+  /** Null when the strap has no battery service. */
+  batteryPercent: number | null;
+  /** Adds Polar's heart-rate block to each advertisement. */
+  isBroadcasting: boolean;
+  isInRange: boolean;
+  /** False makes every connection attempt hang, although the strap advertises. */
+  isConnectable: boolean;
+  /** False suppresses notifications, although the link stays open. */
+  isNotifying: boolean;
+  serviceUuids: string[];
+}
+
+export type StrapOverrides = Partial<Omit<FakeStrap, 'id'>>;
+
+export const POLAR_BROADCAST: StrapOverrides = {
+  name: 'Polar H10 A1B2C3D4',
+  isBroadcasting: true,
+  serviceUuids: [UUIDS.heartRateService, UUIDS.polarService],
+};
+
+export function createStrap(id: string, overrides: StrapOverrides = {}): FakeStrap {
+  return {
+    id,
+    name: `HRM ${id}`,
+    bpm: 150,
+    rssi: -60,
+    hasContact: null,
+    batteryPercent: 90,
+    isBroadcasting: false,
+    isInRange: true,
+    isConnectable: true,
+    isNotifying: true,
+    serviceUuids: [UUIDS.heartRateService],
+    ...overrides,
+  };
+}
+
+/** The ids are `idPrefix-0`, `idPrefix-1` and so on. */
+export function createStraps(
+  idPrefix: string,
+  strapCount: number,
+  overrides: StrapOverrides = {},
+): FakeStrap[] {
+  return Array.from({ length: strapCount }, (_, index) =>
+    createStrap(`${idPrefix}-${index}`, overrides),
+  );
+}
+
+export function createAdvertisement(strap: FakeStrap, now: number): Advertisement {
+  return {
+    id: strap.id,
+    name: strap.name,
+    localName: strap.name,
+    rssi: strap.rssi,
+    serviceUUIDs: strap.serviceUuids,
+    manufacturerData: strap.isBroadcasting ? encodePolarBroadcast(strap, now) : null,
+  };
+}
+
+export function encodeMeasurement({ bpm, hasContact }: FakeStrap): string {
+  if (hasContact === null) {
+    return encodeBytes([0b000, bpm]);
+  }
+  return encodeBytes([hasContact ? 0b110 : 0b100, bpm]);
+}
+
+export function encodeBytes(bytes: number[]): string {
+  return fromByteArray(Uint8Array.from(bytes));
+}
+
+/** The frame counter advances once a second. */
+function encodePolarBroadcast({ bpm, batteryPercent }: FakeStrap, now: number): string {
+  const frameCounter = Math.floor(now / SECOND_MS) % 8;
+  const isBatteryOk = batteryPercent === null || batteryPercent > 10;
+  return encodeBytes([0x6b, 0x00, frameCounter * 4 + (isBatteryOk ? 1 : 0), 0x00, bpm, bpm]);
+}
