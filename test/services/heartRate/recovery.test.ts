@@ -1,0 +1,139 @@
+import { createStrap, createStraps, POLAR_BROADCAST } from '../../fakes/bluetooth/fakeStrap';
+import { advanceSeconds, createRadio, getStrapIds, runLesson } from './radioHarness';
+
+describe.each([
+  { adapterState: 'PoweredOff', expectedState: 'off' },
+  { adapterState: 'Unauthorized', expectedState: 'unauthorized' },
+] as const)('adapter state $adapterState, then PoweredOn', ({ adapterState, expectedState }) => {
+  async function runInterruptedLesson(strapCount: number) {
+    const radio = await runLesson(createStraps('strap', strapCount), 10);
+    radio.manager.setAdapterState(adapterState);
+    await advanceSeconds(5);
+    radio.manager.setAdapterState('PoweredOn');
+    await advanceSeconds(10);
+    return radio;
+  }
+
+  test('reports each state', async () => {
+    const { getEvents } = await runInterruptedLesson(1);
+
+    expect(getEvents('bluetoothState').map(({ state }) => state)).toEqual([
+      'on',
+      expectedState,
+      'on',
+    ]);
+  });
+
+  test('restores every persistent connection', async () => {
+    const { manager } = await runInterruptedLesson(6);
+
+    expect(manager.getConnectedIds()).toHaveLength(6);
+  });
+
+  test('resumes rotation', async () => {
+    const { collectReadIds } = await runInterruptedLesson(12);
+
+    expect(await collectReadIds(10)).toHaveLength(12);
+  });
+});
+
+describe.each([
+  { errorName: 'BluetoothUnauthorized', expectedState: 'unauthorized' },
+  { errorName: 'LocationServicesDisabled', expectedState: 'locationOff' },
+] as const)('scan error $errorName that clears later', ({ errorName, expectedState }) => {
+  async function runDelayedLesson() {
+    const radio = createRadio([createStrap('a')]);
+    radio.manager.scanErrorName = errorName;
+    radio.setLesson(['a']);
+    await advanceSeconds(25);
+    radio.manager.scanErrorName = null;
+    await advanceSeconds(10);
+    return radio;
+  }
+
+  test('reports each state once', async () => {
+    const { getEvents } = await runDelayedLesson();
+
+    expect(getEvents('bluetoothState').map(({ state }) => state)).toEqual([
+      'on',
+      expectedState,
+      'on',
+    ]);
+  });
+
+  test('reads the strap', async () => {
+    const { collectReadIds } = await runDelayedLesson();
+
+    expect(await collectReadIds(1)).toEqual(['a']);
+  });
+});
+
+test('reads a strap that comes into range during the lesson', async () => {
+  const strap = createStrap('a', { isInRange: false });
+  const { collectReadIds } = await runLesson([strap], 60);
+
+  strap.isInRange = true;
+
+  expect(await collectReadIds(5)).toEqual(['a']);
+});
+
+test('reads a strap whose identifier changed once the target names it', async () => {
+  const strap = createStrap('old');
+  const { manager, setLesson, collectReadIds } = await runLesson([strap], 10);
+
+  strap.isInRange = false;
+  manager.addStrap(createStrap('new'));
+  setLesson(['new']);
+
+  expect(await collectReadIds(5)).toEqual(['new']);
+});
+
+describe('in the background, without timers', () => {
+  test('broadcasts are read through a filtered scan', async () => {
+    const { manager, collectReadIds } = await runLesson([createStrap('a', POLAR_BROADCAST)], 5);
+
+    manager.appState.setState('background');
+
+    expect(await collectReadIds(3)).toEqual(['a']);
+  });
+
+  test('rotation continues', async () => {
+    const straps = createStraps('strap', 10);
+    const { manager, collectReadIds } = await runLesson(straps, 5);
+
+    manager.appState.setState('background');
+    await advanceSeconds(20);
+
+    expect(await collectReadIds(15)).toEqual(getStrapIds(straps));
+  });
+
+  test('a dropped connection is restored', async () => {
+    const { manager, collectReadIds } = await runLesson([createStrap('a')], 5);
+
+    manager.appState.setState('background');
+    manager.dropLink('a');
+
+    expect(await collectReadIds(11)).toEqual(['a']);
+  });
+
+  test('discovery releases the radio', async () => {
+    const { manager, source } = createRadio([createStrap('a')]);
+    source.setTarget({ mode: 'discovery' });
+    await advanceSeconds(5);
+
+    manager.appState.setState('background');
+    await advanceSeconds(1);
+
+    expect(manager.getRunningScans()).toEqual([]);
+    expect(manager.getConnectedIds()).toEqual([]);
+  });
+});
+
+test('the scan is unfiltered again in the foreground', async () => {
+  const { manager } = await runLesson([], 1);
+
+  manager.appState.setState('background');
+  manager.appState.setState('active');
+
+  expect(manager.getRunningScans()).toMatchObject([{ serviceUuids: null }]);
+});

@@ -1,0 +1,107 @@
+import { createStrap, createStraps } from '../../fakes/bluetooth/fakeStrap';
+import { advanceSeconds, getStrapIds, runLesson } from './radioHarness';
+
+test('reads every strap when the straps exceed the limit', async () => {
+  const straps = createStraps('strap', 12);
+  const { collectReadIds } = await runLesson(straps, 15, { connectFailurePercent: 5 });
+
+  expect(await collectReadIds(15)).toEqual(getStrapIds(straps));
+});
+
+test('reports no rotation while the straps fit', async () => {
+  const { getEvents } = await runLesson(createStraps('strap', 6), 30);
+
+  expect(getEvents('rotation')).toEqual([]);
+});
+
+test('reports an interval within 2 s of the mean time between turns', async () => {
+  const { manager, getEvents } = await runLesson(createStraps('strap', 20), 60);
+
+  const meanIntervalSeconds = (60 * 20) / manager.attempts.length;
+  const reportedSeconds = getEvents('rotation').pop()?.intervalSeconds ?? NaN;
+
+  expect(Math.abs(reportedSeconds - meanIntervalSeconds)).toBeLessThanOrEqual(2);
+});
+
+test('reports the end of rotation when the straps fit again', async () => {
+  const { getEvents, setLesson } = await runLesson(createStraps('strap', 8), 10);
+
+  setLesson(['strap-0']);
+  await advanceSeconds(11);
+
+  expect(getEvents('rotation').pop()).toEqual({ type: 'rotation', intervalSeconds: null });
+});
+
+test('starts no attempt to an absent strap', async () => {
+  const { manager } = await runLesson([createStrap('a', { isInRange: false })], 30);
+
+  expect(manager.attempts).toEqual([]);
+});
+
+test.each([{ isInRange: false }, { bpm: 0 }, { isConnectable: false }, { isNotifying: false }])(
+  'six straps with %j do not starve the others',
+  async overrides => {
+    const workingStraps = createStraps('working', 8);
+    const { collectReadIds } = await runLesson(
+      [...createStraps('faulty', 6, overrides), ...workingStraps],
+      70,
+    );
+
+    expect(await collectReadIds(30)).toEqual(getStrapIds(workingStraps));
+  },
+);
+
+test('working straps do not starve a strap that recovers', async () => {
+  const strap = createStrap('a', { bpm: 0 });
+  const { collectReadIds } = await runLesson([strap, ...createStraps('working', 10)], 60);
+
+  strap.bpm = 120;
+
+  expect(await collectReadIds(45)).toContain('a');
+});
+
+describe('connection limit', () => {
+  test.each([4, 10])('reads %i straps on a tablet with an unknown limit of 3', async strapCount => {
+    const straps = createStraps('strap', strapCount);
+    const { collectReadIds } = await runLesson(straps, 40, { connectionLimit: 3 });
+
+    expect(await collectReadIds(15)).toEqual(getStrapIds(straps));
+  });
+
+  test.each([
+    { sessionId: 'session-1', expectedRotation: true },
+    { sessionId: 'session-2', expectedRotation: false },
+  ])('is reset only by a new session: $sessionId', async ({ sessionId, expectedRotation }) => {
+    const straps = createStraps('strap', 6);
+    const { manager, getEvents, setLesson } = await runLesson(straps, 30, { connectionLimit: 3 });
+
+    manager.connectionLimit = 6;
+    setLesson(getStrapIds(straps), sessionId);
+    await advanceSeconds(20);
+
+    expect(getEvents('rotation').pop()?.intervalSeconds !== null).toBe(expectedRotation);
+  });
+
+  test('is not lowered by a strap that leaves range during its attempts', async () => {
+    const strap = createStrap('a', { isInRange: false, isConnectable: false });
+    const { getEvents } = await runLesson([strap, ...createStraps('working', 5)], 10);
+
+    for (let index = 0; index < 4; index++) {
+      strap.isInRange = true;
+      await advanceSeconds(1);
+      strap.isInRange = false;
+      await advanceSeconds(10);
+    }
+
+    expect(getEvents('rotation')).toEqual([]);
+  });
+
+  test('is restored when one faulty strap caused the timeouts', async () => {
+    const workingStraps = createStraps('working', 5);
+    const faultyStrap = createStrap('faulty', { isConnectable: false });
+
+    const { manager } = await runLesson([faultyStrap, ...workingStraps], 90);
+
+    expect(manager.getConnectedIds()).toEqual(getStrapIds(workingStraps));
+  });
+});

@@ -1,0 +1,70 @@
+import { createStrap } from '../../fakes/bluetooth/fakeStrap';
+import { advanceSeconds, createRadio, runLesson } from './radioHarness';
+
+test('scans unfiltered, with duplicates and low latency', async () => {
+  const { manager } = await runLesson([], 1);
+
+  expect(manager.getRunningScans()).toMatchObject([
+    { serviceUuids: null, options: { allowDuplicates: true, scanMode: 2 } },
+  ]);
+});
+
+test('reports the name and RSSI of a strap that is not in the lesson', async () => {
+  const { getEvents, setLesson } = createRadio([createStrap('a', { name: 'TICKR 1', rssi: -71 })]);
+
+  setLesson([]);
+  await advanceSeconds(1);
+
+  expect(getEvents('detection')).toEqual([
+    { type: 'detection', strapId: 'a', name: 'TICKR 1', rssi: -71 },
+  ]);
+});
+
+test('keeps the name when later packets omit it', async () => {
+  const strap = createStrap('a', { name: 'TICKR 1', isConnectable: false });
+  const { getEvents } = await runLesson([strap], 2);
+
+  strap.name = null;
+  await advanceSeconds(5);
+
+  expect(getEvents('detection').pop()?.name).toBe('TICKR 1');
+});
+
+test('ignores a device without the heart-rate service', async () => {
+  const { getEvents } = await runLesson([createStrap('speaker', { serviceUuids: [] })], 5);
+
+  expect(getEvents('detection')).toEqual([]);
+});
+
+test('replaces the scan every 4 minutes', async () => {
+  const { manager } = await runLesson([], 500);
+
+  expect(manager.scans).toMatchObject([
+    { startedAt: 0, isRunning: false },
+    { startedAt: 240_000, isRunning: false },
+    { startedAt: 480_000, isRunning: true },
+  ]);
+});
+
+test('defers a fifth scan start until 30 s after the first', async () => {
+  const { manager, source } = createRadio([]);
+
+  for (let index = 0; index < 10; index++) {
+    source.setTarget({ mode: 'idle' });
+    source.setTarget({ mode: 'discovery' });
+    await advanceSeconds(1);
+  }
+  await advanceSeconds(30);
+
+  expect(manager.scans.map(scan => scan.startedAt)).toEqual([0, 1_000, 2_000, 3_000, 30_000]);
+});
+
+test('retries a failed scan every 10 s', async () => {
+  const { manager, setLesson } = createRadio([]);
+  manager.scanErrorName = 'ScanStartFailed';
+
+  setLesson([]);
+  await advanceSeconds(25);
+
+  expect(manager.scans.map(scan => scan.startedAt)).toEqual([0, 10_000, 20_000]);
+});

@@ -1,0 +1,99 @@
+import { createStrap, createStraps } from '../../fakes/bluetooth/fakeStrap';
+import { FakeBleError } from '../../fakes/bluetooth/radioModel';
+import { advanceSeconds, createRadio, runLesson } from './radioHarness';
+
+test('discovery reads every strap in range', async () => {
+  const { source, collectReadIds } = createRadio([createStrap('a'), createStrap('b')]);
+
+  source.setTarget({ mode: 'discovery' });
+
+  expect(await collectReadIds(10)).toEqual(['a', 'b']);
+});
+
+test('a lesson connects only to its own straps', async () => {
+  const { manager, setLesson } = createRadio([createStrap('a'), createStrap('b')]);
+
+  setLesson(['b']);
+  await advanceSeconds(10);
+
+  expect(manager.attempts).toMatchObject([{ strapId: 'b' }]);
+});
+
+test('a strap that leaves the lesson is disconnected', async () => {
+  const { manager, setLesson } = await runLesson([createStrap('a'), createStrap('b')], 10);
+
+  setLesson(['b']);
+  await advanceSeconds(1);
+
+  expect(manager.getConnectedIds()).toEqual(['b']);
+});
+
+test('an equal target restarts neither the scan nor a connection', async () => {
+  const { manager, setLesson } = await runLesson([createStrap('a')], 10);
+
+  setLesson(['a']);
+  await advanceSeconds(10);
+
+  expect(manager.scans).toHaveLength(1);
+  expect(manager.attempts).toHaveLength(1);
+});
+
+test('idle stops the scan', async () => {
+  const { manager, source } = await runLesson([], 1);
+
+  source.setTarget({ mode: 'idle' });
+
+  expect(manager.scans).toMatchObject([{ isRunning: false }]);
+});
+
+test('idle closes every connection', async () => {
+  const { manager, source } = await runLesson(createStraps('strap', 10), 10);
+
+  source.setTarget({ mode: 'idle' });
+  await advanceSeconds(1);
+
+  expect(manager.getConnectedIds()).toEqual([]);
+});
+
+test('idle cancels a pending attempt', async () => {
+  const { manager, source } = await runLesson([createStrap('a', { isConnectable: false })], 2);
+  expect(manager.getPendingIds()).toEqual(['a']);
+
+  source.setTarget({ mode: 'idle' });
+  await advanceSeconds(0.1);
+
+  expect(manager.getPendingIds()).toEqual([]);
+});
+
+test('an attempt that fails after the source becomes idle is not retried', async () => {
+  const { manager, source } = await runLesson([createStrap('a')], 0);
+  const connectSpy = jest.spyOn(manager, 'connectToDevice').mockImplementation(async () => {
+    await new Promise(resolve => setTimeout(resolve, 3_000));
+    throw new FakeBleError('DeviceDisconnected');
+  });
+  await advanceSeconds(2);
+
+  source.setTarget({ mode: 'idle' });
+  await advanceSeconds(5);
+
+  expect(connectSpy).toHaveBeenCalledTimes(1);
+});
+
+test('idle leaves no timer running', async () => {
+  const { source } = await runLesson([], 1);
+
+  source.setTarget({ mode: 'idle' });
+
+  expect(jest.getTimerCount()).toBe(0);
+});
+
+test('a removed listener receives no event', async () => {
+  const { source } = await runLesson([createStrap('a')], 5);
+  const listener = jest.fn();
+  const removeListener = source.addListener(listener);
+
+  removeListener();
+  await advanceSeconds(5);
+
+  expect(listener).not.toHaveBeenCalled();
+});
