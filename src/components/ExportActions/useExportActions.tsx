@@ -2,9 +2,11 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Sheet from 'lucide-react-native/icons/sheet';
 import { getPageSize } from '../../domain/reports/htmlPage';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useEntitlementStore, useNoticeStore, useServices } from '../../hooks/useStores';
+import { useDialog } from '../../hooks/useDialog';
+import { useEntitlementStore, useServices } from '../../hooks/useStores';
 import type { CsvFile, PdfFile } from '../../services/reportExport/ReportExporter';
 import type { ButtonProps } from '../Button';
+import { PaywallDialog } from '../PaywallDialog';
 
 type HtmlFile = Omit<PdfFile, 'pageSize'>;
 
@@ -18,7 +20,7 @@ const FAILURE_MESSAGE = 'Export failed';
 /** The title bar actions "Export CSV" and "Export PDF". The PDF needs Pro. */
 export function useExportActions({ buildCsv, buildPdf }: FileBuilders): ButtonProps[] {
   const { locale, reportExporter } = useServices();
-  const showToast = useNoticeStore(state => state.showToast);
+  const { openDialog } = useDialog();
   const isPro = useEntitlementStore(state => state.isPro);
   const csvExport = useAsyncAction(async () => {
     await reportExporter.shareCsv(await buildCsv());
@@ -32,7 +34,8 @@ export function useExportActions({ buildCsv, buildPdf }: FileBuilders): ButtonPr
     if (isPro) {
       pdfExport.runAction();
     } else {
-      showToast('PDF export needs Pro');
+      // A purchase starts no export: iOS cannot present a share sheet over a closing modal.
+      openDialog(<PaywallDialog reason="pdf" />);
     }
   }
 
