@@ -1,0 +1,77 @@
+import { act, screen } from '@testing-library/react-native';
+import { createFakeServices } from '../fakes/createFakeServices';
+import { pressButton, renderApp } from '../support/app';
+import { runWithStores, seedClass } from '../support/seed';
+import { getOption, pressOption } from '../support/straps';
+
+const SPARE_STRAP = { id: 'spare', label: 'Red 01' };
+
+/** Opens the dialog from the roster of 7B, where Ana wears Blue 07 and Leo has no strap. */
+async function openDialogFor(displayName: string, freeStraps = [SPARE_STRAP]) {
+  const services = createFakeServices();
+  await seedClass(services);
+  await runWithStores(services, ({ strapStore }) => strapStore.getState().labelStraps(freeStraps));
+  await renderApp(services);
+  await pressButton(/7B · 2 students/);
+  await pressButton(new RegExp(`^${displayName},`));
+  await pressButton('Change strap');
+  return services;
+}
+
+function getRosterRow(displayName: string) {
+  return screen.getByRole('button', { name: new RegExp(`^${displayName},`) });
+}
+
+test('free straps come before those that classmates wear', async () => {
+  await openDialogFor('Leo Park');
+
+  expect(screen.getAllByRole('radio').map(option => option.props.accessibilityLabel)).toEqual([
+    'No strap, Rate effort by observation',
+    'Red 01, Free',
+    'Blue 07, Worn by Ana Ruiz',
+  ]);
+});
+
+test("the student's own strap is selected", async () => {
+  await openDialogFor('Ana Ruiz');
+
+  expect(getOption('Blue 07')).toBeChecked();
+});
+
+test('a free strap replaces the current one', async () => {
+  await openDialogFor('Ana Ruiz');
+
+  await pressOption('Red 01');
+
+  expect(getRosterRow('Ana Ruiz')).toHaveTextContent(/Red 01/);
+});
+
+test("taking a classmate's strap leaves the classmate observed", async () => {
+  await openDialogFor('Leo Park');
+
+  await pressOption('Blue 07');
+
+  expect(getRosterRow('Ana Ruiz')).toHaveTextContent(/Observed/);
+});
+
+test('"No strap" leaves the student observed', async () => {
+  await openDialogFor('Ana Ruiz');
+
+  await pressOption('No strap');
+
+  expect(getRosterRow('Ana Ruiz')).toHaveTextContent(/Observed/);
+});
+
+test('a strap with a low battery says so', async () => {
+  const { heartRateSource } = await openDialogFor('Leo Park');
+
+  act(() => heartRateSource.emitEvent({ type: 'battery', strapId: SPARE_STRAP.id, isLow: true }));
+
+  expect(getOption('Red 01')).toHaveTextContent(/Low battery/);
+});
+
+test('without a free strap, the dialog says how to add one', async () => {
+  await openDialogFor('Leo Park', []);
+
+  expect(screen.getByText(/label it on the Straps tab/)).toBeOnTheScreen();
+});
