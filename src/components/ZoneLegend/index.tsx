@@ -1,8 +1,7 @@
 import type { JSX } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { getZoneValue, ZONES, type ZoneValues } from '../../domain/zones';
-import { SPACING, useTheme, ZONE_COLORS } from '../../theme';
-import { AppText } from '../AppText';
+import { useTheme, ZONE_COLORS } from '../../theme';
+import { Legend } from '../Legend';
 
 interface ZoneLegendProps {
   zoneNames: ZoneValues<string>;
@@ -16,28 +15,5 @@ export function ZoneLegend({ zoneNames, showsUnmeasured = false }: ZoneLegendPro
     ...ZONES.map(zone => ({ label: getZoneValue(zoneNames, zone), fill: ZONE_COLORS[zone].fill })),
     ...(showsUnmeasured ? [{ label: 'Not measured', fill: colors.muted }] : []),
   ];
-  return (
-    <View style={styles.legend}>
-      {items.map(({ label, fill }) => (
-        <View key={fill} style={styles.item}>
-          <View
-            style={[styles.swatch, { backgroundColor: fill, borderColor: colors.tileBorder }]}
-          />
-          <AppText variant="captionStrong">{label}</AppText>
-        </View>
-      ))}
-    </View>
-  );
+  return <Legend items={items} />;
 }
-
-const styles = StyleSheet.create({
-  legend: {
-    columnGap: SPACING.md,
-    flexDirection: 'row',
-    flexShrink: 1,
-    flexWrap: 'wrap',
-    rowGap: SPACING.xs,
-  },
-  item: { alignItems: 'center', flexDirection: 'row', gap: 6 },
-  swatch: { borderRadius: SPACING.xs, borderWidth: 1, height: 14, width: 14 },
-});
