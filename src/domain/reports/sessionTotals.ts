@@ -40,6 +40,10 @@ export function getPresentResults(session: Session): StudentSessionResult[] {
   return session.results.filter(result => !absentIds.has(result.studentId));
 }
 
+export function getDurationSeconds(session: Session): number {
+  return Math.round(session.elapsedMs / SECOND_MS);
+}
+
 export function getSessionTotals(session: Session): SessionTotals {
   const results = getPresentResults(session);
   const secondsInZone = mapZones(zone =>
@@ -47,7 +51,7 @@ export function getSessionTotals(session: Session): SessionTotals {
   );
   return {
     ...getSessionRef(session),
-    durationSeconds: Math.round(session.elapsedMs / SECOND_MS),
+    durationSeconds: getDurationSeconds(session),
     presentCount: results.length,
     secondsInZone,
     mvpaSeconds: getMvpaTime(secondsInZone, session.mvpaFromZone),

@@ -1,0 +1,64 @@
+import { expect, test } from '@playwright/test';
+import { renderTermHtml } from '../src/domain/reports/termHtml';
+import { mapZones } from '../src/domain/zones';
+import {
+  buildTermReport,
+  createDailyLessons,
+  FORMATTERS,
+  type EndedLessonSeed,
+  type TermClassSeed,
+} from '../test/support/termReport';
+
+/** The page that iOS prints on, in CSS pixels. It is smaller than Chromium's. */
+const WEBKIT_PAGE_SIZE = { width: 744, height: 990 };
+
+const SOURCES = ['strap', 'observed', 'pulseCheck'] as const;
+
+/** Names have their maximum length, and the lessons use every source and `schemeCount` schemes. */
+function createClasses(
+  classCount: number,
+  lessonCount: number,
+  schemeCount: number,
+): TermClassSeed[] {
+  const lessons = createDailyLessons(lessonCount).map((lesson, index): EndedLessonSeed => ({
+    ...lesson,
+    measuredMinutes: index % 11 === 10 ? 30 : 39,
+    source: SOURCES[index % SOURCES.length],
+    settings: { thresholds: [50 - Math.floor((index * schemeCount) / lessonCount), 60, 70, 85] },
+  }));
+  return Array.from({ length: classCount }, (_, classIndex) => ({
+    name: `Year 10 Wednesday Morning Mixed Games and Athletics Group ${10 + classIndex}`,
+    zoneNames: mapZones(zone => `Maximum WW ${zone}`),
+    lessons: lessons.filter((_lesson, index) => index % classCount === classIndex),
+  }));
+}
+
+const CLASSES_BY_TITLE = {
+  '1 lesson': createClasses(1, 1, 1),
+  '20 lessons of one class': createClasses(1, 20, 1),
+  'three years of one class': createClasses(1, 1080, 3),
+  '12 classes and 400 lessons': createClasses(12, 400, 3),
+  '40 classes and 15 zone schemes': createClasses(40, 400, 15),
+};
+
+for (const [title, classes] of Object.entries(CLASSES_BY_TITLE)) {
+  test.describe(`the term report of ${title}`, () => {
+    test.beforeEach(({ page }) =>
+      page.setContent(renderTermHtml(buildTermReport(...classes), FORMATTERS)),
+    );
+
+    for (const format of ['A4', 'Letter']) {
+      test(`is one page on ${format}`, async ({ page }, testInfo) => {
+        const pdf = await page.pdf({ format, path: testInfo.outputPath('report.pdf') });
+
+        expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
+      });
+    }
+
+    test("fits iOS's page", async ({ page }) => {
+      await page.setViewportSize(WEBKIT_PAGE_SIZE);
+
+      await expect(page.locator('footer')).toBeInViewport({ ratio: 1 });
+    });
+  });
+}

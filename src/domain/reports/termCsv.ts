@@ -1,0 +1,62 @@
+import { formatMinutes, formatPercent } from '../../utils/format';
+import { formatCsv } from './csv';
+import { formatIsoDate, formatIsoTime } from './fileName';
+import { SOURCE_LABELS } from './lessonText';
+import { getVerdict, VERDICT_LABELS, type SessionTotals } from './sessionTotals';
+import { getTermZoneNames, type TermReport, type TermStudent } from './termReport';
+import { getTermTotals, type TermTotals } from './termTotals';
+
+/** A table of students, an empty line, then a table of lessons whose figures use the same columns. */
+export function formatTermCsv(report: TermReport): string {
+  const figureHeaders = [
+    ...getTermZoneNames(report).map(zoneName => `${zoneName} (min)`),
+    'MVPA (min)',
+    'Average MVPA (min)',
+    'MVPA share',
+    'Measured',
+  ];
+  return formatCsv([
+    ['Class', 'Student', 'Lessons attended', 'Lessons absent', ...figureHeaders, 'Sources'],
+    ...report.classes.flatMap(({ schoolClass, students }) =>
+      students.map(student => [schoolClass.name, ...getStudentCells(student)]),
+    ),
+    [],
+    ['Class', 'Lesson', 'Students present', 'Length (min)', ...figureHeaders, 'Result'],
+    ...report.classes.flatMap(({ schoolClass, lessons }) =>
+      lessons.map(lesson => [schoolClass.name, ...getLessonCells(lesson)]),
+    ),
+  ]);
+}
+
+function getStudentCells(student: TermStudent): (string | number)[] {
+  const sources = student.sources.map(source => SOURCE_LABELS[source].toLowerCase());
+  return [
+    student.displayName,
+    student.presentCount,
+    student.lessonCount - student.presentCount,
+    ...getFigureCells(student),
+    student.presentCount > 0 ? sources.join(' + ') : 'absent',
+  ];
+}
+
+function getLessonCells(lesson: SessionTotals): (string | number)[] {
+  return [
+    `${formatIsoDate(lesson.startedAt)} ${formatIsoTime(lesson.startedAt)}`,
+    lesson.presentCount,
+    formatMinutes(lesson.durationSeconds),
+    ...getFigureCells(getTermTotals([lesson])),
+    VERDICT_LABELS[getVerdict(lesson)],
+  ];
+}
+
+/** The cells are blank without attendance, so that a spreadsheet's averages leave them out. */
+function getFigureCells(totals: TermTotals): string[] {
+  const cells = [
+    ...totals.secondsInZone.map(seconds => formatMinutes(seconds)),
+    formatMinutes(totals.mvpaSeconds),
+    formatMinutes(totals.meanMvpaSeconds),
+    totals.mvpaShare === null ? '' : formatPercent(totals.mvpaShare),
+    formatPercent(totals.coverage),
+  ];
+  return totals.presentCount > 0 ? cells : cells.map(() => '');
+}

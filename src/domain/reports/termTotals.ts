@@ -1,0 +1,88 @@
+import { getMonthStart } from '../../utils/calendar';
+import { groupItems } from '../../utils/collections';
+import { formatCount, formatPercent } from '../../utils/format';
+import type { Formatters } from '../../utils/formatters';
+import { getSum } from '../../utils/math';
+import { getZoneValue, mapZones, type ZoneValues } from '../zones';
+import type { Stat } from './htmlPage';
+import { getMvpaShare, getVerdict, type SessionTotals, type Verdict } from './sessionTotals';
+
+/** The totals of several lessons, of classes or of one student. */
+export interface TermTotals {
+  lessonCount: number;
+  /** Present students, summed over the lessons. For one student, the lessons attended. */
+  presentCount: number;
+  /** Present students × lesson length. */
+  availableSeconds: number;
+  secondsInZone: ZoneValues<number>;
+  mvpaSeconds: number;
+  /** Per present student and lesson. */
+  meanMvpaSeconds: number;
+  mvpaShare: number | null;
+  coverage: number;
+}
+
+/** Sums time before dividing, so a long lesson or a large class has more weight. */
+export function getTermTotals(lessons: SessionTotals[]): TermTotals {
+  const presentCount = getSum(lessons.map(lesson => lesson.presentCount));
+  const mvpaSeconds = getSum(lessons.map(lesson => lesson.mvpaSeconds));
+  const secondsInZone = mapZones(zone =>
+    getSum(lessons.map(lesson => getZoneValue(lesson.secondsInZone, zone))),
+  );
+  const availableSeconds = getSum(
+    lessons.map(lesson => lesson.presentCount * lesson.durationSeconds),
+  );
+  return {
+    lessonCount: lessons.length,
+    presentCount,
+    availableSeconds,
+    secondsInZone,
+    mvpaSeconds,
+    meanMvpaSeconds: presentCount > 0 ? mvpaSeconds / presentCount : 0,
+    mvpaShare: getMvpaShare({ secondsInZone, mvpaSeconds }),
+    coverage: availableSeconds > 0 ? getSum(secondsInZone) / availableSeconds : 0,
+  };
+}
+
+export function getShareStat({ mvpaShare, coverage }: TermTotals): Stat {
+  return {
+    value: formatPercent(mvpaShare),
+    caption: 'of measured time in MVPA',
+    note: `${formatPercent(coverage)} measured`,
+  };
+}
+
+export function getMeanMvpaStat(
+  { presentCount, availableSeconds, meanMvpaSeconds }: TermTotals,
+  caption: string,
+  { formatMinutes }: Formatters,
+): Stat {
+  if (presentCount === 0) {
+    return { value: '–', caption };
+  }
+  const note = `In a ${formatMinutes(availableSeconds / presentCount)} min lesson`;
+  return { value: `${formatMinutes(meanMvpaSeconds)} min`, caption, note };
+}
+
+/** `studentTotals` are the totals of one student each. */
+export function formatAbsences(studentTotals: TermTotals[]): string {
+  const absentCount = getSum(studentTotals.map(totals => totals.lessonCount - totals.presentCount));
+  return absentCount > 0 ? formatCount(absentCount, 'absence') : 'No absences';
+}
+
+export function countVerdicts(lessons: SessionTotals[], verdict: Verdict): number {
+  return lessons.filter(lesson => getVerdict(lesson) === verdict).length;
+}
+
+/** "9 of 12". A lesson without enough data is among the 12, and never among the 9. */
+export function formatReachedCount(lessons: SessionTotals[]): string {
+  return `${countVerdicts(lessons, 'reached')} of ${lessons.length}`;
+}
+
+/** `month` is the start of a month in the device's time zone. The order of `lessons` is kept. */
+export function groupLessonsByMonth(
+  lessons: SessionTotals[],
+): { month: number; lessons: SessionTotals[] }[] {
+  const lessonsByMonth = groupItems(lessons, lesson => getMonthStart(lesson.startedAt));
+  return [...lessonsByMonth].map(([month, monthLessons]) => ({ month, lessons: monthLessons }));
+}

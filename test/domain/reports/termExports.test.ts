@@ -1,0 +1,100 @@
+import { getBreakdown } from '../../../src/domain/reports/termBreakdown';
+import { formatTermCsv } from '../../../src/domain/reports/termCsv';
+import { renderTermHtml } from '../../../src/domain/reports/termHtml';
+import {
+  buildTermReport,
+  createDailyLessons,
+  FORMATTERS,
+  type TermClassSeed,
+} from '../../support/termReport';
+
+const JANUARY_5 = { start: '2027-01-05T10:05' };
+const JANUARY_7 = { start: '2027-01-07T10:05' };
+
+describe('the CSV', () => {
+  function getLines(seed: TermClassSeed) {
+    return formatTermCsv(buildTermReport(seed)).trim().split('\r\n');
+  }
+
+  test('has a table of students, then a table of lessons', () => {
+    expect(getLines({ studentNames: ['Ana Ruiz'], lessons: [JANUARY_5] })).toEqual([
+      'Class,Student,Lessons attended,Lessons absent,Rest (min),Easy (min),Steady (min),Push (min),Max (min),MVPA (min),Average MVPA (min),MVPA share,Measured,Sources',
+      '7B,Ana Ruiz,1,0,10.0,0.0,30.0,0.0,0.0,30.0,30.0,75%,100%,strap',
+      '',
+      'Class,Lesson,Students present,Length (min),Rest (min),Easy (min),Steady (min),Push (min),Max (min),MVPA (min),Average MVPA (min),MVPA share,Measured,Result',
+      '7B,2027-01-05 10:05,1,40.0,10.0,0.0,30.0,0.0,0.0,30.0,30.0,75%,100%,Reached 50%',
+    ]);
+  });
+
+  test('has blank figures for a student who never attended', () => {
+    expect(getLines({ lessons: [{ ...JANUARY_5, isAbsent: true }] })[1]).toBe(
+      '7B,Ana Ruiz,0,1,,,,,,,,,,absent',
+    );
+  });
+
+  test('keeps a name that looks like a formula as text', () => {
+    expect(getLines({ studentNames: ['=1+1'], lessons: [JANUARY_5] })[1]).toMatch(/^7B,"'=1\+1",/);
+  });
+});
+
+describe('the PDF', () => {
+  function renderHtml(...seeds: TermClassSeed[]) {
+    return renderTermHtml(buildTermReport(...seeds), FORMATTERS);
+  }
+
+  test('has no student names', () => {
+    expect(renderHtml({ lessons: [JANUARY_5] })).not.toMatch(/Ana|Ruiz|Leo|Park/);
+  });
+
+  test('escapes class names', () => {
+    const html = renderHtml({ name: '<b>x</b>', lessons: [JANUARY_5] }, { lessons: [JANUARY_7] });
+
+    expect(html).toContain('<td>&lt;b&gt;x&lt;/b&gt;</td>');
+  });
+
+  test('states every source of the period', () => {
+    const html = renderHtml({ lessons: [JANUARY_5, { ...JANUARY_7, source: 'observed' }] });
+
+    expect(html).toMatch(/Sources: heart-rate straps .*, teacher observation/);
+  });
+
+  test('states which lessons used which thresholds when they changed', () => {
+    const html = renderHtml({
+      lessons: [
+        { start: '2026-12-15T10:05' },
+        JANUARY_5,
+        { ...JANUARY_7, settings: { thresholds: [45, 55, 70, 85] } },
+      ],
+    });
+
+    expect(html).toContain('2 lessons (15 Dec 2026 – 5 Jan 2027): Zones 2 to 5 start at 50%, 60%');
+    expect(html).toContain('1 lesson (7 Jan 2027): Zones 2 to 5 start at 45%, 55%');
+  });
+});
+
+describe("the PDF's table of at most 2 rows", () => {
+  function getRows(...seeds: TermClassSeed[]) {
+    const { rows } = getBreakdown(buildTermReport(...seeds), 2, FORMATTERS);
+    return rows.map(({ label, lessons }) => `${label}: ${lessons.length}`);
+  }
+
+  test('lists the lessons of one class while they fit', () => {
+    expect(getRows({ lessons: [JANUARY_5, JANUARY_7] })).toEqual([
+      '5 Jan 2027, 10:05: 1',
+      '7 Jan 2027, 10:05: 1',
+    ]);
+  });
+
+  test('groups more lessons by month', () => {
+    expect(getRows({ lessons: createDailyLessons(10) })).toEqual([
+      'December 2026: 3',
+      'January 2027: 7',
+    ]);
+  });
+
+  test('merges the classes that do not fit', () => {
+    const seeds = ['7B', '8C', '9D'].map(name => ({ name, lessons: [JANUARY_5] }));
+
+    expect(getRows(...seeds)).toEqual(['7B: 1', '2 other classes: 2']);
+  });
+});

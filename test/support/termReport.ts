@@ -1,0 +1,112 @@
+import { createPeriod } from '../../src/domain/reports/period';
+import { getSessionTotals } from '../../src/domain/reports/sessionTotals';
+import { createTermReport } from '../../src/domain/reports/termReport';
+import { createSchoolClass, type SchoolClass } from '../../src/domain/roster/schoolClass';
+import type { Student } from '../../src/domain/roster/student';
+import type { MeasurementSource } from '../../src/domain/session/sample';
+import { createSession, type Session } from '../../src/domain/session/session';
+import { DEFAULT_SETTINGS, type Settings } from '../../src/domain/settings';
+import { createFormatters } from '../../src/utils/formatters';
+import { createFakeServices } from '../fakes/createFakeServices';
+
+export const FORMATTERS = createFormatters(createFakeServices().locale);
+
+/** MVPA time is in zone 3, and the other measured time is in zone 1. */
+interface ResultSeed {
+  mvpaMinutes?: number;
+  measuredMinutes?: number;
+  isAbsent?: boolean;
+  source?: MeasurementSource;
+}
+
+/** A 40-minute lesson. By default each student has a strap, 40 measured minutes and 30 in MVPA. */
+export interface EndedLessonSeed extends ResultSeed {
+  /** In UTC, such as "2027-01-07T10:05". */
+  start: string;
+  settings?: Partial<Settings>;
+  resultsByName?: Record<string, ResultSeed>;
+}
+
+export interface TermClassSeed extends Partial<SchoolClass> {
+  studentNames?: string[];
+  /** Those of `studentNames` who have left the roster. */
+  removedNames?: string[];
+  lessons: EndedLessonSeed[];
+}
+
+export function createEndedSession(
+  schoolClass: SchoolClass,
+  students: Student[],
+  seed: EndedLessonSeed,
+): Session {
+  const session = createSession({
+    id: `${schoolClass.id}-${seed.start}`,
+    startedAt: `${seed.start}:00.000Z`,
+    board: 'teacher',
+    schoolClass,
+    students,
+    settings: { ...DEFAULT_SETTINGS, ...seed.settings },
+  });
+  const resultSeeds = students.map(({ id, displayName }) => ({
+    studentId: id,
+    ...seed,
+    ...seed.resultsByName?.[displayName],
+  }));
+  return {
+    ...session,
+    state: 'ended',
+    elapsedMs: 40 * 60_000,
+    participants: session.participants.map((participant, index) => ({
+      ...participant,
+      isAbsent: resultSeeds[index]?.isAbsent ?? false,
+    })),
+    results: resultSeeds.map(
+      ({ studentId, mvpaMinutes = 30, measuredMinutes = 40, source = 'strap' }) => ({
+        studentId,
+        secondsInZone: [(measuredMinutes - mvpaMinutes) * 60, 0, mvpaMinutes * 60, 0, 0],
+        sources: [source],
+      }),
+    ),
+  };
+}
+
+/** One lesson a day, oldest first, up to 7 January 2027. */
+export function createDailyLessons(lessonCount: number): EndedLessonSeed[] {
+  return Array.from({ length: lessonCount }, (_, index) => ({
+    start: new Date(Date.UTC(2027, 0, 8 - lessonCount + index, 10, 5)).toISOString().slice(0, 16),
+    mvpaMinutes: 14 + ((index * 7) % 17),
+  }));
+}
+
+/** A report of 1 January 2026 to 8 January 2027. By default a class is 7B, with Ana and Leo. */
+export function buildTermReport(...classSeeds: TermClassSeed[]) {
+  const classes = classSeeds.map((seed, classIndex) => {
+    const { studentNames = ['Ana Ruiz', 'Leo Park'], removedNames = [], lessons, ...fields } = seed;
+    const classId = `class-${classIndex}`;
+    const schoolClass = {
+      ...createSchoolClass({ id: classId, name: '7B', createdAt: '2026-01-01T00:00:00.000Z' }),
+      ...fields,
+    };
+    const students = studentNames.map((displayName, index) => ({
+      id: `${classId}-student-${index}`,
+      classId,
+      displayName,
+      initials: 'S',
+    }));
+    return {
+      schoolClass,
+      roster: students.filter(({ displayName }) => !removedNames.includes(displayName)),
+      sessions: lessons.map(lesson => createEndedSession(schoolClass, students, lesson)),
+    };
+  });
+  const sessions = classes
+    .flatMap(item => item.sessions)
+    .sort((left, right) => left.startedAt.localeCompare(right.startedAt));
+  return createTermReport({
+    period: createPeriod('2026-01-01T12:00Z', '2027-01-08T12:00Z'),
+    lessons: sessions.map(getSessionTotals),
+    sessions,
+    classes: classes.map(item => item.schoolClass),
+    students: classes.flatMap(item => item.roster),
+  });
+}
