@@ -1,6 +1,26 @@
 import type { JSX } from 'react';
 import { ScreenLayout } from '../components/ScreenLayout';
+import { StudentLessons } from '../components/StudentHistory/StudentLessons';
+import { REMOVED_STUDENT_NAME } from '../domain/reports/lessonReport';
+import { useClassName } from '../hooks/useClassName';
+import { useRosterStore } from '../hooks/useStores';
+import type { RootScreenProps } from '../types/navigation';
 
-export function StudentHistoryScreen(): JSX.Element {
-  return <ScreenLayout title="Student">{null}</ScreenLayout>;
+export function StudentHistoryScreen({
+  navigation,
+  route,
+}: RootScreenProps<'StudentHistory'>): JSX.Element {
+  const { studentId } = route.params;
+  const student = useRosterStore(state => state.students.find(({ id }) => id === studentId));
+  const className = useClassName(student?.classId);
+
+  return (
+    <ScreenLayout
+      title={student?.displayName ?? REMOVED_STUDENT_NAME}
+      subtitle={className}
+      onBack={navigation.goBack}
+    >
+      {student && <StudentLessons student={student} />}
+    </ScreenLayout>
+  );
 }

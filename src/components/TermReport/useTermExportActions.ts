@@ -1,0 +1,26 @@
+import { createBaseName } from '../../domain/reports/fileName';
+import { formatTermCsv } from '../../domain/reports/termCsv';
+import { renderTermHtml } from '../../domain/reports/termHtml';
+import { getTermTitle, type TermReport } from '../../domain/reports/termReport';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { ButtonProps } from '../Button';
+import { useExportActions } from '../ExportActions/useExportActions';
+
+/** Without a `report` the actions are disabled instead of hidden, so that the filters do not move. */
+export function useTermExportActions(report: TermReport | undefined): ButtonProps[] {
+  const formatters = useFormatters();
+
+  function getReport(): TermReport {
+    if (report === undefined) {
+      throw new Error('report is undefined');
+    }
+    return report;
+  }
+
+  const getBaseName = (): string => createBaseName(getTermTitle(getReport()), Date.now());
+  const actions = useExportActions({
+    buildCsv: () => ({ baseName: getBaseName(), csv: formatTermCsv(getReport()) }),
+    buildPdf: () => ({ baseName: getBaseName(), html: renderTermHtml(getReport(), formatters) }),
+  });
+  return report ? actions : actions.map(action => ({ ...action, isDisabled: true }));
+}
