@@ -11,7 +11,10 @@ export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
 
 const TIMEOUT_MS = 5_000;
 
-/** `offline` and `timeout` apply to every request. The other outcomes apply to a purchase. */
+/**
+ * `offline` and `timeout` apply to every request, `cancelled` and `refused` to a purchase or a
+ * restore, and `pending` to a purchase.
+ */
 export class FakeBilling implements Billing {
   outcome: BillingOutcome = 'success';
   isSubscribed = false;
@@ -32,8 +35,8 @@ export class FakeBilling implements Billing {
 
   async purchasePro(): Promise<Entitlement> {
     this.purchaseCount += 1;
-    await this.connectToStore();
-    if (this.outcome === 'cancelled' || this.outcome === 'pending' || this.outcome === 'refused') {
+    await this.showStoreSheet();
+    if (this.outcome === 'pending') {
       throw new BillingError(this.outcome);
     }
     this.isSubscribed = true;
@@ -41,12 +44,20 @@ export class FakeBilling implements Billing {
     return this.getEntitlement();
   }
 
-  restore(): Promise<Entitlement> {
+  async restore(): Promise<Entitlement> {
+    await this.showStoreSheet();
     return this.getEntitlement();
   }
 
   async openSubscriptionSettings(): Promise<void> {
     this.openSettingsCount += 1;
+  }
+
+  private async showStoreSheet(): Promise<void> {
+    await this.connectToStore();
+    if (this.outcome === 'cancelled' || this.outcome === 'refused') {
+      throw new BillingError(this.outcome);
+    }
   }
 
   private async connectToStore(): Promise<void> {

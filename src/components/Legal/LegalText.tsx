@@ -9,8 +9,9 @@ interface LegalTextProps {
 }
 
 export function LegalText({ sections }: LegalTextProps): JSX.Element {
+  // Focusable, so that a hardware keyboard can scroll it.
   return (
-    <View style={styles.sections}>
+    <View tabIndex={0} style={styles.sections}>
       {sections.map(({ heading, text }) => (
         <View key={heading} style={styles.section}>
           <AppText variant="heading" size={18} role="heading">

@@ -14,7 +14,7 @@ interface OfferCardProps {
   isLoading: boolean;
 }
 
-const PRO_FEATURES = ['Unlimited classes', 'One-page lesson PDFs', 'One-page term PDFs'];
+const PRO_FEATURES = ['Unlimited classes', 'PDF lesson reports', 'PDF term reports'];
 
 export function OfferCard({ product, isLoading }: OfferCardProps): JSX.Element {
   const { colors } = useTheme();

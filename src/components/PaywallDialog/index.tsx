@@ -2,13 +2,14 @@ import Crown from 'lucide-react-native/icons/crown';
 import { useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useProProduct } from '../../hooks/queries/useProProduct';
+import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { useEntitlementStore } from '../../hooks/useStores';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import type { ButtonProps } from '../Button';
 import { Dialog } from '../Dialog';
 import { LegalDialog } from '../Legal/LegalDialog';
-import { LEGAL_PAGES, RENEWAL_TERMS, type LegalPageName } from '../Legal/legalPages';
+import { RENEWAL_TERMS, type LegalPageName } from '../Legal/legalPages';
 import { TextButton } from '../TextButton';
 import { PRICE_NOTICE } from './describeBillingResult';
 import { OfferCard } from './OfferCard';
@@ -31,11 +32,22 @@ const REASON_TEXTS = {
 };
 
 export function PaywallDialog({ reason, onUnlock }: PaywallDialogProps): JSX.Element {
+  const { isShort } = useBreakpoints();
   const closePaywall = usePaywallClose(onUnlock);
   const productQuery = useProProduct();
   const activeRequest = useEntitlementStore(state => state.activeRequest);
-  const { notice: requestNotice, hasPurchaseFailed, startRequest } = useBillingRequest();
+  const {
+    notice: requestNotice,
+    hasPurchaseFailed,
+    startRequest,
+    clearNotice,
+  } = useBillingRequest();
   const [legalPage, setLegalPage] = useState<LegalPageName | null>(null);
+
+  function handlePriceRetry(): void {
+    clearNotice();
+    productQuery.refetch();
+  }
 
   function handleDismiss(): void {
     // A stray tap on the backdrop while the store's sheet opens must not cancel `onUnlock`.
@@ -51,7 +63,7 @@ export function PaywallDialog({ reason, onUnlock }: PaywallDialogProps): JSX.Ele
 
   const notice = requestNotice ?? (productQuery.isError ? PRICE_NOTICE : null);
   const primaryAction: ButtonProps = productQuery.isError
-    ? { label: 'Try again', onPress: productQuery.refetch }
+    ? { label: 'Try again', onPress: handlePriceRetry }
     : {
         label: hasPurchaseFailed ? 'Try again' : 'Subscribe',
         isBusy: activeRequest === 'purchase',
@@ -62,7 +74,7 @@ export function PaywallDialog({ reason, onUnlock }: PaywallDialogProps): JSX.Ele
   return (
     <Dialog
       {...REASON_TEXTS[reason]}
-      icon={Crown}
+      icon={isShort ? undefined : Crown}
       isWide
       notice={notice && <Banner {...notice} />}
       actions={[{ label: 'Not now', variant: 'secondary', onPress: closePaywall }, primaryAction]}
@@ -74,8 +86,8 @@ export function PaywallDialog({ reason, onUnlock }: PaywallDialogProps): JSX.Ele
           {RENEWAL_TERMS}
         </AppText>
         <View style={styles.links}>
-          <TextButton label={LEGAL_PAGES.privacy.title} onPress={() => setLegalPage('privacy')} />
-          <TextButton label={LEGAL_PAGES.terms.title} onPress={() => setLegalPage('terms')} />
+          <TextButton label="Privacy" onPress={() => setLegalPage('privacy')} />
+          <TextButton label="Terms" onPress={() => setLegalPage('terms')} />
           <TextButton
             label={activeRequest === 'restore' ? 'Restoring…' : 'Restore purchases'}
             onPress={() => startRequest('restore')}

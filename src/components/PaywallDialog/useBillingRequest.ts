@@ -13,6 +13,7 @@ interface BillingRequestState {
   notice: BillingNotice | null;
   hasPurchaseFailed: boolean;
   startRequest(request: BillingRequest): Promise<void>;
+  clearNotice(): void;
 }
 
 export function useBillingRequest(): BillingRequestState {
@@ -30,5 +31,6 @@ export function useBillingRequest(): BillingRequestState {
       response?.request === 'purchase' &&
       (response.result === 'offline' || response.result === 'refused'),
     startRequest,
+    clearNotice: () => setResponse(null),
   };
 }
