@@ -1,4 +1,4 @@
-import type { Thresholds, Zone } from './zones';
+import { getThresholdBpms, type Thresholds, type Zone } from './zones';
 
 /** Both ends are inclusive. Zone 1 has no `minBpm`, and zone 5 has no `maxBpm`. */
 export interface BpmRange {
@@ -8,7 +8,7 @@ export interface BpmRange {
 
 /** The whole bpm values for which `getZone` returns `zone`. */
 export function getBpmRange(zone: Zone, maxHr: number, thresholds: Thresholds): BpmRange {
-  const thresholdBpms = thresholds.map(threshold => Math.ceil((threshold * maxHr) / 100));
+  const thresholdBpms = getThresholdBpms(maxHr, thresholds);
   // The first threshold starts zone 2.
   const minBpm = thresholdBpms[zone - 2];
   const nextMinBpm = thresholdBpms[zone - 1];

@@ -27,6 +27,11 @@ export function getZone(bpm: number, maxHr: number, thresholds: Thresholds): Zon
   return (reachedCount + 1) as Zone;
 }
 
+/** The lowest whole bpm in zones 2, 3, 4 and 5. */
+export function getThresholdBpms(maxHr: number, thresholds: Thresholds): number[] {
+  return thresholds.map(threshold => Math.ceil((threshold * maxHr) / 100));
+}
+
 /** The time in `mvpaFromZone` and above, in the unit of `timeInZone`. */
 export function getMvpaTime(timeInZone: ZoneValues<number>, mvpaFromZone: Zone): number {
   return getSum(timeInZone.slice(ZONE_INDEXES[mvpaFromZone]));

@@ -1,7 +1,7 @@
 import type { Sample, StrapReading } from '../session/sample';
 import type { TimeRange } from '../session/segments';
 import type { Session } from '../session/session';
-import { getZoneValue, mapZones, type ZoneValues } from '../zones';
+import { getThresholdBpms, getZoneValue, mapZones, type ZoneValues } from '../zones';
 import { getCreditedRanges } from './lessonTimeline';
 
 export interface BpmRange {
@@ -31,7 +31,7 @@ export function getStudentCurve(
   maxHr: number,
   { thresholds, elapsedMs }: Pick<Session, 'thresholds' | 'elapsedMs'>,
 ): StudentCurve {
-  const limitsBpm = thresholds.map(threshold => Math.ceil((threshold * maxHr) / 100));
+  const limitsBpm = getThresholdBpms(maxHr, thresholds);
   // A set keeps the argument lists below short, also for a lesson that ran overnight.
   const bpmValues = new Set(samples.flatMap(sample => sample.bpm ?? []));
   const minBpm = Math.min(Math.min(...limitsBpm) - FIRST_BAND_HEIGHT_BPM, ...bpmValues);
