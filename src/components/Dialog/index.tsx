@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   body: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.sm },
   header: { alignItems: 'center', gap: SPACING.sm },
   headerText: { alignSelf: 'stretch' },
-  notice: { paddingHorizontal: SPACING.lg },
+  notice: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   actions: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.md },
   action: { flex: 1, paddingHorizontal: SPACING.sm },
 });
