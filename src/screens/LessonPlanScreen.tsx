@@ -3,7 +3,7 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Plus from 'lucide-react-native/icons/plus';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ButtonProps } from '../components/Button';
+import { Button, type ButtonProps } from '../components/Button';
 import { Card } from '../components/Card';
 import { EmptyState } from '../components/EmptyState';
 import { CopyPlanDialog } from '../components/LessonPlan/CopyPlanDialog';
@@ -78,7 +78,9 @@ export function LessonPlanScreen({
               icon={ListOrdered}
               title="No segments yet"
               message="Add timed parts, such as Warm-up and Small games. Without them, a lesson runs until you end it."
-            />
+            >
+              <Button {...addAction} label="Add the first segment" variant="accent" />
+            </EmptyState>
           )}
         </Card>
         <PlanSummary segments={segments} style={!isNarrow && styles.summaryPane} />

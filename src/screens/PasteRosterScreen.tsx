@@ -9,7 +9,6 @@ import { useBreakpoints } from '../hooks/useBreakpoints';
 import { useSchoolClass } from '../hooks/useRoster';
 import { SPACING } from '../theme';
 import type { RootScreenProps } from '../types/navigation';
-import { formatCount } from '../utils/format';
 
 export function PasteRosterScreen({
   navigation,
@@ -19,7 +18,6 @@ export function PasteRosterScreen({
   const { isNarrow } = useBreakpoints();
   const { text, setText, preview, importValidRows } = useRosterImport(schoolClass.id);
   const leaveScreen = useDiscardGuard(text.trim() !== '');
-  const validCount = preview.validRows.length;
 
   function handleImport(): void {
     importValidRows();
@@ -31,19 +29,12 @@ export function PasteRosterScreen({
   return (
     <ScreenLayout
       title="Paste list"
-      subtitle={schoolClass.name}
+      subtitle={`Add students to ${schoolClass.name}`}
       onBack={navigation.goBack}
-      actions={[
-        {
-          label: validCount > 0 ? `Import ${formatCount(validCount, 'student')}` : 'Import',
-          isDisabled: validCount === 0,
-          onPress: handleImport,
-        },
-      ]}
     >
       <View style={[styles.panes, !isNarrow && styles.sideBySide]}>
         <PasteField text={text} error={preview.error} onChangeText={setText} />
-        <PreviewCard preview={preview} />
+        <PreviewCard preview={preview} onImport={handleImport} />
       </View>
     </ScreenLayout>
   );

@@ -42,6 +42,13 @@ export function ZoneNamesCard({ schoolClass }: ZoneNamesCardProps): JSX.Element 
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: SPACING.xs },
-  chip: { borderRadius: RADII.pill, borderWidth: 1, paddingHorizontal: 11, paddingVertical: 6 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xs },
+  chip: {
+    alignItems: 'center',
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    flexGrow: 1,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: 6,
+  },
 });

@@ -3,10 +3,12 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { JSX } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { SPACING } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
+import { Button } from '../Button';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
 import { InlineNotice } from '../InlineNotice';
@@ -15,20 +17,23 @@ import type { ImportPreview } from './useRosterImport';
 
 interface PreviewCardProps {
   preview: ImportPreview;
+  onImport(): void;
 }
 
 /** Lists the flagged rows first, so that none is out of view in a long list. */
-export function PreviewCard({ preview }: PreviewCardProps): JSX.Element {
+export function PreviewCard({ preview, onImport }: PreviewCardProps): JSX.Element {
   const { validRows, flaggedRows, skippedLineCount } = preview;
+  const { isNarrow } = useBreakpoints();
+  const hasValidRows = validRows.length > 0;
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.narrowCard]}>
       <View aria-live="polite" style={styles.header}>
         <View style={styles.counts}>
           <AppText variant="heading" size={18} role="heading" style={styles.title}>
             Preview
           </AppText>
-          {validRows.length > 0 && (
+          {hasValidRows && (
             <Badge label={`${validRows.length} ready`} icon={Check} tone="success" />
           )}
           {flaggedRows.length > 0 && (
@@ -57,14 +62,23 @@ export function PreviewCard({ preview }: PreviewCardProps): JSX.Element {
         tabIndex={0}
         contentContainerStyle={styles.rows}
       />
+      {/* In the title bar, the second tap of a double tap would reach "Start lesson" behind it. */}
+      <Button
+        label={hasValidRows ? `Import ${formatCount(validRows.length, 'student')}` : 'Import'}
+        isDisabled={!hasValidRows}
+        onPress={onImport}
+        style={styles.importButton}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flex: 1, padding: 0 },
+  narrowCard: { flex: 1.5 },
   header: { gap: SPACING.sm, padding: SPACING.md, paddingBottom: SPACING.sm },
   counts: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   title: { flexGrow: 1 },
   rows: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.md },
+  importButton: { margin: SPACING.md, marginTop: SPACING.sm },
 });

@@ -4,7 +4,11 @@ import UserPen from 'lucide-react-native/icons/user-pen';
 import { useState, type JSX } from 'react';
 import { useForm } from 'react-hook-form';
 import type { Student } from '../../domain/roster/student';
-import { getStudentInput, studentFormSchema } from '../../domain/roster/studentForm';
+import {
+  getIdentityPreview,
+  getStudentInput,
+  studentFormSchema,
+} from '../../domain/roster/studentForm';
 import { useDialog } from '../../hooks/useDialog';
 import { useRoster } from '../../hooks/useRoster';
 import { useRosterStore } from '../../hooks/useStores';
@@ -33,6 +37,7 @@ export function EditStudentDialog({ student }: EditStudentDialogProps): JSX.Elem
     defaultValues: getStudentInput(student, classmates),
   });
   const { isDirty } = form.formState;
+  const { classmateWithSameInitials } = getIdentityPreview(student, classmates);
 
   const showForm = (): void => setConfirmation(null);
   const openStrapDialog = (): void => openDialog(<ChangeStrapDialog student={student} />);
@@ -61,6 +66,10 @@ export function EditStudentDialog({ student }: EditStudentDialogProps): JSX.Elem
       form={form}
       icon={UserPen}
       title="Edit student"
+      message={
+        classmateWithSameInitials &&
+        `${classmateWithSameInitials.displayName} is also ${student.initials} on the wall board. Type other initials to tell them apart.`
+      }
       onSubmit={draft => updateStudent(student, draft)}
     >
       <StudentFields control={form.control} classmates={classmates} />

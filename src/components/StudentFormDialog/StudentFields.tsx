@@ -1,4 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { JSX } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +11,6 @@ import {
 } from '../../domain/roster/studentForm';
 import { useSettingsStore } from '../../hooks/useStores';
 import { SPACING } from '../../theme';
-import { Banner } from '../Banner';
 import { FormField } from '../FormField';
 
 interface StudentFieldsProps {
@@ -70,18 +68,11 @@ export function StudentFields({
           name="initials"
           label="Initials"
           placeholder={derivedInitials}
-          hint={getOverrideHint(initials)}
+          hint={classmateWithSameInitials ? 'Already used' : getOverrideHint(initials)}
           autoCapitalize="characters"
           containerStyle={styles.field}
         />
       </View>
-      {classmateWithSameInitials && (
-        <Banner
-          icon={TriangleAlert}
-          title={`Same initials as ${classmateWithSameInitials.displayName}`}
-          message="Change them, so that each can find their tile on the wall board."
-        />
-      )}
     </>
   );
 }
