@@ -11,19 +11,22 @@ import { Button } from '../Button';
 import { ZoneButtons } from '../ZoneButtons';
 
 interface RateAllBarProps {
+  /** Puts the label above the zone buttons, where one row would make them too narrow to tap. */
+  isStacked?: boolean;
   /** Called after a rating or a renewal is recorded. */
   onRate?(): void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Rates every student without a recent strap reading in one tap. It shows no names. */
-export function RateAllBar({ onRate, style }: RateAllBarProps): JSX.Element {
+export function RateAllBar({ isStacked = false, onRate, style }: RateAllBarProps): JSX.Element {
   const { isNarrow } = useBreakpoints();
   const { zoneNames } = useLiveClass();
   const observableCount = useLiveSession(session => getObservableStudentIds(session).length);
   const offersRenewal = useLiveSession(hasExpiringHold);
   const rateStudents = useSessionStore(state => state.rateStudents);
   const renewHolds = useSessionStore(state => state.renewHolds);
+  const labelStyle = isNarrow ? styles.narrowLabel : styles.label;
 
   function handleRate(zone: Zone): void {
     rateStudents(zone);
@@ -36,9 +39,9 @@ export function RateAllBar({ onRate, style }: RateAllBarProps): JSX.Element {
   }
 
   return (
-    <View style={[styles.bar, style]}>
+    <View style={[isStacked ? styles.stack : styles.bar, style]}>
       {/* The label and the button share one fixed width, so the zone buttons never move. */}
-      <View style={isNarrow ? styles.narrowLabel : styles.label}>
+      <View style={!isStacked && labelStyle}>
         {offersRenewal ? (
           <Button label="Still the same" variant="accent" isCompact onPress={handleRenew} />
         ) : (
@@ -52,7 +55,7 @@ export function RateAllBar({ onRate, style }: RateAllBarProps): JSX.Element {
         actionLabel="Rate all"
         isDisabled={observableCount === 0}
         onSelect={handleRate}
-        style={styles.zoneButtons}
+        style={!isStacked && styles.zoneButtons}
       />
     </View>
   );
@@ -67,6 +70,7 @@ function getLabel(observableCount: number): string {
 
 const styles = StyleSheet.create({
   bar: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
+  stack: { gap: SPACING.sm },
   label: { width: 88 },
   narrowLabel: { width: 76 },
   zoneButtons: { flex: 1 },
