@@ -14,15 +14,13 @@ import { usePulseLayout } from '../components/PulseCheck/usePulseLayout';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { createPulseSamples, isBlankRow, isRejectedRow } from '../domain/session/pulseCheck';
 import { getSelectedRow } from '../domain/session/pulseForm';
-import { useBreakpoints } from '../hooks/useBreakpoints';
 import { useLiveSession } from '../hooks/useLiveSession';
 import { useNoticeStore, useSessionStore } from '../hooks/useStores';
 import { formatCount } from '../utils/format';
 
 export function PulseCheckScreen(): JSX.Element {
   const navigation = useNavigation();
-  const { isShort } = useBreakpoints();
-  const { isSideBySide, spacing } = usePulseLayout();
+  const { isSideBySide, isCompact, spacing } = usePulseLayout();
   const thresholds = useLiveSession(session => session.thresholds);
   const addSamples = useSessionStore(state => state.addSamples);
   const showToast = useNoticeStore(state => state.showToast);
@@ -34,9 +32,9 @@ export function PulseCheckScreen(): JSX.Element {
   const samples = createPulseSamples(form.rows, thresholds);
 
   function handleSave(): void {
-    const rejectedRow = form.rows.find(isRejectedRow);
-    if (rejectedRow) {
-      dispatch({ type: 'selectRow', index: form.rows.indexOf(rejectedRow) });
+    const rejectedIndex = form.rows.findIndex(isRejectedRow);
+    if (rejectedIndex !== -1) {
+      dispatch({ type: 'selectRow', index: rejectedIndex });
     } else if (!isSaved.current) {
       isSaved.current = true;
       addSamples(samples);
@@ -57,10 +55,11 @@ export function PulseCheckScreen(): JSX.Element {
     );
   }
 
+  const selectedRow = getSelectedRow(form);
   const saveAction: ButtonProps = {
     label: 'Save',
     icon: Check,
-    isDisabled: !hasEntries,
+    isDisabled: !hasEntries || isRejectedRow(selectedRow),
     onPress: handleSave,
   };
   const gapStyle = { gap: spacing };
@@ -68,7 +67,7 @@ export function PulseCheckScreen(): JSX.Element {
     <ScreenLayout
       title="Pulse Check"
       subtitle={`${samples.length} of ${form.rows.length} entered`}
-      actions={isShort ? [saveAction] : []}
+      actions={isCompact ? [saveAction] : []}
       onBack={navigation.goBack}
     >
       <View style={[styles.fill, isSideBySide && styles.sideBySide, gapStyle]}>
@@ -77,8 +76,8 @@ export function PulseCheckScreen(): JSX.Element {
           <EntryList form={form} dispatch={dispatch} />
         </View>
         <View style={[isSideBySide && styles.sidePane, gapStyle]}>
-          <EntryPad row={getSelectedRow(form)} dispatch={dispatch} />
-          {!isShort && <Button {...saveAction} />}
+          <EntryPad row={selectedRow} dispatch={dispatch} />
+          {!isCompact && <Button {...saveAction} />}
         </View>
       </View>
     </ScreenLayout>

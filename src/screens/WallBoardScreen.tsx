@@ -17,13 +17,15 @@ import { SPACING } from '../theme';
 /** Students see this screen. It has no `ScreenFrame`, so no banner or toast can appear on it. */
 export function WallBoardScreen(): JSX.Element {
   const { width, height } = useWindowDimensions();
-  const { screenMargin } = useBreakpoints();
+  const { isShort, screenMargin } = useBreakpoints();
   const { openDialog } = useDialog();
   const { mvpaMinutes, goalMinutes, zoneNames, slices, tiles } = useWallBoardModel();
   const offersRenewal = useLiveSession(hasExpiringHold);
   useBackNavigationLock();
   const isLandscape = width > height;
   const hasTiles = tiles.length > 0;
+  // The tiles take most of the window's long side, and leave the zone mix a strip across it.
+  const isZoneMixWide = hasTiles ? !isLandscape || isShort : isLandscape;
 
   return (
     <ScreenBackground>
@@ -39,7 +41,7 @@ export function WallBoardScreen(): JSX.Element {
               slices={slices}
               zoneNames={zoneNames}
               isLarge={!hasTiles}
-              isHorizontal={hasTiles ? !isLandscape : isLandscape}
+              isHorizontal={isZoneMixWide}
             />
             {hasTiles && <InitialsGrid tiles={tiles} zoneNames={zoneNames} />}
           </View>

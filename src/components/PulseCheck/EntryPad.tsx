@@ -55,6 +55,11 @@ export function EntryPad({ row, dispatch }: EntryPadProps): JSX.Element {
           </View>
         </View>
         <Keypad dispatch={dispatch} />
+        {!isCompact && (
+          <AppText variant="captionStrong" color="textSecondary">
+            Or the zone shown with fingers
+          </AppText>
+        )}
         <ZoneButtons
           zoneNames={zoneNames}
           actionLabel="Signalled"

@@ -59,7 +59,7 @@ export const Keypad = memo(function KeypadView({ dispatch }: KeypadProps): JSX.E
               onPress={() => dispatch(action)}
               style={[
                 styles.key,
-                isCompact && styles.compactKey,
+                !isSideBySide && !isCompact && styles.largeKey,
                 { backgroundColor: colors.muted },
               ]}
             >
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.md,
     flex: 1,
     justifyContent: 'center',
-    minHeight: 52,
+    minHeight: MIN_TOUCH_SIZE,
   },
-  compactKey: { minHeight: MIN_TOUCH_SIZE },
+  largeKey: { minHeight: 60 },
 });

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const REFERENCE_LONG_SIDE = 1180;
 const REFERENCE_SHORT_SIDE = 820;
-const MIN_SCALE = 0.55;
+const MIN_SCALE = 0.48;
 
 /**
  * The factor for the wall board's sizes: 1 on an 11-inch tablet. A projector shows any window at
