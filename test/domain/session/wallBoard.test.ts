@@ -1,0 +1,76 @@
+import { createSchoolClass } from '../../../src/domain/roster/schoolClass';
+import { createLiveSession, type LiveSession } from '../../../src/domain/session/liveSession';
+import { createSession, setAttendance } from '../../../src/domain/session/session';
+import { createWallBoardModel, getWallStudents } from '../../../src/domain/session/wallBoard';
+import { DEFAULT_SETTINGS } from '../../../src/domain/settings';
+
+const STARTED_AT = '2027-01-08T10:05:00.000Z';
+const SCHOOL_CLASS = createSchoolClass({ id: 'class', name: '7B', createdAt: STARTED_AT });
+const STUDENTS = [
+  { id: 'a', classId: 'class', displayName: 'Ana Ruiz', initials: 'AR' },
+  { id: 'b', classId: 'class', displayName: 'Leo Park', initials: 'LP' },
+  { id: 'c', classId: 'class', displayName: 'Mia Chen', initials: 'MC' },
+  { id: 'd', classId: 'class', displayName: 'Élise Roy', initials: 'ÉR' },
+];
+
+/** Ana and Leo are in zone 4, Mia is in zone 2, and Élise is unknown. */
+const SESSION = createLiveSession(
+  createSession({
+    id: 'session',
+    startedAt: STARTED_AT,
+    board: 'wall',
+    schoolClass: SCHOOL_CLASS,
+    students: STUDENTS,
+    settings: DEFAULT_SETTINGS,
+  }),
+  {
+    a: [{ t: 0, source: 'strap', zone: 4, bpm: 150 }],
+    b: [{ t: 0, source: 'observed', zone: 4 }],
+    c: [{ t: 0, source: 'pulseCheck', zone: 2, bpm: 112 }],
+  },
+);
+
+function createModel(session: LiveSession, hidesInitials = false) {
+  return createWallBoardModel(session, getWallStudents(STUDENTS), {
+    ...SCHOOL_CLASS,
+    hidesInitials,
+  });
+}
+
+test('a tile has no name or bpm', () => {
+  expect(createModel(SESSION).tiles[0]).toStrictEqual({ id: 'a', initials: 'AR', zone: 4 });
+});
+
+test('accented initials sort with their base letter', () => {
+  expect(createModel(SESSION).tiles.map(tile => tile.initials)).toEqual(['AR', 'ÉR', 'LP', 'MC']);
+});
+
+test('the slices are the occupied zones in order, with the unknown students last', () => {
+  expect(createModel(SESSION).slices).toEqual([
+    { zone: 2, share: 0.25, startShare: 0 },
+    { zone: 4, share: 0.5, startShare: 0.25 },
+    { zone: null, share: 0.25, startShare: 0.75 },
+  ]);
+});
+
+test('lost and unknown students share one slice', () => {
+  const { slices } = createModel({ ...SESSION, elapsedMs: 31_000 });
+
+  expect(slices.at(-1)).toEqual({ zone: null, share: 0.5, startShare: 0.5 });
+});
+
+test('an absent student has no tile', () => {
+  const { tiles } = createModel(setAttendance(SESSION, 'd', true));
+
+  expect(tiles.map(tile => tile.initials)).toEqual(['AR', 'LP', 'MC']);
+});
+
+test('an absent student is in no slice', () => {
+  const { slices } = createModel(setAttendance(SESSION, 'd', true));
+
+  expect(slices.map(slice => slice.share)).toEqual([1 / 3, 2 / 3]);
+});
+
+test('a class that hides initials has no tiles', () => {
+  expect(createModel(SESSION, true).tiles).toEqual([]);
+});
