@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { loadAppStores } from '../../src/store/loadAppStores';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import {
   advanceSeconds,
-  doublePressButton,
+  flushUpdates,
   pressButton,
   pressByRole,
   renderLiveBoard,
@@ -145,8 +145,14 @@ describe('saving', () => {
   test('a double tap records once', async () => {
     const services = await renderPulseCheck();
     await typeDigits('30');
+    const saveButton = screen.getByRole('button', { name: 'Save' });
 
-    await doublePressButton('Save');
+    // One `act`, so that the screen does not close between the presses.
+    act(() => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+    await flushUpdates();
 
     expect(await readStoredSamples(services)).toHaveLength(1);
   });
