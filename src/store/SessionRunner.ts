@@ -154,7 +154,7 @@ export class SessionRunner {
 
   private isSaveDue(): boolean {
     return (
-      this.clock.elapsedMs - this.saved.session.elapsedMs >= SAVE_INTERVAL_MS ||
+      getIntervalIndex(this.clock) > getIntervalIndex(this.saved.session) ||
       this.session.segmentStartsMs !== this.saved.session.segmentStartsMs
     );
   }
@@ -171,6 +171,11 @@ export class SessionRunner {
     saved.session = session;
     appendSamples(saved.samples, batch);
   }
+}
+
+/** Intervals are fixed in session time, so a late tick or a tap does not delay the next save. */
+function getIntervalIndex({ elapsedMs }: SessionClock): number {
+  return Math.floor(elapsedMs / SAVE_INTERVAL_MS);
 }
 
 function indexByStudent(assignments: StrapAssignment[]): Map<string, string> {

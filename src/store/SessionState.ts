@@ -17,6 +17,7 @@ export interface SessionState {
   /** Stops the running session without ending it. */
   suspendSession(): void;
 
+  /** Of overlapping calls that resume, end or delete the interrupted session, the first wins. */
   resumeInterruptedSession(recording: StoredRecording): void;
   /** Ends the interrupted session at its last saved time. */
   endInterruptedSession(recording: StoredRecording): Promise<void>;

@@ -16,13 +16,15 @@ export function deleteStudent(stores: AppStores, student: Student): void {
   clearExports(stores);
 }
 
-/** Deletes the sessions first, so that a kill in between leaves no session without a class. */
+/** Deletes the class with its students, assignments and sessions, in one transaction. */
 export async function deleteClass(stores: AppStores, classId: string): Promise<void> {
-  assertNoActiveSession(stores, classId);
-  await stores.repository.deleteClassSessions(classId);
-  const roster = getRoster(stores.rosterStore.getState().students, classId);
-  stores.strapStore.getState().unassignStudents(roster.map(student => student.id));
-  stores.rosterStore.getState().removeClass(classId);
+  await stores.repository.deleteClassSessions(classId, () => {
+    // Checked here because a session can start while the repository reads the index.
+    assertNoActiveSession(stores, classId);
+    const roster = getRoster(stores.rosterStore.getState().students, classId);
+    stores.strapStore.getState().unassignStudents(roster.map(student => student.id));
+    stores.rosterStore.getState().removeClass(classId);
+  });
   clearExports(stores);
 }
 

@@ -15,14 +15,16 @@ import { loadSessionStore } from './sessionStore';
 import { loadSettingsStore } from './settingsStore';
 import { loadStrapStore } from './strapStore';
 
-/** Rejects if any collection is unreadable, so that no store exists that could overwrite it. */
+/** Writes nothing. Rejects if a collection is unreadable, so that no store can overwrite it. */
 export async function loadAppStores(services: Services): Promise<AppStores> {
   const queryClient = createQueryClient();
   const noticeStore = createNoticeStore();
   const writeBuffer = new WriteBuffer(services.storage, isSaved =>
     noticeStore.setState({ hasSaveError: !isSaved }),
   );
-  const database = await Database.open(writeBuffer);
+  const database = await Database.open(writeBuffer, () =>
+    noticeStore.getState().showToast('Some saved data is damaged. Rallybeat can work without it.'),
+  );
   const [index, rosterStore, settingsStore, entitlementStore] = await Promise.all([
     SessionIndex.open(database),
     loadRosterStore(database),
@@ -57,6 +59,8 @@ export function startAppStores(stores: AppStores): () => void {
       stores.sessionStore.getState().addReading(event.strapId, event.bpm);
     }
   });
+  // Finishes a removal that a kill interrupted.
+  stores.writeBuffer.flush();
   stores.entitlementStore.getState().refreshEntitlement();
   clearExports(stores);
 

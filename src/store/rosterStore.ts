@@ -35,9 +35,9 @@ export interface RosterState {
 }
 
 export async function loadRosterStore(database: Database): Promise<StoreApi<RosterState>> {
-  const [storedClasses = [], storedStudents = []] = await Promise.all([
+  const [storedClasses = [], storedStudents] = await Promise.all([
     database.readValue(CLASSES_KEY, z.array(schoolClassSchema)),
-    database.readValue(STUDENTS_KEY, z.array(studentSchema)),
+    database.readChunkedList(STUDENTS_KEY, studentSchema),
   ]);
 
   return createStore<RosterState>((set, get) => {
@@ -48,7 +48,7 @@ export async function loadRosterStore(database: Database): Promise<StoreApi<Rost
     }
 
     function saveStudents(students: Student[]): void {
-      database.writeValue(STUDENTS_KEY, students);
+      database.writeChunkedList(STUDENTS_KEY, students);
       set({ students });
     }
 

@@ -35,6 +35,7 @@ export async function loadSessionStore(
     dependencies;
   const storedRunningRef = await repository.readRunningRef();
   let runner: SessionRunner | null = null;
+  let pendingClose: Promise<void> | null = null;
 
   return createStore<SessionState>((set, get) => {
     function startRunner(recording: StoredRecording): void {
@@ -55,6 +56,26 @@ export async function loadSessionStore(
       runner = null;
       updateDevices();
       return recording;
+    }
+
+    /** Ends or deletes the session once: a call during another one gets that one's promise. */
+    function closeSession(saveChange: () => Promise<void>): Promise<void> {
+      pendingClose ??= saveChange()
+        .then(() => set({ session: null, interruptedRef: null }))
+        .finally(() => {
+          pendingClose = null;
+        });
+      return pendingClose;
+    }
+
+    function endRecording(recording: StoredRecording, endMs: number): Promise<void> {
+      return closeSession(() =>
+        repository.saveEndedSession(endSession(recording, endMs), recording.isIncomplete),
+      );
+    }
+
+    function isInterrupted({ session }: StoredRecording): boolean {
+      return get().interruptedRef?.id === session.id;
     }
 
     function updateDevices(): void {
@@ -104,36 +125,35 @@ export async function loadSessionStore(
       async endSession(endMs) {
         const recording = stopRunner();
         if (!recording) {
+          await pendingClose;
           return;
         }
         try {
-          await repository.saveEndedSession(endSession(recording, endMs), recording.isIncomplete);
+          await endRecording(recording, endMs);
         } catch (error) {
           startRunner(recording);
           throw error;
         }
-        set({ session: null });
       },
 
       suspendSession: stopRunner,
 
       resumeInterruptedSession(recording) {
-        if (get().interruptedRef) {
+        if (isInterrupted(recording) && pendingClose === null) {
           startRunner(recording);
         }
       },
 
       async endInterruptedSession(recording) {
-        const ended = endSession(recording, recording.session.elapsedMs);
-        await repository.saveEndedSession(ended, recording.isIncomplete);
-        set({ interruptedRef: null });
+        if (isInterrupted(recording)) {
+          await endRecording(recording, recording.session.elapsedMs);
+        }
       },
 
       async deleteInterruptedSession() {
         const { interruptedRef } = get();
         if (interruptedRef) {
-          await repository.deleteSession(interruptedRef);
-          set({ interruptedRef: null });
+          await closeSession(() => repository.deleteSession(interruptedRef));
         }
       },
 

@@ -4,82 +4,84 @@ import {
   sessionTotalsSchema,
   type SessionTotals,
 } from '../../domain/reports/sessionTotals';
-import { sessionSchema } from '../../domain/session/session';
 import type { Database } from './Database';
 import { isRecordKeyInMonth } from './sessionKeys';
-import { UnreadableValueError } from './storageErrors';
+import { readValidSessions } from './sessionRecord';
 
 const MONTHS_KEY = 'sessionMonths';
+const PAGE_PREFIX = 'sessionIndex/';
 
-/** Maps each month that has ended sessions to the ids of their classes. */
+/** Maps the month of each page to the ids of the classes on that page. */
 const classIdsByMonthSchema = z.record(z.string(), z.array(z.string()));
+type ClassIdsByMonth = z.infer<typeof classIdsByMonthSchema>;
+
 const entriesSchema = z.array(sessionTotalsSchema);
 
 export interface IndexPage {
   month: string;
   /** Newest first. */
   entries: SessionTotals[];
-  /** True when the stored page is unreadable, and `entries` came from the session records. */
-  isRebuilt: boolean;
 }
 
 /** The totals of ended sessions, one page per month, so that listing reads no session record. */
 export class SessionIndex {
-  private constructor(
-    private readonly database: Database,
-    private readonly classIdsByMonth: Record<string, string[]>,
-  ) {}
+  private classIdsByMonth: ClassIdsByMonth = {};
+
+  private constructor(private readonly database: Database) {}
 
   static async open(database: Database): Promise<SessionIndex> {
-    const classIdsByMonth = await database.readValue(MONTHS_KEY, classIdsByMonthSchema);
-    return new SessionIndex(database, classIdsByMonth ?? {});
+    const index = new SessionIndex(database);
+    const classIdsByMonth = await database.readOrRebuild(MONTHS_KEY, classIdsByMonthSchema, () =>
+      index.rebuildMonths(),
+    );
+    index.classIdsByMonth = classIdsByMonth ?? {};
+    return index;
   }
 
   /** The months with sessions of `classId`, or of any class. Newest first. */
   listMonths(classId?: string): string[] {
     return Object.entries(this.classIdsByMonth)
-      .filter(([, classIds]) => classId === undefined || classIds.includes(classId))
+      .filter(([, classIds]) => classIds.some(id => classId === undefined || id === classId))
       .map(([month]) => month)
       .sort()
       .reverse();
   }
 
   async readPage(month: string): Promise<IndexPage> {
-    try {
-      const entries = await this.database.readValue(getPageKey(month), entriesSchema);
-      return { month, entries: entries ?? [], isRebuilt: false };
-    } catch (error) {
-      if (error instanceof UnreadableValueError) {
-        return this.rebuildPage(month);
-      }
-      throw error;
-    }
+    const entries = await this.database.readOrRebuild(PAGE_PREFIX + month, entriesSchema, () =>
+      this.rebuildEntries(month),
+    );
+    return { month, entries: entries ?? [] };
   }
 
-  writePage({ month, entries, isRebuilt }: IndexPage): void {
-    // An unreadable value is never overwritten.
-    if (!isRebuilt) {
-      this.database.writeValue(getPageKey(month), sortNewestFirst(entries));
-    }
-    if (entries.length > 0) {
-      this.classIdsByMonth[month] = [...new Set(entries.map(entry => entry.classId))];
-    } else {
-      delete this.classIdsByMonth[month];
-    }
+  readPages(months: string[]): Promise<IndexPage[]> {
+    return Promise.all(months.map(month => this.readPage(month)));
+  }
+
+  writePage({ month, entries }: IndexPage): void {
+    this.classIdsByMonth[month] = getClassIds(entries);
+    this.database.writeValue(PAGE_PREFIX + month, sortNewestFirst(entries));
     this.database.writeValue(MONTHS_KEY, this.classIdsByMonth);
   }
 
-  private async rebuildPage(month: string): Promise<IndexPage> {
+  private async rebuildMonths(): Promise<ClassIdsByMonth> {
+    const keys = await this.database.buffer.getAllKeys();
+    const pageKeys = keys.filter(key => key.startsWith(PAGE_PREFIX));
+    const pages = await this.readPages(pageKeys.map(key => key.slice(PAGE_PREFIX.length)));
+    return Object.fromEntries(pages.map(({ month, entries }) => [month, getClassIds(entries)]));
+  }
+
+  private async rebuildEntries(month: string): Promise<SessionTotals[]> {
     const keys = await this.database.buffer.getAllKeys();
     const recordKeys = keys.filter(key => isRecordKeyInMonth(key, month));
-    const sessions = await this.database.readValidValues(recordKeys, sessionSchema);
-    const entries = sessions.filter(session => session.state === 'ended').map(getSessionTotals);
-    return { month, entries: sortNewestFirst(entries), isRebuilt: true };
+    const sessions = await readValidSessions(this.database, recordKeys);
+    const endedSessions = sessions.filter(session => session.state === 'ended');
+    return sortNewestFirst(endedSessions.map(getSessionTotals));
   }
 }
 
-function getPageKey(month: string): string {
-  return `sessionIndex/${month}`;
+function getClassIds(entries: SessionTotals[]): string[] {
+  return [...new Set(entries.map(entry => entry.classId))];
 }
 
 function sortNewestFirst(entries: SessionTotals[]): SessionTotals[] {

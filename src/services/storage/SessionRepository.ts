@@ -1,11 +1,9 @@
-import * as z from 'zod';
 import { getSessionTotals, type SessionTotals } from '../../domain/reports/sessionTotals';
 import type { SessionRecording } from '../../domain/session/endSession';
 import { appendSamples, type SamplesByStudent } from '../../domain/session/sample';
 import {
   getSessionRef,
   sessionRefSchema,
-  sessionSchema,
   type Session,
   type SessionRef,
 } from '../../domain/session/session';
@@ -20,12 +18,11 @@ import {
   getSampleKey,
   getSamplePrefix,
   getSessionPrefix,
+  isRecordKey,
   RUNNING_SESSION_KEY,
 } from './sessionKeys';
+import { readValidSessions, recordSchema, type SessionRecord } from './sessionRecord';
 import { UnreadableValueError } from './storageErrors';
-
-const recordSchema = z.object({ session: sessionSchema, sampleKeyCount: z.int().nonnegative() });
-type SessionRecord = z.infer<typeof recordSchema>;
 
 export interface StoredRecording extends SessionRecording {
   sampleKeyCount: number;
@@ -33,7 +30,7 @@ export interface StoredRecording extends SessionRecording {
   isIncomplete: boolean;
 }
 
-/** Stores sessions, their samples and their index. Each change is one transaction. */
+/** Stores sessions, their samples and their index. Each change commits in one transaction. */
 export class SessionRepository {
   /** Serializes the changes that read an index page and then write it. */
   private readonly queue = new TaskQueue();
@@ -56,14 +53,17 @@ export class SessionRepository {
   }
 
   async readRunningRef(): Promise<SessionRef | null> {
-    const ref = await this.database.readValue(RUNNING_SESSION_KEY, sessionRefSchema.nullable());
+    const ref = await this.database.readOrRebuild(
+      RUNNING_SESSION_KEY,
+      sessionRefSchema.nullable(),
+      () => this.findRunningRef(),
+    );
     return ref ?? null;
   }
 
   /** Reads no samples. Unreadable sessions are omitted. */
-  async readSessions(refs: SessionRef[]): Promise<Session[]> {
-    const records = await this.database.readValidValues(refs.map(getRecordKey), recordSchema);
-    return records.map(record => record.session);
+  readSessions(refs: SessionRef[]): Promise<Session[]> {
+    return readValidSessions(this.database, refs.map(getRecordKey));
   }
 
   async readRecording(ref: SessionRef): Promise<StoredRecording> {
@@ -92,11 +92,16 @@ export class SessionRepository {
     return this.changeHistory(async () => {
       const page = await this.index.readPage(getMonth(session.startedAt));
       const parts = splitSamples(samples);
-      parts.forEach((part, index) => {
+      const staleKeys = await this.listSampleKeysFrom(session, parts.length);
+      // One transaction per part bounds its size. No record refers to the parts until the commit.
+      for (const [index, part] of parts.entries()) {
         this.database.writeValue(getSampleKey(session, index), encodeSamples(part));
-      });
+        await this.database.buffer.flush();
+      }
       this.writeIndexedRecord({ session, sampleKeyCount: parts.length }, page);
       this.database.writeValue(RUNNING_SESSION_KEY, null);
+      // As a prefix, "samples/2" also matches "samples/20", which is stale too.
+      staleKeys.forEach(key => this.database.buffer.removeByPrefix(key));
       if (!keepsBatches) {
         this.database.buffer.removeByPrefix(getSamplePrefix(session, 'running'));
       }
@@ -124,10 +129,11 @@ export class SessionRepository {
     });
   }
 
-  deleteClassSessions(classId: string): Promise<void> {
+  /** The writes of `beforeCommit` join the transaction. If it throws, no session is deleted. */
+  deleteClassSessions(classId: string, beforeCommit?: () => void): Promise<void> {
     return this.changeHistory(async () => {
-      const months = this.index.listMonths(classId);
-      const pages = await Promise.all(months.map(month => this.index.readPage(month)));
+      const pages = await this.index.readPages(this.index.listMonths(classId));
+      beforeCommit?.();
       pages.forEach(page => {
         const entries = page.entries.filter(entry => entry.classId !== classId);
         this.index.writePage({ ...page, entries });
@@ -139,6 +145,26 @@ export class SessionRepository {
   private async changeHistory(change: () => Promise<void>): Promise<void> {
     await this.queue.runTask(change);
     this.onHistoryChange();
+  }
+
+  /** The index holds every ended session, so only the other records can be running. */
+  private async findRunningRef(): Promise<SessionRef | null> {
+    const pages = await this.index.readPages(this.index.listMonths());
+    const endedKeys = new Set(pages.flatMap(page => page.entries.map(getRecordKey)));
+    const keys = await this.database.buffer.getAllKeys();
+    const candidateKeys = keys.filter(key => isRecordKey(key) && !endedKeys.has(key));
+    const sessions = await readValidSessions(this.database, candidateKeys);
+    const runningSession = sessions.find(session => session.state === 'running');
+    return runningSession ? getSessionRef(runningSession) : null;
+  }
+
+  /** Finds the parts that a killed `saveEndedSession` stored for a later end time. */
+  private async listSampleKeysFrom(session: Session, firstIndex: number): Promise<string[]> {
+    const key = getSampleKey(session, firstIndex);
+    if (!(await this.database.hasValue(key))) {
+      return [];
+    }
+    return [key, ...(await this.listSampleKeysFrom(session, firstIndex + 1))];
   }
 
   private async readRecord(ref: SessionRef): Promise<SessionRecord> {

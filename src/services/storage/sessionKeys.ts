@@ -19,8 +19,12 @@ export function getRecordKey(ref: SessionRef): string {
   return `${getSessionPrefix(ref)}record`;
 }
 
+export function isRecordKey(key: string): boolean {
+  return key.endsWith('/record');
+}
+
 export function isRecordKeyInMonth(key: string, month: string): boolean {
-  return key.includes(`/${month}/`) && key.endsWith('/record');
+  return isRecordKey(key) && key.includes(`/${month}/`);
 }
 
 /** A running session has one key per batch. An ended one has a few merged keys. */
