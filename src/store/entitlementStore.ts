@@ -24,7 +24,8 @@ export async function loadEntitlementStore(
   database: Database,
   billing: Billing,
 ): Promise<StoreApi<EntitlementState>> {
-  const cached = await database.readValue(ENTITLEMENT_KEY, entitlementSchema);
+  // An unreadable cache means Free until the billing query answers.
+  const cached = await database.readOrRebuild(ENTITLEMENT_KEY, entitlementSchema, () => undefined);
   // Responses can arrive out of order. A query is numbered when it starts, and a purchase or a
   // restore when it completes, so that a slow query never overwrites a newer entitlement.
   let lastSequenceNumber = 0;

@@ -36,16 +36,16 @@ export async function loadStrapStore(
   database: Database,
   rosterStore: StoreApi<RosterState>,
 ): Promise<StoreApi<StrapState>> {
-  const [storedStraps = [], storedAssignments = []] = await Promise.all([
+  const [storedStraps = [], storedAssignments] = await Promise.all([
     database.readValue(STRAPS_KEY, z.array(strapSchema)),
-    database.readValue(ASSIGNMENTS_KEY, z.array(strapAssignmentSchema)),
+    database.readChunkedList(ASSIGNMENTS_KEY, strapAssignmentSchema),
   ]);
 
   return createStore<StrapState>((set, get) => {
     function saveInventory(changes: Partial<StrapInventory>): void {
       const { straps, assignments } = { ...get(), ...changes };
       database.writeValue(STRAPS_KEY, straps);
-      database.writeValue(ASSIGNMENTS_KEY, assignments);
+      database.writeChunkedList(ASSIGNMENTS_KEY, assignments);
       set({ straps, assignments });
     }
 
