@@ -1,11 +1,20 @@
-import type { JSX } from 'react';
+import { useState, type JSX } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from '../components/Button';
 import { EraseDataDialog } from '../components/EraseDataDialog';
 import { ErrorState } from '../components/ErrorState';
+import { FieldError } from '../components/FieldError';
 import { ScreenBackground } from '../components/ScreenBackground';
+import {
+  describeStorageError,
+  type CollectionReset,
+} from '../components/StorageError/describeStorageError';
 import { TextButton } from '../components/TextButton';
+import { TypedConfirmDialog } from '../components/TypedConfirmDialog';
 import { useDialog } from '../hooks/useDialog';
+import { removeCollections } from '../services/storage/collectionKeys';
 import type { KeyValueStorage } from '../services/storage/KeyValueStorage';
-import { NewerSchemaError, UnreadableValueError } from '../services/storage/storageErrors';
+import { UnreadableValueError } from '../services/storage/storageErrors';
 
 interface StorageErrorScreenProps {
   error: unknown;
@@ -19,34 +28,52 @@ export function StorageErrorScreen({
   onRetry,
 }: StorageErrorScreenProps): JSX.Element {
   const { openDialog } = useDialog();
+  const [hasRemovalFailed, setHasRemovalFailed] = useState(false);
+  const { title, message, reset } = describeStorageError(error);
+
+  function retryAfter(removal: Promise<void>): void {
+    removal.then(onRetry, () => setHasRemovalFailed(true));
+  }
+
+  function handleReset({ label, consequence, collections }: CollectionReset): void {
+    openDialog(
+      <TypedConfirmDialog
+        title={`${label}?`}
+        message={`${consequence} Your classes and lessons are kept.`}
+        expectedText="RESET"
+        confirmLabel="Reset"
+        onConfirm={() => retryAfter(removeCollections(storage, collections))}
+      />,
+    );
+  }
 
   function handleErase(): void {
-    // If the erasure fails, the retry returns to this screen.
-    openDialog(<EraseDataDialog onConfirm={() => storage.clear().then(onRetry, onRetry)} />);
+    openDialog(<EraseDataDialog onConfirm={() => retryAfter(storage.clear())} />);
   }
 
   return (
     <ScreenBackground>
-      <ErrorState {...describeError(error)} onRetry={onRetry}>
-        {error instanceof UnreadableValueError && (
-          <TextButton label="Erase all data" color="danger" onPress={handleErase} />
-        )}
-      </ErrorState>
+      <ScrollView role="main" contentContainerStyle={styles.content}>
+        <ErrorState
+          title={title}
+          message={`${message} Nothing has been changed.`}
+          onRetry={onRetry}
+        >
+          {reset && (
+            <Button label={reset.label} variant="secondary" onPress={() => handleReset(reset)} />
+          )}
+          {error instanceof UnreadableValueError && (
+            <TextButton label="Erase all data" color="danger" onPress={handleErase} />
+          )}
+          {hasRemovalFailed && (
+            <FieldError>That didn't work. Check the free storage space.</FieldError>
+          )}
+        </ErrorState>
+      </ScrollView>
     </ScreenBackground>
   );
 }
 
-function describeError(error: unknown): { title: string; message: string } {
-  if (error instanceof NewerSchemaError) {
-    return {
-      title: 'Update Rallybeat',
-      message:
-        'Your data was saved by a newer version. Update the app to open it. Nothing has been changed.',
-    };
-  }
-  const cause =
-    error instanceof UnreadableValueError
-      ? `The saved item "${error.key}" is damaged.`
-      : "The device's storage didn't respond. If this continues, restart the device.";
-  return { title: "Couldn't read your data", message: `${cause} Nothing has been changed.` };
-}
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

@@ -1,5 +1,4 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { JSX } from 'react';
 import type { SessionRef } from '../../domain/session/session';
 import { canResume } from '../../domain/session/sessionClock';
@@ -11,9 +10,11 @@ import { useSchoolClass } from '../../hooks/useRoster';
 import { useSessionStore } from '../../hooks/useStores';
 import type { StoredRecording } from '../../services/storage/SessionRepository';
 import { SECOND_MS } from '../../utils/time';
+import { AppText } from '../AppText';
 import type { ButtonProps } from '../Button';
 import { Dialog } from '../Dialog';
 import { Skeleton } from '../Skeleton';
+import { UnreadableLessonDialog } from './UnreadableLessonDialog';
 
 interface ResumeDialogProps {
   sessionRef: SessionRef;
@@ -27,11 +28,9 @@ export function ResumeDialog({ sessionRef }: ResumeDialogProps): JSX.Element {
   const { formatLongDate, formatTime, formatMinutes } = useFormatters();
   const { openBoard, openSummary } = useLessonNavigation();
   const { name } = useSchoolClass(sessionRef.classId);
-  const { data: recording, isError, refetch } = useRecording(sessionRef);
+  const { data: recording, error, refetch } = useRecording(sessionRef, 'running');
   const resumeSession = useSessionStore(state => state.resumeInterruptedSession);
   const endSession = useSessionStore(state => state.endInterruptedSession);
-  const deleteSession = useSessionStore(state => state.deleteInterruptedSession);
-  const deletion = useAsyncAction(deleteSession, "Couldn't delete the lesson. Try again.");
   const ending = useAsyncAction(async (interrupted: StoredRecording) => {
     await endSession(interrupted);
     openSummary(sessionRef);
@@ -43,18 +42,8 @@ export function ResumeDialog({ sessionRef }: ResumeDialogProps): JSX.Element {
   }
 
   const dialogProps = { title: `The ${name} lesson was interrupted`, onDismiss: ignoreDismissal };
-  if (isError) {
-    return (
-      <Dialog
-        {...dialogProps}
-        icon={TriangleAlert}
-        message="What it saved couldn't be read. Your other lessons are not affected."
-        actions={[
-          { label: 'Delete lesson', variant: 'dangerSoft', onPress: deletion.runAction },
-          { label: 'Try again', onPress: refetch },
-        ]}
-      />
-    );
+  if (error) {
+    return <UnreadableLessonDialog {...dialogProps} error={error} onRetry={refetch} />;
   }
   if (recording === undefined) {
     return (
@@ -86,6 +75,12 @@ export function ResumeDialog({ sessionRef }: ResumeDialogProps): JSX.Element {
         `${formatMinutes(elapsedMs / SECOND_MS)} minutes are saved. Ending it keeps them.`
       }
       actions={isResumable ? [endAction, resumeAction] : [endAction]}
-    />
+    >
+      {recording.isIncomplete && (
+        <AppText color="danger" align="center">
+          Part of what it saved is damaged, so some time will count as not measured.
+        </AppText>
+      )}
+    </Dialog>
   );
 }

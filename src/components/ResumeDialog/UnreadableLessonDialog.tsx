@@ -1,0 +1,55 @@
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type JSX } from 'react';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useSessionStore } from '../../hooks/useStores';
+import { UnreadableValueError } from '../../services/storage/storageErrors';
+import { Dialog, type DialogProps } from '../Dialog';
+import { describeStorageError } from '../StorageError/describeStorageError';
+
+interface UnreadableLessonDialogProps extends Pick<DialogProps, 'title' | 'onDismiss'> {
+  error: unknown;
+  onRetry(): void;
+}
+
+/** A failed read can be permanent too, so deletion is offered for every `error`. */
+export function UnreadableLessonDialog({
+  error,
+  onRetry,
+  ...dialogProps
+}: UnreadableLessonDialogProps): JSX.Element {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deleteSession = useSessionStore(state => state.deleteInterruptedSession);
+  const deletion = useAsyncAction(deleteSession, "Couldn't delete the lesson. Try again.");
+  const cancelDeletion = (): void => setIsConfirming(false);
+
+  if (isConfirming) {
+    return (
+      <Dialog
+        icon={Trash}
+        title="Delete the interrupted lesson?"
+        message="Everything it saved is deleted for good. Your other lessons are not affected."
+        onDismiss={cancelDeletion}
+        actions={[
+          { label: 'Cancel', variant: 'secondary', onPress: cancelDeletion },
+          { label: 'Delete', variant: 'danger', onPress: deletion.runAction },
+        ]}
+      />
+    );
+  }
+  return (
+    <Dialog
+      {...dialogProps}
+      icon={TriangleAlert}
+      message={
+        error instanceof UnreadableValueError
+          ? 'What it saved is damaged. Your other lessons are not affected.'
+          : describeStorageError(error).message
+      }
+      actions={[
+        { label: 'Delete lesson', variant: 'dangerSoft', onPress: () => setIsConfirming(true) },
+        { label: 'Try again', onPress: onRetry },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { getCollection } from '../../services/storage/collectionKeys';
+import { NewerSchemaError, UnreadableValueError } from '../../services/storage/storageErrors';
+
+/** A way past a damaged collection that keeps the classes and their lessons. */
+export interface CollectionReset {
+  label: string;
+  consequence: string;
+  /** The damaged collection, and those that refer to it. */
+  collections: string[];
+}
+
+interface StorageErrorDescription {
+  title: string;
+  message: string;
+  reset?: CollectionReset;
+}
+
+const DAMAGE_BY_COLLECTION: Record<string, { cause: string; reset?: CollectionReset }> = {
+  classes: { cause: 'The saved list of classes is damaged.' },
+  students: {
+    cause: 'The saved list of students is damaged.',
+    reset: {
+      label: 'Reset students',
+      consequence: 'Every student is removed for good, and past lessons lose their names.',
+      collections: ['students', 'assignments'],
+    },
+  },
+  straps: {
+    cause: 'The saved list of straps is damaged.',
+    reset: {
+      label: 'Reset straps',
+      consequence: 'You will need to label and assign your straps again.',
+      collections: ['straps', 'assignments'],
+    },
+  },
+  assignments: {
+    cause: 'The saved strap assignments are damaged.',
+    reset: {
+      label: 'Reset strap assignments',
+      consequence: 'You will need to assign your straps again.',
+      collections: ['assignments'],
+    },
+  },
+  settings: {
+    cause: 'The saved settings are damaged.',
+    reset: {
+      label: 'Reset settings',
+      consequence: 'Every setting goes back to its default.',
+      collections: ['settings'],
+    },
+  },
+};
+
+export function describeStorageError(error: unknown): StorageErrorDescription {
+  if (error instanceof NewerSchemaError) {
+    return {
+      title: 'Update Rallybeat',
+      message: 'Your data was saved by a newer version. Update the app to open it.',
+    };
+  }
+  const title = "Couldn't read your data";
+  if (error instanceof UnreadableValueError) {
+    const damage = DAMAGE_BY_COLLECTION[getCollection(error.key)];
+    return { title, message: damage?.cause ?? 'The saved data is damaged.', reset: damage?.reset };
+  }
+  return {
+    title,
+    message: "The device's storage didn't respond. If this continues, restart the device.",
+  };
+}
