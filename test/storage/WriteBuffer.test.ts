@@ -1,0 +1,104 @@
+import { WriteBuffer } from '../../src/services/storage/WriteBuffer';
+import { RecordingStorage } from './RecordingStorage';
+import { runTimers } from './storageSupport';
+
+/** Each `setMany` takes 1 s. */
+class SlowStorage extends RecordingStorage {
+  async setMany(entries: Record<string, string>): Promise<void> {
+    await new Promise<void>(resolve => setTimeout(resolve, 1000));
+    await super.setMany(entries);
+  }
+}
+
+function createBuffer(storage = new RecordingStorage()) {
+  const onFlush = jest.fn();
+  return { storage, onFlush, buffer: new WriteBuffer(storage, onFlush) };
+}
+
+test('changes without an await between them share one transaction', async () => {
+  const { storage, buffer } = createBuffer();
+
+  buffer.setValue('a', '1');
+  buffer.setValue('b', '2');
+  await buffer.flush();
+
+  expect(storage.writes.map(write => write.entries)).toEqual([{ a: '1', b: '2' }]);
+});
+
+test('a failing transaction is attempted once, however many values it has', async () => {
+  const { storage, buffer, onFlush } = createBuffer();
+  storage.failsWrites = true;
+
+  buffer.setValue('a', '1');
+  buffer.setValue('b', '2');
+  await runTimers(0);
+
+  expect(onFlush.mock.calls).toEqual([[false]]);
+});
+
+test('a value that changes during its write is written again afterwards', async () => {
+  const { storage, buffer } = createBuffer(new SlowStorage());
+  buffer.setValue('a', '1');
+  await runTimers(0.5);
+
+  buffer.setValue('a', '2');
+  await runTimers(2);
+
+  expect(storage.writes.map(write => write.entries)).toEqual([{ a: '1' }, { a: '2' }]);
+});
+
+test('a value is readable during its write', async () => {
+  const { buffer } = createBuffer(new SlowStorage({ a: '1' }));
+
+  buffer.setValue('a', '2');
+  await runTimers(0.5);
+
+  expect(await buffer.getValues(['a'])).toEqual(['2']);
+});
+
+test('a removal during a write also removes the written key', async () => {
+  const { storage, buffer } = createBuffer(new SlowStorage({ 'b/0': '1' }));
+  buffer.setValue('a/0', '1');
+  await runTimers(0.5);
+
+  buffer.removeByPrefix('a/');
+  await runTimers(2);
+
+  expect([...storage.values.keys()]).toEqual(['b/0']);
+});
+
+test('removed keys are hidden while the removal fails', async () => {
+  const { storage, buffer } = createBuffer(new RecordingStorage({ 'a/0': '1', 'b/0': '2' }));
+  storage.failsWrites = true;
+  buffer.setValue('a/1', '3');
+
+  buffer.removeByPrefix('a/');
+  await buffer.flush();
+
+  expect(await buffer.getValues(['a/0', 'a/1', 'b/0'])).toEqual([null, null, '2']);
+});
+
+test('clearAndClose discards the writes that had failed', async () => {
+  const { storage, buffer } = createBuffer();
+  storage.failsWrites = true;
+  buffer.setValue('a', '1');
+  await buffer.flush();
+  storage.failsWrites = false;
+
+  await buffer.clearAndClose();
+  await buffer.flush();
+
+  expect(storage.values.size).toBe(0);
+});
+
+test('a failed clearAndClose keeps the pending writes', async () => {
+  const { storage, buffer } = createBuffer();
+  storage.failsWrites = true;
+  buffer.setValue('a', '1');
+
+  await expect(buffer.clearAndClose()).rejects.toThrow('failsWrites');
+  storage.failsWrites = false;
+  await runTimers(10);
+
+  expect(storage.values.get('a')).toBe('1');
+});

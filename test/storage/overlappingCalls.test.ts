@@ -1,0 +1,118 @@
+import { setAttendance } from '../../src/domain/session/session';
+import { deleteClass, deleteSession } from '../../src/store/deletions';
+import { seedLesson } from '../support/seedLesson';
+import {
+  createDevice,
+  interruptLesson,
+  launchStores,
+  listOrphanedKeys,
+  readHistory,
+  readInterruptedRecording,
+  recoverHistory,
+  runTimers,
+  startLesson,
+} from './storageSupport';
+
+describe('a running session', () => {
+  test('a second start has no effect', async () => {
+    const { stores, classId, ref } = await startLesson();
+
+    stores.sessionStore.getState().startSession(classId, 'teacher');
+
+    expect(await stores.repository.readRunningRef()).toEqual(ref);
+  });
+
+  test('a second end waits for the first, and keeps its end time', async () => {
+    const { stores } = await startLesson();
+    await runTimers(30);
+
+    stores.sessionStore.getState().endSession(20_000);
+    await stores.sessionStore.getState().endSession(30_000);
+
+    expect(await readHistory(stores)).toMatchObject([{ durationSeconds: 20 }]);
+  });
+
+  test('a start during the end has no effect', async () => {
+    const { stores, classId } = await startLesson();
+    await runTimers(30);
+
+    const ending = stores.sessionStore.getState().endSession(30_000);
+    stores.sessionStore.getState().startSession(classId, 'teacher');
+    await ending;
+    await runTimers(10);
+
+    expect(await stores.repository.readRunningRef()).toBeNull();
+  });
+});
+
+describe('a session interrupted at 30 s', () => {
+  const RESUMED_HISTORY = [{ durationSeconds: 90, mvpaSeconds: 89 }];
+  const ENDED_HISTORY = [{ durationSeconds: 30, mvpaSeconds: 29 }];
+
+  test.each([
+    ['resume', 'resume', RESUMED_HISTORY],
+    ['resume', 'end', RESUMED_HISTORY],
+    ['resume', 'delete', RESUMED_HISTORY],
+    ['end', 'end', ENDED_HISTORY],
+    ['end', 'resume', ENDED_HISTORY],
+    ['end', 'delete', ENDED_HISTORY],
+    ['delete', 'resume', []],
+    ['delete', 'end', []],
+  ] as const)('%s wins over an overlapping %s', async (first, second, expectedHistory) => {
+    const { services, storage } = await interruptLesson(30);
+    const { stores, killApp } = await launchStores(services);
+    const recording = await readInterruptedRecording(stores);
+    const state = stores.sessionStore.getState();
+    const actions = {
+      resume: () => state.resumeInterruptedSession(recording),
+      end: () => state.endInterruptedSession(recording),
+      delete: () => state.deleteInterruptedSession(),
+    };
+
+    await Promise.all([actions[first](), actions[second]()]);
+    await runTimers(60);
+    killApp();
+
+    expect(await recoverHistory(storage)).toMatchObject(expectedHistory);
+    expect(listOrphanedKeys(storage)).toEqual([]);
+  });
+});
+
+describe('ended sessions', () => {
+  test('two overlapping deletions in one month both apply', async () => {
+    const { services, classId } = await createDevice();
+    const refs = [await seedLesson(services, classId), await seedLesson(services, classId)];
+    const { stores } = await launchStores(services);
+
+    await Promise.all(refs.map(ref => deleteSession(stores, ref)));
+
+    expect(stores.repository.listMonths()).toEqual([]);
+  });
+
+  test('two overlapping attendance corrections both apply', async () => {
+    const { services, classId, students } = await createDevice();
+    const ref = await seedLesson(services, classId);
+    const { stores } = await launchStores(services);
+
+    await Promise.all(
+      students.map(({ id }) =>
+        stores.repository.updateEndedSession(ref, session => setAttendance(session, id, true)),
+      ),
+    );
+
+    expect(await readHistory(stores)).toMatchObject([{ presentCount: 0 }]);
+  });
+
+  test('a class is kept whole if its lesson starts during its deletion', async () => {
+    const { services, classId } = await createDevice();
+    await seedLesson(services, classId);
+    const { stores } = await launchStores(services);
+
+    const deletion = deleteClass(stores, classId);
+    stores.sessionStore.getState().startSession(classId, 'teacher');
+
+    await expect(deletion).rejects.toThrow('has a running session');
+    expect(stores.rosterStore.getState().students).toHaveLength(2);
+    expect(await readHistory(stores)).toHaveLength(1);
+  });
+});

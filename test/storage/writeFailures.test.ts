@@ -1,0 +1,128 @@
+import { deleteSession } from '../../src/store/deletions';
+import { runWithStores } from '../support/seed';
+import {
+  endLesson,
+  listOrphanedKeys,
+  mapKills,
+  readHistory,
+  recoverHistory,
+  runTimers,
+  startLesson,
+} from './storageSupport';
+
+/** Writes fail from second 30 of a lesson, for `failureSeconds`, and are still failing. */
+async function failWritesInLesson(failureSeconds: number) {
+  const lesson = await startLesson();
+  await runTimers(30);
+  lesson.storage.failsWrites = true;
+  await runTimers(failureSeconds);
+  lesson.storage.resetRecording();
+  return lesson;
+}
+
+/** Writes fail for the last 5 minutes of one lesson and the first 5 minutes of the next. */
+async function failWritesAcrossLessons() {
+  const { storage, stores, classId, killApp } = await failWritesInLesson(300);
+  await endLesson(stores);
+  stores.sessionStore.getState().startSession(classId, 'teacher');
+  await runTimers(300);
+  storage.failsWrites = false;
+  await runTimers(10);
+  killApp();
+  return storage;
+}
+
+test('10 minutes of failed writes are stored with the next batch', async () => {
+  const { storage, killApp } = await failWritesInLesson(600);
+
+  storage.failsWrites = false;
+  await runTimers(10);
+  killApp();
+
+  expect(await recoverHistory(storage)).toMatchObject([{ durationSeconds: 640, mvpaSeconds: 639 }]);
+});
+
+test('failed writes across End lesson and the next start lose neither lesson', async () => {
+  const storage = await failWritesAcrossLessons();
+
+  expect(await recoverHistory(storage)).toMatchObject([
+    { durationSeconds: 310, mvpaSeconds: 309 },
+    { durationSeconds: 330, mvpaSeconds: 329 },
+  ]);
+});
+
+test('failed writes across End lesson and the next start leave no orphaned key', async () => {
+  expect(listOrphanedKeys(await failWritesAcrossLessons())).toEqual([]);
+});
+
+test('an unsaved ended lesson is stored by the retry timer, with no further change', async () => {
+  const { services, storage, stores, killApp } = await failWritesInLesson(30);
+  await endLesson(stores);
+  await runTimers(600);
+
+  storage.failsWrites = false;
+  await runTimers(10);
+  killApp();
+
+  expect(await runWithStores(services, readHistory)).toMatchObject([{ mvpaSeconds: 59 }]);
+});
+
+test('an unsaved ended lesson can be read with its samples', async () => {
+  const { stores, ref } = await failWritesInLesson(30);
+
+  await endLesson(stores);
+
+  expect(await stores.repository.readRecording(ref)).toMatchObject({
+    session: { state: 'ended', elapsedMs: 60_000 },
+    sampleKeyCount: 1,
+    isIncomplete: false,
+  });
+});
+
+test('a lesson that is deleted while writes fail does not return', async () => {
+  const { storage, stores, ref } = await failWritesInLesson(30);
+  await endLesson(stores);
+  await deleteSession(stores, ref);
+
+  storage.failsWrites = false;
+  await runTimers(10);
+
+  expect(JSON.stringify([...storage.values])).not.toContain(ref.id);
+});
+
+describe('3 hours of failed writes, with more keys than SQLite binds in one call', () => {
+  async function storeBacklog() {
+    const { storage, stores, killApp } = await failWritesInLesson(3 * 60 * 60);
+    storage.failsWrites = false;
+    await stores.writeBuffer.flush();
+    killApp();
+    return storage;
+  }
+
+  test('are stored whole', async () => {
+    expect(await recoverHistory(await storeBacklog())).toMatchObject([{ mvpaSeconds: 10_829 }]);
+  });
+
+  test('are stored in order, so that a kill leaves a lesson without gaps', async () => {
+    const histories = await mapKills(await storeBacklog(), recoverHistory);
+
+    // The first reading arrives at second 1.
+    const unmeasuredSeconds = histories
+      .flat()
+      .map(lesson => lesson.durationSeconds - lesson.mvpaSeconds);
+    expect(unmeasuredSeconds).toEqual([1, 1, 1]);
+  });
+});
+
+test('a lesson keeps recording after a failed read rejects End lesson', async () => {
+  const { storage, stores } = await startLesson();
+  await runTimers(30);
+  storage.failsReads = true;
+  await expect(endLesson(stores)).rejects.toThrow('failsReads');
+  storage.failsReads = false;
+
+  await runTimers(60);
+  await endLesson(stores);
+
+  expect(await readHistory(stores)).toMatchObject([{ durationSeconds: 90, mvpaSeconds: 89 }]);
+});
