@@ -12,7 +12,7 @@ export function RotationNotice(): JSX.Element | null {
   return (
     <InlineNotice
       icon={RefreshCw}
-      text={`Straps are taking turns. Each updates about every ${intervalSeconds} s.`}
+      text={`Straps are taking turns. Each updates about every ${intervalSeconds}\u00A0s.`}
     />
   );
 }
