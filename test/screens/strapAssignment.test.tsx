@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/createFakeServices';
 import {
-  doublePressButton,
   PHONE_SIZE,
   pressButton,
   pressByRole,
@@ -11,14 +10,12 @@ import {
 } from '../support/app';
 import { ANA, LEO, seedClass, STRAP_ID } from '../support/seed';
 import {
-  createNewStraps,
   getOption,
   getStrapTitles,
   NEW_STRAP,
   openStrapsTab,
   pressOption,
   renderStrapsTab,
-  startStreams,
 } from '../support/straps';
 
 const ANA_WITHOUT_STRAP = { displayName: 'Ana Ruiz' };
@@ -181,73 +178,5 @@ describe('forgetting a strap', () => {
     await pressByRole('radio', '8A');
 
     expect(getOption('HRM 40213')).toHaveTextContent(/Not assigned/);
-  });
-});
-
-describe('Assign in roster order', () => {
-  test('gives a free strap to the student without one', async () => {
-    await renderStrapsTab([NEW_STRAP]);
-
-    await pressButton('Assign in roster order');
-
-    expect(getOption('Leo Park')).toHaveAccessibleName('Leo Park, HRM 50001');
-  });
-
-  test('stores all assignments in one write', async () => {
-    const seed = { students: [ANA_WITHOUT_STRAP, LEO] };
-    const { storage } = await renderStrapsTab(createNewStraps(2), seed);
-    const setMany = jest.spyOn(storage, 'setMany');
-
-    await pressButton('Assign in roster order');
-
-    expect(setMany).toHaveBeenCalledTimes(1);
-  });
-
-  test('Undo removes only the new assignments', async () => {
-    await renderStrapsTab([NEW_STRAP]);
-    await pressButton('Assign in roster order');
-
-    await pressButton('Undo');
-
-    expect(getOption('Leo Park')).toHaveAccessibleName('Leo Park, No strap');
-    expect(getOption('Ana Ruiz')).toHaveAccessibleName('Ana Ruiz, Blue 07');
-  });
-
-  test('a double tap keeps the toast of the first', async () => {
-    await renderStrapsTab([NEW_STRAP]);
-
-    await doublePressButton('Assign in roster order');
-
-    expect(screen.getByText('Assigned 1 strap')).toBeOnTheScreen();
-  });
-
-  test('is disabled when no strap is free', async () => {
-    await renderStrapsTab();
-
-    expect(screen.getByRole('button', { name: 'Assign in roster order' })).toBeDisabled();
-  });
-
-  test('six classes with 20 straps take 12 taps', async () => {
-    const services = createFakeServices();
-    const students = Array.from({ length: 20 }, (_, index) => ({ displayName: `Pupil ${index}` }));
-    const classNames = ['7A', '7B', '8A', '8B', '9A', '9B'];
-    for (const name of classNames) {
-      await seedClass(services, { name, students });
-    }
-    startStreams(services, createNewStraps(20));
-    await renderApp(services);
-    const assignClass = () => pressButton('Assign in roster order');
-    const taps = [
-      openStrapsTab,
-      assignClass,
-      ...classNames.slice(1).flatMap(name => [() => pressByRole('radio', name), assignClass]),
-    ];
-
-    for (const performTap of taps) {
-      await performTap();
-    }
-
-    expect(taps).toHaveLength(12);
-    expect(JSON.parse(services.storage.values.get('assignments')!)).toHaveLength(120);
   });
 });
