@@ -1,10 +1,8 @@
 import { useCallback, useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BluetoothBanner } from '../components/BluetoothBanner';
-import { RotationNotice } from '../components/RotationNotice';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { SegmentedControl } from '../components/SegmentedControl';
-import { LessonNotice } from '../components/Straps/LessonNotice';
 import { StrapList } from '../components/Straps/StrapList';
 import { useRosterOrderAction } from '../components/Straps/useRosterOrderAction';
 import { useSelectedClass } from '../components/Straps/useSelectedClass';
@@ -52,13 +50,6 @@ export function StrapsScreen(): JSX.Element {
       )}
     </>
   );
-  // These follow the list, so that one that appears during a scan moves no row.
-  const notices = (
-    <>
-      <LessonNotice />
-      <RotationNotice />
-    </>
-  );
 
   // A short window has no height for fixed controls, so they scroll with the list.
   return (
@@ -75,11 +66,9 @@ export function StrapsScreen(): JSX.Element {
           selectedStrapId={selectedStrapId}
           onSelect={handleSelectStrap}
           header={isShort ? controls : undefined}
-          footer={isShort ? notices : undefined}
         />
         {hasTwoPanes && <WearerPane strap={selectedStrap} classId={classId} />}
       </View>
-      {!isShort && notices}
     </ScreenLayout>
   );
 }

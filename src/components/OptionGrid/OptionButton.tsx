@@ -16,7 +16,7 @@ export interface OptionButtonProps {
 
 const STATE_COLORS = {
   selected: { fill: 'primary', border: 'primary', title: 'onPrimary', detail: 'onPrimary' },
-  suggested: { fill: 'accent', border: 'accent', title: 'onAccent', detail: 'onAccent' },
+  suggested: { fill: 'accentSoft', border: 'accent', title: 'text', detail: 'text' },
   default: { fill: 'card', border: 'border', title: 'text', detail: 'textSecondary' },
 } satisfies Record<string, Record<string, ColorName>>;
 
@@ -50,6 +50,7 @@ export function OptionButton({
           variant="caption"
           color={colorNames.detail}
           numberOfLines={1}
+          ellipsizeMode="middle"
           style={styles.detail}
         >
           {detail}

@@ -28,7 +28,7 @@ export function StrapActions({ strap, classId }: StrapActionsProps): JSX.Element
       <ConfirmDialog
         icon={Trash}
         title={`Forget ${title}?`}
-        message="This removes its label and unassigns it in every class. Past lessons don't change. While it is nearby, it is listed as a new strap."
+        message="This removes its label and unassigns it in every class. Past lessons don't change. While it is nearby, it stays in the list as a new strap."
         confirmLabel="Forget strap"
         isDestructive
         onConfirm={() => forgetStrap(strap.id)}

@@ -2,11 +2,13 @@ import type { JSX } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { Student } from '../../domain/roster/student';
 import type { Strap } from '../../domain/straps/strap';
+import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { SPACING } from '../../theme';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
 import { LabelAllBar } from './LabelAllBar';
 import { NoStrapsState } from './NoStrapsState';
+import { ReadingNotices } from './ReadingNotices';
 import { StrapRow } from './StrapRow';
 
 interface StrapListProps {
@@ -15,9 +17,8 @@ interface StrapListProps {
   selectedStrapId: string | undefined;
   /** Needs a stable identity, or every row renders with the list. */
   onSelect(strap: Strap): void;
-  /** `header` and `footer` scroll with the rows. */
+  /** Scrolls with the rows. */
   header?: JSX.Element;
-  footer?: JSX.Element;
 }
 
 export function StrapList({
@@ -26,8 +27,8 @@ export function StrapList({
   selectedStrapId,
   onSelect,
   header,
-  footer,
 }: StrapListProps): JSX.Element {
+  const { isShort } = useBreakpoints();
   return (
     <Card style={styles.card}>
       <FlatList
@@ -44,11 +45,12 @@ export function StrapList({
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={NoStrapsState}
         ListHeaderComponent={header}
-        ListHeaderComponentStyle={styles.accessory}
-        ListFooterComponent={footer}
-        ListFooterComponentStyle={styles.accessory}
+        ListHeaderComponentStyle={styles.header}
+        ListFooterComponent={isShort ? ReadingNotices : undefined}
         contentContainerStyle={styles.rows}
       />
+      {/* These follow the rows, so that appearing during a scan moves no row. */}
+      {!isShort && <ReadingNotices />}
       <LabelAllBar straps={straps} />
     </Card>
   );
@@ -57,5 +59,5 @@ export function StrapList({
 const styles = StyleSheet.create({
   card: { flex: 4, padding: 0 },
   rows: { flexGrow: 1, padding: SPACING.sm },
-  accessory: { gap: SPACING.sm, padding: SPACING.sm },
+  header: { gap: SPACING.sm, padding: SPACING.sm },
 });

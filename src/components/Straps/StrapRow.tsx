@@ -109,9 +109,9 @@ const styles = StyleSheet.create({
   outOfRange: { opacity: 0.45 },
   names: { flex: 1 },
   // Digits are proportional, so these widths do not follow their content.
-  statusColumns: { alignItems: 'center', flexDirection: 'row', width: '50%' },
+  statusColumns: { alignItems: 'center', flexDirection: 'row', width: '52%' },
   statusStack: { alignItems: 'flex-start', gap: 2, width: '40%' },
-  readingColumn: { width: '45%' },
+  readingColumn: { minWidth: 124, width: '42%' },
   reading: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm, maxWidth: '100%' },
   readingText: { flexShrink: 1, lineHeight: 21 },
 });
