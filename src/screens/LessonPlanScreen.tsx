@@ -64,7 +64,7 @@ export function LessonPlanScreen({
   return (
     <ScreenLayout
       title="Lesson plan"
-      subtitle={`${name} · Changes are saved as you go`}
+      subtitle={`${name} · Saved as you go`}
       onBack={navigation.goBack}
       actions={sourceClasses.length > 0 ? [copyAction, addAction] : [addAction]}
       isScrollable

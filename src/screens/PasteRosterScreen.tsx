@@ -16,7 +16,7 @@ export function PasteRosterScreen({
 }: RootScreenProps<'PasteRoster'>): JSX.Element {
   const schoolClass = useSchoolClass(route.params.classId);
   const { isNarrow } = useBreakpoints();
-  const { text, setText, preview, importValidRows } = useRosterImport(schoolClass.id);
+  const { text, editText, preview, importValidRows } = useRosterImport(schoolClass.id);
   const leaveScreen = useDiscardGuard(text.trim() !== '');
 
   function handleImport(): void {
@@ -33,7 +33,7 @@ export function PasteRosterScreen({
       onBack={navigation.goBack}
     >
       <View style={[styles.panes, !isNarrow && styles.sideBySide]}>
-        <PasteField text={text} error={preview.error} onChangeText={setText} />
+        <PasteField text={text} error={preview.error} onChangeText={editText} />
         <PreviewCard preview={preview} onImport={handleImport} />
       </View>
     </ScreenLayout>

@@ -19,7 +19,7 @@ export interface ImportPreview extends Omit<RosterPreview, 'rows'> {
 
 interface RosterImport {
   text: string;
-  setText(text: string): void;
+  editText(text: string): void;
   preview: ImportPreview;
   /** Adds the valid rows to the class, and leaves the flagged lines in `text`. */
   importValidRows(): void;
@@ -29,10 +29,17 @@ export function useRosterImport(classId: string): RosterImport {
   const roster = useRoster(classId);
   const addStudents = useRosterStore(state => state.addStudents);
   const showToast = useNoticeStore(state => state.showToast);
+  const hideToast = useNoticeStore(state => state.hideToast);
   const [text, setText] = useState('');
   const preview = useMemo(() => getImportPreview(text, roster), [text, roster]);
   // `preview` changes only with the next render, which a second tap can precede.
   const importedPreview = useRef<ImportPreview>(null);
+
+  function editText(editedText: string): void {
+    // On a phone, the previous import's toast covers the Import button.
+    hideToast();
+    setText(editedText);
+  }
 
   function importValidRows(): void {
     if (importedPreview.current !== preview) {
@@ -43,7 +50,7 @@ export function useRosterImport(classId: string): RosterImport {
     }
   }
 
-  return { text, setText, preview, importValidRows };
+  return { text, editText, preview, importValidRows };
 }
 
 function getImportPreview(text: string, roster: Student[]): ImportPreview {
