@@ -1,0 +1,206 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeServices } from '../fakes/createFakeServices';
+import {
+  PHONE_SIZE,
+  pressButton,
+  pressByRole,
+  renderApp,
+  renderLiveBoard,
+  restartApp,
+  setWindowSize,
+  typeText,
+} from '../support/app';
+import { createStudentSeeds, openClassDetail, renderClassDetail } from '../support/classDetail';
+import { createSegments, seedClass } from '../support/seed';
+
+describe('the roster', () => {
+  test('a row has the name, initials, age and strap label', async () => {
+    await renderClassDetail();
+
+    expect(screen.getByRole('button', { name: 'Ana Ruiz, AR, Age 12, Blue 07' })).toBeOnTheScreen();
+  });
+
+  test('a student without a strap is "Observed"', async () => {
+    await renderClassDetail();
+
+    expect(screen.getByRole('button', { name: /^Leo Park/ })).toHaveTextContent(/Observed$/);
+  });
+
+  test('the subtitle counts strapped and observed students', async () => {
+    await renderClassDetail();
+
+    expect(screen.getByText('2 students · 1 with a strap · 1 observed')).toBeOnTheScreen();
+  });
+
+  test('only the students whose initials still collide are marked', async () => {
+    const names = ['Ana Ruiz', 'Alex Reed', 'Amy Reyes'];
+    await renderClassDetail({ students: names.map(displayName => ({ displayName })) });
+
+    const markedRows = screen.getAllByRole('button', { name: /Shared initials/ });
+
+    expect(markedRows).toHaveLength(2);
+    expect(markedRows[0]).toHaveAccessibleName(/^Alex Reed, ARe,/);
+    expect(markedRows[1]).toHaveAccessibleName(/^Amy Reyes, ARe,/);
+  });
+
+  test('an empty roster says so', async () => {
+    await renderClassDetail({ students: [] });
+
+    expect(screen.getByText('No students yet')).toBeOnTheScreen();
+  });
+
+  test('on a phone, the set-up replaces the roster', async () => {
+    setWindowSize(PHONE_SIZE);
+    await renderClassDetail();
+
+    await pressByRole('radio', 'Plan, goal and zones');
+
+    expect(screen.getByText('Class MVPA goal')).toBeOnTheScreen();
+    expect(screen.queryByText('Ana Ruiz')).not.toBeOnTheScreen();
+  });
+});
+
+describe('starting a lesson', () => {
+  test.each(['Start lesson', 'Start on wall board'])(
+    '"%s" is disabled without students',
+    async name => {
+      await renderClassDetail({ students: [] });
+
+      expect(screen.getByRole('button', { name })).toBeDisabled();
+    },
+  );
+
+  test('"Start lesson" opens the live board', async () => {
+    await renderClassDetail();
+
+    await pressButton('Start lesson');
+
+    expect(screen.getByRole('button', { name: 'End lesson' })).toBeOnTheScreen();
+  });
+
+  test('"Start on wall board" shows initials and leaves no name mounted', async () => {
+    await renderClassDetail();
+
+    await pressButton('Start on wall board');
+
+    expect(screen.getByText('AR')).toBeOnTheScreen();
+    expect(screen.queryByText('Ana Ruiz', { includeHiddenElements: true })).not.toBeOnTheScreen();
+  });
+
+  test('"Open lesson" returns to the running lesson', async () => {
+    await renderLiveBoard();
+    await pressButton('Back to classes');
+    await openClassDetail();
+
+    await pressButton('Open lesson');
+
+    expect(screen.getByRole('button', { name: 'End lesson' })).toBeOnTheScreen();
+  });
+
+  test("is refused with a reason during another class's lesson", async () => {
+    const services = createFakeServices();
+    await seedClass(services);
+    await seedClass(services, { name: '8A' });
+    await renderApp(services);
+    await pressButton('Start lesson for 8A');
+    await pressButton('Back to classes');
+    await openClassDetail();
+
+    await pressButton('Start lesson');
+
+    expect(screen.getByText('End the running lesson before you start another')).toBeOnTheScreen();
+  });
+});
+
+describe('the goal', () => {
+  async function enterGoal(text: string) {
+    await pressButton('Edit goal');
+    await typeText('Goal in minutes', text);
+    await pressButton('Save');
+  }
+
+  test('one tap sets it to students × planned minutes ÷ 2', async () => {
+    await renderClassDetail({
+      students: createStudentSeeds(3),
+      segments: createSegments({ Games: 50 }),
+    });
+
+    await pressButton('Use suggested 75 min');
+
+    expect(screen.getByText('75 min')).toBeOnTheScreen();
+  });
+
+  test('the suggestion assumes 40 minutes without a plan', async () => {
+    await renderClassDetail({ students: createStudentSeeds(3) });
+
+    expect(screen.getByText('Use suggested 60 min')).toBeOnTheScreen();
+  });
+
+  test('the suggestion is capped at 600', async () => {
+    await renderClassDetail({
+      students: createStudentSeeds(11),
+      segments: createSegments({ Run: 60, Swim: 60 }),
+    });
+
+    expect(screen.getByText('Use suggested 600 min')).toBeOnTheScreen();
+  });
+
+  test('there is no suggestion that equals the goal', async () => {
+    await renderClassDetail({ mvpaGoalMinutes: 40 });
+
+    expect(screen.queryByText(/Use suggested/)).not.toBeOnTheScreen();
+  });
+
+  test('a typed goal is kept after a restart', async () => {
+    const services = await renderClassDetail();
+
+    await enterGoal(' 250 ');
+    await restartApp(services);
+    await openClassDetail();
+
+    expect(screen.getByText('250 min')).toBeOnTheScreen();
+  });
+
+  test.each(['', '0', '601', '12.5'])('"%s" is rejected with the range', async text => {
+    await renderClassDetail();
+
+    await enterGoal(text);
+
+    expect(screen.getByText('The goal must be a whole number from 1 to 600')).toBeOnTheScreen();
+  });
+});
+
+describe('zone names', () => {
+  async function renameTopZone(name: string) {
+    await renderClassDetail();
+    await pressButton('Edit zone names');
+    await typeText('Zone 5 name', name);
+    await pressButton('Save');
+  }
+
+  test('the card shows a new name', async () => {
+    await renameTopZone('Turbo');
+
+    expect(screen.getByText('Turbo')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [' push ', 'Another zone has this name'],
+    ['  ', "Zone name can't be blank"],
+    ['Supersonic 13', 'Zone name can have up to 12 characters'],
+  ])('"%s" is rejected with "%s"', async (name, expectedMessage) => {
+    await renameTopZone(name);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('"Use the standard names" restores the defaults', async () => {
+    await renameTopZone('Turbo');
+
+    await pressButton('Edit zone names');
+    await pressButton('Use the standard names');
+    await pressButton('Save');
+
+    expect(screen.getByText('Max')).toBeOnTheScreen();
+  });
+});
