@@ -44,11 +44,11 @@ export function ResultColumns({
   }
   return (
     <View style={[styles.container, styles.row]}>
-      <View style={[styles.wideCell, styles.stack]}>
+      <View style={[styles.nameColumn, styles.stack]}>
         {name}
         {!isWide && bar}
       </View>
-      {isWide && <View style={styles.wideCell}>{bar}</View>}
+      {isWide && <View style={styles.barColumn}>{bar}</View>}
       {minutes.length > 0 ? minuteCells : <View style={styles.blankCells} />}
       <View style={[styles.sources, styles.sourceColumn]}>{sources}</View>
       <View style={styles.chevronColumn}>{chevron}</View>
@@ -65,7 +65,8 @@ const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs },
   stack: { gap: 6, justifyContent: 'center' },
   cell: { flex: 1 },
-  wideCell: { flex: 3 },
+  nameColumn: { flex: 2.8 },
+  barColumn: { flex: 2.2 },
   blankCells: { flex: 6 },
   sources: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   narrowSources: { justifyContent: 'flex-end', maxWidth: '50%' },

@@ -5,6 +5,7 @@ import { getSourceLabels } from '../../domain/reports/lessonText';
 import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { useDialog } from '../../hooks/useDialog';
 import { RADII, SPACING, useTheme } from '../../theme';
+import { SECOND_MS } from '../../utils/time';
 import { ResultHeader } from './ResultHeader';
 import { ResultRow } from './ResultRow';
 import { StudentResultDialog } from './StudentResultDialog';
@@ -18,10 +19,11 @@ interface ResultListProps {
 
 /** The table of minutes per zone: the whole class, then each student. */
 export function ResultList({ report, header, footer }: ResultListProps): JSX.Element {
-  const { rows, totals, zoneNames } = report;
+  const { rows, timeline, totals, zoneNames } = report;
   const { colors } = useTheme();
   const { screenMargin } = useBreakpoints();
   const { openDialog } = useDialog();
+  const barSeconds = timeline.endMs / SECOND_MS;
   // A virtualized list has no view around its items, so each item draws its part of the card.
   const itemStyle = [styles.item, { backgroundColor: colors.card, borderColor: colors.divider }];
 
@@ -30,7 +32,7 @@ export function ResultList({ report, header, footer }: ResultListProps): JSX.Ele
       <ResultRow
         name={row.displayName}
         times={row.isAbsent ? null : row}
-        availableSeconds={totals.durationSeconds}
+        availableSeconds={barSeconds}
         sourceLabels={getSourceLabels(row)}
         zoneNames={zoneNames}
         onPress={() => openDialog(<StudentResultDialog report={report} row={row} />)}
@@ -43,7 +45,7 @@ export function ResultList({ report, header, footer }: ResultListProps): JSX.Ele
       <ResultRow
         name="Whole class"
         times={totals}
-        availableSeconds={totals.presentCount * totals.durationSeconds}
+        availableSeconds={totals.presentCount * barSeconds}
         sourceLabels={[]}
         zoneNames={zoneNames}
       />

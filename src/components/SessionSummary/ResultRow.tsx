@@ -70,7 +70,7 @@ export function ResultRow({
   const columns = (
     <ResultColumns
       name={
-        <AppText variant={textVariant} color={times ? 'text' : 'textSecondary'} numberOfLines={2}>
+        <AppText variant={textVariant} color={times ? 'text' : 'textSecondary'}>
           {name}
         </AppText>
       }

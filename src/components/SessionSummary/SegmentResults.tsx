@@ -17,8 +17,8 @@ interface SegmentResultsProps {
 
 /** Widths in points, at the default text size. */
 const MIN_LABEL_WIDTH = 80;
-const MIN_NUMBER_WIDTH = 20;
-const MIN_COLUMN_WIDTH = 140;
+const MIN_NUMBER_WIDTH = 15;
+const MIN_COLUMN_WIDTH = 150;
 
 const MAX_COLUMN_COUNT = 5;
 
@@ -55,7 +55,10 @@ export function SegmentResults({ timeline }: SegmentResultsProps): JSX.Element {
       {isListed && (
         <View style={styles.list}>
           {segments.map(({ segmentNumber, name, totals }) => (
-            <View key={segmentNumber} style={{ width: `${Math.floor(100 / columnCount)}%` }}>
+            <View
+              key={segmentNumber}
+              style={[styles.item, { width: `${Math.floor(100 / columnCount)}%` }]}
+            >
               <SegmentLabel name={`${segmentNumber}. ${name}`} totals={totals} />
             </View>
           ))}
@@ -70,4 +73,5 @@ const styles = StyleSheet.create({
   axis: { flexDirection: 'row' },
   line: { height: 2, marginBottom: SPACING.xs, marginRight: 3 },
   list: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
+  item: { paddingRight: SPACING.sm },
 });

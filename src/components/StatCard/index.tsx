@@ -1,4 +1,4 @@
-import type { JSX, ReactNode } from 'react';
+import type { JSX } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { Stat } from '../../domain/reports/htmlPage';
 import { useBreakpoints } from '../../hooks/useBreakpoints';
@@ -10,8 +10,6 @@ interface StatCardProps extends Stat {
   /** Gold on navy, for the main figure of a screen. */
   isHighlighted?: boolean;
   style?: StyleProp<ViewStyle>;
-  /** Shown below `caption`. */
-  children?: ReactNode;
 }
 
 /** A headline figure. Screen readers announce it and its caption together. */
@@ -21,7 +19,6 @@ export function StatCard({
   note,
   isHighlighted = false,
   style,
-  children,
 }: StatCardProps): JSX.Element {
   const { isWide } = useBreakpoints();
   return (
@@ -37,7 +34,6 @@ export function StatCard({
           {note}
         </AppText>
       )}
-      {children}
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { escape as escapeHtml } from 'html-escaper';
 import { splitIntoChunks } from '../../utils/collections';
 import { formatPercent } from '../../utils/format';
 import type { Formatters } from '../../utils/formatters';
+import { SECOND_MS } from '../../utils/time';
 import { getZoneValue, mapZones, ZONES } from '../zones';
 import {
   renderHtmlPage,
@@ -94,16 +95,17 @@ function renderStudentSection(report: LessonReport, formatters: Formatters): str
     rows.length > MAX_ROWS_PER_TABLE
       ? renderCompactTables(rows, formatters)
       : renderFullTable(report, formatters);
-  return renderSection('Minutes per zone', tableHtml, renderZoneLegend(classTotals));
+  const totalsHtml = `<div class="totals"><p>Whole class:</p>${renderZoneLegend(classTotals)}</div>`;
+  return renderSection('Minutes', tableHtml, totalsHtml);
 }
 
 function renderFullTable(
-  { rows, totals, zoneNames }: LessonReport,
+  { rows, timeline, zoneNames }: LessonReport,
   formatters: Formatters,
 ): string {
   const zoneHeaders = zoneNames.map(name => `<th class="minutes">${escapeHtml(name)}</th>`);
   const tableRows = rows.map(row => {
-    const bar = row.isAbsent ? '' : renderZoneBar(row.secondsInZone, totals.durationSeconds);
+    const bar = row.isAbsent ? '' : renderZoneBar(row.secondsInZone, timeline.endMs / SECOND_MS);
     const sources = getSourceLabels(row).join(', ');
     return `<tr>${renderNameCell(row)}<td>${bar}</td>${renderMinuteCells(row, formatters)}<td class="sources">${sources}</td></tr>`;
   });

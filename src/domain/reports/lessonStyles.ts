@@ -11,6 +11,8 @@ export function getLessonStyles(rowCount: number): string {
   return `
 .section-header p { font-size: 9px; text-align: right; }
 .section-header h2 { white-space: nowrap; }
+.totals { display: flex; }
+.totals p:first-child { font-weight: bold; white-space: nowrap; }
 .interval { overflow: hidden; }
 .zone-mix, .axis { display: flex; }
 .zone-mix .interval div { background: ${COLORS.muted}; border-radius: 2px; display: flex; flex-direction: column-reverse; height: ${isSmallClass ? 140 : 44}px; margin-right: 1px; overflow: hidden; }
@@ -22,7 +24,7 @@ export function getLessonStyles(rowCount: number): string {
 .students th { font-size: 8px; height: 13px; }
 .students td { height: ${isSmallClass ? 24 : 18}px; }
 .students .name { width: 220px; }
-.students .long-name { font-size: 8px; }
+.students .long-name { font-size: ${isSmallClass ? 10 : 8}px; }
 .students .minutes { width: 52px; }
 .students .mvpa { width: 40px; }
 .students .sources { font-size: 8px; padding-left: 14px; text-align: left; width: 80px; }

@@ -25,8 +25,10 @@ const VERDICT_TEXTS: Record<Verdict, string> = {
   insufficientData: 'Not enough data',
 };
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** The date at session time `t`, in ms since the epoch. */
-export function getDateMs({ session }: LessonReport, t: number): number {
+function getDateMs({ session }: LessonReport, t: number): number {
   return Date.parse(session.startedAt) + t;
 }
 
@@ -41,10 +43,11 @@ export function describeLesson(
   const isSameDay = formatIsoDate(endDateMs) === formatIsoDate(session.startedAt);
   const endDayText = isSameDay ? '' : ` on ${formatShortDate(endDateMs)}`;
   const absentCount = rows.length - totals.presentCount;
+  const attendanceText = `${totals.presentCount} present${absentCount > 0 ? `, ${absentCount} absent` : ''}`;
   return [
     dateText,
     `${formatTime(session.startedAt)}–${formatTime(endDateMs)}${endDayText}`,
-    `${totals.presentCount} present${absentCount > 0 ? `, ${absentCount} absent` : ''}`,
+    attendanceText.replace(/ /g, NO_BREAK_SPACE),
   ].join(' · ');
 }
 
@@ -53,6 +56,7 @@ export function getLessonStats(
   { formatMinutes }: Formatters,
 ): Stat[] {
   const { mvpaSeconds, presentCount } = totals;
+  const verdict = getVerdict(totals);
   const goalShare = (mvpaSeconds * SECOND_MS) / (session.mvpaGoalMinutes * MINUTE_MS);
   const goalText =
     goalShare >= 1
@@ -62,18 +66,21 @@ export function getLessonStats(
     {
       value: formatPercent(getMvpaShare(totals)),
       caption: 'of measured time in MVPA',
-      note: VERDICT_TEXTS[getVerdict(totals)],
+      note: VERDICT_TEXTS[verdict],
     },
     { value: `${formatMinutes(mvpaSeconds)} min`, caption: 'class MVPA', note: goalText },
     {
       value: presentCount > 0 ? `${formatMinutes(mvpaSeconds / presentCount)} min` : '–',
       caption: 'MVPA per student',
-      note: `In a ${formatMinutes(totals.durationSeconds)} min lesson`,
+      note: `Out of ${formatMinutes(totals.durationSeconds)} min`,
     },
     {
       value: formatPercent(getCoverage(totals)),
       caption: 'of the lesson measured',
-      note: `A verdict needs ${formatPercent(MIN_VERDICT_COVERAGE)}`,
+      note:
+        verdict === 'insufficientData'
+          ? `${formatPercent(MIN_VERDICT_COVERAGE)} is needed`
+          : 'Enough data',
     },
   ];
 }
