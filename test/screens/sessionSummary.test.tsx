@@ -1,0 +1,157 @@
+import { screen } from '@testing-library/react-native';
+import { PHONE_SIZE, pressButton, restartApp, setWindowSize } from '../support/app';
+import { ANA, createSegments, LEO } from '../support/seed';
+import { renderSummary } from '../support/summary';
+
+const UNMEASURED_STUDENT = { displayName: 'Zoe Adams' };
+
+async function changeAttendance(label: 'Mark absent' | 'Mark present') {
+  await pressButton(/^Ana Ruiz/);
+  await pressButton(label);
+}
+
+async function deleteLesson() {
+  await pressButton('Delete lesson');
+  await pressButton('Delete lesson');
+}
+
+describe('results', () => {
+  test('acceptance 6: 120 s observed in zone 3 is 2.0 MVPA minutes', async () => {
+    await renderSummary();
+
+    expect(screen.getByRole('button', { name: /^Leo Park/ })).toHaveAccessibleName(
+      'Leo Park, 2.0 MVPA minutes, Rest 0.0, Easy 0.0, Steady 2.0, Push 0.0, Max 0.0, Observed',
+    );
+  });
+
+  test('a phone shows the same minutes', async () => {
+    await renderSummary();
+
+    setWindowSize(PHONE_SIZE);
+
+    expect(screen.getByRole('button', { name: /^Leo Park/ })).toHaveTextContent(
+      ['Leo Park', 'Observed', '0.0', '0.0', '2.0', '0.0', '0.0', '2.0'].join(''),
+    );
+  });
+
+  test('the class totals combine straps and observation', async () => {
+    await renderSummary();
+
+    expect(screen.getByLabelText(/^Whole class/)).toHaveAccessibleName(
+      'Whole class, 4.0 MVPA minutes, Rest 0.0, Easy 0.0, Steady 2.0, Push 2.0, Max 0.0',
+    );
+  });
+
+  test('a fully measured lesson gets a verdict', async () => {
+    await renderSummary();
+
+    expect(screen.getByText('50% guideline reached')).toBeOnTheScreen();
+  });
+
+  test('a lesson with coverage below 80% has not enough data', async () => {
+    await renderSummary({ students: [LEO, UNMEASURED_STUDENT] });
+
+    expect(screen.getByText('Not enough data')).toBeOnTheScreen();
+  });
+
+  test('each segment shows its MVPA share', async () => {
+    const restingAna = { ...ANA, strap: { id: 'strap', bpm: 80 } };
+
+    await renderSummary({
+      students: [restingAna, LEO],
+      segments: createSegments({ 'Warm-up': 1, Relay: 5 }),
+    });
+
+    expect(screen.getByText(/Relay · 50%$/)).toBeOnTheScreen();
+  });
+
+  test('Done returns to the classes', async () => {
+    await renderSummary();
+
+    await pressButton('Done');
+
+    expect(screen.getByText('Last lesson 8 Jan')).toBeOnTheScreen();
+  });
+});
+
+describe("a student's row", () => {
+  test('opens the heart-rate curve', async () => {
+    await renderSummary();
+
+    await pressButton(/^Ana Ruiz/);
+
+    expect(screen.getByRole('img', { name: /^Heart rate from 150 to 150 bpm/ })).toBeOnTheScreen();
+  });
+
+  test('opens the observations of a student without a strap', async () => {
+    await renderSummary();
+
+    await pressButton(/^Leo Park/);
+
+    expect(screen.getByRole('img', { name: /1 observation/ })).toBeOnTheScreen();
+  });
+
+  test('says so when nothing was recorded', async () => {
+    await renderSummary({ students: [LEO, UNMEASURED_STUDENT] });
+
+    await pressButton(/^Zoe Adams/);
+
+    expect(screen.getByText('No effort was recorded in this lesson')).toBeOnTheScreen();
+  });
+});
+
+describe('correcting attendance', () => {
+  test('an absent student has no minutes', async () => {
+    await renderSummary();
+
+    await changeAttendance('Mark absent');
+
+    expect(screen.getByRole('button', { name: 'Ana Ruiz, Absent' })).toBeOnTheScreen();
+  });
+
+  test('an absent student is left out of the class totals', async () => {
+    await renderSummary();
+
+    await changeAttendance('Mark absent');
+
+    expect(screen.getByLabelText(/^Whole class, 2.0 MVPA minutes/)).toBeOnTheScreen();
+  });
+
+  test('marking a student present restores their minutes', async () => {
+    await renderSummary();
+    await changeAttendance('Mark absent');
+
+    await changeAttendance('Mark present');
+
+    expect(screen.getByRole('button', { name: /^Ana Ruiz, 2.0 MVPA minutes/ })).toBeOnTheScreen();
+  });
+
+  test('a failure is reported', async () => {
+    const { storage } = await renderSummary();
+    storage.failsReads = true;
+
+    await changeAttendance('Mark absent');
+
+    expect(screen.getByText("Couldn't change attendance. Try again.")).toBeOnTheScreen();
+  });
+});
+
+describe('Delete lesson', () => {
+  test('closes the summary and removes the lesson', async () => {
+    await renderSummary();
+
+    await deleteLesson();
+
+    expect(screen.getByText('No lessons yet')).toBeOnTheScreen();
+  });
+
+  test('Cancel keeps the lesson', async () => {
+    const services = await renderSummary();
+
+    await pressButton('Delete lesson');
+    await pressButton('Cancel');
+    await restartApp(services);
+
+    expect(screen.getByText('Last lesson 8 Jan')).toBeOnTheScreen();
+  });
+});

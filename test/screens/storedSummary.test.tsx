@@ -1,0 +1,109 @@
+import { screen } from '@testing-library/react-native';
+import { deleteStudent } from '../../src/store/deletions';
+import type { FakeServices } from '../fakes/createFakeServices';
+import { advanceSeconds, openTab, pressButton, renderApp } from '../support/app';
+import { corruptRecord, seedHistory } from '../support/history';
+import { runWithStores } from '../support/seed';
+
+const LESSON = { start: '2027-01-07T10:05', resultsByName: { 'Ana Ruiz': { mvpaMinutes: 24 } } };
+
+let services: FakeServices;
+
+beforeEach(async () => {
+  services = await seedHistory({ '7B': [LESSON] });
+});
+
+async function pressAndLoad(name: string | RegExp) {
+  await pressButton(name);
+  await advanceSeconds(1);
+}
+
+async function openLesson() {
+  await renderApp(services);
+  await openTab('History');
+  await pressAndLoad(/7 Jan, 10:05/);
+}
+
+async function deleteLesson() {
+  await pressButton('Delete lesson');
+  await pressAndLoad('Delete lesson');
+}
+
+describe("the link to a student's history", () => {
+  beforeEach(async () => {
+    await openLesson();
+    await pressButton(/^Ana Ruiz/);
+    await pressAndLoad('All lessons of Ana Ruiz');
+  });
+
+  test("opens that student's lessons", () => {
+    expect(screen.getByRole('button', { name: '7 Jan 2027' })).toHaveTextContent(/24\.0 min/);
+  });
+
+  test('deleting the lesson from there also closes its first summary', async () => {
+    await pressAndLoad('7 Jan 2027');
+
+    await deleteLesson();
+    await pressButton('Back');
+
+    expect(screen.getByText('Lessons you finish appear here')).toBeOnTheScreen();
+  });
+});
+
+describe('a deleted student', () => {
+  beforeEach(async () => {
+    await runWithStores(services, stores =>
+      deleteStudent(stores, stores.rosterStore.getState().students[0]!),
+    );
+    await openLesson();
+  });
+
+  test('keeps their minutes as "Removed student"', () => {
+    expect(screen.getByRole('button', { name: /^Removed student, 24.0 MVPA/ })).toBeOnTheScreen();
+  });
+
+  test('has no link to a history', async () => {
+    await pressButton(/^Removed student/);
+
+    expect(screen.queryByText('All lessons')).not.toBeOnTheScreen();
+  });
+});
+
+describe('an unreadable lesson', () => {
+  test('can be deleted', async () => {
+    corruptRecord(services, LESSON);
+    await openLesson();
+
+    await deleteLesson();
+
+    expect(screen.getByText('Lessons you finish appear here')).toBeOnTheScreen();
+  });
+
+  test('opens with "Try again" once it is readable', async () => {
+    const readableValues = Object.fromEntries(services.storage.values);
+    corruptRecord(services, LESSON);
+    await openLesson();
+    await services.storage.setMany(readableValues);
+
+    await pressAndLoad('Try again');
+
+    expect(screen.getByText('How the lesson went')).toBeOnTheScreen();
+  });
+});
+
+describe('a lesson with unreadable samples', () => {
+  beforeEach(async () => {
+    const { values } = services.storage;
+    const sampleKey = [...values.keys()].find(key => key.includes('/samples/'))!;
+    values.set(sampleKey, '{');
+    await openLesson();
+  });
+
+  test('shows a notice', () => {
+    expect(screen.getByText("Couldn't read part of this lesson")).toBeOnTheScreen();
+  });
+
+  test('keeps its minutes', () => {
+    expect(screen.getByRole('button', { name: /^Ana Ruiz, 24.0 MVPA/ })).toBeOnTheScreen();
+  });
+});

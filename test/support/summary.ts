@@ -1,0 +1,14 @@
+import { advanceSeconds, pressButton, renderLiveBoard } from './app';
+import type { ClassSeed } from './seed';
+
+/** Ends a 120 s lesson in which Leo is observed in zone 3, and opens its summary. */
+export async function renderSummary(seed?: ClassSeed) {
+  const services = await renderLiveBoard(seed);
+  await pressButton(/^Leo Park/);
+  await pressButton(/^Rate Leo Park: zone 3/);
+  await advanceSeconds(120);
+  await pressButton('End lesson');
+  await pressButton('End lesson');
+  await advanceSeconds(1);
+  return services;
+}
