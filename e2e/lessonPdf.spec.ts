@@ -1,5 +1,4 @@
 import { expect, test } from '@playwright/test';
-import { getPageSize } from '../src/domain/reports/htmlPage';
 import { renderLessonHtml } from '../src/domain/reports/lessonHtml';
 import type { Sample } from '../src/domain/session/sample';
 import {
@@ -8,10 +7,7 @@ import {
   createReadings,
   FORMATTERS,
 } from '../test/support/lessonReport';
-import { countPrintedPages } from './countPrintedPages';
-
-/** The width of A4 and the height of Letter on iOS, in CSS pixels. */
-const SMALLEST_PAGE = { width: 744, height: 990 };
+import { testPageFit } from './pageFit';
 
 const SAMPLES: Sample[] = [
   ...createReadings({ 0: 150 }),
@@ -39,8 +35,6 @@ function renderFullReport(names: string[]) {
   return renderLessonHtml(report, FORMATTERS);
 }
 
-test.use({ viewport: SMALLEST_PAGE });
-
 // The largest class for each of the three layouts.
 for (const studentCount of [18, 30, 60]) {
   test.describe(`the report of ${studentCount} students with 40-character names`, () => {
@@ -48,13 +42,7 @@ for (const studentCount of [18, 30, 60]) {
 
     test.beforeEach(({ page }) => page.setContent(renderFullReport(names)));
 
-    test('prints on one A4 page', async ({ page }) => {
-      expect(await countPrintedPages(page, getPageSize('GB'))).toBe(1);
-    });
-
-    test('prints on one Letter page', async ({ page }) => {
-      expect(await countPrintedPages(page, getPageSize('US'))).toBe(1);
-    });
+    testPageFit();
 
     test('has every name in full', async ({ page }) => {
       const unclippedNames = await page
@@ -64,10 +52,6 @@ for (const studentCount of [18, 30, 60]) {
         );
 
       expect(unclippedNames).toEqual(names);
-    });
-
-    test('fits the smallest page on iOS', async ({ page }) => {
-      await expect(page.locator('body')).toBeInViewport({ ratio: 1 });
     });
   });
 }

@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { test } from '@playwright/test';
 import { renderTermHtml } from '../src/domain/reports/termHtml';
 import { mapZones } from '../src/domain/zones';
 import {
@@ -8,9 +8,7 @@ import {
   type EndedLessonSeed,
   type TermClassSeed,
 } from '../test/support/termReport';
-
-/** The page that iOS prints on, in CSS pixels. It is smaller than Chromium's. */
-const WEBKIT_PAGE_SIZE = { width: 744, height: 990 };
+import { testPageFit } from './pageFit';
 
 const SOURCES = ['strap', 'observed', 'pulseCheck'] as const;
 
@@ -47,18 +45,6 @@ for (const [title, classes] of Object.entries(CLASSES_BY_TITLE)) {
       page.setContent(renderTermHtml(buildTermReport(...classes), FORMATTERS)),
     );
 
-    for (const format of ['A4', 'Letter']) {
-      test(`is one page on ${format}`, async ({ page }, testInfo) => {
-        const pdf = await page.pdf({ format, path: testInfo.outputPath('report.pdf') });
-
-        expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
-      });
-    }
-
-    test("fits iOS's page", async ({ page }) => {
-      await page.setViewportSize(WEBKIT_PAGE_SIZE);
-
-      await expect(page.locator('footer')).toBeInViewport({ ratio: 1 });
-    });
+    testPageFit();
   });
 }

@@ -5,9 +5,9 @@ import { listChartSeries, type LessonChart } from '../../domain/reports/lessonCh
 import { renderLessonChart } from '../../domain/reports/lessonChartSvg';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
-import { SPACING, TEXT_VARIANTS, useTheme } from '../../theme';
+import { TEXT_VARIANTS, useTheme } from '../../theme';
 import { AppText } from '../AppText';
-import { Card } from '../Card';
+import { ChartCard } from '../ChartCard';
 import { Legend } from '../Legend';
 
 interface LessonChartCardProps {
@@ -26,11 +26,9 @@ export function LessonChartCard({ chart, note }: LessonChartCardProps): JSX.Elem
   const size = { width, height: CHART_HEIGHT };
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.header}>
-        <AppText variant="heading" size={18} role="heading">
-          {chart.title}
-        </AppText>
+    <ChartCard
+      title={chart.title}
+      legend={
         <Legend
           items={series.map(({ label, fill, stroke }) => ({
             label,
@@ -38,7 +36,8 @@ export function LessonChartCard({ chart, note }: LessonChartCardProps): JSX.Elem
             stroke: colors[stroke],
           }))}
         />
-      </View>
+      }
+    >
       <View
         accessible
         role="img"
@@ -58,18 +57,10 @@ export function LessonChartCard({ chart, note }: LessonChartCardProps): JSX.Elem
           {note}
         </AppText>
       )}
-    </Card>
+    </ChartCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm },
-  header: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACING.sm,
-    justifyContent: 'space-between',
-  },
   chart: { height: CHART_HEIGHT },
 });
