@@ -29,7 +29,7 @@ export function StudentLink({ student }: StudentLinkProps): JSX.Element {
         <AppText variant="bodyStrong" numberOfLines={2}>
           {student.displayName}
         </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
           {className}
         </AppText>
       </View>

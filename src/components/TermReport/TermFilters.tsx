@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
   },
   wrapping: { flexWrap: 'wrap' },
   periods: { maxWidth: '100%' },
-  shortPeriods: { flexShrink: 1, minWidth: '50%' },
+  shortPeriods: { flexShrink: 1, minWidth: '60%' },
 });

@@ -4,7 +4,7 @@ import { createShareChart } from '../../domain/reports/lessonChart';
 import { describeMethod } from '../../domain/reports/methodNote';
 import type { SessionTotals } from '../../domain/reports/sessionTotals';
 import {
-  describeTermVerdicts,
+  describeTermChart,
   getTermMethod,
   getTermStats,
   getTermZoneNames,
@@ -52,7 +52,7 @@ export function TermResults({ report }: TermResultsProps): JSX.Element {
           <StatGrid stats={getTermStats(report, formatters)} />
           <LessonChartCard
             chart={createShareChart(report.lessons)}
-            note={describeTermVerdicts(report)}
+            note={describeTermChart(report)}
           />
         </>
       }

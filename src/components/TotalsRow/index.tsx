@@ -42,9 +42,7 @@ export function TotalsRow({
     <Container accessible onPress={onPress} style={styles.row}>
       <View style={styles.line}>
         <View style={styles.heading}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {title}
-          </AppText>
+          <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="caption" color="textSecondary">
             {caption}
           </AppText>
@@ -62,7 +60,7 @@ const styles = StyleSheet.create({
   line: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
   heading: { flexBasis: 190, flexGrow: 1, flexShrink: 1 },
   result: { gap: SPACING.xs },
-  wideResult: { flexBasis: 210, flexGrow: 2, flexShrink: 1 },
+  wideResult: { flexBasis: 204, flexGrow: 2, flexShrink: 1 },
   trailing: { alignItems: 'flex-end', maxWidth: '55%' },
-  wideTrailing: { minWidth: 140 },
+  wideTrailing: { minWidth: 146 },
 });

@@ -1,5 +1,6 @@
 import type { ThemeColors } from '../../theme/colors';
 import type { Formatters } from '../../utils/formatters';
+import { clampNumber } from '../../utils/math';
 import { listChartSeries, type LessonChart } from './lessonChart';
 
 interface ChartOptions {
@@ -21,7 +22,8 @@ interface Plot extends ChartOptions {
 const MARGINS = { top: 20, right: 4, bottom: 24, left: 42 };
 const MAX_BAR_WIDTH = 48;
 const MIN_BAR_HEIGHT = 3;
-const DOT_RADIUS = 2.5;
+const MIN_DOT_RADIUS = 1.5;
+const MAX_DOT_RADIUS = 2.5;
 /** In a narrower slot, a lesson is a dot instead of a bar. */
 const MIN_BAR_SLOT_WIDTH = 7;
 /** Label widths, as multiples of the font size. */
@@ -125,7 +127,8 @@ function getBarPath(x: number, y: number, plot: Plot): string {
   ].join('');
 }
 
-function getDotPath(x: number, y: number): string {
-  const arc = `A${DOT_RADIUS} ${DOT_RADIUS} 0 1 0`;
-  return `M${x - DOT_RADIUS} ${y}${arc} ${x + DOT_RADIUS} ${y}${arc} ${x - DOT_RADIUS} ${y}z`;
+function getDotPath(x: number, y: number, plot: Plot): string {
+  const radius = clampNumber(plot.slotWidth, MIN_DOT_RADIUS, MAX_DOT_RADIUS);
+  const arc = `A${radius} ${radius} 0 1 0`;
+  return `M${x - radius} ${y}${arc} ${x + radius} ${y}${arc} ${x - radius} ${y}z`;
 }

@@ -43,7 +43,7 @@ export function getStudentStats(lessons: StudentLesson[], formatters: Formatters
     {
       value: `${formatters.formatMinutes(totals.mvpaSeconds)} min`,
       caption: 'MVPA in total',
-      note: `Best lesson ${formatters.formatMinutes(bestSeconds)}`,
+      note: `Best: ${formatters.formatMinutes(bestSeconds)} min`,
     },
     {
       value: `${totals.presentCount} of ${totals.lessonCount}`,

@@ -15,7 +15,7 @@ import { formatPeriod } from './period';
 import { getVerdict, VERDICT_LABELS } from './sessionTotals';
 import { getBreakdown, type Breakdown, type BreakdownRow } from './termBreakdown';
 import {
-  describeTermVerdicts,
+  describeTermChart,
   getTermMethod,
   getTermStats,
   getTermTitle,
@@ -30,14 +30,14 @@ const MIN_ROW_COUNT = 2;
 
 const TERM_STYLES = `
 table { font-size: 10px; }
-th { vertical-align: bottom; width: 56px; }
+th { vertical-align: bottom; width: 60px; }
 td { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
 th:nth-child(1) { width: 120px; }
 th:nth-child(2) { text-align: left; width: auto; }
-th:last-child { width: 88px; }
+th:last-child { width: 92px; }
 .by-class th:nth-child(1) { width: auto; }
-.by-class th:nth-child(2) { width: 80px; }
-.by-class th:last-child { width: 60px; }
+.by-class th:nth-child(2) { width: 72px; }
+.by-class th:last-child { width: 68px; }
 .note { font-size: 9px; margin-top: 6px; }
 `;
 
@@ -76,7 +76,7 @@ function renderChartSection(report: TermReport, formatters: Formatters): string 
   });
   return renderSection(
     chart.title,
-    `${svg}<p class="note secondary">${describeTermVerdicts(report)}</p>`,
+    `${svg}<p class="note secondary">${describeTermChart(report)}</p>`,
     `<p class="legend">${legendItems.join(' ')}</p>`,
   );
 }

@@ -109,11 +109,20 @@ export function getTermStats({ classes, lessons }: TermReport, formatters: Forma
 }
 
 /** The note below the chart. */
-export function describeTermVerdicts({ schemeUsages }: TermReport): string {
-  const rule = `The dashed line is the 50% guideline. A lesson has enough data when at least ${formatPercent(MIN_VERDICT_COVERAGE)} of it was measured.`;
-  return schemeUsages.length > 1
-    ? `${rule} The zone settings changed during this period, and each lesson keeps its own.`
-    : rule;
+export function describeTermChart({ schemeUsages, unreadableCount }: TermReport): string {
+  const sentences = [
+    'The dashed line is the 50% guideline.',
+    `A lesson has enough data when at least ${formatPercent(MIN_VERDICT_COVERAGE)} of it was measured.`,
+  ];
+  if (schemeUsages.length > 1) {
+    sentences.push('The zone settings changed during this period, and each lesson keeps its own.');
+  }
+  if (unreadableCount > 0) {
+    sentences.push(
+      `The zone settings and sources of ${formatCount(unreadableCount, 'lesson')} couldn't be read.`,
+    );
+  }
+  return sentences.join(' ');
 }
 
 /** A zone that the classes name differently is "Zone N". */

@@ -58,6 +58,12 @@ describe('the PDF', () => {
     expect(html).toMatch(/Sources: heart-rate straps .*, teacher observation/);
   });
 
+  test('says when the thresholds of a lesson are unknown', () => {
+    const report = { ...buildTermReport({ lessons: [JANUARY_5] }), unreadableCount: 1 };
+
+    expect(renderTermHtml(report, FORMATTERS)).toContain("sources of 1 lesson couldn't be read");
+  });
+
   test('states which lessons used which thresholds when they changed', () => {
     const html = renderHtml({
       lessons: [
