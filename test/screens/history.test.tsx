@@ -19,6 +19,15 @@ function getListedDates() {
   return screen.getAllByText(/ · 40 min$/).map(({ props }) => props.children.split(',')[0]);
 }
 
+async function deleteClass7B() {
+  await openTab('Classes');
+  await pressButton('More for 7B');
+  await pressButton('Delete');
+  await typeText(/^Type/, 'DELETE');
+  await pressButton('Delete class');
+  await openTab('History');
+}
+
 describe('the list', () => {
   test('is empty before the first lesson', async () => {
     await renderHistory({ '7B': [] });
@@ -42,6 +51,18 @@ describe('the list', () => {
     await renderHistory({ '7B': [{ ...JANUARY_5, measuredMinutes: 31 }] });
 
     expect(screen.getByText('Not enough data')).toBeOnTheScreen();
+  });
+
+  test('hides the cached lessons of a deleted class while it reloads', async () => {
+    const { storage } = await renderHistory({ '7B': [JANUARY_5], '8C': [DECEMBER_15] });
+    await pressButton('Show earlier lessons');
+    const getMany = storage.getMany.bind(storage);
+    storage.getMany = keys =>
+      keys.includes('sessionIndex/2026-12') ? new Promise(() => undefined) : getMany(keys);
+
+    await deleteClass7B();
+
+    expect(getListedDates()).toEqual(['15 Dec']);
   });
 
   test('opens the summary of a lesson', async () => {
@@ -122,13 +143,8 @@ describe('the class filter', () => {
   test('returns to all classes when the selected class is deleted', async () => {
     await renderHistory({ '7B': [JANUARY_5], '8C': [JANUARY_7], '9D': [] });
     await pressByRole('radio', '7B');
-    await openTab('Classes');
-    await pressButton('More for 7B');
-    await pressButton('Delete');
-    await typeText(/^Type/, 'DELETE');
-    await pressButton('Delete class');
 
-    await openTab('History');
+    await deleteClass7B();
 
     expect(screen.getByRole('radio', { name: 'All classes' })).toBeChecked();
     expect(getListedDates()).toEqual(['7 Jan']);
