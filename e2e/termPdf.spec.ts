@@ -1,10 +1,10 @@
 import { test } from '@playwright/test';
 import { renderTermHtml } from '../src/domain/reports/termHtml';
 import { mapZones } from '../src/domain/zones';
+import { FORMATTERS } from '../test/support/lessonReport';
 import {
   buildTermReport,
   createDailyLessons,
-  FORMATTERS,
   type EndedLessonSeed,
   type TermClassSeed,
 } from '../test/support/termReport';

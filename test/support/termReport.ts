@@ -6,10 +6,6 @@ import type { Student } from '../../src/domain/roster/student';
 import type { MeasurementSource } from '../../src/domain/session/sample';
 import { createSession, type Session } from '../../src/domain/session/session';
 import { DEFAULT_SETTINGS, type Settings } from '../../src/domain/settings';
-import { createFormatters } from '../../src/utils/formatters';
-import { createFakeServices } from '../fakes/createFakeServices';
-
-export const FORMATTERS = createFormatters(createFakeServices().locale);
 
 /** MVPA time is in zone 3, and the other measured time is in zone 1. */
 interface ResultSeed {

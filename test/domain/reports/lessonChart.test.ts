@@ -1,7 +1,8 @@
 import { createShareChart } from '../../../src/domain/reports/lessonChart';
 import { renderLessonChart } from '../../../src/domain/reports/lessonChartSvg';
 import { LIGHT_COLORS } from '../../../src/theme/colors';
-import { buildTermReport, createDailyLessons, FORMATTERS } from '../../support/termReport';
+import { FORMATTERS } from '../../support/lessonReport';
+import { buildTermReport, createDailyLessons } from '../../support/termReport';
 
 /** The plot is 100 high, from y = 20 to y = 120. */
 function renderChart(lessonCount: number) {

@@ -1,12 +1,8 @@
 import { getBreakdown } from '../../../src/domain/reports/termBreakdown';
 import { formatTermCsv } from '../../../src/domain/reports/termCsv';
 import { renderTermHtml } from '../../../src/domain/reports/termHtml';
-import {
-  buildTermReport,
-  createDailyLessons,
-  FORMATTERS,
-  type TermClassSeed,
-} from '../../support/termReport';
+import { FORMATTERS } from '../../support/lessonReport';
+import { buildTermReport, createDailyLessons, type TermClassSeed } from '../../support/termReport';
 
 const JANUARY_5 = { start: '2027-01-05T10:05' };
 const JANUARY_7 = { start: '2027-01-07T10:05' };
