@@ -29,6 +29,15 @@ async function deleteLesson() {
   await pressAndLoad('Delete lesson');
 }
 
+test('the CSV uses a decimal point in a region with a decimal comma', async () => {
+  services.locale.decimalSeparator = ',';
+  await openLesson();
+
+  await pressButton('Export CSV');
+
+  expect(services.reportExporter.csvFiles[0]?.csv).toContain(',24.0,');
+});
+
 describe("the link to a student's history", () => {
   beforeEach(async () => {
     await openLesson();

@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   barColumn: { flex: 2.2 },
   blankCells: { flex: 6 },
   sources: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  narrowSources: { justifyContent: 'flex-end', maxWidth: '50%' },
+  narrowSources: { justifyContent: 'flex-end', maxWidth: '40%' },
   sourceColumn: { marginLeft: SPACING.md, width: 108 },
   chevronColumn: { width: 16 },
 });

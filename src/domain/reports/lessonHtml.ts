@@ -71,7 +71,7 @@ function renderSegments(timeline: LessonTimeline): string {
   const results = timeline.segments.map(({ segmentNumber, name, totals }) => {
     const share = `<strong>${formatPercent(getMvpaShare(totals))}</strong>`;
     const coverage = `<span class="secondary">(${formatPercent(getCoverage(totals))} measured)</span>`;
-    return `<li>${segmentNumber}. ${escapeHtml(name)} ${share} ${coverage}</li>`;
+    return `<li>${segmentNumber}. ${escapeHtml(name)}: ${share} ${coverage}</li>`;
   });
   return `<div class="axis">${axisLabels.join('')}</div><ul class="segments">${results.join(' ')}</ul>`;
 }

@@ -19,6 +19,8 @@ export interface LessonReport extends SessionRecording {
   zoneNames: ZoneValues<string>;
   totals: SessionTotals;
   timeline: LessonTimeline;
+  /** True when some samples were unreadable. That affects `timeline`, but not `totals` or `rows`. */
+  isIncomplete: boolean;
   /** In alphabetical order, with removed students last. */
   rows: StudentRow[];
 }
@@ -26,13 +28,14 @@ export interface LessonReport extends SessionRecording {
 export const REMOVED_STUDENT_NAME = 'Removed student';
 
 export function createLessonReport(
-  { session, samples }: SessionRecording,
+  { session, samples, isIncomplete = false }: SessionRecording & { isIncomplete?: boolean },
   schoolClass: SchoolClass,
   students: Student[],
 ): LessonReport {
   return {
     session,
     samples,
+    isIncomplete,
     className: schoolClass.name,
     zoneNames: schoolClass.zoneNames,
     totals: getSessionTotals(session),

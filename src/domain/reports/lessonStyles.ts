@@ -15,7 +15,7 @@ export function getLessonStyles(rowCount: number): string {
 .totals p:first-child { font-weight: bold; white-space: nowrap; }
 .interval { overflow: hidden; }
 .zone-mix, .axis { display: flex; }
-.zone-mix .interval div { background: ${COLORS.muted}; border-radius: 2px; display: flex; flex-direction: column-reverse; height: ${isSmallClass ? 140 : 44}px; margin-right: 1px; overflow: hidden; }
+.zone-mix .interval div { background: ${COLORS.muted}; border-radius: 2px; display: flex; flex-direction: column; justify-content: flex-end; height: ${isSmallClass ? 140 : 44}px; margin-right: 1px; overflow: hidden; }
 .axis .interval div { border-top: 1px solid ${COLORS.borderStrong}; font-size: 8px; margin: 3px 2px 0 0; }
 .segments { font-size: ${isSmallClass ? 9 : 8}px; }
 .segments li { display: inline-block; margin-right: 8px; }

@@ -85,11 +85,14 @@ export function getLessonStats(
   ];
 }
 
-/** Says what one bar of the zone mix covers, and why the chart ends early if it does. */
+/** Says what one bar of the zone mix covers, and why the chart is partial if it is. */
 export function describeTimeline(report: LessonReport, { formatTime }: Formatters): string {
   const { binDurationMs, endMs, segments } = report.timeline;
   const segmentText = segments.length > 0 ? ' and MVPA share per segment' : '';
   const description = `Zone mix per ${formatBinDuration(binDurationMs)}${segmentText}`;
+  if (report.isIncomplete) {
+    return `${description}. Some readings are missing.`;
+  }
   return endMs < report.session.elapsedMs
     ? `${description}. Nothing was measured after ${formatTime(getDateMs(report, endMs))}.`
     : description;

@@ -45,6 +45,12 @@ test('the average is a dash when every student is absent', () => {
   expect(getStat('MVPA per student', { students: [{ isAbsent: true }] })?.value).toBe('–');
 });
 
+test('the chart of an incomplete recording says that readings are missing', () => {
+  const report = { ...buildLessonReport({ students: [{}] }), isIncomplete: true };
+
+  expect(describeTimeline(report, FORMATTERS)).toContain('Some readings are missing.');
+});
+
 describe('a lesson left running overnight', () => {
   const report = buildLessonReport({ seconds: 24 * 3600, students: [ACTIVE_STUDENT] });
 
