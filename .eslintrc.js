@@ -47,7 +47,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['build/', 'coverage/', 'test-results/'],
+  ignorePatterns: ['!.ci', 'build/', 'coverage/', 'test-results/'],
   settings: { 'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } } },
   rules: {
     curly: 'error',
