@@ -18,7 +18,8 @@ function isRedundant(sample: Sample, lastKept?: Sample, next?: Sample): boolean 
     sample.source === 'strap' &&
     lastKept?.source === 'strap' &&
     lastKept.zone === sample.zone &&
-    next !== undefined &&
+    // The last reading before another source decides when the student can be observed.
+    next?.source === 'strap' &&
     next.t - lastKept.t <= MAX_KEPT_INTERVAL_MS
   );
 }

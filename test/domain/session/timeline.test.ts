@@ -1,0 +1,78 @@
+import { endSession, findEarlierEnd } from '../../../src/domain/session/endSession';
+import { getSegmentRemainingSeconds, skipSegment } from '../../../src/domain/session/segments';
+import { advanceClock, canResume } from '../../../src/domain/session/sessionClock';
+import { HOUR_MS, MINUTE_MS } from '../../../src/utils/time';
+import { createSegments } from '../../support/seed';
+import {
+  advanceTo,
+  createSample,
+  createTestSession,
+  STARTED_AT,
+  STUDENT_ID,
+} from './createTestSession';
+
+const START_MS = Date.parse(STARTED_AT);
+
+const createPlannedSession = () =>
+  createTestSession(createSegments({ 'Warm-up': 1, Relay: 2, Games: 3 }));
+
+describe('segments', () => {
+  test('expired segments chain from the previous deadline', () => {
+    const session = advanceTo(createPlannedSession(), 200_000);
+
+    expect(session.segmentStartsMs).toEqual([0, 60_000, 180_000]);
+  });
+
+  test('extra time has no countdown', () => {
+    expect(getSegmentRemainingSeconds(advanceTo(createPlannedSession(), 360_000))).toBeNull();
+  });
+
+  test('skipping a segment that has just expired has no effect', () => {
+    const session = advanceTo(createPlannedSession(), 60_500);
+
+    expect(skipSegment(session, 0).segmentStartsMs).toEqual([0, 60_000]);
+  });
+});
+
+describe('the session clock', () => {
+  test('continues from its last value after the wall clock moves back', () => {
+    const before = advanceClock(createTestSession(), START_MS + 10_000);
+    const moved = advanceClock(before, START_MS - HOUR_MS);
+
+    expect(advanceClock(moved, START_MS - HOUR_MS + 5_000).elapsedMs).toBe(15_000);
+  });
+
+  test.each([
+    [2 * HOUR_MS, true],
+    [2 * HOUR_MS + 1, false],
+  ])('%i ms after the last save, canResume is %s', (downtimeMs, expected) => {
+    expect(canResume(createTestSession(), START_MS + downtimeMs)).toBe(expected);
+  });
+});
+
+describe('an earlier end', () => {
+  test('is not offered 10 minutes after the plan ran out', () => {
+    expect(findEarlierEnd(advanceTo(createPlannedSession(), 16 * MINUTE_MS))).toBeNull();
+  });
+
+  test('is the planned time after more than 10 minutes', () => {
+    const session = advanceTo(createPlannedSession(), 16 * MINUTE_MS + 1);
+
+    expect(findEarlierEnd(session)).toEqual({ reason: 'planned', endMs: 360_000 });
+  });
+
+  test('is the expiry of the last sample in a lesson without a plan', () => {
+    const session = advanceTo(createTestSession(), HOUR_MS, [createSample('observed', 3, 60_000)]);
+
+    expect(findEarlierEnd(session)).toEqual({ reason: 'lastMeasurement', endMs: 360_000 });
+  });
+
+  test('discards later samples', () => {
+    const samples = [createSample('observed', 3), createSample('pulseCheck', 5, 90_000)];
+    const recording = { session: createTestSession(), samples: { [STUDENT_ID]: samples } };
+
+    expect(endSession(recording, 60_000).session.results).toEqual([
+      { studentId: STUDENT_ID, secondsInZone: [0, 0, 60, 0, 0], sources: ['observed'] },
+    ]);
+  });
+});
