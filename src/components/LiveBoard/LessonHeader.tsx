@@ -1,17 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBreakpoints } from '../../hooks/useBreakpoints';
+import { useDialog } from '../../hooks/useDialog';
+import { useLiveSession } from '../../hooks/useLiveSession';
 import { SPACING } from '../../theme';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
+import { StudentFormDialog } from '../StudentFormDialog';
 import { AlertCountButton } from './AlertCountButton';
 import { LessonProgress } from './LessonProgress';
 import { SegmentStatus } from './SegmentStatus';
 
 export function LessonHeader(): JSX.Element {
   const navigation = useNavigation();
+  const { openDialog } = useDialog();
+  const classId = useLiveSession(session => session.classId);
   const { isNarrow, isWide, isShort } = useBreakpoints();
   const isOneRow = isWide || (isShort && !isNarrow);
 
@@ -29,6 +35,12 @@ export function LessonHeader(): JSX.Element {
       </View>
       <View style={[styles.group, isOneRow && styles.progressGroup]}>
         <LessonProgress />
+        <IconButton
+          icon={UserPlus}
+          accessibilityLabel="Add student"
+          color="onPanel"
+          onPress={() => openDialog(<StudentFormDialog classId={classId} />)}
+        />
         <AlertCountButton />
       </View>
     </Card>

@@ -17,6 +17,7 @@ import { useRadioStore, useSessionStore } from '../../hooks/useStores';
 import { SPACING } from '../../theme';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
+import { ChangeStrapDialog } from '../ChangeStrapDialog';
 import { Dialog } from '../Dialog';
 import { ZoneButtons } from '../ZoneButtons';
 import { describeStatus, formatStatus } from './describeStatus';
@@ -26,7 +27,7 @@ interface StudentDialogProps {
 }
 
 export function StudentDialog({ student }: StudentDialogProps): JSX.Element {
-  const { closeDialog } = useDialog();
+  const { openDialog, closeDialog } = useDialog();
   const { zoneNames } = useLiveClass();
   const status = useParticipant(student.id, getStudentStatus);
   const isObservable = useParticipant(student.id, canObserve);
@@ -75,6 +76,13 @@ export function StudentDialog({ student }: StudentDialogProps): JSX.Element {
           variant={isAbsent ? 'accent' : 'secondary'}
           icon={isAbsent ? UserCheck : UserX}
           onPress={handleAttendance}
+          style={styles.option}
+        />
+        <Button
+          label={strap ? 'Change strap' : 'Give a strap'}
+          variant="secondary"
+          icon={Bluetooth}
+          onPress={() => openDialog(<ChangeStrapDialog student={student} />)}
           style={styles.option}
         />
       </View>
