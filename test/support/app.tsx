@@ -36,6 +36,12 @@ export async function advanceSeconds(seconds: number) {
   await flushUpdates();
 }
 
+/** Like `advanceSeconds`, but runs the timers of the last second only, which is much faster. */
+export async function fastForwardSeconds(seconds: number) {
+  jest.setSystemTime(Date.now() + (seconds - 1) * 1000);
+  await advanceSeconds(1);
+}
+
 export async function renderApp(services = createFakeServices()) {
   render(<App services={services} />);
   await flushUpdates();
@@ -77,11 +83,13 @@ export function pressButton(name: string | RegExp) {
   return pressByRole('button', name);
 }
 
-/** Two presses with no time and no asynchronous work between them. */
+/** Two presses with no render and no asynchronous work between them. */
 export async function doublePressButton(name: string | RegExp) {
   const button = getTopmostByRole('button', name);
-  fireEvent.press(button);
-  fireEvent.press(button);
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
   await flushUpdates();
 }
 

@@ -1,4 +1,4 @@
-import { useState, type JSX } from 'react';
+import { useRef, useState, type JSX } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useDialog } from '../../hooks/useDialog';
 import { Dialog, type DialogProps } from '../Dialog';
@@ -28,7 +28,9 @@ export function FormDialog<Input extends FieldValues, Output>({
   ...dialogProps
 }: FormDialogProps<Input, Output>): JSX.Element {
   const { closeDialog } = useDialog();
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { isDirty } = useFormState({ control: form.control });
+  // The form's own `isSubmitting` changes only with the next render, which a second tap can precede.
+  const isSubmitting = useRef(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   const submitForm = form.handleSubmit(values => {
@@ -39,8 +41,11 @@ export function FormDialog<Input extends FieldValues, Output>({
   });
 
   function handleSubmit(): void {
-    if (!isSubmitting) {
-      submitForm();
+    if (!isSubmitting.current) {
+      isSubmitting.current = true;
+      submitForm().finally(() => {
+        isSubmitting.current = false;
+      });
     }
   }
 
