@@ -24,7 +24,7 @@ function createFakeConverter(): typeof generatePDF {
       throw new Error('CONVERSION_IN_PROGRESS');
     }
     isConverting = true;
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
+    await jest.advanceTimersByTimeAsync(500);
     isConverting = false;
     const filePath = `/tmp/${fileName}4815.pdf`;
     files.set(filePath, html);

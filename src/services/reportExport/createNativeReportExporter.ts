@@ -2,6 +2,7 @@ import * as fs from 'react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
 import { createId } from '../../utils/createId';
+import { TaskQueue } from '../../utils/TaskQueue';
 import type { PdfFile, ReportExporter } from './ReportExporter';
 
 /** On Android, the cache directory is the only private one that the share FileProvider serves. */
@@ -64,16 +65,15 @@ async function deleteTemporaryFiles(): Promise<void> {
 
 export function createNativeReportExporter(): ReportExporter {
   // `generatePDF` supports one conversion at a time.
-  let conversionQueue: Promise<unknown> = Promise.resolve();
+  const conversionQueue = new TaskQueue();
 
   return {
     async shareCsv({ baseName, csv }) {
       await shareFile(await writeCsv(csv), `${baseName}.csv`, 'text/csv');
     },
     async sharePdf(file) {
-      const conversion = conversionQueue.then(() => writePdf(file));
-      conversionQueue = conversion.catch(() => undefined);
-      await shareFile(await conversion, `${file.baseName}.pdf`, 'application/pdf');
+      const temporaryPath = await conversionQueue.runTask(() => writePdf(file));
+      await shareFile(temporaryPath, `${file.baseName}.pdf`, 'application/pdf');
     },
     async clearCache() {
       await deleteIfExists(EXPORT_DIRECTORY);
