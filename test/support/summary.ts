@@ -8,7 +8,12 @@ export async function renderSummary(seed?: ClassSeed) {
   await pressButton(/^Rate Leo Park: zone 3/);
   await advanceSeconds(120);
   await pressButton('End lesson');
-  await pressButton('End lesson');
-  await advanceSeconds(1);
+  await confirmEnd();
   return services;
+}
+
+/** Presses the button that ends the lesson, and waits until the summary has read it. */
+export async function confirmEnd(buttonName = 'End lesson') {
+  await pressButton(buttonName);
+  await advanceSeconds(1);
 }
