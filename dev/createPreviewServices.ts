@@ -7,7 +7,7 @@ import { browserReportExporter } from './browserReportExporter';
 import { browserStorage } from './browserStorage';
 import { FakeBilling } from './FakeBilling';
 import { usePreviewStore, type PreviewState } from './previewStore';
-import { startStrapSimulation } from './simulatedStraps';
+import { startStrapSimulation } from './startStrapSimulation';
 
 const TONE_URLS = { start: startToneUrl, stop: stopToneUrl };
 

@@ -12,6 +12,8 @@ export interface FakeStrap {
   name?: string;
   rssi?: number;
   bpm: number;
+  /** A disconnected strap advertises, but sends no reading. */
+  isDisconnected?: boolean;
 }
 
 /** Once a second, every strap advertises, and each strap in the target sends its `bpm`. */
@@ -61,9 +63,10 @@ export class FakeHeartRateSource implements HeartRateSource {
       return;
     }
     const { target } = this;
-    this.straps.forEach(({ id: strapId, name = null, rssi = -60, bpm }) => {
+    this.straps.forEach(({ id: strapId, name = null, rssi = -60, bpm, isDisconnected }) => {
       this.emitEvent({ type: 'detection', strapId, name, rssi });
-      if (target.mode !== 'lesson' || target.strapIds.includes(strapId)) {
+      const isInTarget = target.mode !== 'lesson' || target.strapIds.includes(strapId);
+      if (isInTarget && !isDisconnected) {
         this.emitEvent({ type: 'reading', strapId, bpm });
       }
     });

@@ -36,6 +36,16 @@ export async function readLessons(
   return { lessons: lessons.reverse(), sessions: sessions.reverse() };
 }
 
+/** The totals of the class's newest ended session, or null if it has none. */
+export async function readLastLesson(
+  repository: SessionRepository,
+  classId: string,
+): Promise<SessionTotals | null> {
+  const [month] = repository.listMonths(classId);
+  const [totals] = month === undefined ? [] : await repository.readMonthTotals(month, classId);
+  return totals ?? null;
+}
+
 function overlapsPeriod(month: string, period: Period): boolean {
   const firstMonth = getMonth(new Date(period.firstDay).toISOString());
   const lastMonth = getMonth(new Date(getPeriodEndMs(period)).toISOString());
