@@ -41,7 +41,7 @@ interface Radio {
   pool: ConnectionPool;
 }
 
-/** Keeps the scan and the connections in line with the target, the adapter and the app's state. */
+/** Synchronizes the scan and the connections with the target, the adapter and the app's state. */
 export class BleHeartRateSource implements HeartRateSource {
   private readonly listeners = new Set<HeartRateListener>();
   private readonly straps = new Map<string, StrapTracker>();
@@ -58,7 +58,9 @@ export class BleHeartRateSource implements HeartRateSource {
   setTarget(target: MonitoringTarget): void {
     if (getSessionKey(target) !== getSessionKey(this.target)) {
       this.radio?.pool.resetEstimates();
-      this.straps.forEach(strap => strap.clearFailure());
+      this.straps.forEach(strap => strap.resetForTarget());
+      // The listener can be newer than the last change of state, as after Erase all data.
+      this.emittedState = undefined;
       clearInterval(this.updateTimer);
       if (target.mode !== 'idle') {
         this.radio ??= this.createRadio();

@@ -125,6 +125,15 @@ export class StrapTracker {
     this.failure = null;
   }
 
+  /** Restarts scheduling for a new target, and reports a low battery again. */
+  resetForTarget(): void {
+    this.clearFailure();
+    this.lastReadAt = null;
+    if (this.isBatteryLow) {
+      this.emitEvent({ type: 'battery', strapId: this.strapId, isLow: true });
+    }
+  }
+
   private recordBroadcast(
     { bpm, frameCounter, isBatteryLow }: PolarAdvertisement,
     now: number,

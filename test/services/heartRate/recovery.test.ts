@@ -137,3 +137,29 @@ test('the scan is unfiltered again in the foreground', async () => {
 
   expect(manager.getRunningScans()).toMatchObject([{ serviceUuids: null }]);
 });
+
+describe('a second lesson', () => {
+  test('receives the adapter state again', async () => {
+    const { manager, setLesson, clearEvents, getEvents } = await runLesson([createStrap('a')], 5);
+    manager.setAdapterState('PoweredOff');
+    await advanceSeconds(1);
+    clearEvents();
+
+    setLesson(['a'], 'session-2');
+
+    expect(getEvents('bluetoothState')).toEqual([{ type: 'bluetoothState', state: 'off' }]);
+  });
+
+  test('does not count the idle time before it as a rotation interval', async () => {
+    const straps = createStraps('strap', 24);
+    const { source, setLesson, getEvents } = await runLesson(straps, 60);
+    source.setTarget({ mode: 'idle' });
+    await advanceSeconds(900);
+
+    setLesson(getStrapIds(straps), 'session-2');
+    await advanceSeconds(60);
+
+    const intervalsSeconds = getEvents('rotation').map(event => event.intervalSeconds ?? 0);
+    expect(Math.max(...intervalsSeconds)).toBeLessThan(30);
+  });
+});
