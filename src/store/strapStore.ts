@@ -29,6 +29,8 @@ export interface StrapState extends StrapInventory {
   unassignStudents(studentIds: string[]): void;
   /** Removes the strap and its assignments in every class. */
   forgetStrap(strapId: string): void;
+  /** Removes those of `straps` that have neither a label nor an assignment. */
+  forgetUnusedStraps(straps: Strap[]): void;
   recordDetections(nearbyStraps: NearbyStrap[]): void;
 }
 
@@ -99,6 +101,7 @@ export async function loadStrapStore(
         saveInventory({
           assignments: get().assignments.filter(assignment => !isRemoved(assignment)),
         });
+        get().forgetUnusedStraps(pairs.map(pair => pair.strap));
       },
 
       unassignStudents(studentIds) {
@@ -112,6 +115,14 @@ export async function loadStrapStore(
           straps: get().straps.filter(strap => strap.id !== strapId),
           assignments: get().assignments.filter(assignment => assignment.strapId !== strapId),
         });
+      },
+
+      forgetUnusedStraps(candidates) {
+        const isUnused = ({ id, label }: Strap): boolean =>
+          label === undefined &&
+          candidates.some(candidate => candidate.id === id) &&
+          get().assignments.every(({ strapId }) => strapId !== id);
+        saveInventory({ straps: get().straps.filter(strap => !isUnused(strap)) });
       },
 
       recordDetections(nearbyStraps) {

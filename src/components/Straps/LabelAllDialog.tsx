@@ -19,6 +19,7 @@ const DEFAULT_FIRST_LABEL = 'Strap 01';
 export function LabelAllDialog({ straps }: LabelAllDialogProps): JSX.Element {
   const knownStraps = useStrapStore(state => state.straps);
   const labelStraps = useStrapStore(state => state.labelStraps);
+  const forgetUnusedStraps = useStrapStore(state => state.forgetUnusedStraps);
   const showToast = useNoticeStore(state => state.showToast);
   const otherStraps = knownStraps.filter(known => !straps.some(({ id }) => id === known.id));
   const seriesSchema = createLabelSeriesSchema(otherStraps, straps.length);
@@ -30,10 +31,12 @@ export function LabelAllDialog({ straps }: LabelAllDialogProps): JSX.Element {
 
   function saveLabels(labels: string[]): void {
     labelStraps(straps.map((strap, index) => ({ ...strap, label: labels[index] })));
-    showToast(`Labelled ${straps.length} straps`, {
-      label: 'Undo',
-      onPress: () => labelStraps(straps),
-    });
+    showToast(`Labelled ${straps.length} straps`, { label: 'Undo', onPress: undoLabels });
+  }
+
+  function undoLabels(): void {
+    labelStraps(straps);
+    forgetUnusedStraps(straps);
   }
 
   return (

@@ -4,8 +4,8 @@ import type { Strap, StrapInventory } from './strap';
 /** `lastSeenAt` is shown as a date, so it needs no more writes than this. */
 const LAST_SEEN_RESOLUTION_MS = HOUR_MS;
 
-/** Matches "Polar H10 A1B2C3D4" and "HRM 40213", but not "Polar H10". */
-const SERIAL_NUMBER_PATTERN = /[\s:_-](?=[A-F]*\d)[\dA-F]{4,}$/i;
+/** Matches "Polar H10 A1B2C3D4" and "HRM 40213", but no model number: "Polar H10", "HRM-2800". */
+const SERIAL_NUMBER_PATTERN = /[\s:_-](?!\d{4}$)(?=[A-F]*\d)[\dA-F]{4,}$/i;
 
 export interface NearbyStrap extends Pick<Strap, 'id' | 'name'> {
   rssi?: number;

@@ -23,13 +23,16 @@ describe('re-linking', () => {
     },
   );
 
-  test.each(['Polar H10', 'Heart Rate Sensor', undefined])('the name %p is not enough', name => {
-    const inventory = createInventory(name);
+  test.each(['Polar H10', 'HRM-2800', 'Heart Rate Sensor', undefined])(
+    'the name %p does not re-link',
+    name => {
+      const inventory = createInventory(name);
 
-    expect(applyDetections(inventory, [{ id: 'new', name }], NOW_MS)).toBe(inventory);
-  });
+      expect(applyDetections(inventory, [{ id: 'new', name }], NOW_MS)).toBe(inventory);
+    },
+  );
 
-  test('a name that two nearby straps share is not enough', () => {
+  test('a name that two nearby straps share does not re-link', () => {
     const inventory = createInventory(NAME);
     const nearbyStraps = [
       { id: 'old', name: NAME },
@@ -39,7 +42,7 @@ describe('re-linking', () => {
     expect(applyDetections(inventory, nearbyStraps, NOW_MS)).toBe(inventory);
   });
 
-  test('a name that two known straps share is not enough', () => {
+  test('a name that two known straps share does not re-link', () => {
     const inventory = createInventory(NAME);
     inventory.straps.push({ id: 'other', name: NAME });
 
