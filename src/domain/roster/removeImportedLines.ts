@@ -1,11 +1,19 @@
 import type { ValidRosterRow } from './parseRoster';
 import { splitLines } from './paste/lines';
+import { detectListFormat, removeListNumber } from './paste/listLine';
+import { analyzeLine } from './paste/studentLine';
 
 /** Keeps the header lines of `text` too, because they define the columns of its flagged lines. */
 export function removeImportedLines(text: string, importedRows: ValidRosterRow[]): string {
   const importedLineNumbers = new Set(importedRows.map(row => row.lineNumber));
-  return splitLines(text)
-    .filter(line => !importedLineNumbers.has(line.lineNumber))
-    .map(line => line.text)
-    .join('\n');
+  const lines = splitLines(text).map(analyzeLine);
+  const hasHeader = lines.some(line => line.header);
+  const format = detectListFormat(lines.map(line => line.normalizedText));
+  return (
+    lines
+      .filter(line => !importedLineNumbers.has(line.lineNumber))
+      // Without its first line, a numbered list is no longer detected as one.
+      .map(line => (hasHeader ? line.text : removeListNumber(line.text, format)))
+      .join('\n')
+  );
 }

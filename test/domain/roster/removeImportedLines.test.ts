@@ -9,6 +9,10 @@ test('keeps the flagged lines in their order', () => {
   expect(getRemainingText('Zed, 40\r\n\r\nAna Ruiz\r\nMia, 3')).toBe('Zed, 40\nMia, 3');
 });
 
+test('removes the list number of a flagged line', () => {
+  expect(getRemainingText('1\tAna Ruiz\t12\n2\tLeo Park\t40')).toBe('Leo Park\t40');
+});
+
 test('keeps the header row above a flagged line', () => {
   const text = 'ID,Surname,Forename,Age\n1,Ruiz,Ana,12\n2,Park,Leo,40';
 

@@ -41,10 +41,13 @@ export function detectListFormat(texts: string[]): ListFormat {
   };
 }
 
+export function removeListNumber(text: string, format: ListFormat): string {
+  return format.isNumbered ? text.replace(LEADING_NUMBER, '') : text;
+}
+
 /** Reads the normalized line `text` of a list that has no header. */
 export function readListLine(text: string, format: ListFormat): RawFields | ParseFailure {
-  const content = getLineContent(text);
-  const record = format.isNumbered ? content.replace(LEADING_NUMBER, '') : content;
+  const record = removeListNumber(getLineContent(text), format);
   const separator = detectSeparator(record);
   const cells = splitCells(record, separator);
   if ('error' in cells) {
