@@ -28,13 +28,15 @@ export function endSession(
   const keptSamples = mapValues(samples, studentSamples =>
     downsampleReadings(studentSamples.filter(sample => sample.t <= endMs)),
   );
+  const participants = session.participants.filter(({ joinedAtMs = 0 }) => joinedAtMs <= endMs);
   const endedSession: Session = {
     ...session,
     state: 'ended',
     endedAt: new Date(Date.parse(session.startedAt) + endMs).toISOString(),
     elapsedMs: endMs,
     segmentStartsMs: session.segmentStartsMs.filter(startMs => startMs === 0 || startMs < endMs),
-    results: session.participants.map(({ studentId }) =>
+    participants,
+    results: participants.map(({ studentId }) =>
       computeResult(studentId, keptSamples[studentId] ?? [], endMs),
     ),
   };

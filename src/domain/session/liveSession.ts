@@ -84,7 +84,11 @@ function advanceParticipant(
 export function addParticipants(session: LiveSession, candidates: Participant[]): LiveSession {
   const added = candidates
     .filter(candidate => findParticipant(session, candidate.studentId) === undefined)
-    .map(candidate => ({ ...candidate, progress: INITIAL_PROGRESS }));
+    .map(candidate => ({
+      ...candidate,
+      joinedAtMs: session.elapsedMs,
+      progress: INITIAL_PROGRESS,
+    }));
   return { ...session, participants: [...session.participants, ...added] };
 }
 

@@ -55,7 +55,8 @@ export function skipSegment<S extends Timeline>(session: S, segmentIndex: number
 
 /** Returns to the skipped segment at `segmentIndex`, with its original deadline. */
 export function undoSkip<S extends Timeline>(session: S, segmentIndex: number): S {
-  return { ...session, segmentStartsMs: session.segmentStartsMs.slice(0, segmentIndex + 1) };
+  const segmentStartsMs = session.segmentStartsMs.slice(0, segmentIndex + 1);
+  return { ...session, segmentStartsMs: advanceSegments({ ...session, segmentStartsMs }) };
 }
 
 /** The started segments in order. Together they cover 0 to `elapsedMs`. */

@@ -13,6 +13,8 @@ const participantSchema = z.object({
   studentId: z.string(),
   maxHr: z.number(),
   isAbsent: z.boolean(),
+  /** Session time. Only a student who was added during the session has it. */
+  joinedAtMs: z.number().optional(),
   /** The latest alert of each type. */
   alerts: z.array(alertSchema),
 });

@@ -1,5 +1,10 @@
 import { endSession, findEarlierEnd } from '../../../src/domain/session/endSession';
-import { getSegmentRemainingSeconds, skipSegment } from '../../../src/domain/session/segments';
+import { addParticipants } from '../../../src/domain/session/liveSession';
+import {
+  getSegmentRemainingSeconds,
+  skipSegment,
+  undoSkip,
+} from '../../../src/domain/session/segments';
 import { advanceClock, canResume } from '../../../src/domain/session/sessionClock';
 import { HOUR_MS, MINUTE_MS } from '../../../src/utils/time';
 import { createSegments } from '../../support/seed';
@@ -31,6 +36,12 @@ describe('segments', () => {
     const session = advanceTo(createPlannedSession(), 60_500);
 
     expect(skipSegment(session, 0).segmentStartsMs).toEqual([0, 60_000]);
+  });
+
+  test("undoing a skip after the segment's deadline starts the next one at that deadline", () => {
+    const skipped = skipSegment(advanceTo(createPlannedSession(), 58_000), 0);
+
+    expect(undoSkip(advanceTo(skipped, 62_000), 0).segmentStartsMs).toEqual([0, 60_000]);
   });
 });
 
@@ -65,6 +76,15 @@ describe('an earlier end', () => {
     const session = advanceTo(createTestSession(), HOUR_MS, [createSample('observed', 3, 60_000)]);
 
     expect(findEarlierEnd(session)).toEqual({ reason: 'lastMeasurement', endMs: 360_000 });
+  });
+
+  test('omits a student who joined later', () => {
+    const lateParticipant = { studentId: 'student-2', maxHr: 200, isAbsent: false, alerts: [] };
+    const session = addParticipants(advanceTo(createTestSession(), HOUR_MS), [lateParticipant]);
+
+    const { results } = endSession({ session, samples: {} }, 60_000).session;
+
+    expect(results.map(({ studentId }) => studentId)).toEqual([STUDENT_ID]);
   });
 
   test('discards later samples', () => {
