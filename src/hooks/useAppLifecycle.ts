@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useStores } from './useStores';
+import type { AppStores } from '../store/AppStores';
 
-export function useAppLifecycle(): void {
-  const { entitlementStore, radioStore, sessionStore, writeBuffer } = useStores();
+export function useAppLifecycle(stores: AppStores): void {
+  const { entitlementStore, radioStore, sessionStore, writeBuffer } = stores;
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', appState => {

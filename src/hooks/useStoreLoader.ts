@@ -13,19 +13,28 @@ export const StoreReloadContext = createContext<(() => void) | null>(null);
 /** Loads the stores from storage, and keeps them running until the next reload or the unmount. */
 export function useStoreLoader(services: Services): { state: LoadState; reloadStores(): void } {
   const [state, setState] = useState<LoadState>({ status: 'loading' });
-  const reloadStores = useCallback(() => setState({ status: 'loading' }), []);
+  const [reloadCount, setReloadCount] = useState(0);
+  const reloadStores = useCallback(() => setReloadCount(count => count + 1), []);
 
+  // Disposed stores cannot restart, so every run of the effect loads its own.
   useEffect(() => {
-    if (state.status === 'loaded') {
-      return startAppStores(state.stores);
-    }
-    if (state.status === 'loading') {
-      loadAppStores(services).then(
-        stores => setState({ status: 'loaded', stores }),
-        (error: unknown) => setState({ status: 'failed', error }),
-      );
-    }
-  }, [services, state]);
+    let isCancelled = false;
+    let disposeStores: (() => void) | undefined;
+    setState({ status: 'loading' });
+    loadAppStores(services).then(
+      stores => {
+        if (!isCancelled) {
+          disposeStores = startAppStores(stores);
+          setState({ status: 'loaded', stores });
+        }
+      },
+      (error: unknown) => setState({ status: 'failed', error }),
+    );
+    return () => {
+      isCancelled = true;
+      disposeStores?.();
+    };
+  }, [services, reloadCount]);
 
   return { state, reloadStores };
 }

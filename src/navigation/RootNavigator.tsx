@@ -2,7 +2,6 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { JSX } from 'react';
 import { DialogProvider } from '../components/Dialog/DialogProvider';
-import { useAppLifecycle } from '../hooks/useAppLifecycle';
 import { ClassDetailScreen } from '../screens/ClassDetailScreen';
 import { LegalScreen } from '../screens/LegalScreen';
 import { LessonPlanScreen } from '../screens/LessonPlanScreen';
@@ -25,7 +24,6 @@ const BOARD_OPTIONS = { animation: 'none', gestureEnabled: false } as const;
 
 export function RootNavigator(): JSX.Element {
   const { isDark } = useTheme();
-  useAppLifecycle();
 
   return (
     <NavigationContainer theme={isDark ? DarkTheme : DefaultTheme}>

@@ -51,7 +51,7 @@ export async function loadAppStores(services: Services): Promise<AppStores> {
   };
 }
 
-/** Connects the stores to the outside world. Returns a function that stops them for good. */
+/** Subscribes the stores to their services. Returns a function that disposes them without saving. */
 export function startAppStores(stores: AppStores): () => void {
   const removeListener = stores.services.heartRateSource.addListener(event => {
     stores.radioStore.getState().handleEvent(event);
