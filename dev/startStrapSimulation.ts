@@ -6,7 +6,7 @@ import { getSimulatedStrap, simulateBpm, simulateIntensity } from './simulatedSt
 const LOW_BATTERY_STRAP_INDEX = 4;
 const ROTATION_INTERVAL_SECONDS = 9;
 
-/** Keeps the straps of `source` in step with the simulation and the control bar. */
+/** Synchronizes the straps of `source` with the simulation and the control bar. */
 export function startStrapSimulation(source: FakeHeartRateSource): void {
   function updateStraps(): void {
     const { strapCount, isRotating } = usePreviewStore.getState();

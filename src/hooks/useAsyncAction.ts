@@ -5,19 +5,21 @@ import { useNoticeStore } from './useStores';
 interface AsyncAction<Input> {
   runAction(input: Input): void;
   isPending: boolean;
+  /** True from a rejection until the next run. */
+  hasFailed: boolean;
 }
 
-/** Runs one `action` at a time, so a double tap acts once. A rejection shows `failureMessage`. */
+/** Runs one `action` at a time, so a double tap acts once. A rejection shows `failureToast`. */
 export function useAsyncAction<Input = void>(
   action: (input: Input) => Promise<unknown>,
-  failureMessage: string,
+  failureToast?: string,
 ): AsyncAction<Input> {
   const showToast = useNoticeStore(state => state.showToast);
   // `isPending` changes only with the next render, which a second tap can precede.
   const isRunning = useRef(false);
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending, isError } = useMutation({
     mutationFn: (input: Input) => action(input),
-    onError: () => showToast(failureMessage),
+    onError: () => failureToast !== undefined && showToast(failureToast),
     onSettled: () => {
       isRunning.current = false;
     },
@@ -30,5 +32,5 @@ export function useAsyncAction<Input = void>(
     }
   }
 
-  return { runAction, isPending };
+  return { runAction, isPending, hasFailed: isError };
 }

@@ -1,9 +1,8 @@
-import { useState, type JSX } from 'react';
+import type { JSX } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../components/Button';
 import { EraseDataDialog } from '../components/EraseDataDialog';
 import { ErrorState } from '../components/ErrorState';
-import { FieldError } from '../components/FieldError';
 import { ScreenBackground } from '../components/ScreenBackground';
 import {
   describeStorageError,
@@ -28,12 +27,7 @@ export function StorageErrorScreen({
   onRetry,
 }: StorageErrorScreenProps): JSX.Element {
   const { openDialog } = useDialog();
-  const [hasRemovalFailed, setHasRemovalFailed] = useState(false);
   const { title, message, reset } = describeStorageError(error);
-
-  function retryAfter(removal: Promise<void>): void {
-    removal.then(onRetry, () => setHasRemovalFailed(true));
-  }
 
   function handleReset({ label, consequence, collections }: CollectionReset): void {
     openDialog(
@@ -42,13 +36,14 @@ export function StorageErrorScreen({
         message={`${consequence} Your classes and lessons are kept.`}
         expectedText="RESET"
         confirmLabel="Reset"
-        onConfirm={() => retryAfter(removeCollections(storage, collections))}
+        failureMessage="Couldn't reset it. Check the free storage space."
+        onConfirm={() => removeCollections(storage, collections).then(onRetry)}
       />,
     );
   }
 
   function handleErase(): void {
-    openDialog(<EraseDataDialog onConfirm={() => retryAfter(storage.clear())} />);
+    openDialog(<EraseDataDialog onConfirm={() => storage.clear().then(onRetry)} />);
   }
 
   return (
@@ -64,9 +59,6 @@ export function StorageErrorScreen({
           )}
           {error instanceof UnreadableValueError && (
             <TextButton label="Erase all data" color="danger" onPress={handleErase} />
-          )}
-          {hasRemovalFailed && (
-            <FieldError>That didn't work. Check the free storage space.</FieldError>
           )}
         </ErrorState>
       </ScrollView>

@@ -33,6 +33,13 @@ export async function deleteSession(stores: AppStores, ref: SessionRef): Promise
   clearExports(stores);
 }
 
+/** `stores` cannot save afterwards, so the caller must load new ones. */
+export async function eraseAllData({ services, writeBuffer }: AppStores): Promise<void> {
+  // Exports are first: a failure after `clearAndClose` would leave an app that cannot save.
+  await services.reportExporter.clearCache();
+  await writeBuffer.clearAndClose();
+}
+
 function assertNoActiveSession({ sessionStore }: AppStores, classId: string): void {
   if (selectActiveClassId(sessionStore.getState()) === classId) {
     throw new Error(`classId "${classId}" has a running session`);

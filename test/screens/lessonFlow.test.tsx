@@ -160,7 +160,18 @@ describe('End lesson', () => {
     expect(screen.getByText(/10:05–10:07/)).toBeOnTheScreen();
   });
 
-  test('lets the screen sleep again', async () => {
+  test('keeps its dialog over the board until the lesson is saved', async () => {
+    const { storage } = await renderLiveBoard();
+    await advanceSeconds(5);
+    await pressButton('End lesson');
+    jest.spyOn(storage, 'setMany').mockReturnValue(new Promise(() => {}));
+
+    await confirmEnd();
+
+    expect(screen.getByRole('button', { name: 'Keep going' })).toBeDisabled();
+  });
+
+  test('disables keep-awake', async () => {
     const { keepAwake } = await renderLiveBoard();
 
     await pressButton('End lesson');

@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { advanceSeconds, pressButton, renderLiveBoard, restartApp } from '../support/app';
+import {
+  advanceSeconds,
+  fastForwardSeconds,
+  pressButton,
+  renderLiveBoard,
+  restartApp,
+} from '../support/app';
 import { createSegments } from '../support/seed';
 import { confirmEnd } from '../support/summary';
 
@@ -50,6 +56,15 @@ test('only End is offered after 2 hours', async () => {
 
   expect(screen.getByRole('button', { name: 'End lesson' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Resume' })).not.toBeOnTheScreen();
+});
+
+test('Resume is refused when the 2 hours pass with the dialog open', async () => {
+  await killDuringLesson(300);
+  await fastForwardSeconds(2 * 3600);
+
+  await pressButton('Resume');
+
+  expect(screen.getByText('It stopped too long ago to resume.')).toBeOnTheScreen();
 });
 
 test('an ended lesson is not offered again', async () => {

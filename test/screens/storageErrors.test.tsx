@@ -24,7 +24,13 @@ describe('a failed write', () => {
     return services;
   }
 
-  test('shows the banner, which stays if Retry fails too', async () => {
+  test('shows the banner', async () => {
+    await renderWithFailedWrites();
+
+    expect(screen.getByText("Couldn't save")).toBeOnTheScreen();
+  });
+
+  test('the banner stays if Retry fails too', async () => {
     await renderWithFailedWrites();
 
     await pressButton('Retry');
@@ -134,7 +140,7 @@ describe('start-up', () => {
 
     await confirmReset('Reset settings');
 
-    expect(screen.getByText("That didn't work. Check the free storage space.")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't reset it. Check the free storage space.")).toBeOnTheScreen();
   });
 
   test('"Erase all data" leads from unreadable classes to a fresh install', async () => {

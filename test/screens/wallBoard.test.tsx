@@ -55,15 +55,23 @@ describe('privacy', () => {
     ]);
   });
 
-  test('acceptance 8: a failing write shows its banner only on the teacher board', async () => {
+  test('acceptance 8: a failing write shows no banner', async () => {
     const { storage } = await renderWallBoard();
 
     storage.failsWrites = true;
     await advanceSeconds(11);
+
     expect(screen.queryByText("Couldn't save", { hidden: true })).not.toBeOnTheScreen();
+  });
+
+  test('a failing write shows its banner after the return to the teacher board', async () => {
+    const { storage } = await renderWallBoard();
+    storage.failsWrites = true;
+    await advanceSeconds(11);
 
     await openTeacherControls();
     await pressButton('Show teacher board');
+
     expect(screen.getByText("Couldn't save")).toBeOnTheScreen();
   });
 

@@ -4,7 +4,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import type { JSX } from 'react';
 import type { SchoolClass } from '../../domain/roster/schoolClass';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDialog } from '../../hooks/useDialog';
 import { useLessonNavigation } from '../../hooks/useLessonNavigation';
 import { useRoster } from '../../hooks/useRoster';
@@ -26,12 +25,8 @@ export function ClassMenuDialog({ schoolClass }: ClassMenuDialogProps): JSX.Elem
   const { openDialog } = useDialog();
   const { startLesson } = useLessonNavigation();
   const updateClass = useRosterStore(state => state.updateClass);
-  const isRunning = useSessionStore(selectActiveClassId) === classId;
+  const hasActiveSession = useSessionStore(selectActiveClassId) === classId;
   const studentCount = useRoster(classId).length;
-  const deletion = useAsyncAction(
-    () => deleteClass(stores, classId),
-    `Couldn't delete ${schoolClass.name}. Try again.`,
-  );
 
   function handleRename(): void {
     openDialog(
@@ -49,7 +44,8 @@ export function ClassMenuDialog({ schoolClass }: ClassMenuDialogProps): JSX.Elem
         message={`This deletes its ${formatCount(studentCount, 'student')}, their strap assignments and all of its lessons for good.`}
         expectedText="DELETE"
         confirmLabel="Delete class"
-        onConfirm={deletion.runAction}
+        failureMessage={`Couldn't delete ${schoolClass.name}. Try again.`}
+        onConfirm={() => deleteClass(stores, classId)}
       />,
     );
   }
@@ -58,10 +54,12 @@ export function ClassMenuDialog({ schoolClass }: ClassMenuDialogProps): JSX.Elem
     <MenuDialog
       icon={Users}
       title={schoolClass.name}
-      message={isRunning ? 'End the running lesson before you delete this class.' : undefined}
+      message={
+        hasActiveSession ? 'End the running lesson before you delete this class.' : undefined
+      }
       items={[
         {
-          label: isRunning ? 'Open wall board' : 'Start on wall board',
+          label: hasActiveSession ? 'Open wall board' : 'Start on wall board',
           icon: Presentation,
           isDisabled: studentCount === 0,
           onPress: () => startLesson(classId, 'wall'),
@@ -71,7 +69,7 @@ export function ClassMenuDialog({ schoolClass }: ClassMenuDialogProps): JSX.Elem
           label: 'Delete',
           icon: Trash,
           variant: 'dangerSoft',
-          isDisabled: isRunning,
+          isDisabled: hasActiveSession,
           onPress: handleDelete,
         },
       ]}

@@ -17,6 +17,8 @@ export interface DialogProps {
   actions: ButtonProps[];
   /** Handles Android Back and a tap on the backdrop. By default they close the dialog. */
   onDismiss?(): void;
+  /** When false, Android Back and a tap on the backdrop have no effect. */
+  isDismissible?: boolean;
   isWide?: boolean;
   /** Stays in view above `actions`, for the result of one of them. */
   notice?: ReactNode;
@@ -30,6 +32,7 @@ export function Dialog({
   message,
   actions,
   onDismiss,
+  isDismissible = true,
   isWide = false,
   notice,
   children,
@@ -38,8 +41,8 @@ export function Dialog({
   const dismissHandler = useContext(DismissHandlerContext);
 
   useEffect(() => {
-    dismissHandler.current = onDismiss ?? closeDialog;
-  }, [closeDialog, dismissHandler, onDismiss]);
+    dismissHandler.current = isDismissible ? (onDismiss ?? closeDialog) : null;
+  }, [closeDialog, dismissHandler, isDismissible, onDismiss]);
 
   return (
     <Card style={[styles.card, isWide && styles.wideCard]}>

@@ -2,7 +2,7 @@ import type { JSX } from 'react';
 import { TypedConfirmDialog } from '../TypedConfirmDialog';
 
 interface EraseDataDialogProps {
-  onConfirm(): void;
+  onConfirm(): Promise<void>;
 }
 
 export function EraseDataDialog({ onConfirm }: EraseDataDialogProps): JSX.Element {
@@ -12,6 +12,7 @@ export function EraseDataDialog({ onConfirm }: EraseDataDialogProps): JSX.Elemen
       message="Every class, student, strap, lesson and setting on this device is erased for good. This does not cancel a Pro subscription."
       expectedText="ERASE"
       confirmLabel="Erase"
+      failureMessage="Couldn't erase your data. Try again."
       onConfirm={onConfirm}
     />
   );

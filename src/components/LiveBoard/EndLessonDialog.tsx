@@ -29,9 +29,9 @@ export function EndLessonDialog({ session }: EndLessonDialogProps): JSX.Element 
   const { openSummary } = useLessonNavigation();
   const endSession = useSessionStore(state => state.endSession);
   const earlierEnd = findEarlierEnd(session);
-  const { runAction: endLesson } = useAsyncAction(async (endMs: number) => {
-    closeDialog();
-    await endSession(endMs);
+  const { runAction: endLesson, isPending } = useAsyncAction(async (endMs: number) => {
+    // The open dialog keeps taps from the board while the session is saved.
+    await endSession(endMs).finally(closeDialog);
     openSummary(session);
   }, "Couldn't end the lesson. It is still running. Try again.");
 
@@ -40,10 +40,12 @@ export function EndLessonDialog({ session }: EndLessonDialogProps): JSX.Element 
       icon={Flag}
       title="End the lesson?"
       message={`It has run for ${formatTimer(Math.floor(session.elapsedMs / SECOND_MS))}. The summary opens next.`}
+      isDismissible={!isPending}
       actions={[
-        { label: 'Keep going', variant: 'secondary', onPress: closeDialog },
+        { label: 'Keep going', variant: 'secondary', isDisabled: isPending, onPress: closeDialog },
         {
           label: earlierEnd ? 'End now' : 'End lesson',
+          isBusy: isPending,
           onPress: () => endLesson(session.elapsedMs),
         },
       ]}
@@ -58,6 +60,7 @@ export function EndLessonDialog({ session }: EndLessonDialogProps): JSX.Element 
           <Button
             label={EARLIER_END_TEXTS[earlierEnd.reason].label}
             variant="accent"
+            isDisabled={isPending}
             onPress={() => endLesson(earlierEnd.endMs)}
           />
         </>

@@ -15,6 +15,8 @@ export interface StatusDescription {
   icon?: LucideIcon;
 }
 
+const UNRATED_DESCRIPTION = { headline: 'Tap to rate', detail: 'Observed', icon: Pointer };
+
 /** `strapTitle` is undefined for a student without a strap. */
 export function describeStatus(
   status: StudentStatus,
@@ -36,12 +38,14 @@ export function describeStatus(
         icon: Eye,
       };
     case 'lost':
-      return { headline: 'No signal', detail: strapTitle ?? 'Tap to rate', icon: BluetoothOff };
+      return strapTitle === undefined
+        ? UNRATED_DESCRIPTION
+        : { headline: 'No signal', detail: strapTitle, icon: BluetoothOff };
     case 'absent':
       return { headline: 'Absent', detail: 'Not counted', icon: UserX };
     case 'unknown':
       return strapTitle === undefined
-        ? { headline: 'Tap to rate', detail: 'Observed', icon: Pointer }
+        ? UNRATED_DESCRIPTION
         : { headline: 'Waiting for strap', detail: strapTitle, icon: BluetoothSearching };
   }
 }

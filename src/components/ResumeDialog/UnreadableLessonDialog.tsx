@@ -5,9 +5,10 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSessionStore } from '../../hooks/useStores';
 import { UnreadableValueError } from '../../services/storage/storageErrors';
 import { Dialog, type DialogProps } from '../Dialog';
+import { FieldError } from '../FieldError';
 import { describeStorageError } from '../StorageError/describeStorageError';
 
-interface UnreadableLessonDialogProps extends Pick<DialogProps, 'title' | 'onDismiss'> {
+interface UnreadableLessonDialogProps extends Pick<DialogProps, 'title' | 'isDismissible'> {
   error: unknown;
   onRetry(): void;
 }
@@ -20,7 +21,7 @@ export function UnreadableLessonDialog({
 }: UnreadableLessonDialogProps): JSX.Element {
   const [isConfirming, setIsConfirming] = useState(false);
   const deleteSession = useSessionStore(state => state.deleteInterruptedSession);
-  const deletion = useAsyncAction(deleteSession, "Couldn't delete the lesson. Try again.");
+  const deletion = useAsyncAction(deleteSession);
   const cancelDeletion = (): void => setIsConfirming(false);
 
   if (isConfirming) {
@@ -30,6 +31,9 @@ export function UnreadableLessonDialog({
         title="Delete the interrupted lesson?"
         message="Everything it saved is deleted for good. Your other lessons are not affected."
         onDismiss={cancelDeletion}
+        notice={
+          deletion.hasFailed && <FieldError>Couldn't delete the lesson. Try again.</FieldError>
+        }
         actions={[
           { label: 'Cancel', variant: 'secondary', onPress: cancelDeletion },
           { label: 'Delete', variant: 'danger', onPress: deletion.runAction },

@@ -1,5 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import type { JSX } from 'react';
+import { useState, type JSX } from 'react';
 import type { SessionRef } from '../../domain/session/session';
 import { canResume } from '../../domain/session/sessionClock';
 import { useRecording } from '../../hooks/queries/useRecording';
@@ -13,6 +13,7 @@ import { SECOND_MS } from '../../utils/time';
 import { AppText } from '../AppText';
 import type { ButtonProps } from '../Button';
 import { Dialog } from '../Dialog';
+import { FieldError } from '../FieldError';
 import { Skeleton } from '../Skeleton';
 import { UnreadableLessonDialog } from './UnreadableLessonDialog';
 
@@ -20,28 +21,31 @@ interface ResumeDialogProps {
   sessionRef: SessionRef;
 }
 
-/** No other lesson can start until the teacher has chosen, so the dialog cannot be dismissed. */
-function ignoreDismissal(): void {}
-
 /** Offers to resume or end the lesson that was running when the app was killed. */
 export function ResumeDialog({ sessionRef }: ResumeDialogProps): JSX.Element {
   const { formatLongDate, formatTime, formatMinutes } = useFormatters();
   const { openBoard, openSummary } = useLessonNavigation();
   const { name } = useSchoolClass(sessionRef.classId);
   const { data: recording, error, refetch } = useRecording(sessionRef, 'running');
-  const resumeSession = useSessionStore(state => state.resumeInterruptedSession);
-  const endSession = useSessionStore(state => state.endInterruptedSession);
+  const resumeInterruptedSession = useSessionStore(state => state.resumeInterruptedSession);
+  const endInterruptedSession = useSessionStore(state => state.endInterruptedSession);
+  const [checkedAtMs, setCheckedAtMs] = useState(Date.now);
   const ending = useAsyncAction(async (interrupted: StoredRecording) => {
-    await endSession(interrupted);
+    await endInterruptedSession(interrupted);
     openSummary(sessionRef);
-  }, "Couldn't end the lesson. Try again.");
+  });
 
   function handleResume(interrupted: StoredRecording): void {
-    resumeSession(interrupted);
-    openBoard(interrupted.session.board);
+    // The time limit can pass while the dialog is open.
+    setCheckedAtMs(Date.now());
+    if (canResume(interrupted.session, Date.now())) {
+      resumeInterruptedSession(interrupted);
+      openBoard(interrupted.session.board);
+    }
   }
 
-  const dialogProps = { title: `The ${name} lesson was interrupted`, onDismiss: ignoreDismissal };
+  // No other lesson can start until the teacher has chosen.
+  const dialogProps = { title: `The ${name} lesson was interrupted`, isDismissible: false };
   if (error) {
     return <UnreadableLessonDialog {...dialogProps} error={error} onRetry={refetch} />;
   }
@@ -54,7 +58,7 @@ export function ResumeDialog({ sessionRef }: ResumeDialogProps): JSX.Element {
   }
 
   const { startedAt, elapsedMs } = recording.session;
-  const isResumable = canResume(recording.session, Date.now());
+  const isResumable = canResume(recording.session, checkedAtMs);
   const endAction: ButtonProps = {
     label: 'End lesson',
     variant: isResumable ? 'secondary' : 'primary',
@@ -74,8 +78,10 @@ export function ResumeDialog({ sessionRef }: ResumeDialogProps): JSX.Element {
         `It started on ${formatLongDate(startedAt)} at ${formatTime(startedAt)}, and ` +
         `${formatMinutes(elapsedMs / SECOND_MS)} minutes are saved. Ending it keeps them.`
       }
+      notice={ending.hasFailed && <FieldError>Couldn't end the lesson. Try again.</FieldError>}
       actions={isResumable ? [endAction, resumeAction] : [endAction]}
     >
+      {!isResumable && <AppText align="center">It stopped too long ago to resume.</AppText>}
       {recording.isIncomplete && (
         <AppText color="danger" align="center">
           Part of what it saved is damaged, so some time will count as not measured.

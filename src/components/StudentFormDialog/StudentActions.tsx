@@ -23,7 +23,7 @@ export function StudentActions({
   onChangeStrap,
   onDelete,
 }: StudentActionsProps): JSX.Element {
-  const isRunning = useSessionStore(selectActiveClassId) === classId;
+  const hasActiveSession = useSessionStore(selectActiveClassId) === classId;
   const actions: ButtonProps[] = [
     {
       label: 'History',
@@ -36,7 +36,7 @@ export function StudentActions({
       label: 'Delete',
       icon: Trash,
       variant: 'dangerSoft',
-      isDisabled: isRunning,
+      isDisabled: hasActiveSession,
       onPress: onDelete,
     },
   ];
@@ -55,7 +55,7 @@ export function StudentActions({
           />
         ))}
       </View>
-      {isRunning && (
+      {hasActiveSession && (
         <AppText variant="caption" color="textSecondary">
           End the running lesson before you delete this student. A new age or max HR applies from
           the next lesson.

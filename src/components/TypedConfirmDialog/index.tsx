@@ -3,6 +3,7 @@ import { useState, type JSX } from 'react';
 import { useDialog } from '../../hooks/useDialog';
 import { getComparisonKey } from '../../utils/text';
 import { Dialog } from '../Dialog';
+import { FieldError } from '../FieldError';
 import { TextField } from '../TextField';
 
 interface TypedConfirmDialogProps {
@@ -11,7 +12,10 @@ interface TypedConfirmDialogProps {
   /** The word to type. Letter case and extra spaces are ignored. */
   expectedText: string;
   confirmLabel: string;
-  onConfirm(): void;
+  /** Shown in the dialog when `onConfirm` rejects. */
+  failureMessage: string;
+  /** The dialog stays open until it settles, so that no tap reaches what is being deleted. */
+  onConfirm(): Promise<void>;
 }
 
 /** Guards a deletion that cannot be undone. */
@@ -20,15 +24,18 @@ export function TypedConfirmDialog({
   message,
   expectedText,
   confirmLabel,
+  failureMessage,
   onConfirm,
 }: TypedConfirmDialogProps): JSX.Element {
   const { closeDialog } = useDialog();
   const [text, setText] = useState('');
+  const [status, setStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
+  const isPending = status === 'pending';
   const isMatch = getComparisonKey(text) === getComparisonKey(expectedText);
 
   function handleConfirm(): void {
-    closeDialog();
-    onConfirm();
+    setStatus('pending');
+    onConfirm().then(closeDialog, () => setStatus('failed'));
   }
 
   return (
@@ -36,9 +43,17 @@ export function TypedConfirmDialog({
       icon={Trash}
       title={title}
       message={message}
+      isDismissible={!isPending}
+      notice={status === 'failed' && <FieldError>{failureMessage}</FieldError>}
       actions={[
-        { label: 'Cancel', variant: 'secondary', onPress: closeDialog },
-        { label: confirmLabel, variant: 'danger', isDisabled: !isMatch, onPress: handleConfirm },
+        { label: 'Cancel', variant: 'secondary', isDisabled: isPending, onPress: closeDialog },
+        {
+          label: confirmLabel,
+          variant: 'danger',
+          isDisabled: !isMatch,
+          isBusy: isPending,
+          onPress: handleConfirm,
+        },
       ]}
     >
       <TextField
