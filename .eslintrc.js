@@ -20,6 +20,7 @@ const nativeImportRestrictions = [
   {
     group: [
       '@react-native-async-storage/async-storage',
+      '@react-native-community/datetimepicker',
       '@sayem314/react-native-keep-awake',
       'react-native-ble-plx',
       'react-native-fs',
@@ -30,7 +31,7 @@ const nativeImportRestrictions = [
       'react-native-sound',
     ],
     allowTypeImports: true,
-    message: 'Only a createNative*.ts adapter imports a native library.',
+    message: 'Only a createNative* adapter imports a native library.',
   },
   { group: ['**/createNative*'], message: 'Only index.js reaches the native adapters.' },
 ];
@@ -107,7 +108,7 @@ module.exports = {
       },
     },
     {
-      files: ['src/services/**/createNative*.ts'],
+      files: ['src/services/**/createNative*.{ts,tsx}'],
       rules: { '@typescript-eslint/no-restricted-imports': 'off' },
     },
     { files: ['test/**/*.{ts,tsx}'], env: { jest: true } },

@@ -3,7 +3,7 @@ process.env.TZ = 'UTC';
 
 const ES_MODULE_PACKAGES = [
   'react-native.*',
-  '@react-native',
+  '@react-native(-community)?',
   '@react-navigation',
   'lucide-react-native',
   'nanoid',

@@ -3,6 +3,7 @@ import stopToneUrl from '../src/assets/tones/pulse_stop.wav';
 import type { Services } from '../src/services/Services';
 import { FakeBluetoothPermission } from '../test/fakes/FakeBluetoothPermission';
 import { FakeHeartRateSource } from '../test/fakes/FakeHeartRateSource';
+import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserReportExporter } from './browserReportExporter';
 import { browserStorage } from './browserStorage';
 import { FakeBilling } from './FakeBilling';
@@ -41,6 +42,7 @@ export function createPreviewServices(): Services {
   return {
     billing,
     bluetoothPermission,
+    DatePicker: BrowserDatePicker,
     heartRateSource,
     // The preview has no reason to keep a developer's screen on.
     keepAwake: { setEnabled() {} },

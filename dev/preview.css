@@ -71,3 +71,10 @@ body {
 .control-bar input[type='number'] {
   width: 48px;
 }
+
+.date-picker {
+  font:
+    18px system-ui,
+    sans-serif;
+  padding: 12px;
+}

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import type { BillingOutcome } from './FakeBilling';
 
-/** The world outside the app. It survives a reload, as a real tablet's surroundings do. */
+/** The simulated device and billing state. It persists across a reload of the app. */
 export interface PreviewState {
   isCollapsed: boolean;
   strapCount: number;

@@ -3,7 +3,7 @@ import { createLessonReport } from '../../src/domain/reports/lessonReport';
 import { createStudent } from '../../src/domain/roster/roster';
 import { createSchoolClass } from '../../src/domain/roster/schoolClass';
 import type { Student } from '../../src/domain/roster/student';
-import { endSession } from '../../src/domain/session/endSession';
+import { createEndedRecording } from '../../src/domain/session/endSession';
 import { createStrapSamples, type SamplesByStudent } from '../../src/domain/session/sample';
 import { createSession } from '../../src/domain/session/session';
 import type { Settings } from '../../src/domain/settings';
@@ -31,6 +31,6 @@ export function replayTraces(traces: Trace[], settings: Settings): string {
     settings,
   });
   const endMs = Math.max(...traces.map(({ readings }) => readings.at(-1)?.t ?? 0)) + SECOND_MS;
-  const recording = endSession({ session, samples }, endMs);
+  const recording = createEndedRecording({ session, samples }, endMs);
   return formatLessonCsv(createLessonReport(recording, schoolClass, students));
 }

@@ -1,5 +1,5 @@
 import { getPlannedMinutes, type Segment } from '../../src/domain/roster/schoolClass';
-import { endSession, type SessionRecording } from '../../src/domain/session/endSession';
+import { createEndedRecording, type SessionRecording } from '../../src/domain/session/endSession';
 import {
   createStrapSamples,
   type Sample,
@@ -33,7 +33,7 @@ export function simulateLesson(
 ): SessionRecording {
   const intensities = getIntensities(0.92 + 0.22 * Math.sin(lessonIndex * 1.3));
   const samples: SamplesByStudent = {};
-  let attended = session;
+  let sessionWithAttendance = session;
 
   session.participants.forEach(({ studentId, maxHr }, studentIndex) => {
     const readings = intensities.map((intensity, index) => {
@@ -43,7 +43,7 @@ export function simulateLesson(
     const strapSamples = createStrapSamples(readings, maxHr, session.thresholds);
     const scenario = (studentIndex + lessonIndex * 7) % 29;
     if (scenario === 0) {
-      attended = setAttendance(attended, studentId, true);
+      sessionWithAttendance = setAttendance(sessionWithAttendance, studentId, true);
     } else if (!strappedStudentIds.has(studentId)) {
       samples[studentId] = convertToObservations(strapSamples);
     } else {
@@ -53,7 +53,10 @@ export function simulateLesson(
 
   const elapsedMs = getPlannedMinutes(session.segments) * MINUTE_MS;
   const segmentStartsMs = advanceSegments({ ...session, elapsedMs });
-  return endSession({ session: { ...attended, segmentStartsMs }, samples }, elapsedMs);
+  return createEndedRecording(
+    { session: { ...sessionWithAttendance, segmentStartsMs }, samples },
+    elapsedMs,
+  );
 }
 
 /** The class's intensity at each reading. */

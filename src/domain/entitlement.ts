@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const FREE_CLASS_LIMIT = 1;
+const FREE_CLASS_LIMIT = 1;
 
 export const entitlementSchema = z.object({ isPro: z.boolean(), checkedAt: z.iso.datetime() });
 export type Entitlement = z.infer<typeof entitlementSchema>;

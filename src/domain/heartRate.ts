@@ -1,8 +1,8 @@
 import type { Student } from './roster/student';
 import type { HrFormula, Settings } from './settings';
 
-export const MIN_VALID_BPM = 30;
-export const MAX_VALID_BPM = 240;
+const MIN_VALID_BPM = 30;
+const MAX_VALID_BPM = 240;
 
 /** A strap reading outside this range counts as no reading. Unworn straps send 0. */
 export function isValidBpm(bpm: number): boolean {

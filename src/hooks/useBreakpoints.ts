@@ -8,6 +8,10 @@ interface Breakpoints {
   isWide: boolean;
   /** A phone in landscape. */
   isShort: boolean;
+  /** A phone in either orientation. */
+  isCompact: boolean;
+  /** A tablet or a phone in landscape: two groups of controls share a row. */
+  fitsOneRow: boolean;
   /** The horizontal margin of a screen. */
   screenMargin: number;
 }
@@ -21,10 +25,14 @@ export function useBreakpoints(): Breakpoints {
   // Large text needs the layout of a smaller window.
   const scaledWidth = width / Math.max(fontScale, 1);
   const isNarrow = scaledWidth < NARROW_BELOW_WIDTH;
+  const isWide = scaledWidth >= WIDE_FROM_WIDTH;
+  const isShort = height < SHORT_BELOW_HEIGHT;
   return {
     isNarrow,
-    isWide: scaledWidth >= WIDE_FROM_WIDTH,
-    isShort: height < SHORT_BELOW_HEIGHT,
+    isWide,
+    isShort,
+    isCompact: isNarrow || isShort,
+    fitsOneRow: isWide || (isShort && !isNarrow),
     screenMargin: isNarrow ? SPACING.md : SPACING.lg,
   };
 }

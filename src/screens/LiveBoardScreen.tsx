@@ -24,5 +24,5 @@ export function LiveBoardScreen(): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.sm, marginTop: 12 },
+  header: { gap: SPACING.sm, marginTop: SPACING.compact },
 });

@@ -17,14 +17,14 @@ import { SPACING } from '../theme';
 
 export function StrapsScreen(): JSX.Element {
   const { openDialog } = useDialog();
-  const { isNarrow, isShort } = useBreakpoints();
+  const { isShort, isCompact } = useBreakpoints();
   const { straps, statusText } = useStrapDiscovery();
   const { classes, classId, selectClass } = useSelectedClass();
   const { wearersByStrapId } = useStrapWearers(classId);
   const rosterOrderAction = useRosterOrderAction(straps, classId);
   const [selectedStrapId, setSelectedStrapId] = useState<string>();
   const selectedStrap = straps.find(strap => strap.id === selectedStrapId);
-  const hasTwoPanes = !isNarrow && !isShort;
+  const hasTwoPanes = !isCompact;
 
   const handleSelectStrap = useCallback(
     (strap: Strap) => {

@@ -1,5 +1,6 @@
 import type { Billing } from './billing/Billing';
 import type { BluetoothPermission } from './bluetoothPermission/BluetoothPermission';
+import type { DatePicker } from './datePicker/DatePicker';
 import type { HeartRateSource } from './heartRate/HeartRateSource';
 import type { KeepAwake } from './keepAwake/KeepAwake';
 import type { Locale } from './locale/Locale';
@@ -11,6 +12,7 @@ import type { TonePlayer } from './tones/TonePlayer';
 export interface Services {
   billing: Billing;
   bluetoothPermission: BluetoothPermission;
+  DatePicker: DatePicker;
   heartRateSource: HeartRateSource;
   keepAwake: KeepAwake;
   locale: Locale;

@@ -1,5 +1,6 @@
 import { createNativeBilling } from './billing/createNativeBilling';
 import { createNativeBluetoothPermission } from './bluetoothPermission/createNativeBluetoothPermission';
+import { createNativeDatePicker } from './datePicker/createNativeDatePicker';
 import { createNativeHeartRateSource } from './heartRate/createNativeHeartRateSource';
 import { createNativeKeepAwake } from './keepAwake/createNativeKeepAwake';
 import { createNativeLocale } from './locale/createNativeLocale';
@@ -12,6 +13,7 @@ export function createNativeServices(): Services {
   return {
     billing: createNativeBilling(),
     bluetoothPermission: createNativeBluetoothPermission(),
+    DatePicker: createNativeDatePicker(),
     heartRateSource: createNativeHeartRateSource(),
     keepAwake: createNativeKeepAwake(),
     locale: createNativeLocale(),

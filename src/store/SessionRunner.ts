@@ -36,14 +36,14 @@ export class SessionRunner {
   private unsavedSamples: SamplesByStudent = {};
   private tickTimer?: ReturnType<typeof setTimeout>;
 
-  /** The runner takes ownership of `saved`, and keeps it equal to what it has saved. */
+  /** The runner takes ownership of `savedRecording`, and keeps it equal to what it has saved. */
   constructor(
-    private readonly saved: StoredRecording,
+    private readonly savedRecording: StoredRecording,
     assignments: StrapAssignment[],
     private readonly options: SessionRunnerOptions,
   ) {
-    this.session = createLiveSession(saved.session, saved.samples);
-    this.clock = saved.session;
+    this.session = createLiveSession(savedRecording.session, savedRecording.samples);
+    this.clock = savedRecording.session;
     this.strapIdByStudent = indexByStudent(assignments);
   }
 
@@ -57,7 +57,7 @@ export class SessionRunner {
     clearTimeout(this.tickTimer);
     this.advanceToNow();
     this.saveBatch();
-    return this.saved;
+    return this.savedRecording;
   }
 
   /** The straps of the present students. */
@@ -80,23 +80,22 @@ export class SessionRunner {
   updateSession(update: (session: LiveSession) => LiveSession): void {
     this.advanceToNow();
     this.session = update(this.session);
-    this.saveBatch();
-    this.options.onPublish(this.session);
+    this.saveAndPublish();
   }
 
   /** Records the drafts at the current time. Drafts for absent students are ignored. */
   addSamples(createDrafts: (session: LiveSession) => SampleDraft[]): void {
-    this.updateSession(session => {
-      const presentIds = getPresentParticipants(session).map(({ studentId }) => studentId);
-      const samples: SamplesByStudent = {};
-      for (const { studentId, ...fields } of createDrafts(session)) {
-        if (presentIds.includes(studentId)) {
-          samples[studentId] = [{ t: session.elapsedMs, ...fields }];
-        }
+    this.advanceToNow();
+    const { session } = this;
+    const presentIds = getPresentParticipants(session).map(({ studentId }) => studentId);
+    const samples: SamplesByStudent = {};
+    for (const { studentId, ...fields } of createDrafts(session)) {
+      if (presentIds.includes(studentId)) {
+        samples[studentId] = [{ t: session.elapsedMs, ...fields }];
       }
-      this.applySamples(samples);
-      return this.session;
-    });
+    }
+    this.applySamples(samples);
+    this.saveAndPublish();
   }
 
   /** A student whose strap changes waits for the new strap instead of losing the old one. */
@@ -154,22 +153,27 @@ export class SessionRunner {
 
   private isSaveDue(): boolean {
     return (
-      getIntervalIndex(this.clock) > getIntervalIndex(this.saved.session) ||
-      this.session.segmentStartsMs !== this.saved.session.segmentStartsMs
+      getIntervalIndex(this.clock) > getIntervalIndex(this.savedRecording.session) ||
+      this.session.segmentStartsMs !== this.savedRecording.session.segmentStartsMs
     );
   }
 
+  private saveAndPublish(): void {
+    this.saveBatch();
+    this.options.onPublish(this.session);
+  }
+
   private saveBatch(): void {
-    const { saved, session } = this;
+    const { savedRecording, session } = this;
     const batch = mapValues(this.unsavedSamples, downsampleReadings);
     this.unsavedSamples = {};
-    saved.sampleKeyCount = this.options.repository.saveRunningSession(
+    savedRecording.sampleKeyCount = this.options.repository.saveRunningSession(
       session,
       batch,
-      saved.sampleKeyCount,
+      savedRecording.sampleKeyCount,
     );
-    saved.session = session;
-    appendSamples(saved.samples, batch);
+    savedRecording.session = session;
+    appendSamples(savedRecording.samples, batch);
   }
 }
 

@@ -1,9 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { entitlementSchema, type Entitlement } from '../domain/entitlement';
 import { BillingError, type Billing, type BillingErrorCode } from '../services/billing/Billing';
+import { ENTITLEMENT_KEY } from '../services/storage/collectionKeys';
 import type { Database } from '../services/storage/Database';
-
-const ENTITLEMENT_KEY = 'entitlement';
 
 export type BillingRequest = 'purchase' | 'restore';
 export type BillingResult = 'subscribed' | 'notSubscribed' | BillingErrorCode;

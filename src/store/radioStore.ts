@@ -37,10 +37,12 @@ export interface RadioState {
   handleEvent(event: HeartRateEvent): void;
 }
 
-/** What keeps straps from being read while they are needed, or null. */
-export function selectBluetoothProblem(state: RadioState): Exclude<BluetoothState, 'on'> | null {
-  const problem = state.permission === 'denied' ? 'unauthorized' : state.bluetoothState;
-  return state.isNeeded && problem !== 'on' ? problem : null;
+export type BluetoothError = Exclude<BluetoothState, 'on'>;
+
+/** The state that prevents reading straps while they are needed, or null. */
+export function selectBluetoothError(state: RadioState): BluetoothError | null {
+  const bluetoothState = state.permission === 'denied' ? 'unauthorized' : state.bluetoothState;
+  return state.isNeeded && bluetoothState !== 'on' ? bluetoothState : null;
 }
 
 export function createRadioStore(

@@ -12,12 +12,10 @@ import {
   type Student,
   type StudentDraft,
 } from '../domain/roster/student';
+import { CLASSES_KEY, STUDENTS_KEY } from '../services/storage/collectionKeys';
 import type { Database } from '../services/storage/Database';
 import { createId } from '../utils/createId';
 import { compareText } from '../utils/text';
-
-const CLASSES_KEY = 'classes';
-const STUDENTS_KEY = 'students';
 
 export interface RosterState {
   /** In alphabetical order. */

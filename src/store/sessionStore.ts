@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getRoster } from '../domain/roster/roster';
-import { endSession } from '../domain/session/endSession';
+import { createEndedRecording } from '../domain/session/endSession';
 import { acknowledgeAlerts, addParticipants } from '../domain/session/liveSession';
 import {
   createRenewals,
@@ -48,13 +48,13 @@ export async function loadSessionStore(
         onPublish: session => set({ session, interruptedRef: null }),
       });
       runner.start();
-      updateDevices();
+      syncRadioAndKeepAwake();
     }
 
     function stopRunner(): StoredRecording | undefined {
       const recording = runner?.stop();
       runner = null;
-      updateDevices();
+      syncRadioAndKeepAwake();
       return recording;
     }
 
@@ -70,7 +70,7 @@ export async function loadSessionStore(
 
     function endRecording(recording: StoredRecording, endMs: number): Promise<void> {
       return closeSession(() =>
-        repository.saveEndedSession(endSession(recording, endMs), recording.isIncomplete),
+        repository.saveEndedSession(createEndedRecording(recording, endMs), recording.isIncomplete),
       );
     }
 
@@ -78,7 +78,7 @@ export async function loadSessionStore(
       return get().interruptedRef?.id === session.id;
     }
 
-    function updateDevices(): void {
+    function syncRadioAndKeepAwake(): void {
       const { session } = get();
       const lesson = runner && session && { sessionId: session.id, strapIds: runner.getStrapIds() };
       keepAwake.setEnabled(lesson !== null);
@@ -97,7 +97,7 @@ export async function loadSessionStore(
     strapStore.subscribe(({ assignments }, previous) => {
       if (runner && assignments !== previous.assignments) {
         runner.setAssignments(assignments);
-        updateDevices();
+        syncRadioAndKeepAwake();
       }
     });
 
@@ -180,7 +180,7 @@ export async function loadSessionStore(
           );
         }
         runner?.updateSession(session => setAttendance(session, studentId, isAbsent));
-        updateDevices();
+        syncRadioAndKeepAwake();
       },
 
       acknowledgeAlerts: alerts =>

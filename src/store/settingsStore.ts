@@ -1,8 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../domain/settings';
+import { SETTINGS_KEY } from '../services/storage/collectionKeys';
 import type { Database } from '../services/storage/Database';
-
-const SETTINGS_KEY = 'settings';
 
 export interface SettingsState {
   settings: Settings;

@@ -10,11 +10,9 @@ import {
   type StrapAssignment,
   type StrapInventory,
 } from '../domain/straps/strap';
+import { ASSIGNMENTS_KEY, STRAPS_KEY } from '../services/storage/collectionKeys';
 import type { Database } from '../services/storage/Database';
 import type { RosterState } from './rosterStore';
-
-const STRAPS_KEY = 'straps';
-const ASSIGNMENTS_KEY = 'assignments';
 
 export interface StrapState extends StrapInventory {
   /** An undefined `label` removes the label. */

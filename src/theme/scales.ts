@@ -1,4 +1,4 @@
-export const SPACING = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
+export const SPACING = { xs: 4, sm: 8, compact: 12, md: 16, lg: 24, xl: 32 } as const;
 
 export const RADII = { sm: 8, md: 12, lg: 16, xl: 20, pill: 999 } as const;
 

@@ -1,5 +1,5 @@
 /** One family per weight: on Android, `fontWeight` with a custom font selects the system font. */
-export const FONTS = {
+const FONTS = {
   regular: 'Metropolis-Regular',
   medium: 'Metropolis-Medium',
   semiBold: 'Metropolis-SemiBold',
@@ -10,6 +10,7 @@ export const TEXT_VARIANTS = {
   display: { fontFamily: FONTS.bold, fontSize: 32 },
   title: { fontFamily: FONTS.bold, fontSize: 24 },
   heading: { fontFamily: FONTS.bold, fontSize: 20 },
+  subheading: { fontFamily: FONTS.bold, fontSize: 18 },
   body: { fontFamily: FONTS.medium, fontSize: 16 },
   bodyStrong: { fontFamily: FONTS.semiBold, fontSize: 16 },
   caption: { fontFamily: FONTS.regular, fontSize: 14 },

@@ -6,8 +6,8 @@ export function formatCount(count: number, noun: string): string {
 /** "07:42", or "1:07:42" from one hour. */
 export function formatTimer(totalSeconds: number): string {
   const hours = Math.floor(totalSeconds / 3600);
-  const minutes = String(Math.floor(totalSeconds / 60) % 60).padStart(2, '0');
-  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  const minutes = padNumber(Math.floor(totalSeconds / 60) % 60);
+  const seconds = padNumber(totalSeconds % 60);
   return hours > 0 ? `${hours}:${minutes}:${seconds}` : `${minutes}:${seconds}`;
 }
 
@@ -21,4 +21,20 @@ export function formatMinutes(seconds: number, decimalSeparator = '.'): string {
 export function formatPercent(share: number | null): string {
   // Rounding to millionths first removes floating-point error: 0.58 * 100 is below 58.
   return share === null ? '–' : `${Math.floor(Math.round(share * 1e6) / 1e4)}%`;
+}
+
+/** "2027-01-08", in the device's time zone. */
+export function formatIsoDate(date: string | number): string {
+  const value = new Date(date);
+  return [value.getFullYear(), value.getMonth() + 1, value.getDate()].map(padNumber).join('-');
+}
+
+/** "10:05", in the device's time zone. */
+export function formatIsoTime(date: string | number): string {
+  const value = new Date(date);
+  return [value.getHours(), value.getMinutes()].map(padNumber).join(':');
+}
+
+function padNumber(value: number): string {
+  return String(value).padStart(2, '0');
 }

@@ -9,7 +9,7 @@ export interface PulseTiming {
   delayMs: number;
 }
 
-export function startPulse(bpm: number, nowMs: number): PulseTiming {
+export function createPulseTiming(bpm: number, nowMs: number): PulseTiming {
   return { bpm, startMs: nowMs, durationMs: MINUTE_MS / bpm, delayMs: 0 };
 }
 
@@ -23,7 +23,7 @@ export function getPulsePhase(
 
 /** A new duration alone would make the animation jump, so the delay restores its phase. */
 export function changePulseRate(timing: PulseTiming, bpm: number, nowMs: number): PulseTiming {
-  const undelayed = startPulse(bpm, timing.startMs);
+  const undelayed = createPulseTiming(bpm, timing.startMs);
   const phaseShift = (getPulsePhase(timing, nowMs) - getPulsePhase(undelayed, nowMs) + 2) % 1;
   return { ...undelayed, delayMs: -phaseShift * undelayed.durationMs };
 }

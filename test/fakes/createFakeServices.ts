@@ -21,6 +21,7 @@ export function createFakeServices(storage = new MemoryStorage()): FakeServices 
   return {
     billing: new FakeBilling(),
     bluetoothPermission: new FakeBluetoothPermission(),
+    DatePicker: () => null,
     heartRateSource: new FakeHeartRateSource(),
     keepAwake: {
       isEnabled: false,

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openTab, pressButton, pressByRole, renderApp } from '../support/app';
+import { FakeDatePicker } from '../fakes/FakeDatePicker';
+import { openTab, pressButton, pressByRole, renderApp, typeText } from '../support/app';
 import { corruptRecord, renderHistory, seedHistory, trackReadKeys } from '../support/history';
 
 const HISTORY = {
@@ -67,23 +68,31 @@ describe('the period', () => {
     expect(screen.getByText('1 of 2')).toBeOnTheScreen();
   });
 
-  test('one day in the calendar selects the period up to today', async () => {
-    await renderTermReport();
-
+  async function openCustomPeriod() {
+    const services = await renderTermReport();
+    services.DatePicker = FakeDatePicker;
     await pressByRole('radio', 'Custom');
-    await pressButton('Previous month');
-    await pressButton(/^1 Sept? 2026$/);
+  }
+
+  async function selectDate(label: string, isoDate: string) {
+    await pressByRole('radio', new RegExp(`^${label},`));
+    await typeText(label, isoDate);
+  }
+
+  test('an earlier first day includes its lessons', async () => {
+    await openCustomPeriod();
+
+    await selectDate('First day', '2026-09-01');
     await pressButton('Show report');
 
     expect(screen.getByText('3 of 5')).toBeOnTheScreen();
   });
 
-  test('two days in the calendar select the period between them, in either order', async () => {
-    await renderTermReport();
+  test('two days in the wrong order select the period between them', async () => {
+    await openCustomPeriod();
 
-    await pressByRole('radio', 'Custom');
-    await pressButton('20 Oct 2026');
-    await pressButton('5 Oct 2026');
+    await selectDate('First day', '2026-10-20');
+    await selectDate('Last day', '2026-10-05');
     await pressButton('Show report');
 
     expect(screen.getByText('5 Oct 2026 – 20 Oct 2026 · All classes')).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { Permission, PermissionStatus } from 'react-native-permissions';
 import { checkMultiple, openSettings, requestMultiple } from 'react-native-permissions';
 import { createNativeBluetoothPermission } from '../../src/services/bluetoothPermission/createNativeBluetoothPermission';
@@ -72,8 +72,16 @@ test('Android 12 needs both permissions', async () => {
   expect(await permission.requestPermission()).toBe(false);
 });
 
-test("opens the app's page in the system settings", async () => {
-  await permission.openSettings();
+test("iOS opens the app's page in the system settings", async () => {
+  await permission.openSettings('bluetooth');
 
   expect(openSettings).toHaveBeenCalledWith('application');
+});
+
+test('Android opens the Bluetooth page of the system settings', async () => {
+  setPlatform('android', 34);
+
+  await permission.openSettings('bluetooth');
+
+  expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.BLUETOOTH_SETTINGS');
 });

@@ -1,6 +1,7 @@
 import { WriteBuffer } from '../../src/services/storage/WriteBuffer';
+import { advanceTimersBySeconds } from '../support/timers';
 import { RecordingStorage } from './RecordingStorage';
-import { runTimers } from './storageSupport';
+import {} from './storageSupport';
 
 /** Each `setMany` takes 1 s. */
 class SlowStorage extends RecordingStorage {
@@ -31,7 +32,7 @@ test('a failing transaction is attempted once, however many values it has', asyn
 
   buffer.setValue('a', '1');
   buffer.setValue('b', '2');
-  await runTimers(0);
+  await advanceTimersBySeconds(0);
 
   expect(onFlush.mock.calls).toEqual([[false]]);
 });
@@ -39,10 +40,10 @@ test('a failing transaction is attempted once, however many values it has', asyn
 test('a value that changes during its write is written again afterwards', async () => {
   const { storage, buffer } = createBuffer(new SlowStorage());
   buffer.setValue('a', '1');
-  await runTimers(0.5);
+  await advanceTimersBySeconds(0.5);
 
   buffer.setValue('a', '2');
-  await runTimers(2);
+  await advanceTimersBySeconds(2);
 
   expect(storage.writes.map(write => write.entries)).toEqual([{ a: '1' }, { a: '2' }]);
 });
@@ -51,7 +52,7 @@ test('a value is readable during its write', async () => {
   const { buffer } = createBuffer(new SlowStorage({ a: '1' }));
 
   buffer.setValue('a', '2');
-  await runTimers(0.5);
+  await advanceTimersBySeconds(0.5);
 
   expect(await buffer.getValues(['a'])).toEqual(['2']);
 });
@@ -59,10 +60,10 @@ test('a value is readable during its write', async () => {
 test('a removal during a write also removes the written key', async () => {
   const { storage, buffer } = createBuffer(new SlowStorage({ 'b/0': '1' }));
   buffer.setValue('a/0', '1');
-  await runTimers(0.5);
+  await advanceTimersBySeconds(0.5);
 
   buffer.removeByPrefix('a/');
-  await runTimers(2);
+  await advanceTimersBySeconds(2);
 
   expect([...storage.values.keys()]).toEqual(['b/0']);
 });
@@ -98,7 +99,7 @@ test('a failed clearAndClose keeps the pending writes', async () => {
 
   await expect(buffer.clearAndClose()).rejects.toThrow('failsWrites');
   storage.failsWrites = false;
-  await runTimers(10);
+  await advanceTimersBySeconds(10);
 
   expect(storage.values.get('a')).toBe('1');
 });

@@ -1,6 +1,7 @@
 import type { FakeServices } from '../fakes/createFakeServices';
 import { runWithStores, STRAP_ID } from '../support/seed';
 import { seedLesson } from '../support/seedLesson';
+import { advanceTimersBySeconds } from '../support/timers';
 import {
   createDevice,
   endLesson,
@@ -9,7 +10,6 @@ import {
   readHistory,
   recoverHistory,
   resumeLesson,
-  runTimers,
   startLesson,
 } from './storageSupport';
 
@@ -18,11 +18,11 @@ const HOUR_SECONDS = 60 * 60;
 describe('during a lesson', () => {
   test('a clock that moves back an hour changes no result', async () => {
     const { stores } = await startLesson();
-    await runTimers(30);
+    await advanceTimersBySeconds(30);
 
     moveClock(-HOUR_SECONDS);
     stores.sessionStore.getState().flushSession();
-    await runTimers(30);
+    await advanceTimersBySeconds(30);
     await endLesson(stores);
 
     expect(await readHistory(stores)).toMatchObject([{ durationSeconds: 60, mvpaSeconds: 59 }]);
@@ -30,10 +30,10 @@ describe('during a lesson', () => {
 
   test('batches are still saved after the clock moves back', async () => {
     const { storage, killApp } = await startLesson();
-    await runTimers(30);
+    await advanceTimersBySeconds(30);
 
     moveClock(-HOUR_SECONDS);
-    await runTimers(25);
+    await advanceTimersBySeconds(25);
     killApp();
 
     expect(await recoverHistory(storage)).toMatchObject([{ durationSeconds: 50, mvpaSeconds: 49 }]);
@@ -41,10 +41,10 @@ describe('during a lesson', () => {
 
   test('a clock that moves forward an hour credits only the 30 s timeout for it', async () => {
     const { stores } = await startLesson();
-    await runTimers(30);
+    await advanceTimersBySeconds(30);
 
     moveClock(HOUR_SECONDS);
-    await runTimers(30);
+    await advanceTimersBySeconds(30);
     await endLesson(stores);
 
     expect(await readHistory(stores)).toMatchObject([{ durationSeconds: 3660, mvpaSeconds: 88 }]);
@@ -52,10 +52,10 @@ describe('during a lesson', () => {
 
   test('a lesson stays in the month of its start when the clock leaves that month', async () => {
     const { stores } = await startLesson();
-    await runTimers(30);
+    await advanceTimersBySeconds(30);
 
     jest.setSystemTime(new Date('2026-11-01T09:00:00Z'));
-    await runTimers(30);
+    await advanceTimersBySeconds(30);
     await endLesson(stores);
 
     expect(stores.repository.listMonths()).toEqual(['2027-01']);
@@ -66,7 +66,7 @@ describe('between launches', () => {
   function resumeAndEndLesson(services: FakeServices, seconds: number) {
     return runWithStores(services, async stores => {
       await resumeLesson(stores);
-      await runTimers(seconds);
+      await advanceTimersBySeconds(seconds);
       await endLesson(stores);
       return readHistory(stores);
     });
@@ -117,7 +117,7 @@ describe('in the background, where Android stops timers', () => {
     for (let second = 0; second < seconds; second += 1) {
       moveClock(1);
       heartRateSource.emitEvent({ type: 'reading', strapId: STRAP_ID, bpm: 150 });
-      await runTimers(0);
+      await advanceTimersBySeconds(0);
     }
   }
 

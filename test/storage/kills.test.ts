@@ -4,19 +4,19 @@ import { deleteClass, deleteSession, deleteStudent } from '../../src/store/delet
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createSegments, runWithStores, seedClass, STRAP_ID } from '../support/seed';
 import { seedLesson } from '../support/seedLesson';
+import { advanceTimersBySeconds } from '../support/timers';
 import type { RecordingStorage } from './RecordingStorage';
 import {
   createDevice,
   endLesson,
+  inspectAfterEachWrite,
   interruptLesson,
   listOrphanedKeys,
-  mapKills,
   moveClock,
   readHistory,
   readInterruptedRecording,
   recoverHistory,
   resumeLesson,
-  runTimers,
   startLesson,
 } from './storageSupport';
 
@@ -25,7 +25,7 @@ async function listStatesAfterKills<State>(
   storage: RecordingStorage,
   readState: (stores: AppStores) => Promise<State>,
 ) {
-  const states = await mapKills(storage, killedStorage =>
+  const states = await inspectAfterEachWrite(storage, killedStorage =>
     runWithStores(createFakeServices(killedStorage), readState),
   );
   return [...new Map(states.map(state => [JSON.stringify(state), state])).values()];
@@ -33,7 +33,7 @@ async function listStatesAfterKills<State>(
 
 async function listOrphansAfterKills(storage: RecordingStorage) {
   expect(storage.writes).not.toHaveLength(0);
-  const orphanedKeys = await mapKills(storage, async killedStorage => {
+  const orphanedKeys = await inspectAfterEachWrite(storage, async killedStorage => {
     await recoverHistory(killedStorage);
     return listOrphanedKeys(killedStorage);
   });
@@ -44,9 +44,9 @@ describe('a kill during a lesson', () => {
   /** Ana is in zone 4 from second 1. Leo is rated zone 3 at second 15. */
   async function recordLesson() {
     const { storage, stores, killApp } = await startLesson();
-    await runTimers(15);
+    await advanceTimersBySeconds(15);
     stores.sessionStore.getState().rateStudents(3);
-    await runTimers(29);
+    await advanceTimersBySeconds(29);
     killApp();
     return storage;
   }
@@ -54,7 +54,7 @@ describe('a kill during a lesson', () => {
   test('loses at most 10 s, because no two saves are further apart', async () => {
     const storage = await recordLesson();
 
-    const histories = await mapKills(storage, recoverHistory);
+    const histories = await inspectAfterEachWrite(storage, recoverHistory);
 
     const startMs = Date.parse(histories[0]![0]!.startedAt);
     const writeSeconds = storage.writes.map(({ epochMs }) => (epochMs - startMs) / 1000);
@@ -65,7 +65,7 @@ describe('a kill during a lesson', () => {
   test('counts each saved second once', async () => {
     const storage = await recordLesson();
 
-    const histories = await mapKills(storage, recoverHistory);
+    const histories = await inspectAfterEachWrite(storage, recoverHistory);
 
     expect(histories.flat().map(lesson => lesson.secondsInZone)).toEqual([
       [0, 0, 0, 0, 0],
@@ -84,9 +84,9 @@ describe('a kill during a lesson', () => {
   test('keeps a segment change that came between two batches', async () => {
     const segments = createSegments({ Intro: 1, Relay: 1, Stretch: 1 });
     const { services, stores, killApp } = await startLesson({ segments });
-    await runTimers(3);
+    await advanceTimersBySeconds(3);
     stores.sessionStore.getState().skipSegment(0);
-    await runTimers(61);
+    await advanceTimersBySeconds(61);
 
     killApp();
 
@@ -99,10 +99,10 @@ describe('a kill during a lesson', () => {
     storage.resetRecording();
     await runWithStores(services, async stores => {
       await resumeLesson(stores);
-      await runTimers(20);
+      await advanceTimersBySeconds(20);
     });
 
-    const histories = await mapKills(storage, recoverHistory);
+    const histories = await inspectAfterEachWrite(storage, recoverHistory);
 
     expect(histories.flat().map(lesson => lesson.mvpaSeconds)).toEqual([19, 29, 39]);
   });
@@ -111,14 +111,14 @@ describe('a kill during a lesson', () => {
 describe('a kill during End lesson', () => {
   async function recordEnd() {
     const { storage, stores } = await startLesson();
-    await runTimers(35);
+    await advanceTimersBySeconds(35);
     storage.resetRecording();
     await endLesson(stores);
     return storage;
   }
 
   test('leaves the whole lesson in History once', async () => {
-    const histories = await mapKills(await recordEnd(), recoverHistory);
+    const histories = await inspectAfterEachWrite(await recordEnd(), recoverHistory);
 
     const expectedHistory = [{ durationSeconds: 35, secondsInZone: [0, 0, 0, 34, 0] }];
     expect(histories).toMatchObject(Array(4).fill(expectedHistory));
@@ -136,11 +136,11 @@ describe('a kill during End lesson', () => {
       const bpm = index % 2 === 0 ? 90 : 150;
       services.heartRateSource.emitEvent({ type: 'reading', strapId: STRAP_ID, bpm });
     }
-    await runTimers(0);
+    await advanceTimersBySeconds(0);
     storage.resetRecording();
     await endLesson(stores);
 
-    const orphanedKeys = await mapKills(storage, async killedStorage => {
+    const orphanedKeys = await inspectAfterEachWrite(storage, async killedStorage => {
       await runWithStores(createFakeServices(killedStorage), async relaunched => {
         const state = relaunched.sessionStore.getState();
         if (state.interruptedRef) {

@@ -1,6 +1,7 @@
 import { setAttendance } from '../../src/domain/session/session';
 import { deleteClass, deleteSession } from '../../src/store/deletions';
 import { seedLesson } from '../support/seedLesson';
+import { advanceTimersBySeconds } from '../support/timers';
 import {
   createDevice,
   interruptLesson,
@@ -9,7 +10,6 @@ import {
   readHistory,
   readInterruptedRecording,
   recoverHistory,
-  runTimers,
   startLesson,
 } from './storageSupport';
 
@@ -24,7 +24,7 @@ describe('a running session', () => {
 
   test('a second end waits for the first, and keeps its end time', async () => {
     const { stores } = await startLesson();
-    await runTimers(30);
+    await advanceTimersBySeconds(30);
 
     stores.sessionStore.getState().endSession(20_000);
     await stores.sessionStore.getState().endSession(30_000);
@@ -34,12 +34,12 @@ describe('a running session', () => {
 
   test('a start during the end has no effect', async () => {
     const { stores, classId } = await startLesson();
-    await runTimers(30);
+    await advanceTimersBySeconds(30);
 
     const ending = stores.sessionStore.getState().endSession(30_000);
     stores.sessionStore.getState().startSession(classId, 'teacher');
     await ending;
-    await runTimers(10);
+    await advanceTimersBySeconds(10);
 
     expect(await stores.repository.readRunningRef()).toBeNull();
   });
@@ -70,7 +70,7 @@ describe('a session interrupted at 30 s', () => {
     };
 
     await Promise.all([actions[first](), actions[second]()]);
-    await runTimers(60);
+    await advanceTimersBySeconds(60);
     killApp();
 
     expect(await recoverHistory(storage)).toMatchObject(expectedHistory);

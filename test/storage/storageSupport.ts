@@ -4,6 +4,7 @@ import { loadAppStores, startAppStores } from '../../src/store/loadAppStores';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import type { MemoryStorage } from '../fakes/MemoryStorage';
 import { runWithStores, seedClass, type ClassSeed } from '../support/seed';
+import { advanceTimersBySeconds } from '../support/timers';
 import { RecordingStorage } from './RecordingStorage';
 
 export const TRUNCATED_JSON = '{"truncated":';
@@ -28,20 +29,16 @@ export async function startLesson(seed?: ClassSeed) {
   device.storage.resetRecording();
   stores.sessionStore.getState().startSession(device.classId, 'teacher');
   const ref = getSessionRef(stores.sessionStore.getState().session!);
-  await runTimers(0);
+  await advanceTimersBySeconds(0);
   return { ...device, stores, killApp, ref };
 }
 
 /** Runs a lesson for `seconds` on a new device, then kills the app. */
 export async function interruptLesson(seconds: number) {
   const lesson = await startLesson();
-  await runTimers(seconds);
+  await advanceTimersBySeconds(seconds);
   lesson.killApp();
   return lesson;
-}
-
-export function runTimers(seconds: number) {
-  return jest.advanceTimersByTimeAsync(seconds * 1000);
 }
 
 /** Moves the wall clock, and fires no timer. */
@@ -83,7 +80,7 @@ export function recoverHistory(storage: MemoryStorage) {
 }
 
 /** Calls `inspectStorage` with what a kill after each recorded write leaves behind. */
-export async function mapKills<Result>(
+export async function inspectAfterEachWrite<Result>(
   storage: RecordingStorage,
   inspectStorage: (killedStorage: RecordingStorage) => Promise<Result>,
 ) {

@@ -3,6 +3,7 @@ import { deleteClass, deleteSession } from '../../src/store/deletions';
 import { loadAppStores } from '../../src/store/loadAppStores';
 import { runWithStores } from '../support/seed';
 import { seedLesson } from '../support/seedLesson';
+import { advanceTimersBySeconds } from '../support/timers';
 import {
   createDevice,
   endLesson,
@@ -11,7 +12,6 @@ import {
   listOrphanedKeys,
   recoverHistory,
   resumeLesson,
-  runTimers,
   TRUNCATED_JSON,
 } from './storageSupport';
 
@@ -58,7 +58,7 @@ describe('start-up', () => {
     storage.values.set('students', TRUNCATED_JSON);
 
     await expect(loadAppStores(services)).rejects.toThrow('students');
-    await runTimers(60);
+    await advanceTimersBySeconds(60);
 
     expect(storage.writes).toEqual([]);
   });
@@ -107,7 +107,7 @@ describe.each([
     storage.values.set(key, TRUNCATED_JSON);
     await runWithStores(services, async ({ sessionStore }) => {
       sessionStore.getState().startSession(classId, 'teacher');
-      await runTimers(20);
+      await advanceTimersBySeconds(20);
     });
 
     const history = await recoverHistory(storage);
@@ -132,7 +132,7 @@ test('a subscriber with an unreadable entitlement is Pro once billing answers', 
   services.billing.isSubscribed = true;
 
   const isPro = await runWithStores(services, async ({ entitlementStore }) => {
-    await runTimers(0);
+    await advanceTimersBySeconds(0);
     return entitlementStore.getState().isPro;
   });
 
@@ -193,7 +193,7 @@ describe('an interrupted session whose first batch is unreadable', () => {
     storage.values.set(batchKey, TRUNCATED_JSON);
     await runWithStores(services, async stores => {
       await resumeLesson(stores);
-      await runTimers(60);
+      await advanceTimersBySeconds(60);
       await endLesson(stores);
     });
     return { storage, batchKey };

@@ -1,21 +1,21 @@
 import { deleteSession } from '../../src/store/deletions';
 import { runWithStores } from '../support/seed';
+import { advanceTimersBySeconds } from '../support/timers';
 import {
   endLesson,
+  inspectAfterEachWrite,
   listOrphanedKeys,
-  mapKills,
   readHistory,
   recoverHistory,
-  runTimers,
   startLesson,
 } from './storageSupport';
 
 /** Writes fail from second 30 of a lesson, for `failureSeconds`, and are still failing. */
 async function failWritesInLesson(failureSeconds: number) {
   const lesson = await startLesson();
-  await runTimers(30);
+  await advanceTimersBySeconds(30);
   lesson.storage.failsWrites = true;
-  await runTimers(failureSeconds);
+  await advanceTimersBySeconds(failureSeconds);
   lesson.storage.resetRecording();
   return lesson;
 }
@@ -25,9 +25,9 @@ async function failWritesAcrossLessons() {
   const { storage, stores, classId, killApp } = await failWritesInLesson(300);
   await endLesson(stores);
   stores.sessionStore.getState().startSession(classId, 'teacher');
-  await runTimers(300);
+  await advanceTimersBySeconds(300);
   storage.failsWrites = false;
-  await runTimers(10);
+  await advanceTimersBySeconds(10);
   killApp();
   return storage;
 }
@@ -36,7 +36,7 @@ test('10 minutes of failed writes are stored with the next batch', async () => {
   const { storage, killApp } = await failWritesInLesson(600);
 
   storage.failsWrites = false;
-  await runTimers(10);
+  await advanceTimersBySeconds(10);
   killApp();
 
   expect(await recoverHistory(storage)).toMatchObject([{ durationSeconds: 640, mvpaSeconds: 639 }]);
@@ -58,10 +58,10 @@ test('failed writes across End lesson and the next start leave no orphaned key',
 test('an unsaved ended lesson is stored by the retry timer, with no further change', async () => {
   const { services, storage, stores, killApp } = await failWritesInLesson(30);
   await endLesson(stores);
-  await runTimers(600);
+  await advanceTimersBySeconds(600);
 
   storage.failsWrites = false;
-  await runTimers(10);
+  await advanceTimersBySeconds(10);
   killApp();
 
   expect(await runWithStores(services, readHistory)).toMatchObject([{ mvpaSeconds: 59 }]);
@@ -85,7 +85,7 @@ test('a lesson that is deleted while writes fail does not return', async () => {
   await deleteSession(stores, ref);
 
   storage.failsWrites = false;
-  await runTimers(10);
+  await advanceTimersBySeconds(10);
 
   expect(JSON.stringify([...storage.values])).not.toContain(ref.id);
 });
@@ -104,7 +104,7 @@ describe('3 hours of failed writes, with more keys than SQLite binds in one call
   });
 
   test('are stored in order, so that a kill leaves a lesson without gaps', async () => {
-    const histories = await mapKills(await storeBacklog(), recoverHistory);
+    const histories = await inspectAfterEachWrite(await storeBacklog(), recoverHistory);
 
     // The first reading arrives at second 1.
     const unmeasuredSeconds = histories
@@ -116,12 +116,12 @@ describe('3 hours of failed writes, with more keys than SQLite binds in one call
 
 test('a lesson keeps recording after a failed read rejects End lesson', async () => {
   const { storage, stores } = await startLesson();
-  await runTimers(30);
+  await advanceTimersBySeconds(30);
   storage.failsReads = true;
   await expect(endLesson(stores)).rejects.toThrow('failsReads');
   storage.failsReads = false;
 
-  await runTimers(60);
+  await advanceTimersBySeconds(60);
   await endLesson(stores);
 
   expect(await readHistory(stores)).toMatchObject([{ durationSeconds: 90, mvpaSeconds: 89 }]);

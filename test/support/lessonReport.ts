@@ -1,6 +1,6 @@
 import { createLessonReport } from '../../src/domain/reports/lessonReport';
 import { createSchoolClass, type SchoolClass } from '../../src/domain/roster/schoolClass';
-import { endSession } from '../../src/domain/session/endSession';
+import { createEndedRecording } from '../../src/domain/session/endSession';
 import { createStrapSamples, type Sample } from '../../src/domain/session/sample';
 import { advanceSegments } from '../../src/domain/session/segments';
 import { createSession } from '../../src/domain/session/session';
@@ -70,5 +70,9 @@ export function buildLessonReport({ seconds = 120, students: seeds, ...classFiel
   });
   const samples = Object.fromEntries(students.map(student => [student.id, student.samples]));
   const roster = students.filter(student => !student.isRemoved);
-  return createLessonReport(endSession({ session, samples }, elapsedMs), schoolClass, roster);
+  return createLessonReport(
+    createEndedRecording({ session, samples }, elapsedMs),
+    schoolClass,
+    roster,
+  );
 }

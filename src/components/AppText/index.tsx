@@ -30,7 +30,8 @@ export function AppText({
     color: colors[color],
     fontFamily: TEXT_VARIANTS[variant].fontFamily,
     fontSize: size,
-    lineHeight: Math.round(size * LINE_HEIGHT_RATIO),
+    // A fixed line height does not shrink, so iOS would find no font size that fits.
+    lineHeight: textProps.adjustsFontSizeToFit ? undefined : Math.round(size * LINE_HEIGHT_RATIO),
     textAlign: align,
   };
   return <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[textStyle, style]} {...textProps} />;

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { JSX } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { CONTROL_HEIGHT, RADII, SPACING, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { TextButton } from '../TextButton';
@@ -17,8 +18,10 @@ interface BannerProps {
 export function Banner({ icon: Icon, title, message, action, style }: BannerProps): JSX.Element {
   const { colors } = useTheme();
   const colorStyle = { backgroundColor: colors.warningSoft, borderColor: colors.warning };
+  useAnnouncement(title);
+
   return (
-    <View role="alert" aria-live="polite" style={[styles.banner, colorStyle, style]}>
+    <View role="alert" style={[styles.banner, colorStyle, style]}>
       <Icon color={colors.text} size={20} />
       <View style={styles.text}>
         <AppText variant="captionStrong">{title}</AppText>

@@ -2,15 +2,27 @@ import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import type { JSX } from 'react';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRadioStore, useServices } from '../../hooks/useStores';
-import { selectBluetoothProblem } from '../../store/radioStore';
+import type { SettingsPage } from '../../services/bluetoothPermission/BluetoothPermission';
+import { selectBluetoothError, type BluetoothError } from '../../store/radioStore';
 import { Banner } from '../Banner';
 
-const PROBLEM_TEXTS = {
-  off: { title: 'Bluetooth is off', remedy: 'Turn it on to read straps.' },
-  unauthorized: { title: 'Bluetooth access is denied', remedy: 'Allow it to read straps.' },
+interface ErrorDescription {
+  title: string;
+  remedy: string;
+  page?: SettingsPage;
+}
+
+const ERROR_DESCRIPTIONS: Record<BluetoothError, ErrorDescription> = {
+  off: { title: 'Bluetooth is off', remedy: 'Turn it on to read straps.', page: 'bluetooth' },
+  unauthorized: {
+    title: 'Bluetooth access is denied',
+    remedy: 'Allow it to read straps.',
+    page: 'application',
+  },
   locationOff: {
     title: 'Location is off',
     remedy: 'This Android version needs it to find straps.',
+    page: 'location',
   },
   unsupported: { title: 'No Bluetooth', remedy: "This device can't read straps." },
 };
@@ -18,23 +30,22 @@ const PROBLEM_TEXTS = {
 /** Renders nothing unless straps are needed and cannot be read. */
 export function BluetoothBanner(): JSX.Element | null {
   const { bluetoothPermission } = useServices();
-  const problem = useRadioStore(selectBluetoothProblem);
+  const error = useRadioStore(selectBluetoothError);
   const { runAction: openSettings } = useAsyncAction(
-    () => bluetoothPermission.openSettings(),
+    (page: SettingsPage) => bluetoothPermission.openSettings(page),
     "Couldn't open Settings",
   );
-  if (problem === null) {
+  if (error === null) {
     return null;
   }
 
-  const { title, remedy } = PROBLEM_TEXTS[problem];
-  const action = { label: 'Open Settings', onPress: openSettings };
+  const { title, remedy, page } = ERROR_DESCRIPTIONS[error];
   return (
     <Banner
       icon={BluetoothOff}
       title={title}
       message={`${remedy} Observation still works.`}
-      action={problem === 'unsupported' ? undefined : action}
+      action={page && { label: 'Open Settings', onPress: () => openSettings(page) }}
     />
   );
 }

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: 12,
+    gap: SPACING.compact,
     justifyContent: 'space-between',
     paddingVertical: SPACING.md,
   },

@@ -42,6 +42,7 @@ export function ClassPanes({ rosterPane, setupPane }: ClassPanesProps): JSX.Elem
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', gap: SPACING.md },
-  rosterPane: { flex: 2 },
-  setupPane: { flex: 1, minWidth: 300 },
+  rosterPane: { flex: 1 },
+  // With `flex`, Yoga would add the pane's share of the row to `minWidth`.
+  setupPane: { minWidth: 300, width: '33%' },
 });

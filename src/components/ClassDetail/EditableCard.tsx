@@ -22,7 +22,7 @@ export function EditableCard({
 }: EditableCardProps): JSX.Element {
   return (
     <Card style={styles.card}>
-      <AppText variant="heading" size={18} role="heading" style={styles.title}>
+      <AppText variant="subheading" role="heading" style={styles.title}>
         {title}
       </AppText>
       {children}

@@ -47,6 +47,11 @@ export function PlanCard({ schoolClass }: PlanCardProps): JSX.Element {
 
 const styles = StyleSheet.create({
   rows: { marginBottom: -SPACING.sm },
-  row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm, paddingVertical: 12 },
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.compact,
+  },
   name: { flex: 1 },
 });

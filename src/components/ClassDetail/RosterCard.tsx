@@ -14,7 +14,8 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
 import { EmptyState } from '../EmptyState';
-import { StudentFormDialog } from '../StudentFormDialog';
+import { AddStudentDialog } from '../StudentForm/AddStudentDialog';
+import { EditStudentDialog } from '../StudentForm/EditStudentDialog';
 import { StudentRow } from './StudentRow';
 
 interface RosterCardProps {
@@ -40,15 +41,15 @@ export function RosterCard({ classId, roster }: RosterCardProps): JSX.Element {
         variant={isEmpty ? 'primary' : 'secondary'}
         isCompact={isNarrow}
         onPress={() => navigation.navigate('PasteRoster', { classId })}
-        style={styles.grow}
+        style={isNarrow && styles.grow}
       />
       <Button
         label="Add student"
         icon={UserPlus}
         variant="secondary"
         isCompact={isNarrow}
-        onPress={() => openDialog(<StudentFormDialog classId={classId} />)}
-        style={styles.grow}
+        onPress={() => openDialog(<AddStudentDialog classId={classId} />)}
+        style={isNarrow && styles.grow}
       />
     </View>
   );
@@ -72,7 +73,7 @@ export function RosterCard({ classId, roster }: RosterCardProps): JSX.Element {
     <Card style={styles.card}>
       <View style={styles.header}>
         {!isNarrow && (
-          <AppText variant="heading" size={18} role="heading">
+          <AppText variant="subheading" role="heading">
             Roster
           </AppText>
         )}
@@ -87,7 +88,7 @@ export function RosterCard({ classId, roster }: RosterCardProps): JSX.Element {
           <StudentRow
             student={student}
             hasDuplicateInitials={duplicateInitials.has(student.initials)}
-            onPress={() => openDialog(<StudentFormDialog classId={classId} student={student} />)}
+            onPress={() => openDialog(<EditStudentDialog student={student} />)}
           />
         )}
       />

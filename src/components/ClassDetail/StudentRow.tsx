@@ -38,7 +38,7 @@ export function StudentRow({
       onPress={onPress}
       style={styles.row}
     >
-      <IconBadge initials={student.initials} />
+      <IconBadge text={student.initials} />
       <View style={[styles.content, isWide && styles.columns]}>
         <View style={isWide && styles.nameColumn}>
           <AppText>{student.displayName}</AppText>
@@ -67,7 +67,7 @@ export function StudentRow({
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', gap: 12, paddingVertical: 10 },
+  row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.compact, paddingVertical: 10 },
   content: { flex: 1, gap: 2 },
   columns: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
   nameColumn: { flex: 1 },

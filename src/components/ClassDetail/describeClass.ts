@@ -30,9 +30,11 @@ export function describeGoal(
     return 'Under a minute each';
   }
   const rounded = formatCount(Math.round(minutesEach), 'minute');
-  const share = Number.isInteger(minutesEach) ? `${rounded} each` : `About ${rounded} each`;
+  const perStudentText = Number.isInteger(minutesEach)
+    ? `${rounded} each`
+    : `About ${rounded} each`;
   if (Math.round(minutesEach * 2) === lessonMinutes) {
-    return `${share}: half of ${formatCount(lessonMinutes, 'minute')}`;
+    return `${perStudentText}: half of ${formatCount(lessonMinutes, 'minute')}`;
   }
-  return goalMinutes === MAX_GOAL_MINUTES ? `${share}: the highest goal` : share;
+  return goalMinutes === MAX_GOAL_MINUTES ? `${perStudentText}: the highest goal` : perStudentText;
 }

@@ -52,7 +52,7 @@ export function ClassCard({ schoolClass }: ClassCardProps): JSX.Element {
         <View style={styles.header}>
           <IconBadge icon={Users} />
           <View style={styles.title}>
-            <AppText variant="heading" size={18}>
+            <AppText variant="subheading">
               {name} · {formatCount(studentCount, 'student')}
             </AppText>
             <AppText variant="caption" color="textSecondary">
@@ -94,7 +94,12 @@ export function ClassCard({ schoolClass }: ClassCardProps): JSX.Element {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.md },
   summary: { flexGrow: 1, gap: SPACING.sm, justifyContent: 'space-between' },
-  header: { alignItems: 'center', flexDirection: 'row', gap: 12, paddingRight: SPACING.xl },
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACING.compact,
+    paddingRight: SPACING.xl,
+  },
   title: { flex: 1 },
   menuButton: { position: 'absolute', right: SPACING.sm, top: SPACING.md },
 });

@@ -4,7 +4,6 @@ import { Dialog, type DialogProps } from '../Dialog';
 
 interface ConfirmDialogProps extends Omit<DialogProps, 'actions' | 'onDismiss'> {
   confirmLabel: string;
-  cancelLabel?: string;
   isDestructive?: boolean;
   /** Called after the dialog has started to close. */
   onConfirm(): void;
@@ -12,7 +11,6 @@ interface ConfirmDialogProps extends Omit<DialogProps, 'actions' | 'onDismiss'> 
 
 export function ConfirmDialog({
   confirmLabel,
-  cancelLabel = 'Cancel',
   isDestructive = false,
   onConfirm,
   ...dialogProps
@@ -28,7 +26,7 @@ export function ConfirmDialog({
     <Dialog
       {...dialogProps}
       actions={[
-        { label: cancelLabel, variant: 'secondary', onPress: closeDialog },
+        { label: 'Cancel', variant: 'secondary', onPress: closeDialog },
         {
           label: confirmLabel,
           variant: isDestructive ? 'danger' : 'primary',

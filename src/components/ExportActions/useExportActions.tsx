@@ -11,8 +11,8 @@ import { PaywallDialog } from '../PaywallDialog';
 type HtmlFile = Omit<PdfFile, 'pageSize'>;
 
 interface FileBuilders {
-  buildCsv(): CsvFile | Promise<CsvFile>;
-  buildPdf(): HtmlFile | Promise<HtmlFile>;
+  buildCsv(): CsvFile;
+  buildPdf(): HtmlFile;
 }
 
 const FAILURE_MESSAGE = 'Export failed';
@@ -23,11 +23,11 @@ export function useExportActions({ buildCsv, buildPdf }: FileBuilders): ButtonPr
   const { openDialog } = useDialog();
   const isPro = useEntitlementStore(state => state.isPro);
   const csvExport = useAsyncAction(async () => {
-    await reportExporter.shareCsv(await buildCsv());
+    await reportExporter.shareCsv(buildCsv());
   }, FAILURE_MESSAGE);
   const pdfExport = useAsyncAction(async () => {
     const pageSize = getPageSize(locale.countryCode);
-    await reportExporter.sharePdf({ ...(await buildPdf()), pageSize });
+    await reportExporter.sharePdf({ ...buildPdf(), pageSize });
   }, FAILURE_MESSAGE);
 
   function handleExportPdf(): void {

@@ -1,13 +1,15 @@
-import type { JSX, ReactNode } from 'react';
+import type { JSX } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../AppText';
 
 interface FieldErrorProps {
-  children: ReactNode;
+  children: string;
 }
 
 export function FieldError({ children }: FieldErrorProps): JSX.Element {
+  useAnnouncement(children);
   return (
-    <AppText variant="captionStrong" color="danger" role="alert" aria-live="polite">
+    <AppText variant="captionStrong" color="danger" role="alert">
       {children}
     </AppText>
   );

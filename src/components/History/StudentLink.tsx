@@ -24,7 +24,7 @@ export function StudentLink({ student }: StudentLinkProps): JSX.Element {
       onPress={() => navigation.navigate('StudentHistory', { studentId: student.id })}
       style={styles.row}
     >
-      <IconBadge initials={student.initials} />
+      <IconBadge text={student.initials} />
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {student.displayName}
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
   row: {
     alignItems: 'center',
     flexDirection: 'row',
-    gap: 12,
+    gap: SPACING.compact,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },

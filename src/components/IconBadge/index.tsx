@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 
-type IconBadgeProps = { icon: LucideIcon } | { initials: string };
+type IconBadgeProps = { icon: LucideIcon } | { text: string };
 
 const BADGE_SIZE = 44;
 
-/** A navy square with a gold icon, or with a student's initials. */
+/** A navy square with a gold icon, or with a short text such as initials. */
 export function IconBadge(props: IconBadgeProps): JSX.Element {
   const { colors } = useTheme();
   return (
@@ -19,7 +19,7 @@ export function IconBadge(props: IconBadgeProps): JSX.Element {
         <props.icon color={colors.accent} size={22} />
       ) : (
         <AppText variant="heading" size={15} color="accent" allowFontScaling={false}>
-          {props.initials}
+          {props.text}
         </AppText>
       )}
     </View>

@@ -14,7 +14,7 @@ export function LegalText({ sections }: LegalTextProps): JSX.Element {
     <View tabIndex={0} style={styles.sections}>
       {sections.map(({ heading, text }) => (
         <View key={heading} style={styles.section}>
-          <AppText variant="heading" size={18} role="heading">
+          <AppText variant="subheading" role="heading">
             {heading}
           </AppText>
           <AppText color="textSecondary" selectable style={styles.paragraph}>

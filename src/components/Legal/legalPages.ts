@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { NOT_MEDICAL_STATEMENT } from '../../domain/notMedicalStatement';
 import { STORE_NAME } from '../../services/billing/storeName';
 import type { RootStackParamList } from '../../types/navigation';
 
@@ -17,9 +18,6 @@ interface LegalPage {
   summary: string;
   sections: LegalSection[];
 }
-
-export const NOT_MEDICAL_STATEMENT =
-  'Rallybeat is for teaching only. It is not a medical device, and does not diagnose or monitor health.';
 
 export const RENEWAL_TERMS = `You pay through ${STORE_NAME}. Pro renews automatically unless you cancel there at least 24 hours before the period ends.`;
 

@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { SessionTotals } from '../../domain/reports/sessionTotals';
-import { formatReachedCount } from '../../domain/reports/termTotals';
+import { formatReachedCount } from '../../domain/reports/termText';
 import { SPACING, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 

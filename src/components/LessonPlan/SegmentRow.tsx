@@ -6,7 +6,7 @@ import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isRestSegment, type Segment } from '../../domain/roster/schoolClass';
 import { useBreakpoints } from '../../hooks/useBreakpoints';
-import { useTheme } from '../../theme';
+import { SPACING, useTheme } from '../../theme';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
 import { IconBadge } from '../IconBadge';
@@ -39,7 +39,7 @@ export function SegmentRow({
   return (
     <View style={styles.row}>
       <AppPressable aria-label={`Edit ${name}, ${detail}`} onPress={onEdit} style={styles.summary}>
-        {!isNarrow && <IconBadge initials={String(index + 1)} />}
+        {!isNarrow && <IconBadge text={String(index + 1)} />}
         <View style={styles.text}>
           <AppText variant="bodyStrong">{name}</AppText>
           <AppText variant="caption" color="textSecondary">
@@ -72,7 +72,13 @@ export function SegmentRow({
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row' },
-  summary: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: 12, paddingVertical: 10 },
+  summary: {
+    alignItems: 'center',
+    flex: 1,
+    flexDirection: 'row',
+    gap: SPACING.compact,
+    paddingVertical: 10,
+  },
   text: { flex: 1 },
   editIcon: { marginRight: 10 },
 });

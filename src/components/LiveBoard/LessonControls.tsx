@@ -18,9 +18,7 @@ export function LessonControls(): JSX.Element {
   const { sessionStore } = useStores();
   const { openDialog } = useDialog();
   const { openBoard } = useLessonNavigation();
-  const { isNarrow, isWide, isShort } = useBreakpoints();
-  const isOneRow = isWide || (isShort && !isNarrow);
-  const isCompact = isNarrow || isShort;
+  const { isCompact, fitsOneRow } = useBreakpoints();
 
   function handleEnd(): void {
     // The lesson ends at this tap, however long the confirmation takes.
@@ -38,8 +36,8 @@ export function LessonControls(): JSX.Element {
   ];
 
   return (
-    <View style={isOneRow ? styles.oneRow : styles.twoRows}>
-      <RateAllBar style={isOneRow && styles.rateAll} />
+    <View style={fitsOneRow ? styles.oneRow : styles.twoRows}>
+      <RateAllBar style={fitsOneRow && styles.rateAll} />
       <View style={styles.actions}>
         {actions.map(({ icon, ...action }) => (
           <Button
@@ -47,7 +45,7 @@ export function LessonControls(): JSX.Element {
             variant="secondary"
             icon={isCompact ? undefined : icon}
             isCompact={isCompact}
-            style={!isOneRow && styles.action}
+            style={!fitsOneRow && styles.action}
             {...action}
           />
         ))}

@@ -9,7 +9,7 @@ import { useLiveSession } from '../../hooks/useLiveSession';
 import { SPACING } from '../../theme';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
-import { StudentFormDialog } from '../StudentFormDialog';
+import { AddStudentDialog } from '../StudentForm/AddStudentDialog';
 import { AlertCountButton } from './AlertCountButton';
 import { LessonProgress } from './LessonProgress';
 import { SegmentStatus } from './SegmentStatus';
@@ -18,12 +18,11 @@ export function LessonHeader(): JSX.Element {
   const navigation = useNavigation();
   const { openDialog } = useDialog();
   const classId = useLiveSession(session => session.classId);
-  const { isNarrow, isWide, isShort } = useBreakpoints();
-  const isOneRow = isWide || (isShort && !isNarrow);
+  const { fitsOneRow } = useBreakpoints();
 
   return (
-    <Card variant="panel" style={[styles.panel, isOneRow && styles.oneRow]}>
-      <View style={[styles.group, isOneRow && styles.segmentGroup]}>
+    <Card variant="panel" style={[styles.panel, fitsOneRow && styles.oneRow]}>
+      <View style={[styles.group, fitsOneRow && styles.segmentGroup]}>
         <IconButton
           icon={ChevronLeft}
           accessibilityLabel="Back to classes"
@@ -33,13 +32,13 @@ export function LessonHeader(): JSX.Element {
         />
         <SegmentStatus />
       </View>
-      <View style={[styles.group, isOneRow && styles.progressGroup]}>
+      <View style={[styles.group, fitsOneRow && styles.progressGroup]}>
         <LessonProgress />
         <IconButton
           icon={UserPlus}
           accessibilityLabel="Add student"
           color="onPanel"
-          onPress={() => openDialog(<StudentFormDialog classId={classId} />)}
+          onPress={() => openDialog(<AddStudentDialog classId={classId} />)}
         />
         <AlertCountButton />
       </View>
@@ -48,7 +47,7 @@ export function LessonHeader(): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: SPACING.sm, paddingHorizontal: 12, paddingVertical: 10 },
+  panel: { gap: SPACING.sm, paddingHorizontal: SPACING.compact, paddingVertical: 10 },
   oneRow: { flexDirection: 'row', gap: SPACING.lg },
   group: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
   segmentGroup: { flex: 6 },

@@ -10,7 +10,7 @@ import { ProgressBar } from '../ProgressBar';
 import { TimerText } from '../TimerText';
 
 export function LessonProgress(): JSX.Element {
-  const { isNarrow, isShort } = useBreakpoints();
+  const { isNarrow, isCompact } = useBreakpoints();
   const elapsedSeconds = useLiveSession(session => Math.floor(session.elapsedMs / SECOND_MS));
   const mvpaMinutes = useLiveSession(getClassMvpaMinutes);
   const goalMinutes = useLiveSession(session => session.mvpaGoalMinutes);
@@ -31,7 +31,7 @@ export function LessonProgress(): JSX.Element {
             numberOfLines={1}
             style={styles.label}
           >
-            {isNarrow || isShort ? 'MVPA' : 'Class MVPA'}
+            {isCompact ? 'MVPA' : 'Class MVPA'}
           </AppText>
           <AppText
             variant={isNarrow ? 'captionStrong' : 'bodyStrong'}

@@ -1,7 +1,7 @@
 import { useState, type JSX } from 'react';
 import type { ViewStyle } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
-import { changePulseRate, startPulse } from '../../utils/pulseTiming';
+import { changePulseRate, createPulseTiming } from '../../utils/pulseTiming';
 
 interface PulsingViewProps {
   bpm: number;
@@ -16,7 +16,7 @@ const beatKeyframes = css.keyframes({
 
 /** A CSS animation, which Reanimated runs without JavaScript on any frame. */
 export function PulsingView({ bpm, style }: PulsingViewProps): JSX.Element {
-  const [timing, setTiming] = useState(() => startPulse(bpm, Date.now()));
+  const [timing, setTiming] = useState(() => createPulseTiming(bpm, Date.now()));
   if (timing.bpm !== bpm) {
     setTiming(changePulseRate(timing, bpm, Date.now()));
   }

@@ -12,13 +12,12 @@ import { Button } from '../Button';
 import { TimerText } from '../TimerText';
 
 export function SegmentStatus(): JSX.Element {
-  const { isNarrow, isShort } = useBreakpoints();
+  const { isCompact } = useBreakpoints();
   const { name: className } = useLiveClass();
   const { segment, segmentNumber, segmentCount, title, skipSegment, undoSkip } =
     useSegmentControls();
   const remainingSeconds = useLiveSession(getSegmentRemainingSeconds);
   const showToast = useNoticeStore(state => state.showToast);
-  const isCompact = isNarrow || isShort;
   const position = `${isCompact ? '' : 'Segment '}${segmentNumber} of ${segmentCount}`;
 
   function handleSkip(): void {

@@ -1,7 +1,5 @@
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
-import UserCheck from 'lucide-react-native/icons/user-check';
-import UserX from 'lucide-react-native/icons/user-x';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Student } from '../../domain/roster/student';
@@ -15,6 +13,7 @@ import { useLiveClass } from '../../hooks/useLiveSession';
 import { useParticipant } from '../../hooks/useParticipant';
 import { useRadioStore, useSessionStore } from '../../hooks/useStores';
 import { SPACING } from '../../theme';
+import { AttendanceButton } from '../AttendanceButton';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { ChangeStrapDialog } from '../ChangeStrapDialog';
@@ -71,13 +70,7 @@ export function StudentDialog({ student }: StudentDialogProps): JSX.Element {
         />
       )}
       <View style={styles.options}>
-        <Button
-          label={isAbsent ? 'Mark present' : 'Mark absent'}
-          variant={isAbsent ? 'accent' : 'secondary'}
-          icon={isAbsent ? UserCheck : UserX}
-          onPress={handleAttendance}
-          style={styles.option}
-        />
+        <AttendanceButton isAbsent={isAbsent} onPress={handleAttendance} style={styles.option} />
         <Button
           label={strap ? 'Change strap' : 'Give a strap'}
           variant="secondary"

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { useLiveClass } from '../../hooks/useLiveSession';
 import { useRoster } from '../../hooks/useRoster';
+import { SPACING } from '../../theme';
 import { TileGrid } from '../TileGrid';
 import { StudentTile } from './StudentTile';
 import { TILE_GAP } from './tileMetrics';
@@ -13,7 +14,7 @@ const MAX_CELL_WIDTH = 340;
 const MIN_PHONE_CELL_WIDTH = 112;
 
 export function StudentGrid(): JSX.Element {
-  const { isNarrow, isShort, screenMargin } = useBreakpoints();
+  const { isCompact, screenMargin } = useBreakpoints();
   const { id: classId, zoneNames } = useLiveClass();
   const roster = useRoster(classId);
   // Pulse Check covers the board, whose rings would otherwise keep animating.
@@ -25,7 +26,7 @@ export function StudentGrid(): JSX.Element {
         itemCount={roster.length}
         aspectRatio={CELL_ASPECT_RATIO}
         maxCellWidth={MAX_CELL_WIDTH}
-        minCellWidth={isNarrow || isShort ? MIN_PHONE_CELL_WIDTH : 0}
+        minCellWidth={isCompact ? MIN_PHONE_CELL_WIDTH : 0}
         renderCells={cellSize =>
           isFocused &&
           roster.map(student => (
@@ -38,5 +39,5 @@ export function StudentGrid(): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  grid: { flex: 1, marginBottom: 12, marginTop: 4 },
+  grid: { flex: 1, marginBottom: SPACING.compact, marginTop: 4 },
 });

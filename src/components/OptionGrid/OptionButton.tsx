@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     minHeight: CONTROL_HEIGHT,
-    paddingHorizontal: 12,
+    paddingHorizontal: SPACING.compact,
     paddingVertical: 6,
   },
   detailRow: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs },

@@ -30,7 +30,7 @@ export function PreviewCard({ preview, onImport }: PreviewCardProps): JSX.Elemen
     <Card style={[styles.card, isNarrow && styles.narrowCard]}>
       <View aria-live="polite" style={styles.header}>
         <View style={styles.counts}>
-          <AppText variant="heading" size={18} role="heading" style={styles.title}>
+          <AppText variant="subheading" role="heading" style={styles.title}>
             Preview
           </AppText>
           {hasValidRows && (

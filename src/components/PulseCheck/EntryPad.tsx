@@ -45,7 +45,7 @@ export function EntryPad({ row, dispatch }: EntryPadProps): JSX.Element {
             </AppText>
             {isRejectedRow(row) ? (
               <FieldError>
-                Check count (max {MAX_BEAT_COUNT} in {PULSE_CHECK_SECONDS} s)
+                {`Check count (max ${MAX_BEAT_COUNT} in ${PULSE_CHECK_SECONDS} s)`}
               </FieldError>
             ) : (
               <AppText variant="caption" color="textSecondary">

@@ -13,7 +13,6 @@ interface PulseLayout {
 
 export function usePulseLayout(): PulseLayout {
   const { width, height } = useWindowDimensions();
-  const { isNarrow, isShort } = useBreakpoints();
-  const isCompact = isNarrow || isShort;
+  const { isCompact } = useBreakpoints();
   return { isSideBySide: width > height, isCompact, spacing: isCompact ? SPACING.sm : SPACING.md };
 }

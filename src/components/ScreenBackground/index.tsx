@@ -27,7 +27,15 @@ export function ScreenBackground({
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.backgroundMiddle }]}>
-      <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      {/* react-native-svg caches a shape with a percentage size, which a rotation makes stale. */}
+      <Svg
+        aria-hidden
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none"
+        style={StyleSheet.absoluteFill}
+      >
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={colors.backgroundTop} />
@@ -35,7 +43,7 @@ export function ScreenBackground({
             <Stop offset="1" stopColor={colors.background} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
       <View style={[styles.fill, safeAreaStyle]}>{children}</View>
     </View>

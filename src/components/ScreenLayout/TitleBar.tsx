@@ -17,7 +17,7 @@ export interface TitleBarProps {
 }
 
 export function TitleBar({ title, subtitle, onBack, actions = [] }: TitleBarProps): JSX.Element {
-  const { isNarrow, isShort, screenMargin } = useBreakpoints();
+  const { isNarrow, isShort, isCompact, screenMargin } = useBreakpoints();
   const hasActionRow = isNarrow && actions.length > 1;
 
   return (
@@ -32,11 +32,7 @@ export function TitleBar({ title, subtitle, onBack, actions = [] }: TitleBarProp
           />
         )}
         <View style={styles.text}>
-          <AppText
-            variant={isNarrow || isShort ? 'title' : 'display'}
-            role="heading"
-            numberOfLines={1}
-          >
+          <AppText variant={isCompact ? 'title' : 'display'} role="heading" numberOfLines={1}>
             {title}
           </AppText>
           {subtitle !== undefined && (

@@ -7,16 +7,14 @@ import { ScreenFrame } from '../ScreenFrame';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
 interface ScreenLayoutProps extends TitleBarProps {
-  /** When false, `children` fill the space between the title and the tab bar or `footer`. */
+  /** When false, `children` fill the space between the title and the tab bar. */
   isScrollable?: boolean;
-  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A titled screen. It spaces `children` vertically, and keeps them clear of the tab bar. */
 export function ScreenLayout({
   isScrollable = false,
-  footer,
   children,
   ...titleBarProps
 }: ScreenLayoutProps): JSX.Element {
@@ -25,7 +23,7 @@ export function ScreenLayout({
   const padding = { paddingBottom: tabBarInset + SPACING.md, paddingHorizontal: screenMargin };
 
   return (
-    <ScreenFrame footer={footer}>
+    <ScreenFrame>
       <TitleBar {...titleBarProps} />
       {isScrollable ? (
         <ScrollView

@@ -51,7 +51,12 @@ export function StudentChart({ report, row }: StudentChartProps): JSX.Element {
 
 const styles = StyleSheet.create({
   chart: { gap: SPACING.sm },
-  header: { columnGap: 12, flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
+  header: {
+    columnGap: SPACING.compact,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.xs,
+  },
   unit: { flexGrow: 1 },
   source: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs },
   timeAxis: { marginLeft: Y_AXIS_WIDTH },

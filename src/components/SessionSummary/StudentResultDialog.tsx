@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import UserCheck from 'lucide-react-native/icons/user-check';
-import UserX from 'lucide-react-native/icons/user-x';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LessonReport, StudentRow } from '../../domain/reports/lessonReport';
@@ -13,6 +11,7 @@ import { useStores } from '../../hooks/useStores';
 import { SPACING } from '../../theme';
 import type { Formatters } from '../../utils/formatters';
 import { getSum } from '../../utils/math';
+import { AttendanceButton } from '../AttendanceButton';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { StudentChart } from './StudentChart';
@@ -49,13 +48,7 @@ export function StudentResultDialog({ report, row }: StudentResultDialogProps): 
     >
       {row.sources.length > 0 && <StudentChart report={report} row={row} />}
       <View style={styles.options}>
-        <Button
-          label={isAbsent ? 'Mark present' : 'Mark absent'}
-          variant={isAbsent ? 'accent' : 'secondary'}
-          icon={isAbsent ? UserCheck : UserX}
-          onPress={toggleAttendance}
-          style={styles.option}
-        />
+        <AttendanceButton isAbsent={isAbsent} onPress={toggleAttendance} style={styles.option} />
         {!row.isRemoved && (
           <Button
             label="All lessons"

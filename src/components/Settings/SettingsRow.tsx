@@ -45,7 +45,12 @@ export function SettingsRow({
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.sm, justifyContent: 'center', minHeight: 52, paddingVertical: 12 },
-  line: { alignItems: 'center', flexDirection: 'row', gap: 12 },
+  row: {
+    gap: SPACING.sm,
+    justifyContent: 'center',
+    minHeight: 52,
+    paddingVertical: SPACING.compact,
+  },
+  line: { alignItems: 'center', flexDirection: 'row', gap: SPACING.compact },
   text: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import { estimateMaxHr } from '../../domain/heartRate';
 import { settingsSchema, type HrFormula } from '../../domain/settings';
 import { useDialog } from '../../hooks/useDialog';
 import { useSettingsStore } from '../../hooks/useStores';
+import { SPACING } from '../../theme';
 import { ChoiceRow, type ChoiceOption } from './ChoiceRow';
 import { DefaultMaxHrDialog } from './DefaultMaxHrDialog';
 import { LinkRow } from './LinkRow';
@@ -75,5 +76,5 @@ export function ZoneSection(): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  thresholds: { paddingBottom: 12 },
+  thresholds: { paddingBottom: SPACING.compact },
 });

@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import type { Stat } from '../../domain/reports/htmlPage';
+import type { Stat } from '../../domain/reports/Stat';
 import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { SPACING } from '../../theme';
 import { AppText } from '../AppText';

@@ -1,7 +1,14 @@
-import { getCollection } from '../../services/storage/collectionKeys';
+import {
+  ASSIGNMENTS_KEY,
+  CLASSES_KEY,
+  getCollection,
+  SETTINGS_KEY,
+  STRAPS_KEY,
+  STUDENTS_KEY,
+} from '../../services/storage/collectionKeys';
 import { NewerSchemaError, UnreadableValueError } from '../../services/storage/storageErrors';
 
-/** A way past a damaged collection that keeps the classes and their lessons. */
+/** A recovery action for a damaged collection. It keeps the classes and their lessons. */
 export interface CollectionReset {
   label: string;
   consequence: string;
@@ -16,37 +23,37 @@ interface StorageErrorDescription {
 }
 
 const DAMAGE_BY_COLLECTION: Record<string, { cause: string; reset?: CollectionReset }> = {
-  classes: { cause: 'The saved list of classes is damaged.' },
-  students: {
+  [CLASSES_KEY]: { cause: 'The saved list of classes is damaged.' },
+  [STUDENTS_KEY]: {
     cause: 'The saved list of students is damaged.',
     reset: {
       label: 'Reset students',
       consequence: 'Every student is removed for good, and past lessons lose their names.',
-      collections: ['students', 'assignments'],
+      collections: [STUDENTS_KEY, ASSIGNMENTS_KEY],
     },
   },
-  straps: {
+  [STRAPS_KEY]: {
     cause: 'The saved list of straps is damaged.',
     reset: {
       label: 'Reset straps',
       consequence: 'You will need to label and assign your straps again.',
-      collections: ['straps', 'assignments'],
+      collections: [STRAPS_KEY, ASSIGNMENTS_KEY],
     },
   },
-  assignments: {
+  [ASSIGNMENTS_KEY]: {
     cause: 'The saved strap assignments are damaged.',
     reset: {
       label: 'Reset strap assignments',
       consequence: 'You will need to assign your straps again.',
-      collections: ['assignments'],
+      collections: [ASSIGNMENTS_KEY],
     },
   },
-  settings: {
+  [SETTINGS_KEY]: {
     cause: 'The saved settings are damaged.',
     reset: {
       label: 'Reset settings',
       consequence: 'Every setting goes back to its default.',
-      collections: ['settings'],
+      collections: [SETTINGS_KEY],
     },
   },
 };

@@ -2,11 +2,11 @@ import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import type { JSX } from 'react';
 import { useRadioStore } from '../../hooks/useStores';
-import { selectBluetoothProblem } from '../../store/radioStore';
+import { selectBluetoothError } from '../../store/radioStore';
 import { EmptyState } from '../EmptyState';
 
 export function NoStrapsState(): JSX.Element {
-  const isBluetoothAvailable = useRadioStore(selectBluetoothProblem) === null;
+  const isBluetoothAvailable = useRadioStore(selectBluetoothError) === null;
   return isBluetoothAvailable ? (
     <EmptyState
       icon={BluetoothSearching}

@@ -2,7 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRadioStore, useSessionStore } from '../../hooks/useStores';
-import { selectBluetoothProblem } from '../../store/radioStore';
+import { selectBluetoothError } from '../../store/radioStore';
 import { SPACING, useTheme } from '../../theme';
 import { InlineNotice } from '../InlineNotice';
 import { RotationNotice } from '../RotationNotice';
@@ -12,7 +12,7 @@ export function ReadingNotices(): JSX.Element | null {
   const { colors } = useTheme();
   const isLessonRunning = useSessionStore(state => state.session !== null);
   const isRotating = useRadioStore(state => state.rotationIntervalSeconds !== null);
-  const hasBluetoothProblem = useRadioStore(selectBluetoothProblem) !== null;
+  const hasBluetoothProblem = useRadioStore(selectBluetoothError) !== null;
   if (hasBluetoothProblem || !(isLessonRunning || isRotating)) {
     return null;
   }

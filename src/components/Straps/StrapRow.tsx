@@ -29,10 +29,9 @@ export const StrapRow = memo(function StrapRowView({
   onPress,
 }: StrapRowProps): JSX.Element {
   const { colors } = useTheme();
-  const { isNarrow, isShort, isWide } = useBreakpoints();
+  const { isNarrow, fitsOneRow } = useBreakpoints();
   const formatters = useFormatters();
   const status = useStrapStatus(strap.id);
-  const hasColumns = isWide || (isShort && !isNarrow);
   const hasReading = status.bpm !== undefined;
   const title = getStrapTitle(strap);
   const subtitle = hasLabel(strap) ? strap.name : 'No label';
@@ -79,8 +78,8 @@ export const StrapRow = memo(function StrapRowView({
           <Badge label="Low" icon={BatteryLow} tone="danger" />
         </View>
       )}
-      <View style={hasColumns ? styles.statusColumns : styles.statusStack}>
-        <View style={[styles.reading, hasColumns && styles.readingColumn]}>
+      <View style={fitsOneRow ? styles.statusColumns : styles.statusStack}>
+        <View style={[styles.reading, fitsOneRow && styles.readingColumn]}>
           {status.isNearby && <SignalBars signal={status.signal} />}
           <AppText
             variant={hasReading ? 'bodyStrong' : 'caption'}
@@ -103,7 +102,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.md,
     borderWidth: 2,
     flexDirection: 'row',
-    gap: 12,
+    gap: SPACING.compact,
     padding: SPACING.sm,
   },
   outOfRange: { opacity: 0.45 },

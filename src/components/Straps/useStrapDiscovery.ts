@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useShallow } from 'zustand/react/shallow';
 import type { Strap } from '../../domain/straps/strap';
 import { useRadioStore } from '../../hooks/useStores';
-import { selectBluetoothProblem, type RadioState } from '../../store/radioStore';
+import { selectBluetoothError, type RadioState } from '../../store/radioStore';
 
 interface StrapDiscovery {
   /** Readings and signal changes leave this array unchanged. */
@@ -19,6 +19,6 @@ export function useStrapDiscovery(): StrapDiscovery {
 }
 
 function describeScan(state: RadioState): string {
-  const isScanning = state.permission === 'granted' && selectBluetoothProblem(state) === null;
+  const isScanning = state.permission === 'granted' && selectBluetoothError(state) === null;
   return isScanning ? `Scanning · ${state.nearbyStraps.length} nearby` : 'Not scanning';
 }

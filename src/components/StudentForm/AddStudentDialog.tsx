@@ -3,9 +3,9 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type JSX } from 'react';
 import { useForm } from 'react-hook-form';
-import { AccessibilityInfo } from 'react-native';
 import { MAX_STUDENTS_PER_CLASS, type StudentDraft } from '../../domain/roster/student';
 import { BLANK_STUDENT_INPUT, studentFormSchema } from '../../domain/roster/studentForm';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDialog } from '../../hooks/useDialog';
 import { useRoster } from '../../hooks/useRoster';
 import { useRosterStore } from '../../hooks/useStores';
@@ -25,6 +25,7 @@ export function AddStudentDialog({ classId }: AddStudentDialogProps): JSX.Elemen
   const addStudents = useRosterStore(state => state.addStudents);
   // A toast would appear behind the dialog.
   const [confirmation, setConfirmation] = useState<string>();
+  useAnnouncement(confirmation);
   const form = useForm({
     resolver: zodResolver(studentFormSchema),
     defaultValues: BLANK_STUDENT_INPUT,
@@ -33,9 +34,7 @@ export function AddStudentDialog({ classId }: AddStudentDialogProps): JSX.Elemen
   function handleAdd(draft: StudentDraft): void {
     const [student] = addStudents(classId, [draft]);
     if (student) {
-      const message = describeAddition(draft.displayName, student.displayName);
-      setConfirmation(message);
-      AccessibilityInfo.announceForAccessibility(message);
+      setConfirmation(describeAddition(draft.displayName, student.displayName));
       form.setFocus('displayName');
       form.reset();
     }

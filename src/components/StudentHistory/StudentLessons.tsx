@@ -57,7 +57,7 @@ export function StudentLessons({ student }: StudentLessonsProps): JSX.Element {
       }
       cardHeader={
         <>
-          <AppText variant="heading" size={18} role="heading">
+          <AppText variant="subheading" role="heading">
             Lessons
           </AppText>
           <ZoneLegend zoneNames={zoneNames} showsUnmeasured />

@@ -1,33 +1,57 @@
 import { useState, type JSX } from 'react';
-import { createPeriod, formatPeriod, type Period } from '../../domain/reports/period';
+import { StyleSheet, View } from 'react-native';
+import { createPeriod, type Period } from '../../domain/reports/period';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useServices } from '../../hooks/useStores';
 import { ConfirmDialog } from '../ConfirmDialog';
-import { MonthCalendar } from './MonthCalendar';
+import { OptionGrid } from '../OptionGrid';
 
 interface PeriodDialogProps {
   initialPeriod: Period;
   onSubmit(period: Period): void;
 }
 
-/** The first tap selects a period up to today, and a second tap moves its other end. */
-export function PeriodDialog({ initialPeriod, onSubmit }: PeriodDialogProps): JSX.Element {
-  const formatters = useFormatters();
-  const [period, setPeriod] = useState(initialPeriod);
-  const [isSelectingLastDay, setIsSelectingLastDay] = useState(false);
+const FIELDS = ['firstDay', 'lastDay'] as const;
+const FIELD_LABELS = { firstDay: 'First day', lastDay: 'Last day' };
 
-  function handleSelectDay(day: number): void {
-    setPeriod(createPeriod(day, isSelectingLastDay ? period.firstDay : Date.now()));
-    setIsSelectingLastDay(!isSelectingLastDay);
-  }
+export function PeriodDialog({ initialPeriod, onSubmit }: PeriodDialogProps): JSX.Element {
+  const { DatePicker } = useServices();
+  const { formatDate } = useFormatters();
+  const [dates, setDates] = useState(initialPeriod);
+  const [editedField, setEditedField] = useState<keyof Period>();
 
   return (
     <ConfirmDialog
-      title={formatPeriod(period, formatters)}
-      message={isSelectingLastDay ? 'Tap the last day, or keep today' : 'Tap the first day'}
+      title="Choose the dates"
       confirmLabel="Show report"
-      onConfirm={() => onSubmit(period)}
+      onConfirm={() => onSubmit(createPeriod(dates.firstDay, dates.lastDay))}
     >
-      <MonthCalendar period={period} onSelectDay={handleSelectDay} />
+      <OptionGrid
+        accessibilityLabel="Date to change"
+        columnCount={2}
+        options={FIELDS.map(field => ({
+          id: field,
+          title: FIELD_LABELS[field],
+          detail: formatDate(dates[field]),
+          isSelected: field === editedField,
+          onPress: () => setEditedField(field),
+        }))}
+      />
+      {editedField && (
+        <View key={editedField} style={styles.picker}>
+          <DatePicker
+            accessibilityLabel={FIELD_LABELS[editedField]}
+            date={dates[editedField]}
+            maximumDate={Date.now()}
+            onChange={date => setDates({ ...dates, [editedField]: date })}
+            onClose={() => setEditedField(undefined)}
+          />
+        </View>
+      )}
     </ConfirmDialog>
   );
 }
+
+const styles = StyleSheet.create({
+  picker: { alignItems: 'center' },
+});

@@ -3,14 +3,13 @@ import { StyleSheet } from 'react-native';
 import { createShareChart } from '../../domain/reports/lessonChart';
 import { describeMethod } from '../../domain/reports/methodNote';
 import type { SessionTotals } from '../../domain/reports/sessionTotals';
+import { type TermReport, type TermStudent } from '../../domain/reports/termReport';
 import {
   describeTermChart,
   getTermMethod,
   getTermStats,
   getTermZoneNames,
-  type TermReport,
-  type TermStudent,
-} from '../../domain/reports/termReport';
+} from '../../domain/reports/termText';
 import { useFormatters } from '../../hooks/useFormatters';
 import { SPACING } from '../../theme';
 import { AppText } from '../AppText';

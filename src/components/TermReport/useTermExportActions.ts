@@ -1,7 +1,8 @@
 import { createBaseName } from '../../domain/reports/fileName';
 import { formatTermCsv } from '../../domain/reports/termCsv';
 import { renderTermHtml } from '../../domain/reports/termHtml';
-import { getTermTitle, type TermReport } from '../../domain/reports/termReport';
+import { type TermReport } from '../../domain/reports/termReport';
+import { getTermTitle } from '../../domain/reports/termText';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ButtonProps } from '../Button';
 import { useExportActions } from '../ExportActions/useExportActions';

@@ -1,4 +1,4 @@
-import type { JSX, Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, type JSX, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -26,8 +26,14 @@ export interface TextFieldProps extends TextInputProps {
   hint?: string;
   error?: string;
   containerStyle?: StyleProp<ViewStyle>;
-  ref?: Ref<TextInput>;
+  ref?: Ref<Pick<TextInput, 'focus'>>;
 }
+
+/**
+ * Replaces the native `autoFocus`, which runs before a dialog's window exists: Android then shows
+ * no keyboard, and iOS ignores `selectTextOnFocus`.
+ */
+const AUTO_FOCUS_DELAY_MS = 200;
 
 export function TextField({
   label,
@@ -36,9 +42,21 @@ export function TextField({
   error,
   containerStyle,
   style,
+  autoFocus = false,
+  ref,
   ...inputProps
 }: TextFieldProps): JSX.Element {
   const { colors, isDark } = useTheme();
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
+
+  useEffect(() => {
+    if (autoFocus) {
+      const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [autoFocus]);
+
   const hasError = error !== undefined;
   const colorStyle = {
     backgroundColor: colors.card,
@@ -50,6 +68,7 @@ export function TextField({
     <View style={[styles.field, containerStyle]}>
       {!hidesLabel && <AppText variant="captionStrong">{label}</AppText>}
       <TextInput
+        ref={inputRef}
         aria-label={label}
         // Autocorrect changes names, and autofill would offer the teacher's own.
         autoComplete="off"
@@ -78,7 +97,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.md,
     borderWidth: 1,
     minHeight: CONTROL_HEIGHT,
-    paddingHorizontal: 12,
+    paddingHorizontal: SPACING.compact,
     paddingVertical: SPACING.sm,
   },
 });

@@ -1,5 +1,6 @@
-import { useEffect, type JSX } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useNoticeStore } from '../../hooks/useStores';
 import { CONTROL_HEIGHT, RADII, SHADOWS, SPACING, useTheme } from '../../theme';
 import { AppText } from '../AppText';
@@ -14,12 +15,7 @@ export function Toast({ bottomInset }: ToastProps): JSX.Element | null {
   const { colors } = useTheme();
   const toast = useNoticeStore(state => state.toast);
   const hideToast = useNoticeStore(state => state.hideToast);
-
-  useEffect(() => {
-    if (toast) {
-      AccessibilityInfo.announceForAccessibility(toast.text);
-    }
-  }, [toast]);
+  useAnnouncement(toast?.text);
 
   function handleAction(): void {
     hideToast();

@@ -56,7 +56,7 @@ export function TotalsRow({
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.sm, paddingVertical: 12 },
+  row: { gap: SPACING.sm, paddingVertical: SPACING.compact },
   line: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
   heading: { flexBasis: 190, flexGrow: 1, flexShrink: 1 },
   result: { gap: SPACING.xs },

@@ -47,6 +47,7 @@ export function LongPressArea({
             role="button"
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={onLongPress}
+            onAccessibilityTap={onLongPress}
             style={styles.hint}
           >
             <Badge

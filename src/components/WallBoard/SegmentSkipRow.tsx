@@ -54,6 +54,11 @@ export function SegmentSkipRow(): JSX.Element | null {
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm, paddingVertical: 12 },
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.compact,
+  },
   text: { flex: 1 },
 });

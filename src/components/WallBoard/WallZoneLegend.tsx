@@ -6,15 +6,15 @@ import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { getWallZoneColors, getWallZoneName } from './wallZones';
 
-interface ZoneLegendProps {
+interface WallZoneLegendProps {
   zoneNames: ZoneValues<string>;
   fontSize: number;
 }
 
-export const ZoneLegend = memo(function ZoneLegendView({
+export const WallZoneLegend = memo(function WallZoneLegendView({
   zoneNames,
   fontSize,
-}: ZoneLegendProps): JSX.Element {
+}: WallZoneLegendProps): JSX.Element {
   const { colors } = useTheme();
   const swatchStyle = {
     borderColor: colors.tileBorder,

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import type { WallBoardModel } from '../../domain/session/wallBoard';
 import { Card } from '../Card';
 import { useWallScale } from './useWallScale';
+import { WallZoneLegend } from './WallZoneLegend';
 import { ZoneDonut } from './ZoneDonut';
-import { ZoneLegend } from './ZoneLegend';
 
 interface ZoneMixCardProps extends Pick<WallBoardModel, 'slices' | 'zoneNames'> {
-  /** True when the card has the board to itself. */
+  /** True when no tiles are rendered. */
   isLarge: boolean;
   /** Puts the legend beside the donut instead of below it. */
   isHorizontal: boolean;
@@ -31,7 +31,7 @@ export function ZoneMixCard({
       <View style={[styles.donut, isHorizontal && styles.horizontalDonut]}>
         <ZoneDonut slices={slices} zoneNames={zoneNames} />
       </View>
-      <ZoneLegend zoneNames={zoneNames} fontSize={fontSize} />
+      <WallZoneLegend zoneNames={zoneNames} fontSize={fontSize} />
     </Card>
   );
 }

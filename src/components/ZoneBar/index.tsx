@@ -1,5 +1,5 @@
 import type { JSX } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getZoneValue, ZONES, type ZoneValues } from '../../domain/zones';
 import { RADII, useTheme, ZONE_COLORS } from '../../theme';
 import { getSum } from '../../utils/math';
@@ -8,15 +8,14 @@ interface ZoneBarProps {
   secondsInZone: ZoneValues<number>;
   /** The time that fills the bar. Time that is in no zone stays grey. */
   totalSeconds?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Decorative: the figures beside it carry the same information for screen readers. */
-export function ZoneBar({ secondsInZone, totalSeconds = 0, style }: ZoneBarProps): JSX.Element {
+export function ZoneBar({ secondsInZone, totalSeconds = 0 }: ZoneBarProps): JSX.Element {
   const { colors } = useTheme();
   const unmeasuredSeconds = Math.max(totalSeconds - getSum(secondsInZone), 0);
   return (
-    <View aria-hidden style={[styles.bar, { backgroundColor: colors.muted }, style]}>
+    <View aria-hidden style={[styles.bar, { backgroundColor: colors.muted }]}>
       {ZONES.map(zone => (
         <View
           key={zone}

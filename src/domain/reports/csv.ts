@@ -1,4 +1,6 @@
 import Papa from 'papaparse';
+import type { MeasurementSource } from '../session/sample';
+import { SOURCE_LABELS } from './lessonText';
 
 /** Without it, Excel reads UTF-8 as the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -10,4 +12,10 @@ const LINE_END = '\r\n';
 export function formatCsv(rows: (string | number)[][]): string {
   const text = Papa.unparse(rows, { escapeFormulae: true, newline: LINE_END });
   return BYTE_ORDER_MARK + text + LINE_END;
+}
+
+/** "strap + observed", or "absent". */
+export function formatSourcesCell(sources: MeasurementSource[], isAbsent: boolean): string {
+  const labels = sources.map(source => SOURCE_LABELS[source].toLowerCase());
+  return isAbsent ? 'absent' : labels.join(' + ');
 }

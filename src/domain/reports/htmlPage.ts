@@ -3,18 +3,12 @@ import { getSum } from '../../utils/math';
 import { getZoneValue, ZONES, type Zone, type ZoneValues } from '../zones';
 import { PAGE_STYLES } from './htmlStyles';
 import { describeMethod, type ReportMethod } from './methodNote';
+import type { Stat } from './Stat';
 
 /** In points. */
 export interface PageSize {
   width: number;
   height: number;
-}
-
-export interface Stat {
-  value: string;
-  caption: string;
-  /** Interprets `value`, for example against a goal. */
-  note?: string;
 }
 
 interface HtmlPage {

@@ -1,7 +1,6 @@
 import { formatMinutes } from '../../utils/format';
-import { formatCsv } from './csv';
+import { formatCsv, formatSourcesCell } from './csv';
 import type { LessonReport, StudentRow } from './lessonReport';
-import { SOURCE_LABELS } from './lessonText';
 
 /** One row per student. The decimal separator is a dot in every region. */
 export function formatLessonCsv({ rows, zoneNames }: LessonReport): string {
@@ -11,9 +10,9 @@ export function formatLessonCsv({ rows, zoneNames }: LessonReport): string {
 
 function getCells(row: StudentRow): string[] {
   const times = [...row.secondsInZone, row.mvpaSeconds];
-  if (row.isAbsent) {
-    return [row.displayName, ...times.map(() => ''), 'absent'];
-  }
-  const sources = row.sources.map(source => SOURCE_LABELS[source].toLowerCase());
-  return [row.displayName, ...times.map(seconds => formatMinutes(seconds)), sources.join(' + ')];
+  return [
+    row.displayName,
+    ...times.map(seconds => (row.isAbsent ? '' : formatMinutes(seconds))),
+    formatSourcesCell(row.sources, row.isAbsent),
+  ];
 }

@@ -135,8 +135,8 @@ function renderCompactTables(rows: StudentRow[], formatters: Formatters): string
 }
 
 function renderNameCell({ displayName }: StudentRow): string {
-  const className = displayName.length > MAX_SHORT_NAME_LENGTH ? 'long-name' : '';
-  return `<td class="${className}">${escapeHtml(displayName)}</td>`;
+  const cssClass = displayName.length > MAX_SHORT_NAME_LENGTH ? 'long-name' : '';
+  return `<td class="${cssClass}">${escapeHtml(displayName)}</td>`;
 }
 
 function renderMinuteCells(row: StudentRow, { formatMinutes }: Formatters): string {

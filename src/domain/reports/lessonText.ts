@@ -1,9 +1,7 @@
-import { formatPercent } from '../../utils/format';
+import { formatIsoDate, formatPercent } from '../../utils/format';
 import type { Formatters } from '../../utils/formatters';
 import { MINUTE_MS, SECOND_MS } from '../../utils/time';
 import type { MeasurementSource } from '../session/sample';
-import { formatIsoDate } from './fileName';
-import type { Stat } from './htmlPage';
 import type { LessonReport, StudentRow } from './lessonReport';
 import {
   getCoverage,
@@ -12,6 +10,7 @@ import {
   MIN_VERDICT_COVERAGE,
   type Verdict,
 } from './sessionTotals';
+import type { Stat } from './Stat';
 
 export const SOURCE_LABELS: Record<MeasurementSource, string> = {
   strap: 'Strap',

@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '../../utils/time';
+import { NOT_MEDICAL_STATEMENT } from '../notMedicalStatement';
 import { SIGNAL_TIMEOUT_MS } from '../session/freshness';
 import {
   HOLD_TIMEOUT_MS,
@@ -34,7 +35,7 @@ export function describeMethod({ zoneSchemes, sources }: ReportMethod): string {
     ...new Set(zoneSchemes.map(describeZoneScheme)),
     `Sources: ${sourceDescriptions.join(', ') || 'none'}.`,
     'MVPA share is MVPA time ÷ measured time. The share measured is measured time ÷ (students present × lesson length). Absent students are in no total.',
-    'Rallybeat is for teaching only. It is not a medical device and does not diagnose or monitor health.',
+    NOT_MEDICAL_STATEMENT,
   ].join(' ');
 }
 

@@ -4,7 +4,7 @@ import type { Session } from '../session/session';
 import { getThresholdBpms, getZoneValue, mapZones, type ZoneValues } from '../zones';
 import { getCreditedRanges } from './lessonTimeline';
 
-export interface BpmRange {
+interface BpmBand {
   minBpm: number;
   maxBpm: number;
 }
@@ -15,8 +15,8 @@ export interface Hold extends TimeRange {
   bpm: number;
 }
 
-export interface StudentCurve extends BpmRange {
-  bands: ZoneValues<BpmRange>;
+export interface StudentCurve extends BpmBand {
+  bands: ZoneValues<BpmBand>;
   /** Strap readings. A lost signal, or a sample of another source, starts a new line. */
   lines: StrapReading[][];
   observations: Hold[];

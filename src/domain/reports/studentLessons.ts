@@ -2,9 +2,10 @@ import type { Formatters } from '../../utils/formatters';
 import type { MeasurementSource } from '../session/sample';
 import type { Session } from '../session/session';
 import { getMvpaTime, mapZones } from '../zones';
-import type { Stat } from './htmlPage';
 import { getDurationSeconds, getPresentResults, type SessionTotals } from './sessionTotals';
-import { formatAbsences, getMeanMvpaStat, getShareStat, getTermTotals } from './termTotals';
+import type { Stat } from './Stat';
+import { formatAbsences, getMeanMvpaStat, getShareStat } from './termText';
+import { getTermTotals } from './termTotals';
 
 /** One student's part of a session. An absent student has a `presentCount` of 0 and no time. */
 export interface StudentLesson extends SessionTotals {

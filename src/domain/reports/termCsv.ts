@@ -1,9 +1,8 @@
-import { formatMinutes, formatPercent } from '../../utils/format';
-import { formatCsv } from './csv';
-import { formatIsoDate, formatIsoTime } from './fileName';
-import { SOURCE_LABELS } from './lessonText';
+import { formatIsoDate, formatIsoTime, formatMinutes, formatPercent } from '../../utils/format';
+import { formatCsv, formatSourcesCell } from './csv';
 import { getVerdict, VERDICT_LABELS, type SessionTotals } from './sessionTotals';
-import { getTermZoneNames, type TermReport, type TermStudent } from './termReport';
+import { type TermReport, type TermStudent } from './termReport';
+import { getTermZoneNames } from './termText';
 import { getTermTotals, type TermTotals } from './termTotals';
 
 /** A table of students, an empty line, then a table of lessons whose figures use the same columns. */
@@ -29,13 +28,12 @@ export function formatTermCsv(report: TermReport): string {
 }
 
 function getStudentCells(student: TermStudent): (string | number)[] {
-  const sources = student.sources.map(source => SOURCE_LABELS[source].toLowerCase());
   return [
     student.displayName,
     student.presentCount,
     student.lessonCount - student.presentCount,
     ...getFigureCells(student),
-    student.presentCount > 0 ? sources.join(' + ') : 'absent',
+    formatSourcesCell(student.sources, student.presentCount === 0),
   ];
 }
 

@@ -14,15 +14,16 @@ import { renderLessonChart } from './lessonChartSvg';
 import { formatPeriod } from './period';
 import { getVerdict, VERDICT_LABELS } from './sessionTotals';
 import { getBreakdown, type Breakdown, type BreakdownRow } from './termBreakdown';
+import { type TermReport } from './termReport';
 import {
   describeTermChart,
+  formatReachedCount,
   getTermMethod,
   getTermStats,
   getTermTitle,
   getTermZoneNames,
-  type TermReport,
-} from './termReport';
-import { countVerdicts, formatReachedCount, getTermTotals } from './termTotals';
+} from './termText';
+import { countVerdicts, getTermTotals } from './termTotals';
 
 /** The table's rows and the footer's zone schemes share this many lines of the page. */
 const SHARED_LINE_COUNT = 21;

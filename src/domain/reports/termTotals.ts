@@ -1,10 +1,7 @@
 import { getMonthStart } from '../../utils/calendar';
 import { groupItems } from '../../utils/collections';
-import { formatCount, formatPercent } from '../../utils/format';
-import type { Formatters } from '../../utils/formatters';
 import { getSum } from '../../utils/math';
 import { getZoneValue, mapZones, type ZoneValues } from '../zones';
-import type { Stat } from './htmlPage';
 import { getMvpaShare, getVerdict, type SessionTotals, type Verdict } from './sessionTotals';
 
 /** The totals of several lessons, of classes or of one student. */
@@ -44,39 +41,8 @@ export function getTermTotals(lessons: SessionTotals[]): TermTotals {
   };
 }
 
-export function getShareStat({ mvpaShare, coverage }: TermTotals): Stat {
-  return {
-    value: formatPercent(mvpaShare),
-    caption: 'of measured time in MVPA',
-    note: `${formatPercent(coverage)} measured`,
-  };
-}
-
-export function getMeanMvpaStat(
-  { presentCount, availableSeconds, meanMvpaSeconds }: TermTotals,
-  caption: string,
-  { formatMinutes }: Formatters,
-): Stat {
-  if (presentCount === 0) {
-    return { value: '–', caption };
-  }
-  const note = `In a ${formatMinutes(availableSeconds / presentCount)} min lesson`;
-  return { value: `${formatMinutes(meanMvpaSeconds)} min`, caption, note };
-}
-
-/** `studentTotals` are the totals of one student each. */
-export function formatAbsences(studentTotals: TermTotals[]): string {
-  const absentCount = getSum(studentTotals.map(totals => totals.lessonCount - totals.presentCount));
-  return absentCount > 0 ? formatCount(absentCount, 'absence') : 'No absences';
-}
-
 export function countVerdicts(lessons: SessionTotals[], verdict: Verdict): number {
   return lessons.filter(lesson => getVerdict(lesson) === verdict).length;
-}
-
-/** "9 of 12". A lesson without enough data is among the 12, and never among the 9. */
-export function formatReachedCount(lessons: SessionTotals[]): string {
-  return `${countVerdicts(lessons, 'reached')} of ${lessons.length}`;
 }
 
 /** `month` is the start of a month in the device's time zone. The order of `lessons` is kept. */

@@ -13,7 +13,7 @@ import {
 } from './paste/studentLine';
 import { MAX_STUDENTS_PER_CLASS } from './student';
 
-export const MAX_ROSTER_TEXT_LENGTH = 100_000;
+const MAX_ROSTER_TEXT_LENGTH = 100_000;
 
 /** Parsing the rest of a whole school's list would delay each keystroke and import nothing. */
 const MAX_PARSED_LINE_COUNT = 200;

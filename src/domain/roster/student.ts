@@ -4,7 +4,7 @@ import { maxHrSchema } from '../settings';
 
 export const MAX_STUDENTS_PER_CLASS = 60;
 export const MAX_DISPLAY_NAME_LENGTH = 40;
-export const MAX_INITIALS_LENGTH = 3;
+const MAX_INITIALS_LENGTH = 3;
 
 export const studentSchema = z.object({
   id: z.string(),

@@ -21,7 +21,7 @@ export interface EarlierEnd {
 }
 
 /** Ends the session at session time `endMs`, and discards what happened after it. */
-export function endSession(
+export function createEndedRecording(
   { session, samples }: SessionRecording,
   endMs: number,
 ): SessionRecording {

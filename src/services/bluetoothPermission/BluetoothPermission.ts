@@ -1,7 +1,10 @@
+export type SettingsPage = 'application' | 'bluetooth' | 'location';
+
 export interface BluetoothPermission {
   /** Never shows the system prompt. */
   isGranted(): Promise<boolean>;
   /** Shows the system prompt if the platform still allows it. Resolves to true when granted. */
   requestPermission(): Promise<boolean>;
-  openSettings(): Promise<void>;
+  /** iOS lets an app open its own page only, so it ignores `page`. */
+  openSettings(page: SettingsPage): Promise<void>;
 }

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { Permission, PermissionStatus } from 'react-native-permissions';
 import {
   checkMultiple,
@@ -10,6 +10,11 @@ import {
 import type { BluetoothPermission } from './BluetoothPermission';
 
 const ANDROID_12_API_LEVEL = 31;
+
+const ANDROID_SETTINGS_ACTIONS = {
+  bluetooth: 'android.settings.BLUETOOTH_SETTINGS',
+  location: 'android.settings.LOCATION_SOURCE_SETTINGS',
+};
 
 function getRequiredPermissions(): Permission[] {
   if (Platform.OS !== 'android') {
@@ -38,6 +43,10 @@ export function createNativeBluetoothPermission(): BluetoothPermission {
       const statuses = await requestMultiple(getRequiredPermissions());
       return Object.values(statuses).every(isGrantedStatus);
     },
-    openSettings: () => openSettings('application'),
+    openSettings(page) {
+      return Platform.OS === 'android' && page !== 'application'
+        ? Linking.sendIntent(ANDROID_SETTINGS_ACTIONS[page])
+        : openSettings('application');
+    },
   };
 }

@@ -5,7 +5,7 @@ import { NewerSchemaError, UnreadableValueError } from './storageErrors';
 import { PENDING_REMOVALS_KEY, type WriteBuffer } from './WriteBuffer';
 
 /** Raise it together with a migration and a new fixture. See docs/storage.md. */
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 const SCHEMA_VERSION_KEY = 'schemaVersion';
 

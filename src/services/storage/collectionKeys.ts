@@ -1,5 +1,12 @@
 import type { KeyValueStorage } from './KeyValueStorage';
 
+export const CLASSES_KEY = 'classes';
+export const STUDENTS_KEY = 'students';
+export const STRAPS_KEY = 'straps';
+export const ASSIGNMENTS_KEY = 'assignments';
+export const SETTINGS_KEY = 'settings';
+export const ENTITLEMENT_KEY = 'entitlement';
+
 /** "students", then "students/1", "students/2" and so on. */
 export function getChunkKey(collection: string, chunkIndex: number): string {
   return chunkIndex === 0 ? collection : `${collection}/${chunkIndex}`;

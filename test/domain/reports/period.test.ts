@@ -1,5 +1,5 @@
-import { formatIsoDate } from '../../../src/domain/reports/fileName';
 import { createPeriod, getPresetPeriod, isInPeriod } from '../../../src/domain/reports/period';
+import { formatIsoDate } from '../../../src/utils/format';
 
 test.each([
   ['last12Weeks', '2026-10-17', '2027-01-08'],

@@ -1,4 +1,4 @@
-import { getTermZoneNames } from '../../../src/domain/reports/termReport';
+import { getTermZoneNames } from '../../../src/domain/reports/termText';
 import { getTermTotals } from '../../../src/domain/reports/termTotals';
 import { buildTermReport } from '../../support/termReport';
 

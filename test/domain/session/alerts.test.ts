@@ -7,7 +7,7 @@ import { setAttendance } from '../../../src/domain/session/session';
 import { DEFAULT_SETTINGS } from '../../../src/domain/settings';
 import { createSegments } from '../../support/seed';
 import {
-  advanceTo,
+  advanceSessionTo,
   createSample,
   createStream,
   createTestSession,
@@ -35,16 +35,16 @@ describe('signalLost', () => {
     ({ isRotating, elapsedMs, expected }) => {
       const samples = [createSample('strap', 3)];
 
-      const session = advanceTo(createTestSession(), elapsedMs, samples, { isRotating });
+      const session = advanceSessionTo(createTestSession(), elapsedMs, samples, { isRotating });
 
       expect(getOpenTypes(session)).toEqual(expected);
     },
   );
 
   test('closes on the next sample', () => {
-    const lost = advanceTo(createTestSession(), 40_000, [createSample('strap', 3)]);
+    const lost = advanceSessionTo(createTestSession(), 40_000, [createSample('strap', 3)]);
 
-    const session = advanceTo(lost, 41_000, [createSample('observed', 3, 41_000)]);
+    const session = advanceSessionTo(lost, 41_000, [createSample('observed', 3, 41_000)]);
 
     expect(getOpenTypes(session)).toEqual([]);
   });
@@ -52,10 +52,10 @@ describe('signalLost', () => {
 
 describe('sustainedMax', () => {
   const createAlertedSession = () =>
-    advanceTo(createTestSession(), 120_000, createStream(5, 0, 120_000));
+    advanceSessionTo(createTestSession(), 120_000, createStream(5, 0, 120_000));
 
   test('is not raised after 119 s in zone 5', () => {
-    const session = advanceTo(createTestSession(), 119_000, createStream(5, 0, 119_000));
+    const session = advanceSessionTo(createTestSession(), 119_000, createStream(5, 0, 119_000));
 
     expect(getOpenTypes(session)).toEqual([]);
   });
@@ -65,7 +65,7 @@ describe('sustainedMax', () => {
   });
 
   test('is not raised by one pulse count', () => {
-    const session = advanceTo(createTestSession(), 200_000, [createSample('pulseCheck', 5)]);
+    const session = advanceSessionTo(createTestSession(), 200_000, [createSample('pulseCheck', 5)]);
 
     expect(getOpenTypes(session)).toEqual([]);
   });
@@ -77,17 +77,21 @@ describe('sustainedMax', () => {
       ...createStream(5, 101_000, 200_000),
     ];
 
-    expect(getOpenTypes(advanceTo(createTestSession(), 200_000, samples))).toEqual([]);
+    expect(getOpenTypes(advanceSessionTo(createTestSession(), 200_000, samples))).toEqual([]);
   });
 
   test('unknown time resets its timer', () => {
     const samples = [...createStream(5, 0, 60_000), ...createStream(5, 100_000, 200_000)];
 
-    expect(getOpenTypes(advanceTo(createTestSession(), 200_000, samples))).toEqual([]);
+    expect(getOpenTypes(advanceSessionTo(createTestSession(), 200_000, samples))).toEqual([]);
   });
 
-  test('stays open after the student slows down', () => {
-    const session = advanceTo(createAlertedSession(), 130_000, createStream(2, 121_000, 130_000));
+  test('stays open after the student leaves zone 5', () => {
+    const session = advanceSessionTo(
+      createAlertedSession(),
+      130_000,
+      createStream(2, 121_000, 130_000),
+    );
 
     expect(getOpenTypes(session)).toEqual(['sustainedMax']);
   });
@@ -95,7 +99,7 @@ describe('sustainedMax', () => {
   test('is not raised again in an acknowledged episode', () => {
     const acknowledged = acknowledgeAll(createAlertedSession());
 
-    const session = advanceTo(acknowledged, 400_000, createStream(5, 121_000, 400_000));
+    const session = advanceSessionTo(acknowledged, 400_000, createStream(5, 121_000, 400_000));
 
     expect(getOpenTypes(session)).toEqual([]);
   });
@@ -104,11 +108,13 @@ describe('sustainedMax', () => {
     const acknowledged = acknowledgeAll(createAlertedSession());
     const samples = [createSample('strap', 4, 121_000), ...createStream(5, 122_000, 242_000)];
 
-    expect(getOpenTypes(advanceTo(acknowledged, 242_000, samples))).toEqual(['sustainedMax']);
+    expect(getOpenTypes(advanceSessionTo(acknowledged, 242_000, samples))).toEqual([
+      'sustainedMax',
+    ]);
   });
 
   test('is not raised while it is switched off', () => {
-    const session = advanceTo(createTestSession(), 120_000, createStream(5, 0, 120_000), {
+    const session = advanceSessionTo(createTestSession(), 120_000, createStream(5, 0, 120_000), {
       alertsEnabled: { ...alertsEnabled, sustainedMax: false },
     });
 
@@ -118,14 +124,14 @@ describe('sustainedMax', () => {
   test('closes when the student is marked absent', () => {
     const absent = setAttendance(createAlertedSession(), STUDENT_ID, true);
 
-    expect(getOpenTypes(advanceTo(absent, 200_000))).toEqual([]);
+    expect(getOpenTypes(advanceSessionTo(absent, 200_000))).toEqual([]);
   });
 });
 
 describe('lowEffort', () => {
   function getTypesInZone1(minutesByName: Record<string, number>, elapsedMs: number) {
     const session = createTestSession(createSegments(minutesByName));
-    return getOpenTypes(advanceTo(session, elapsedMs, createStream(1, 0, elapsedMs)));
+    return getOpenTypes(advanceSessionTo(session, elapsedMs, createStream(1, 0, elapsedMs)));
   }
 
   test('is not raised after 179 s in zone 1', () => {

@@ -27,7 +27,7 @@ export function createTestSession(segments: Segment[] = []) {
   return createLiveSession(session, {});
 }
 
-export function advanceTo(
+export function advanceSessionTo(
   session: LiveSession,
   elapsedMs: number,
   samples: Sample[] = [],

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { downsampleReadings } from '../../../src/domain/session/downsample';
-import { endSession } from '../../../src/domain/session/endSession';
+import { createEndedRecording } from '../../../src/domain/session/endSession';
 import { createLiveSession, type LiveSession } from '../../../src/domain/session/liveSession';
 import { computeProgress, getMsInZone } from '../../../src/domain/session/progress';
 import type { Sample, SampleSource } from '../../../src/domain/session/sample';
@@ -9,7 +9,7 @@ import type { Zone } from '../../../src/domain/zones';
 import { decodeSamples, encodeSamples } from '../../../src/services/storage/sampleCodec';
 import { getSum } from '../../../src/utils/math';
 import { createSegments } from '../../support/seed';
-import { advanceTo, createTestSession, STUDENT_ID } from './createTestSession';
+import { advanceSessionTo, createTestSession, STUDENT_ID } from './createTestSession';
 
 fc.configureGlobal({ seed: 20270108, numRuns: 500 });
 
@@ -43,7 +43,7 @@ const createPlannedSession = () =>
 /** Advances to `endMs` with the samples from the session's time up to, but not at, `endMs`. */
 function runUntil(session: LiveSession, endMs: number, samples: Sample[]) {
   const newSamples = samples.filter(({ t }) => t >= session.elapsedMs && t < endMs);
-  return advanceTo(session, endMs, newSamples);
+  return advanceSessionTo(session, endMs, newSamples);
 }
 
 test('credited time never exceeds elapsed time', () => {
@@ -59,7 +59,7 @@ test("rounded results never exceed the lesson's rounded length", () => {
     fc.property(lessonArbitrary, ({ samples, endMs }) => {
       const recording = { session: createTestSession(), samples: { [STUDENT_ID]: samples } };
 
-      const [result] = endSession(recording, endMs).session.results;
+      const [result] = createEndedRecording(recording, endMs).session.results;
 
       expect(getSum(result!.secondsInZone)).toBeLessThanOrEqual(Math.round(endMs / 1000));
     }),

@@ -1,4 +1,4 @@
-import { endSession, findEarlierEnd } from '../../../src/domain/session/endSession';
+import { createEndedRecording, findEarlierEnd } from '../../../src/domain/session/endSession';
 import { addParticipants } from '../../../src/domain/session/liveSession';
 import {
   getSegmentRemainingSeconds,
@@ -9,7 +9,7 @@ import { advanceClock, canResume } from '../../../src/domain/session/sessionCloc
 import { HOUR_MS, MINUTE_MS } from '../../../src/utils/time';
 import { createSegments } from '../../support/seed';
 import {
-  advanceTo,
+  advanceSessionTo,
   createSample,
   createTestSession,
   STARTED_AT,
@@ -23,25 +23,27 @@ const createPlannedSession = () =>
 
 describe('segments', () => {
   test('expired segments chain from the previous deadline', () => {
-    const session = advanceTo(createPlannedSession(), 200_000);
+    const session = advanceSessionTo(createPlannedSession(), 200_000);
 
     expect(session.segmentStartsMs).toEqual([0, 60_000, 180_000]);
   });
 
   test('extra time has no countdown', () => {
-    expect(getSegmentRemainingSeconds(advanceTo(createPlannedSession(), 360_000))).toBeNull();
+    expect(
+      getSegmentRemainingSeconds(advanceSessionTo(createPlannedSession(), 360_000)),
+    ).toBeNull();
   });
 
   test('skipping a segment that has just expired has no effect', () => {
-    const session = advanceTo(createPlannedSession(), 60_500);
+    const session = advanceSessionTo(createPlannedSession(), 60_500);
 
     expect(skipSegment(session, 0).segmentStartsMs).toEqual([0, 60_000]);
   });
 
   test("undoing a skip after the segment's deadline starts the next one at that deadline", () => {
-    const skipped = skipSegment(advanceTo(createPlannedSession(), 58_000), 0);
+    const skipped = skipSegment(advanceSessionTo(createPlannedSession(), 58_000), 0);
 
-    expect(undoSkip(advanceTo(skipped, 62_000), 0).segmentStartsMs).toEqual([0, 60_000]);
+    expect(undoSkip(advanceSessionTo(skipped, 62_000), 0).segmentStartsMs).toEqual([0, 60_000]);
   });
 });
 
@@ -63,26 +65,30 @@ describe('the session clock', () => {
 
 describe('an earlier end', () => {
   test('is not offered 10 minutes after the plan ran out', () => {
-    expect(findEarlierEnd(advanceTo(createPlannedSession(), 16 * MINUTE_MS))).toBeNull();
+    expect(findEarlierEnd(advanceSessionTo(createPlannedSession(), 16 * MINUTE_MS))).toBeNull();
   });
 
   test('is the planned time after more than 10 minutes', () => {
-    const session = advanceTo(createPlannedSession(), 16 * MINUTE_MS + 1);
+    const session = advanceSessionTo(createPlannedSession(), 16 * MINUTE_MS + 1);
 
     expect(findEarlierEnd(session)).toEqual({ reason: 'planned', endMs: 360_000 });
   });
 
   test('is the expiry of the last sample in a lesson without a plan', () => {
-    const session = advanceTo(createTestSession(), HOUR_MS, [createSample('observed', 3, 60_000)]);
+    const session = advanceSessionTo(createTestSession(), HOUR_MS, [
+      createSample('observed', 3, 60_000),
+    ]);
 
     expect(findEarlierEnd(session)).toEqual({ reason: 'lastMeasurement', endMs: 360_000 });
   });
 
   test('omits a student who joined later', () => {
     const lateParticipant = { studentId: 'student-2', maxHr: 200, isAbsent: false, alerts: [] };
-    const session = addParticipants(advanceTo(createTestSession(), HOUR_MS), [lateParticipant]);
+    const session = addParticipants(advanceSessionTo(createTestSession(), HOUR_MS), [
+      lateParticipant,
+    ]);
 
-    const { results } = endSession({ session, samples: {} }, 60_000).session;
+    const { results } = createEndedRecording({ session, samples: {} }, 60_000).session;
 
     expect(results.map(({ studentId }) => studentId)).toEqual([STUDENT_ID]);
   });
@@ -91,7 +97,7 @@ describe('an earlier end', () => {
     const samples = [createSample('observed', 3), createSample('pulseCheck', 5, 90_000)];
     const recording = { session: createTestSession(), samples: { [STUDENT_ID]: samples } };
 
-    expect(endSession(recording, 60_000).session.results).toEqual([
+    expect(createEndedRecording(recording, 60_000).session.results).toEqual([
       { studentId: STUDENT_ID, secondsInZone: [0, 0, 60, 0, 0], sources: ['observed'] },
     ]);
   });

@@ -38,7 +38,7 @@ describe('credited time', () => {
     expect(getSecondsInZone([createSample(source, 3)], 400_000)).toEqual([0, 0, 300, 0, 0]);
   });
 
-  test('a strap reading ends an observation for good', () => {
+  test('a strap reading ends an observation permanently', () => {
     const samples = [createSample('observed', 2), createSample('strap', 4, 10_000)];
 
     expect(getSecondsInZone(samples, 200_000)).toEqual([0, 10, 0, 30, 0]);

@@ -1,6 +1,7 @@
 import { UUIDS } from '../../../src/services/heartRate/BleClient';
 import { createStrap, createStraps, POLAR_BROADCAST } from '../../fakes/bluetooth/fakeStrap';
-import { advanceSeconds, getStrapIds, runLesson } from './radioHarness';
+import { advanceTimersBySeconds } from '../../support/timers';
+import { getStrapIds, runLesson } from './radioHarness';
 
 test('reads broadcasting straps without a connection', async () => {
   const straps = createStraps('polar', 10, POLAR_BROADCAST);
@@ -14,7 +15,7 @@ test('emits one reading for each new frame counter', async () => {
   const { getEvents, clearEvents } = await runLesson([createStrap('a', POLAR_BROADCAST)], 5);
 
   clearEvents();
-  await advanceSeconds(10);
+  await advanceTimersBySeconds(10);
 
   expect(getEvents('reading')).toEqual(Array(10).fill({ type: 'reading', strapId: 'a', bpm: 150 }));
 });
@@ -50,7 +51,7 @@ test('connects to a Polar strap whose broadcast stops', async () => {
   const { manager } = await runLesson([strap], 10);
 
   strap.isBroadcasting = false;
-  await advanceSeconds(12);
+  await advanceTimersBySeconds(12);
 
   expect(manager.getConnectedIds()).toEqual(['a']);
 });

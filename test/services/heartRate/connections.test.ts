@@ -1,12 +1,13 @@
 import { createStrap, createStraps } from '../../fakes/bluetooth/fakeStrap';
 import { FakeBleError } from '../../fakes/bluetooth/radioModel';
-import { advanceSeconds, getStrapIds, runLesson } from './radioHarness';
+import { advanceTimersBySeconds } from '../../support/timers';
+import { getStrapIds, runLesson } from './radioHarness';
 
 test('emits a reading for each notification', async () => {
   const { getEvents, clearEvents } = await runLesson([createStrap('a', { bpm: 132 })], 5);
 
   clearEvents();
-  await advanceSeconds(3);
+  await advanceTimersBySeconds(3);
 
   expect(getEvents('reading')).toEqual(Array(3).fill({ type: 'reading', strapId: 'a', bpm: 132 }));
 });
@@ -15,7 +16,7 @@ test('subscribes to characteristic 0x2A37 of service 0x180D', async () => {
   const { manager } = await runLesson([createStrap('a')], 0);
   const monitorSpy = jest.spyOn(manager, 'monitorCharacteristicForDevice');
 
-  await advanceSeconds(5);
+  await advanceTimersBySeconds(5);
 
   expect(monitorSpy).toHaveBeenCalledWith(
     'a',
@@ -38,7 +39,7 @@ test('reconnects 5 s after a connection drops', async () => {
   const { manager } = await runLesson([createStrap('a')], 10);
 
   manager.dropLink('a');
-  await advanceSeconds(10);
+  await advanceTimersBySeconds(10);
 
   expect(manager.attempts.slice(1)).toEqual([{ strapId: 'a', startedAt: 15_000 }]);
 });
@@ -49,7 +50,7 @@ test('retries an attempt immediately after an error', async () => {
     .spyOn(manager, 'connectToDevice')
     .mockRejectedValueOnce(new FakeBleError('DeviceDisconnected'));
 
-  await advanceSeconds(3);
+  await advanceTimersBySeconds(3);
 
   expect(manager.getConnectedIds()).toEqual(['a']);
 });
@@ -71,7 +72,7 @@ test('replaces a connection that stops notifying', async () => {
   const { manager } = await runLesson([strap], 5);
 
   strap.isNotifying = false;
-  await advanceSeconds(22);
+  await advanceTimersBySeconds(22);
 
   expect(manager.attempts).toHaveLength(2);
 });
@@ -96,7 +97,7 @@ test('updates the RSSI of a connected strap', async () => {
   const { getEvents } = await runLesson([strap], 5);
 
   strap.rssi = -85;
-  await advanceSeconds(7);
+  await advanceTimersBySeconds(7);
 
   expect(getEvents('detection').pop()?.rssi).toBe(-85);
 });
@@ -123,11 +124,11 @@ describe('battery', () => {
     const strap = createStrap('a', { batteryPercent: 5 });
     const { getEvents } = await runLesson([strap], 5);
     strap.isInRange = false;
-    await advanceSeconds(15);
+    await advanceTimersBySeconds(15);
 
     strap.batteryPercent = 100;
     strap.isInRange = true;
-    await advanceSeconds(5);
+    await advanceTimersBySeconds(5);
 
     expect(getEvents('battery').map(({ isLow }) => isLow)).toEqual([true, false]);
   });

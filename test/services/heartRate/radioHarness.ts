@@ -2,6 +2,7 @@ import { BleHeartRateSource } from '../../../src/services/heartRate/BleHeartRate
 import type { HeartRateEvent } from '../../../src/services/heartRate/HeartRateSource';
 import { FakeBleManager, type FakeBleManagerOptions } from '../../fakes/bluetooth/FakeBleManager';
 import type { FakeStrap } from '../../fakes/bluetooth/fakeStrap';
+import { advanceTimersBySeconds } from '../../support/timers';
 
 type EventOfType<Type> = Extract<HeartRateEvent, { type: Type }>;
 
@@ -36,7 +37,7 @@ export function createRadio(straps: FakeStrap[], options: FakeBleManagerOptions 
   /** Advances the clock, and returns the sorted ids of the straps that are read meanwhile. */
   async function collectReadIds(seconds: number): Promise<string[]> {
     clearEvents();
-    await advanceSeconds(seconds);
+    await advanceTimersBySeconds(seconds);
     return [...new Set(getEvents('reading').map(({ strapId }) => strapId))].sort();
   }
 
@@ -55,12 +56,8 @@ export async function runLesson(
 ) {
   const radio = createRadio(straps, options);
   radio.setLesson(getStrapIds(straps));
-  await advanceSeconds(seconds);
+  await advanceTimersBySeconds(seconds);
   return radio;
-}
-
-export function advanceSeconds(seconds: number): Promise<void> {
-  return jest.advanceTimersByTimeAsync(seconds * 1_000);
 }
 
 export function getStrapIds(straps: FakeStrap[]): string[] {

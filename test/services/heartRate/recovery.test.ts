@@ -1,5 +1,6 @@
 import { createStrap, createStraps, POLAR_BROADCAST } from '../../fakes/bluetooth/fakeStrap';
-import { advanceSeconds, createRadio, getStrapIds, runLesson } from './radioHarness';
+import { advanceTimersBySeconds } from '../../support/timers';
+import { createRadio, getStrapIds, runLesson } from './radioHarness';
 
 describe.each([
   { adapterState: 'PoweredOff', expectedState: 'off' },
@@ -8,9 +9,9 @@ describe.each([
   async function runInterruptedLesson(strapCount: number) {
     const radio = await runLesson(createStraps('strap', strapCount), 10);
     radio.manager.setAdapterState(adapterState);
-    await advanceSeconds(5);
+    await advanceTimersBySeconds(5);
     radio.manager.setAdapterState('PoweredOn');
-    await advanceSeconds(10);
+    await advanceTimersBySeconds(10);
     return radio;
   }
 
@@ -45,9 +46,9 @@ describe.each([
     const radio = createRadio([createStrap('a')]);
     radio.manager.scanErrorName = errorName;
     radio.setLesson(['a']);
-    await advanceSeconds(25);
+    await advanceTimersBySeconds(25);
     radio.manager.scanErrorName = null;
-    await advanceSeconds(10);
+    await advanceTimersBySeconds(10);
     return radio;
   }
 
@@ -102,7 +103,7 @@ describe('in the background, without timers', () => {
     const { manager, collectReadIds } = await runLesson(straps, 5);
 
     manager.appState.setState('background');
-    await advanceSeconds(20);
+    await advanceTimersBySeconds(20);
 
     expect(await collectReadIds(15)).toEqual(getStrapIds(straps));
   });
@@ -119,10 +120,10 @@ describe('in the background, without timers', () => {
   test('discovery releases the radio', async () => {
     const { manager, source } = createRadio([createStrap('a')]);
     source.setTarget({ mode: 'discovery' });
-    await advanceSeconds(5);
+    await advanceTimersBySeconds(5);
 
     manager.appState.setState('background');
-    await advanceSeconds(1);
+    await advanceTimersBySeconds(1);
 
     expect(manager.getRunningScans()).toEqual([]);
     expect(manager.getConnectedIds()).toEqual([]);
@@ -142,7 +143,7 @@ describe('a second lesson', () => {
   test('receives the adapter state again', async () => {
     const { manager, setLesson, clearEvents, getEvents } = await runLesson([createStrap('a')], 5);
     manager.setAdapterState('PoweredOff');
-    await advanceSeconds(1);
+    await advanceTimersBySeconds(1);
     clearEvents();
 
     setLesson(['a'], 'session-2');
@@ -154,10 +155,10 @@ describe('a second lesson', () => {
     const straps = createStraps('strap', 24);
     const { source, setLesson, getEvents } = await runLesson(straps, 60);
     source.setTarget({ mode: 'idle' });
-    await advanceSeconds(900);
+    await advanceTimersBySeconds(900);
 
     setLesson(getStrapIds(straps), 'session-2');
-    await advanceSeconds(60);
+    await advanceTimersBySeconds(60);
 
     const intervalsSeconds = getEvents('rotation').map(event => event.intervalSeconds ?? 0);
     expect(Math.max(...intervalsSeconds)).toBeLessThan(30);

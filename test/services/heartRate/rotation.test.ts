@@ -1,5 +1,6 @@
 import { createStrap, createStraps } from '../../fakes/bluetooth/fakeStrap';
-import { advanceSeconds, getStrapIds, runLesson } from './radioHarness';
+import { advanceTimersBySeconds } from '../../support/timers';
+import { getStrapIds, runLesson } from './radioHarness';
 
 test('reads every strap when the straps exceed the limit', async () => {
   const straps = createStraps('strap', 12);
@@ -27,7 +28,7 @@ test('reports the end of rotation when the straps fit again', async () => {
   const { getEvents, setLesson } = await runLesson(createStraps('strap', 8), 10);
 
   setLesson(['strap-0']);
-  await advanceSeconds(11);
+  await advanceTimersBySeconds(11);
 
   expect(getEvents('rotation').pop()).toEqual({ type: 'rotation', intervalSeconds: null });
 });
@@ -77,7 +78,7 @@ describe('connection limit', () => {
 
     manager.connectionLimit = 6;
     setLesson(getStrapIds(straps), sessionId);
-    await advanceSeconds(20);
+    await advanceTimersBySeconds(20);
 
     expect(getEvents('rotation').pop()?.intervalSeconds !== null).toBe(expectedRotation);
   });
@@ -88,9 +89,9 @@ describe('connection limit', () => {
 
     for (let index = 0; index < 4; index++) {
       strap.isInRange = true;
-      await advanceSeconds(1);
+      await advanceTimersBySeconds(1);
       strap.isInRange = false;
-      await advanceSeconds(10);
+      await advanceTimersBySeconds(10);
     }
 
     expect(getEvents('rotation')).toEqual([]);

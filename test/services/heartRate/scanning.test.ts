@@ -1,5 +1,6 @@
 import { createStrap } from '../../fakes/bluetooth/fakeStrap';
-import { advanceSeconds, createRadio, runLesson } from './radioHarness';
+import { advanceTimersBySeconds } from '../../support/timers';
+import { createRadio, runLesson } from './radioHarness';
 
 test('scans unfiltered, with duplicates and low latency', async () => {
   const { manager } = await runLesson([], 1);
@@ -13,7 +14,7 @@ test('reports the name and RSSI of a strap that is not in the lesson', async () 
   const { getEvents, setLesson } = createRadio([createStrap('a', { name: 'TICKR 1', rssi: -71 })]);
 
   setLesson([]);
-  await advanceSeconds(1);
+  await advanceTimersBySeconds(1);
 
   expect(getEvents('detection')).toEqual([
     { type: 'detection', strapId: 'a', name: 'TICKR 1', rssi: -71 },
@@ -25,7 +26,7 @@ test('keeps the name when later packets omit it', async () => {
   const { getEvents } = await runLesson([strap], 2);
 
   strap.name = null;
-  await advanceSeconds(5);
+  await advanceTimersBySeconds(5);
 
   expect(getEvents('detection').pop()?.name).toBe('TICKR 1');
 });
@@ -52,9 +53,9 @@ test('defers a fifth scan start until 30 s after the first', async () => {
   for (let index = 0; index < 10; index++) {
     source.setTarget({ mode: 'idle' });
     source.setTarget({ mode: 'discovery' });
-    await advanceSeconds(1);
+    await advanceTimersBySeconds(1);
   }
-  await advanceSeconds(30);
+  await advanceTimersBySeconds(30);
 
   expect(manager.scans.map(scan => scan.startedAt)).toEqual([0, 1_000, 2_000, 3_000, 30_000]);
 });
@@ -64,7 +65,7 @@ test('retries a failed scan every 10 s', async () => {
   manager.scanErrorName = 'ScanStartFailed';
 
   setLesson([]);
-  await advanceSeconds(25);
+  await advanceTimersBySeconds(25);
 
   expect(manager.scans.map(scan => scan.startedAt)).toEqual([0, 10_000, 20_000]);
 });

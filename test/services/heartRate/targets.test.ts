@@ -1,6 +1,7 @@
 import { createStrap, createStraps } from '../../fakes/bluetooth/fakeStrap';
 import { FakeBleError } from '../../fakes/bluetooth/radioModel';
-import { advanceSeconds, createRadio, runLesson } from './radioHarness';
+import { advanceTimersBySeconds } from '../../support/timers';
+import { createRadio, runLesson } from './radioHarness';
 
 test('discovery reads every strap in range', async () => {
   const { source, collectReadIds } = createRadio([createStrap('a'), createStrap('b')]);
@@ -14,7 +15,7 @@ test('a lesson connects only to its own straps', async () => {
   const { manager, setLesson } = createRadio([createStrap('a'), createStrap('b')]);
 
   setLesson(['b']);
-  await advanceSeconds(10);
+  await advanceTimersBySeconds(10);
 
   expect(manager.attempts).toMatchObject([{ strapId: 'b' }]);
 });
@@ -23,7 +24,7 @@ test('a strap that leaves the lesson is disconnected', async () => {
   const { manager, setLesson } = await runLesson([createStrap('a'), createStrap('b')], 10);
 
   setLesson(['b']);
-  await advanceSeconds(1);
+  await advanceTimersBySeconds(1);
 
   expect(manager.getConnectedIds()).toEqual(['b']);
 });
@@ -32,7 +33,7 @@ test('an equal target restarts neither the scan nor a connection', async () => {
   const { manager, setLesson } = await runLesson([createStrap('a')], 10);
 
   setLesson(['a']);
-  await advanceSeconds(10);
+  await advanceTimersBySeconds(10);
 
   expect(manager.scans).toHaveLength(1);
   expect(manager.attempts).toHaveLength(1);
@@ -50,7 +51,7 @@ test('idle closes every connection', async () => {
   const { manager, source } = await runLesson(createStraps('strap', 10), 10);
 
   source.setTarget({ mode: 'idle' });
-  await advanceSeconds(1);
+  await advanceTimersBySeconds(1);
 
   expect(manager.getConnectedIds()).toEqual([]);
 });
@@ -60,7 +61,7 @@ test('idle cancels a pending attempt', async () => {
   expect(manager.getPendingIds()).toEqual(['a']);
 
   source.setTarget({ mode: 'idle' });
-  await advanceSeconds(0.1);
+  await advanceTimersBySeconds(0.1);
 
   expect(manager.getPendingIds()).toEqual([]);
 });
@@ -71,10 +72,10 @@ test('an attempt that fails after the source becomes idle is not retried', async
     await new Promise(resolve => setTimeout(resolve, 3_000));
     throw new FakeBleError('DeviceDisconnected');
   });
-  await advanceSeconds(2);
+  await advanceTimersBySeconds(2);
 
   source.setTarget({ mode: 'idle' });
-  await advanceSeconds(5);
+  await advanceTimersBySeconds(5);
 
   expect(connectSpy).toHaveBeenCalledTimes(1);
 });
@@ -93,7 +94,7 @@ test('a removed listener receives no event', async () => {
   const removeListener = source.addListener(listener);
 
   removeListener();
-  await advanceSeconds(5);
+  await advanceTimersBySeconds(5);
 
   expect(listener).not.toHaveBeenCalled();
 });
