@@ -33,14 +33,14 @@ describe('the roster', () => {
   });
 
   test('only the students whose initials still collide are marked', async () => {
-    const names = ['Ana Ruiz', 'Alex Reed', 'Amy Reyes'];
+    const names = ['Ana Ruiz', 'Alex Reed', 'Amy Reyes', 'Amir Reza'];
     await renderClassDetail({ students: names.map(displayName => ({ displayName })) });
 
     const markedRows = screen.getAllByRole('button', { name: /Shared initials/ });
 
     expect(markedRows).toHaveLength(2);
-    expect(markedRows[0]).toHaveAccessibleName(/^Alex Reed, ARe,/);
-    expect(markedRows[1]).toHaveAccessibleName(/^Amy Reyes, ARe,/);
+    expect(markedRows[0]).toHaveAccessibleName(/^Amir Reza, AR,/);
+    expect(markedRows[1]).toHaveAccessibleName(/^Ana Ruiz, AR,/);
   });
 
   test('an empty roster says so', async () => {

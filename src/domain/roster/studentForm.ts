@@ -5,8 +5,14 @@ import { getUniqueName } from './displayName';
 import { deriveInitials } from './initials';
 import { studentSchema, type Student } from './student';
 
+/** Matches "Mia Chen, 12", which is the format of a pasted list. */
+const TRAILING_AGE = /, ?\d{1,2}$/;
+
 export const studentFormSchema = z.object({
-  displayName: createTextInputSchema(studentSchema.shape.displayName),
+  displayName: createTextInputSchema(studentSchema.shape.displayName).refine(
+    name => !TRAILING_AGE.test(name),
+    'Put the age in the Age field',
+  ),
   initials: z
     .string()
     .transform(text => normalizeText(text) || undefined)
