@@ -12,7 +12,12 @@ import { EntryPad } from '../components/PulseCheck/EntryPad';
 import { usePulseForm } from '../components/PulseCheck/usePulseForm';
 import { usePulseLayout } from '../components/PulseCheck/usePulseLayout';
 import { ScreenLayout } from '../components/ScreenLayout';
-import { createPulseSamples, isBlankRow, isRejectedRow } from '../domain/session/pulseCheck';
+import {
+  createPulseSamples,
+  isBlankRow,
+  isImplausiblyLow,
+  isRejectedRow,
+} from '../domain/session/pulseCheck';
 import { getSelectedRow } from '../domain/session/pulseForm';
 import { useLiveSession } from '../hooks/useLiveSession';
 import { useNoticeStore, useSessionStore } from '../hooks/useStores';
@@ -62,11 +67,15 @@ export function PulseCheckScreen(): JSX.Element {
     isDisabled: !hasEntries || isRejectedRow(selectedRow),
     onPress: handleSave,
   };
+  const progressText = `${samples.length} of ${form.rows.length} entered`;
+  const lowCount = samples.filter(
+    sample => sample.studentId !== selectedRow.studentId && isImplausiblyLow(sample),
+  ).length;
   const gapStyle = { gap: spacing };
   return (
     <ScreenLayout
       title="Pulse Check"
-      subtitle={`${samples.length} of ${form.rows.length} entered`}
+      subtitle={lowCount > 0 ? `${progressText} · ${lowCount} too low?` : progressText}
       actions={isCompact ? [saveAction] : []}
       onBack={navigation.goBack}
     >

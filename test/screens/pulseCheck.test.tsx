@@ -235,3 +235,12 @@ describe('leaving', () => {
     expect(await readStoredSamples(services)).toEqual([]);
   });
 });
+
+test('a count of 3 is marked as too low', async () => {
+  await renderPulseCheck();
+
+  await typeDigits('3');
+  await pressButton('Next student');
+
+  expect(screen.getByRole('radio', { name: 'Leo Park, 12 bpm · Too low?' })).toBeOnTheScreen();
+});

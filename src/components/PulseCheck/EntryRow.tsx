@@ -1,6 +1,11 @@
 import { memo, type Dispatch, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getPulseResult, isRejectedRow, type PulseRow } from '../../domain/session/pulseCheck';
+import {
+  getPulseResult,
+  isImplausiblyLow,
+  isRejectedRow,
+  type PulseRow,
+} from '../../domain/session/pulseCheck';
 import type { PulseFormAction } from '../../domain/session/pulseForm';
 import type { Thresholds, ZoneValues } from '../../domain/zones';
 import { RADII, SPACING, useTheme } from '../../theme';
@@ -34,10 +39,23 @@ export const EntryRow = memo(function EntryRowView({
   const { colors } = useTheme();
   const result = getPulseResult(row, thresholds);
   const isRejected = isRejectedRow(row);
-  const detail = isRejected ? 'Check count' : result && formatPulseResult(result, zoneNames);
+  // The selected row's count can still gain a second digit.
+  const isLow = !isSelected && result !== null && isImplausiblyLow(result);
+  const hasWarning = isRejected || isLow;
+  const detail = describeEntry();
   const colorStyle = isSelected
     ? { backgroundColor: colors.accentSoft, borderColor: colors.primary }
     : { borderColor: colors.card };
+
+  function describeEntry(): string | null {
+    if (isRejected) {
+      return 'Check count';
+    }
+    if (result === null) {
+      return row.hasStrapReading ? 'On a strap' : null;
+    }
+    return isLow ? `${result.bpm} bpm · Too low?` : formatPulseResult(result, zoneNames);
+  }
 
   return (
     <AppPressable
@@ -54,8 +72,8 @@ export const EntryRow = memo(function EntryRowView({
         </AppText>
         {detail !== null && (
           <AppText
-            variant={isRejected ? 'captionStrong' : 'caption'}
-            color={isRejected ? 'danger' : 'textSecondary'}
+            variant={hasWarning ? 'captionStrong' : 'caption'}
+            color={hasWarning ? 'danger' : 'textSecondary'}
             numberOfLines={1}
           >
             {detail}

@@ -4,6 +4,7 @@ import type { SampleDraft } from './observation';
 export const PULSE_CHECK_SECONDS = 15;
 export const MAX_BEAT_COUNT = 60;
 const BPM_PER_BEAT = 60 / PULSE_CHECK_SECONDS;
+const MIN_PLAUSIBLE_BPM = 50;
 
 export type PulseEntry =
   | { kind: 'blank' }
@@ -16,6 +17,8 @@ export interface PulseRow {
   studentId: string;
   displayName: string;
   maxHr: number;
+  /** The next reading would replace the entry, so the row is selected last. */
+  hasStrapReading: boolean;
   entry: PulseEntry;
 }
 
@@ -27,6 +30,11 @@ export function isBlankRow({ entry }: PulseRow): boolean {
 
 export function isRejectedRow({ entry }: PulseRow): boolean {
   return entry.kind === 'count' && Number(entry.digits) > MAX_BEAT_COUNT;
+}
+
+/** Such a count is saved, but is probably a number of fingers or a typing error. */
+export function isImplausiblyLow({ bpm }: PulseResult): boolean {
+  return bpm !== undefined && bpm < MIN_PLAUSIBLE_BPM;
 }
 
 /** Null for a blank or rejected row. */

@@ -1,4 +1,3 @@
-import type { Student } from '../roster/student';
 import type { Zone } from '../zones';
 import { isBlankRow, isRejectedRow, type PulseEntry, type PulseRow } from './pulseCheck';
 
@@ -19,16 +18,10 @@ export type PulseFormAction =
   | { type: 'selectRow'; index: number }
   | { type: 'selectNextRow' };
 
-/** One blank row for each student of `roster` who is in `maxHrByStudentId`. */
-export function createPulseForm(
-  roster: Pick<Student, 'id' | 'displayName'>[],
-  maxHrByStudentId: Record<string, number>,
-): PulseForm {
-  const rows = roster.flatMap(({ id: studentId, displayName }) => {
-    const maxHr = maxHrByStudentId[studentId];
-    return maxHr === undefined ? [] : { studentId, displayName, maxHr, entry: BLANK_ENTRY };
-  });
-  return { rows, selectedIndex: 0, pendingDigits: '' };
+/** One blank row per student. */
+export function createPulseForm(students: Omit<PulseRow, 'entry'>[]): PulseForm {
+  const rows = students.map(student => ({ ...student, entry: BLANK_ENTRY }));
+  return { rows, selectedIndex: listPendingIndexes(rows)[0] ?? 0, pendingDigits: '' };
 }
 
 export function reducePulseForm(form: PulseForm, action: PulseFormAction): PulseForm {
@@ -70,15 +63,22 @@ function deleteDigit(form: PulseForm): PulseForm {
   return setDigits(form, entry.kind === 'count' ? entry.digits.slice(0, -1) : '');
 }
 
-/** Selects the next blank row, wrapping around. A rejected row or a full form keeps the selection. */
+/** Selects the next pending row, wrapping around. A rejected row or a full form keeps the selection. */
 function completeEntry(form: PulseForm): PulseForm {
   const { rows, selectedIndex } = form;
   if (isRejectedRow(getSelectedRow(form))) {
     return selectRow(form, selectedIndex);
   }
-  const blankIndexes = rows.flatMap((row, index) => (isBlankRow(row) ? index : []));
-  const nextIndex = blankIndexes.find(index => index > selectedIndex) ?? blankIndexes[0];
+  const pendingIndexes = listPendingIndexes(rows);
+  const nextIndex = pendingIndexes.find(index => index > selectedIndex) ?? pendingIndexes[0];
   return selectRow(form, nextIndex ?? selectedIndex);
+}
+
+/** The blank rows without a strap reading or, once those are entered, the other blank rows. */
+function listPendingIndexes(rows: PulseRow[]): number[] {
+  const blankIndexes = rows.flatMap((row, index) => (isBlankRow(row) ? index : []));
+  const unmeasuredIndexes = blankIndexes.filter(index => !rows[index]?.hasStrapReading);
+  return unmeasuredIndexes.length > 0 ? unmeasuredIndexes : blankIndexes;
 }
 
 function selectRow(form: PulseForm, selectedIndex: number): PulseForm {

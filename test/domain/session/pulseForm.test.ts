@@ -4,7 +4,6 @@ import {
   type PulseFormAction,
 } from '../../../src/domain/session/pulseForm';
 
-const ROSTER = ['Ana', 'Leo', 'Mia'].map(name => ({ id: name, displayName: name }));
 const DELETE: PulseFormAction = { type: 'deleteDigit' };
 const NEXT: PulseFormAction = { type: 'selectNextRow' };
 const SIGNAL: PulseFormAction = { type: 'signalZone', zone: 3 };
@@ -17,12 +16,30 @@ function selectRow(index: number): PulseFormAction {
   return { type: 'selectRow', index };
 }
 
+function createBlankForm(strappedName?: string) {
+  return createPulseForm(
+    ['Ana', 'Leo', 'Mia'].map(name => ({
+      studentId: name,
+      displayName: name,
+      maxHr: 200,
+      hasStrapReading: name === strappedName,
+    })),
+  );
+}
+
 function applyActions(...actions: (PulseFormAction | PulseFormAction[])[]) {
-  const blankForm = createPulseForm(ROSTER, { Ana: 200, Leo: 200, Mia: 200 });
-  return actions.flat().reduce(reducePulseForm, blankForm);
+  return actions.flat().reduce(reducePulseForm, createBlankForm());
 }
 
 describe('the selection', () => {
+  test('starts at the first student without a strap reading', () => {
+    expect(createBlankForm('Ana').selectedIndex).toBe(1);
+  });
+
+  test('skips a student with a strap reading', () => {
+    expect(reducePulseForm(createBlankForm('Leo'), SIGNAL).selectedIndex).toBe(2);
+  });
+
   test('stays after one digit', () => {
     expect(applyActions(typeDigits('7')).selectedIndex).toBe(0);
   });
