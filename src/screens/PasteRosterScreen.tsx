@@ -16,7 +16,9 @@ export function PasteRosterScreen({
 }: RootScreenProps<'PasteRoster'>): JSX.Element {
   const schoolClass = useSchoolClass(route.params.classId);
   const { isNarrow } = useBreakpoints();
-  const { text, editText, preview, importValidRows } = useRosterImport(schoolClass.id);
+  const { text, editText, preview, importValidRows, removeExistingRows } = useRosterImport(
+    schoolClass.id,
+  );
   const leaveScreen = useDiscardGuard(text.trim() !== '');
 
   function handleImport(): void {
@@ -34,7 +36,11 @@ export function PasteRosterScreen({
     >
       <View style={[styles.panes, !isNarrow && styles.sideBySide]}>
         <PasteField text={text} error={preview.error} onChangeText={editText} />
-        <PreviewCard preview={preview} onImport={handleImport} />
+        <PreviewCard
+          preview={preview}
+          onImport={handleImport}
+          onRemoveExisting={removeExistingRows}
+        />
       </View>
     </ScreenLayout>
   );

@@ -123,3 +123,11 @@ describe('importing', () => {
     expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('Ana Ruiz');
   });
 });
+
+test('students who are already in the class can be left out in one tap', async () => {
+  await renderPreview('ana ruiz\nMia Chen', [ANA]);
+
+  await pressButton('Leave out the 1 already in this class');
+
+  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('Mia Chen');
+});

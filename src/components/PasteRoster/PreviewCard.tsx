@@ -18,11 +18,16 @@ import type { ImportPreview } from './useRosterImport';
 interface PreviewCardProps {
   preview: ImportPreview;
   onImport(): void;
+  onRemoveExisting(): void;
 }
 
 /** Lists the flagged rows first, so that none is out of view in a long list. */
-export function PreviewCard({ preview, onImport }: PreviewCardProps): JSX.Element {
-  const { validRows, flaggedRows, skippedLineCount } = preview;
+export function PreviewCard({
+  preview,
+  onImport,
+  onRemoveExisting,
+}: PreviewCardProps): JSX.Element {
+  const { validRows, flaggedRows, existingRows, skippedLineCount } = preview;
   const { isNarrow } = useBreakpoints();
   const hasValidRows = validRows.length > 0;
 
@@ -44,6 +49,14 @@ export function PreviewCard({ preview, onImport }: PreviewCardProps): JSX.Elemen
           <InlineNotice
             icon={Info}
             text={`Skipped ${formatCount(skippedLineCount, 'line')} above the header row`}
+          />
+        )}
+        {existingRows.length > 0 && (
+          <Button
+            label={`Leave out the ${existingRows.length} already in this class`}
+            variant="accent"
+            isCompact
+            onPress={onRemoveExisting}
           />
         )}
       </View>

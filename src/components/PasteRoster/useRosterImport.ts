@@ -11,10 +11,13 @@ import type { Student } from '../../domain/roster/student';
 import { useRoster } from '../../hooks/useRoster';
 import { useNoticeStore, useRosterStore } from '../../hooks/useStores';
 import { formatCount } from '../../utils/format';
+import { getComparisonKey } from '../../utils/text';
 
 export interface ImportPreview extends Omit<RosterPreview, 'rows'> {
   validRows: ValidRosterRow[];
   flaggedRows: FlaggedRosterRow[];
+  /** The valid rows whose pasted name is already in the class. */
+  existingRows: ValidRosterRow[];
 }
 
 interface RosterImport {
@@ -23,6 +26,7 @@ interface RosterImport {
   preview: ImportPreview;
   /** Adds the valid rows to the class, and leaves the flagged lines in `text`. */
   importValidRows(): void;
+  removeExistingRows(): void;
 }
 
 export function useRosterImport(classId: string): RosterImport {
@@ -50,15 +54,24 @@ export function useRosterImport(classId: string): RosterImport {
     }
   }
 
-  return { text, editText, preview, importValidRows };
+  function removeExistingRows(): void {
+    editText(removeImportedLines(text, preview.existingRows));
+  }
+
+  return { text, editText, preview, importValidRows, removeExistingRows };
 }
 
 function getImportPreview(text: string, roster: Student[]): ImportPreview {
   const existingNames = roster.map(student => student.displayName);
   const { rows, ...summary } = getRosterPreview(text, existingNames);
+  const existingKeys = new Set(existingNames.map(getComparisonKey));
+  const validRows = rows.filter(isValidRow);
   return {
     ...summary,
-    validRows: rows.filter(isValidRow),
+    validRows,
+    existingRows: validRows.filter(row =>
+      existingKeys.has(getComparisonKey(row.duplicateName ?? '')),
+    ),
     flaggedRows: rows.filter(row => 'error' in row),
   };
 }
