@@ -8,6 +8,7 @@ import { TermFilters, type TermFilter } from '../components/TermReport/TermFilte
 import { TermResults } from '../components/TermReport/TermResults';
 import { useTermExportActions } from '../components/TermReport/useTermExportActions';
 import { formatPeriod, getPresetPeriod } from '../domain/reports/period';
+import type { TermRowType } from '../domain/reports/termReport';
 import { useTermReport } from '../hooks/queries/useTermReport';
 import { useClassName } from '../hooks/useClassName';
 import { useFormatters } from '../hooks/useFormatters';
@@ -25,10 +26,11 @@ export function TermReportScreen({
     preset: DEFAULT_PRESET,
     period: getPresetPeriod(DEFAULT_PRESET, Date.now()),
   }));
+  const [rowType, setRowType] = useState<TermRowType>('student');
   const className = useClassName(filter.classId) ?? 'All classes';
   const query = useTermReport(filter.period, filter.classId);
   const report = query.isSuccess && query.data.lessons.length > 0 ? query.data : undefined;
-  const exportActions = useTermExportActions(report);
+  const exportActions = useTermExportActions(report, rowType);
 
   return (
     <ScreenLayout
@@ -47,7 +49,7 @@ export function TermReportScreen({
           message="Choose another period or class."
         />
       )}
-      {report && <TermResults report={report} />}
+      {report && <TermResults report={report} rowType={rowType} onSelectRowType={setRowType} />}
     </ScreenLayout>
   );
 }

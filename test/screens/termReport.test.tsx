@@ -150,6 +150,15 @@ describe('exporting', () => {
     expect(reportExporter.csvFiles[0]?.csv).toContain('7B,Ana Ruiz,3,0,');
   });
 
+  test('the CSV has the selected table', async () => {
+    const { reportExporter } = await renderTermReport();
+    await pressByRole('radio', 'By lesson');
+
+    await pressButton('Export CSV');
+
+    expect(reportExporter.csvFiles[0]?.csv).toContain('Class,Lesson,');
+  });
+
   test('the PDF needs Pro', async () => {
     const { reportExporter } = await renderTermReport();
 
@@ -171,7 +180,7 @@ describe('exporting', () => {
     await pressButton('Export PDF');
 
     expect(services.reportExporter.pdfFiles[0]?.baseName).toBe(
-      'Rallybeat 7B term report 2027-01-08 1005',
+      'Rallybeat 7B term report 2026-01-09 to 2027-01-08',
     );
     expect(press.mock.calls.length).toBeLessThanOrEqual(5);
   });

@@ -1,3 +1,4 @@
+import Crown from 'lucide-react-native/icons/crown';
 import FileText from 'lucide-react-native/icons/file-text';
 import Sheet from 'lucide-react-native/icons/sheet';
 import { getPageSize } from '../../domain/reports/htmlPage';
@@ -52,7 +53,7 @@ export function useExportActions({ buildCsv, buildPdf }: FileBuilders): ButtonPr
     {
       label: 'Export PDF',
       variant: 'secondary',
-      icon: FileText,
+      icon: isPro ? FileText : Crown,
       isBusy: pdfExport.isPending,
       isDisabled: csvExport.isPending,
       onPress: handleExportPdf,

@@ -13,6 +13,7 @@ interface CurvePlotProps {
   curve: StudentCurve;
   /** The session time at the right edge. */
   endMs: number;
+  hasBpmAxis: boolean;
 }
 
 export const Y_AXIS_WIDTH = 30;
@@ -22,7 +23,7 @@ const PLOT_MARGIN = 6;
 const BAND_OPACITY = 0.5;
 const LABEL_FONT = TEXT_VARIANTS.label;
 
-export function CurvePlot({ curve, endMs }: CurvePlotProps): JSX.Element {
+export function CurvePlot({ curve, endMs, hasBpmAxis }: CurvePlotProps): JSX.Element {
   const { colors } = useTheme();
   const { isShort } = useBreakpoints();
   const { width, onLayout } = useMeasuredSize();
@@ -57,7 +58,7 @@ export function CurvePlot({ curve, endMs }: CurvePlotProps): JSX.Element {
           />
         ))}
         {bands
-          .filter(band => band.height >= LABEL_FONT.fontSize)
+          .filter(band => hasBpmAxis && band.height >= LABEL_FONT.fontSize)
           .map(band => (
             <SvgText
               key={band.zone}

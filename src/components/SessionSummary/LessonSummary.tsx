@@ -4,10 +4,12 @@ import { createBaseName } from '../../domain/reports/fileName';
 import { formatLessonCsv } from '../../domain/reports/lessonCsv';
 import { renderLessonHtml } from '../../domain/reports/lessonHtml';
 import { createLessonReport } from '../../domain/reports/lessonReport';
-import { describeLesson, getLessonStats } from '../../domain/reports/lessonText';
+import { describeLesson, getLessonMethod, getLessonStats } from '../../domain/reports/lessonText';
+import { describeMethod } from '../../domain/reports/methodNote';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRoster, useSchoolClass } from '../../hooks/useRoster';
 import type { StoredRecording } from '../../services/storage/SessionRepository';
+import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import type { ButtonProps } from '../Button';
 import { useExportActions } from '../ExportActions/useExportActions';
@@ -61,7 +63,14 @@ export function LessonSummary({ title, recording, doneAction }: LessonSummaryPro
             <TimelineCard report={report} />
           </>
         }
-        footer={<DeleteLessonButton sessionRef={session} className={schoolClass.name} />}
+        footer={
+          <>
+            <AppText variant="caption" color="textSecondary">
+              {describeMethod(getLessonMethod(report))}
+            </AppText>
+            <DeleteLessonButton sessionRef={session} className={schoolClass.name} />
+          </>
+        }
       />
     </ScreenFrame>
   );

@@ -33,7 +33,7 @@ export function ResultColumns({
         {name && (
           <View style={styles.row}>
             <View style={styles.cell}>{name}</View>
-            <View style={[styles.sources, styles.narrowSources]}>{sources}</View>
+            <View style={styles.narrowSources}>{sources}</View>
             {chevron}
           </View>
         )}
@@ -50,7 +50,7 @@ export function ResultColumns({
       </View>
       {isWide && <View style={styles.barColumn}>{bar}</View>}
       {minutes.length > 0 ? minuteCells : <View style={styles.blankCells} />}
-      <View style={[styles.sources, styles.sourceColumn]}>{sources}</View>
+      <View style={styles.sourceColumn}>{sources}</View>
       <View style={styles.chevronColumn}>{chevron}</View>
     </View>
   );
@@ -68,8 +68,7 @@ const styles = StyleSheet.create({
   nameColumn: { flex: 2.8 },
   barColumn: { flex: 2.2 },
   blankCells: { flex: 6 },
-  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  narrowSources: { justifyContent: 'flex-end', maxWidth: '40%' },
-  sourceColumn: { marginLeft: SPACING.md, width: 108 },
+  narrowSources: { maxWidth: '40%' },
+  sourceColumn: { marginLeft: SPACING.md, width: 120 },
   chevronColumn: { width: 16 },
 });

@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   item: { borderTopWidth: 0, borderWidth: 1 },
   firstItem: { borderTopLeftRadius: RADII.lg, borderTopRightRadius: RADII.lg, borderTopWidth: 1 },
   lastItem: { borderBottomLeftRadius: RADII.lg, borderBottomRightRadius: RADII.lg },
-  footer: { alignItems: 'center', paddingVertical: SPACING.md },
+  footer: { alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
 });

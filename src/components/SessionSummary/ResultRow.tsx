@@ -8,7 +8,6 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme, type TextVariant } from '../../theme';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
-import { Badge } from '../Badge';
 import { ZoneBar } from '../ZoneBar';
 import { ResultColumns } from './ResultColumns';
 
@@ -76,9 +75,11 @@ export function ResultRow({
       }
       bar={times && <ZoneBar secondsInZone={times.secondsInZone} totalSeconds={availableSeconds} />}
       minutes={times ? renderTimes(times) : []}
-      sources={sourceLabels.map(sourceLabel => (
-        <Badge key={sourceLabel} label={sourceLabel} />
-      ))}
+      sources={
+        <AppText variant="caption" color="textSecondary" align={isNarrow ? 'right' : 'left'}>
+          {sourceLabels.join(', ')}
+        </AppText>
+      }
       chevron={onPress && <ChevronRight color={colors.textSecondary} size={16} />}
     />
   );

@@ -13,7 +13,7 @@ export function SegmentLabel({ name, totals }: SegmentLabelProps): JSX.Element {
   return (
     <View accessible>
       <AppText variant="caption">
-        {name} ·&nbsp;
+        {name}&nbsp;·&nbsp;
         <AppText variant="captionStrong">{formatPercent(getMvpaShare(totals))}</AppText>
       </AppText>
       <AppText variant="caption" color="textSecondary" size={11}>

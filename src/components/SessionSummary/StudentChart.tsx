@@ -23,13 +23,17 @@ const LEGEND_POINTS = [
 
 export function StudentChart({ report, row }: StudentChartProps): JSX.Element {
   const { samples, session, timeline, zoneNames } = report;
-  const curve = getStudentCurve(samples[row.studentId] ?? [], row.maxHr, session);
+  const studentSamples = samples[row.studentId] ?? [];
+  const curve = getStudentCurve(studentSamples, row.maxHr, session);
+  const hasBpm = studentSamples.some(sample => sample.bpm !== undefined);
 
   return (
     <View style={styles.chart}>
       <View style={styles.header}>
         <AppText variant="caption" color="textSecondary" style={styles.unit}>
-          Heart rate in bpm · max {row.maxHr}
+          {hasBpm
+            ? `Heart rate in bpm · max ${row.maxHr}`
+            : 'Zones only. No heart rate was measured.'}
         </AppText>
         {row.sources.map(source => (
           <View key={source} style={styles.source}>
@@ -41,7 +45,7 @@ export function StudentChart({ report, row }: StudentChartProps): JSX.Element {
         ))}
       </View>
       <View>
-        <CurvePlot curve={curve} endMs={timeline.endMs} />
+        <CurvePlot curve={curve} endMs={timeline.endMs} hasBpmAxis={hasBpm} />
         <TimeAxis timeline={timeline} style={styles.timeAxis} />
       </View>
       <ZoneLegend zoneNames={zoneNames} />

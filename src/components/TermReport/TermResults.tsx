@@ -1,9 +1,9 @@
-import { useState, type JSX } from 'react';
+import { type JSX } from 'react';
 import { StyleSheet } from 'react-native';
 import { createShareChart } from '../../domain/reports/lessonChart';
 import { describeMethod } from '../../domain/reports/methodNote';
 import type { SessionTotals } from '../../domain/reports/sessionTotals';
-import { type TermReport, type TermStudent } from '../../domain/reports/termReport';
+import type { TermReport, TermRowType, TermStudent } from '../../domain/reports/termReport';
 import {
   describeTermChart,
   getTermMethod,
@@ -25,23 +25,22 @@ import { TermStudentRow } from './TermStudentRow';
 
 interface TermResultsProps {
   report: TermReport;
+  rowType: TermRowType;
+  onSelectRowType(rowType: TermRowType): void;
 }
-
-type RowType = 'student' | 'lesson';
 
 type Row =
   | { type: 'class'; id: string; className: string; lessons: SessionTotals[] }
   | { type: 'student'; id: string; student: TermStudent }
   | { type: 'lesson'; id: string; className: string; lesson: SessionTotals };
 
-const ROW_TYPE_OPTIONS: { value: RowType; label: string }[] = [
+const ROW_TYPE_OPTIONS: { value: TermRowType; label: string }[] = [
   { value: 'student', label: 'By student' },
   { value: 'lesson', label: 'By lesson' },
 ];
 
-export function TermResults({ report }: TermResultsProps): JSX.Element {
+export function TermResults({ report, rowType, onSelectRowType }: TermResultsProps): JSX.Element {
   const formatters = useFormatters();
-  const [rowType, setRowType] = useState<RowType>('student');
 
   return (
     <CardList
@@ -61,7 +60,7 @@ export function TermResults({ report }: TermResultsProps): JSX.Element {
             accessibilityLabel="Results"
             options={ROW_TYPE_OPTIONS}
             selectedValue={rowType}
-            onSelect={setRowType}
+            onSelect={onSelectRowType}
           />
           <ZoneLegend zoneNames={getTermZoneNames(report)} showsUnmeasured />
         </>
@@ -78,7 +77,7 @@ export function TermResults({ report }: TermResultsProps): JSX.Element {
   );
 }
 
-function listRows({ classes }: TermReport, rowType: RowType): Row[] {
+function listRows({ classes }: TermReport, rowType: TermRowType): Row[] {
   return classes.flatMap(({ schoolClass: { id, name: className }, lessons, students }): Row[] => {
     const rows: Row[] =
       rowType === 'student'

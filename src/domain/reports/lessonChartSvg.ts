@@ -76,21 +76,15 @@ function renderSeries(chart: LessonChart, plot: Plot): string[] {
   });
 }
 
-function renderValueLabels({ points }: LessonChart, plot: Plot): string[] {
-  const { fontSize, slotWidth, colors } = plot;
-  if (slotWidth < VALUE_LABEL_WIDTH * fontSize) {
+/** No label is below the guideline, which would strike through it. */
+function renderValueLabels({ points, ticks }: LessonChart, plot: Plot): string[] {
+  if (plot.slotWidth < VALUE_LABEL_WIDTH * plot.fontSize) {
     return [];
   }
-  return points.flatMap(({ value, valueLabel }, index) => {
-    const x = plot.getX(index);
-    const y = plot.getY(value) - 7;
-    // The backdrop keeps the guideline from striking through the label.
-    const backdropPath = `M${x - 1.4 * fontSize} ${y + 2}v${-fontSize - 1}h${2.8 * fontSize}V${y + 2}z`;
-    return [
-      `<path d="${backdropPath}" fill="${colors.card}"/>`,
-      renderText(valueLabel, x, y, plot),
-    ];
-  });
+  const minValue = ticks.find(tick => tick.isGuideline)?.value ?? 0;
+  return points.map(({ value, valueLabel }, index) =>
+    renderText(valueLabel, plot.getX(index), plot.getY(Math.max(value, minValue)) - 7, plot),
+  );
 }
 
 function renderDateLabels({ points }: LessonChart, plot: Plot): string[] {

@@ -14,7 +14,13 @@ import {
 } from './htmlPage';
 import type { LessonReport, StudentRow } from './lessonReport';
 import { getLessonStyles, MAX_ROWS_PER_TABLE } from './lessonStyles';
-import { describeLesson, describeTimeline, getLessonStats, getSourceLabels } from './lessonText';
+import {
+  describeLesson,
+  describeTimeline,
+  getLessonMethod,
+  getLessonStats,
+  getSourceLabels,
+} from './lessonText';
 import {
   getWidthShare,
   getZoneShare,
@@ -38,10 +44,7 @@ export function renderLessonHtml(report: LessonReport, formatters: Formatters): 
       renderStudentSection(report, formatters),
     ].join('\n'),
     styles: getLessonStyles(rows.length),
-    method: {
-      zoneSchemes: [session],
-      sources: rows.flatMap(row => (row.isAbsent ? [] : row.sources)),
-    },
+    method: getLessonMethod(report),
   });
 }
 

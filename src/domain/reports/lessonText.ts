@@ -3,6 +3,7 @@ import type { Formatters } from '../../utils/formatters';
 import { MINUTE_MS, SECOND_MS } from '../../utils/time';
 import type { MeasurementSource } from '../session/sample';
 import type { LessonReport, StudentRow } from './lessonReport';
+import type { ReportMethod } from './methodNote';
 import {
   getCoverage,
   getMvpaShare,
@@ -78,10 +79,17 @@ export function getLessonStats(
       caption: 'of the lesson measured',
       note:
         verdict === 'insufficientData'
-          ? `${formatPercent(MIN_VERDICT_COVERAGE)} is needed`
+          ? `A result needs ${formatPercent(MIN_VERDICT_COVERAGE)}`
           : 'Enough data',
     },
   ];
+}
+
+export function getLessonMethod({ session, rows }: LessonReport): ReportMethod {
+  return {
+    zoneSchemes: [session],
+    sources: rows.flatMap(row => (row.isAbsent ? [] : row.sources)),
+  };
 }
 
 /** Says what one bar of the zone mix covers, and why the chart is partial if it is. */

@@ -35,6 +35,9 @@ const SHORT_LESSON_BIN_MS = 5 * SECOND_MS;
 const MAX_BIN_COUNT = 90;
 const MAX_UNMEASURED_END_MS = 30 * MINUTE_MS;
 
+/** A shorter segment was skipped, and has no result. */
+const MIN_SEGMENT_MS = 5 * SECOND_MS;
+
 /** The time that each of one student's samples earns, in a session that ends at `endMs`. */
 export function getCreditedRanges(samples: Sample[], endMs: number): (Sample & TimeRange)[] {
   return samples.map((sample, index) => ({
@@ -74,7 +77,7 @@ export function getLessonTimeline({ session, samples }: SessionRecording): Lesso
       segmentNumber: index + 1,
       name: range.segment?.name ?? 'Extra time',
     }))
-    .filter(segment => segment.endMs > segment.startMs);
+    .filter(segment => segment.endMs - segment.startMs >= MIN_SEGMENT_MS);
   return { endMs, binDurationMs, bins, segments };
 }
 

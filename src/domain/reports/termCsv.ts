@@ -1,12 +1,12 @@
 import { formatIsoDate, formatIsoTime, formatMinutes, formatPercent } from '../../utils/format';
 import { formatCsv, formatSourcesCell } from './csv';
 import { getVerdict, VERDICT_LABELS, type SessionTotals } from './sessionTotals';
-import { type TermReport, type TermStudent } from './termReport';
+import { type TermReport, type TermRowType, type TermStudent } from './termReport';
 import { getTermZoneNames } from './termText';
 import { getTermTotals, type TermTotals } from './termTotals';
 
-/** A table of students, an empty line, then a table of lessons whose figures use the same columns. */
-export function formatTermCsv(report: TermReport): string {
+/** One row per student, or one per lesson. The figures of both tables use the same columns. */
+export function formatTermCsv(report: TermReport, rowType: TermRowType): string {
   const figureHeaders = [
     ...getTermZoneNames(report).map(zoneName => `${zoneName} (min)`),
     'MVPA (min)',
@@ -14,12 +14,15 @@ export function formatTermCsv(report: TermReport): string {
     'MVPA share',
     'Measured',
   ];
+  if (rowType === 'student') {
+    return formatCsv([
+      ['Class', 'Student', 'Lessons attended', 'Lessons absent', ...figureHeaders, 'Sources'],
+      ...report.classes.flatMap(({ schoolClass, students }) =>
+        students.map(student => [schoolClass.name, ...getStudentCells(student)]),
+      ),
+    ]);
+  }
   return formatCsv([
-    ['Class', 'Student', 'Lessons attended', 'Lessons absent', ...figureHeaders, 'Sources'],
-    ...report.classes.flatMap(({ schoolClass, students }) =>
-      students.map(student => [schoolClass.name, ...getStudentCells(student)]),
-    ),
-    [],
     ['Class', 'Lesson', 'Students present', 'Length (min)', ...figureHeaders, 'Result'],
     ...report.classes.flatMap(({ schoolClass, lessons }) =>
       lessons.map(lesson => [schoolClass.name, ...getLessonCells(lesson)]),

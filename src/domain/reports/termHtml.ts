@@ -14,7 +14,7 @@ import { renderLessonChart } from './lessonChartSvg';
 import { formatPeriod } from './period';
 import { getVerdict, VERDICT_LABELS } from './sessionTotals';
 import { getBreakdown, type Breakdown, type BreakdownRow } from './termBreakdown';
-import { type TermReport } from './termReport';
+import type { TermReport } from './termReport';
 import {
   describeTermChart,
   formatReachedCount,

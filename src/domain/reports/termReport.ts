@@ -11,6 +11,8 @@ import { type SessionTotals } from './sessionTotals';
 import { listStudentLessons } from './studentLessons';
 import { getTermTotals, type TermTotals } from './termTotals';
 
+export type TermRowType = 'student' | 'lesson';
+
 export interface TermInput {
   period: Period;
   /** Oldest first. */

@@ -1,6 +1,7 @@
 import { getBreakdown } from '../../../src/domain/reports/termBreakdown';
 import { formatTermCsv } from '../../../src/domain/reports/termCsv';
 import { renderTermHtml } from '../../../src/domain/reports/termHtml';
+import type { TermRowType } from '../../../src/domain/reports/termReport';
 import { FORMATTERS } from '../../support/lessonReport';
 import { buildTermReport, createDailyLessons, type TermClassSeed } from '../../support/termReport';
 
@@ -8,15 +9,19 @@ const JANUARY_5 = { start: '2027-01-05T10:05' };
 const JANUARY_7 = { start: '2027-01-07T10:05' };
 
 describe('the CSV', () => {
-  function getLines(seed: TermClassSeed) {
-    return formatTermCsv(buildTermReport(seed)).trim().split('\r\n');
+  function getLines(seed: TermClassSeed, rowType: TermRowType = 'student') {
+    return formatTermCsv(buildTermReport(seed), rowType).trim().split('\r\n');
   }
 
-  test('has a table of students, then a table of lessons', () => {
+  test('by student has one row per student', () => {
     expect(getLines({ studentNames: ['Ana Ruiz'], lessons: [JANUARY_5] })).toEqual([
       'Class,Student,Lessons attended,Lessons absent,Rest (min),Easy (min),Steady (min),Push (min),Max (min),MVPA (min),Average MVPA (min),MVPA share,Measured,Sources',
       '7B,Ana Ruiz,1,0,10.0,0.0,30.0,0.0,0.0,30.0,30.0,75%,100%,strap',
-      '',
+    ]);
+  });
+
+  test('by lesson has one row per lesson', () => {
+    expect(getLines({ studentNames: ['Ana Ruiz'], lessons: [JANUARY_5] }, 'lesson')).toEqual([
       'Class,Lesson,Students present,Length (min),Rest (min),Easy (min),Steady (min),Push (min),Max (min),MVPA (min),Average MVPA (min),MVPA share,Measured,Result',
       '7B,2027-01-05 10:05,1,40.0,10.0,0.0,30.0,0.0,0.0,30.0,30.0,75%,100%,Reached 50%',
     ]);
