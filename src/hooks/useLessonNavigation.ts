@@ -22,7 +22,10 @@ export function useLessonNavigation(): LessonNavigation {
     if (selectActiveClassId(sessionStore.getState()) === classId) {
       openBoard(board);
     } else {
-      noticeStore.getState().showToast('End the running lesson before you start another');
+      noticeStore.getState().showToast('End the running lesson before you start another', {
+        label: 'Open it',
+        onPress: () => openBoard('teacher'),
+      });
     }
   }
 

@@ -12,11 +12,13 @@ import { canCreateClass } from '../domain/entitlement';
 import { useDialog } from '../hooks/useDialog';
 import { useFormatters } from '../hooks/useFormatters';
 import { useRosterStore, useStores } from '../hooks/useStores';
+import { useToday } from '../hooks/useToday';
 
 export function ClassesScreen(): JSX.Element {
   const navigation = useNavigation();
   const { openDialog } = useDialog();
   const { formatLongDate } = useFormatters();
+  const today = useToday();
   const { entitlementStore } = useStores();
   const classes = useRosterStore(state => state.classes);
   const addClass = useRosterStore(state => state.addClass);
@@ -42,7 +44,7 @@ export function ClassesScreen(): JSX.Element {
   return (
     <ScreenLayout
       title="Classes"
-      subtitle={`Rallybeat · ${formatLongDate(Date.now())}`}
+      subtitle={`Rallybeat · ${formatLongDate(today)}`}
       actions={hasClasses ? [{ label: 'New class', icon: Plus, onPress: handleNewClass }] : []}
       isScrollable
     >

@@ -22,6 +22,7 @@ export function WallBoardScreen(): JSX.Element {
   const { mvpaMinutes, goalMinutes, zoneNames, slices, tiles } = useWallBoardModel();
   const offersRenewal = useLiveSession(hasExpiringHold);
   useBackNavigationLock();
+  const defaultPurpose = slices.some(({ zone }) => zone !== null) ? 'controls' : 'rating';
   const isLandscape = width > height;
   const hasTiles = tiles.length > 0;
   // The tiles take most of the window's long side, and leave the zone mix a strip across it.
@@ -31,7 +32,7 @@ export function WallBoardScreen(): JSX.Element {
     <ScreenBackground>
       <StatusBar hidden />
       <LongPressArea
-        offersRenewal={offersRenewal}
+        purpose={offersRenewal ? 'renewal' : defaultPurpose}
         onLongPress={() => openDialog(<TeacherControlsDialog />)}
       >
         <View style={[styles.board, { marginHorizontal: screenMargin }]}>

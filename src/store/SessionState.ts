@@ -14,13 +14,15 @@ export interface SessionState {
   startSession(classId: string, board: Board): void;
   /** Ends the running session at session time `endMs`. If it rejects, the session continues. */
   endSession(endMs: number): Promise<void>;
+  /** Deletes the running session. If it rejects, the session continues. */
+  discardSession(): Promise<void>;
   /** Stops the running session without ending it. */
   suspendSession(): void;
 
   /** Of overlapping calls that resume, end or delete the interrupted session, the first wins. */
   resumeInterruptedSession(recording: StoredRecording): void;
-  /** Ends the interrupted session at its last saved time. */
-  endInterruptedSession(recording: StoredRecording): Promise<void>;
+  /** Ends the interrupted session at `endMs`, which defaults to its last saved time. */
+  endInterruptedSession(recording: StoredRecording, endMs?: number): Promise<void>;
   deleteInterruptedSession(): Promise<void>;
 
   /** Brings `session` up to the current time and saves it. */

@@ -8,7 +8,12 @@ import {
   getObservableStudentIds,
 } from '../domain/session/observation';
 import { skipSegment, undoSkip } from '../domain/session/segments';
-import { createParticipant, createSession, setAttendance } from '../domain/session/session';
+import {
+  createParticipant,
+  createSession,
+  setAttendance,
+  type SessionRef,
+} from '../domain/session/session';
 import type { KeepAwake } from '../services/keepAwake/KeepAwake';
 import type { SessionRepository, StoredRecording } from '../services/storage/SessionRepository';
 import { createId } from '../utils/createId';
@@ -74,6 +79,27 @@ export async function loadSessionStore(
       );
     }
 
+    function deleteSession(ref: SessionRef): Promise<void> {
+      return closeSession(() => repository.deleteSession(ref));
+    }
+
+    /** Restarts the runner if `closeRecording` rejects. */
+    async function closeRunningSession(
+      closeRecording: (recording: StoredRecording) => Promise<void>,
+    ): Promise<void> {
+      const recording = stopRunner();
+      if (!recording) {
+        await pendingClose;
+        return;
+      }
+      try {
+        await closeRecording(recording);
+      } catch (error) {
+        startRunner(recording);
+        throw error;
+      }
+    }
+
     function isInterrupted({ session }: StoredRecording): boolean {
       return get().interruptedRef?.id === session.id;
     }
@@ -122,19 +148,9 @@ export async function loadSessionStore(
         startRunner({ session, samples: {}, sampleKeyCount: 0, isIncomplete: false });
       },
 
-      async endSession(endMs) {
-        const recording = stopRunner();
-        if (!recording) {
-          await pendingClose;
-          return;
-        }
-        try {
-          await endRecording(recording, endMs);
-        } catch (error) {
-          startRunner(recording);
-          throw error;
-        }
-      },
+      endSession: endMs => closeRunningSession(recording => endRecording(recording, endMs)),
+
+      discardSession: () => closeRunningSession(({ session }) => deleteSession(session)),
 
       suspendSession: stopRunner,
 
@@ -144,16 +160,16 @@ export async function loadSessionStore(
         }
       },
 
-      async endInterruptedSession(recording) {
+      async endInterruptedSession(recording, endMs = recording.session.elapsedMs) {
         if (isInterrupted(recording)) {
-          await endRecording(recording, recording.session.elapsedMs);
+          await endRecording(recording, endMs);
         }
       },
 
       async deleteInterruptedSession() {
         const { interruptedRef } = get();
         if (interruptedRef) {
-          await closeSession(() => repository.deleteSession(interruptedRef));
+          await deleteSession(interruptedRef);
         }
       },
 

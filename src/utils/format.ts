@@ -1,3 +1,5 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from './time';
+
 /** "1 student", "3 students". `noun` must have a regular plural. */
 export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
@@ -9,6 +11,16 @@ export function formatTimer(totalSeconds: number): string {
   const minutes = padNumber(Math.floor(totalSeconds / 60) % 60);
   const seconds = padNumber(totalSeconds % 60);
   return hours > 0 ? `${hours}:${minutes}:${seconds}` : `${minutes}:${seconds}`;
+}
+
+/** "45 s", "38 min" or "22 h 37 min", rounded down. */
+export function formatDuration(durationMs: number): string {
+  if (durationMs < MINUTE_MS) {
+    return `${Math.floor(durationMs / SECOND_MS)} s`;
+  }
+  const hours = Math.floor(durationMs / HOUR_MS);
+  const minutes = Math.floor((durationMs % HOUR_MS) / MINUTE_MS);
+  return hours > 0 ? `${hours} h ${minutes} min` : `${minutes} min`;
 }
 
 /** Minutes with one decimal, rounded half up: 100 seconds is "1.7". */

@@ -17,6 +17,15 @@ test('the header counts the open alerts', async () => {
   expect(screen.getByRole('button', { name: '2 alerts' })).toBeOnTheScreen();
 });
 
+test('the list puts a sustained maximum before the other alerts', async () => {
+  await renderWithTwoAlerts();
+
+  await pressButton('2 alerts');
+
+  const [firstListed] = screen.getAllByRole('button', { name: /^Acknowledge .* for/ }).slice(-2);
+  expect(firstListed).toHaveAccessibleName('Acknowledge 2 min in Max for Leo Park');
+});
+
 test('tapping a chip acknowledges its alert', async () => {
   await renderWithTwoAlerts();
 

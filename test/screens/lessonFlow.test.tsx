@@ -171,6 +171,34 @@ describe('End lesson', () => {
     expect(screen.getByRole('button', { name: 'Keep going' })).toBeDisabled();
   });
 
+  test('"Discard this lesson" leaves no stored key of it', async () => {
+    const { storage } = await renderLiveBoard();
+    await advanceSeconds(15);
+    await pressButton('End lesson');
+
+    await confirmEnd('Discard this lesson');
+
+    expect([...storage.values.keys()].filter(key => key.startsWith('sessions/'))).toEqual([]);
+  });
+
+  test('"Discard this lesson" returns to the classes', async () => {
+    await renderLiveBoard();
+    await pressButton('End lesson');
+
+    await confirmEnd('Discard this lesson');
+
+    expect(screen.getByRole('button', { name: 'Start lesson for 7B' })).toBeOnTheScreen();
+  });
+
+  test('offers no discarding after the first minute', async () => {
+    await renderLiveBoard();
+    await advanceSeconds(60);
+
+    await pressButton('End lesson');
+
+    expect(screen.queryByText('Discard this lesson')).not.toBeOnTheScreen();
+  });
+
   test('disables keep-awake', async () => {
     const { keepAwake } = await renderLiveBoard();
 

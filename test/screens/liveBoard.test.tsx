@@ -199,9 +199,19 @@ describe('attendance', () => {
     expect(getTile('Ana Ruiz')).toHaveAccessibleName('Ana Ruiz, Absent, Not counted');
   });
 
+  test('the attendance list marks a student absent in one tap', async () => {
+    await renderLiveBoard();
+    await pressButton('Attendance');
+
+    await pressByRole('checkbox', 'Leo Park, Present');
+
+    expect(getTile('Leo Park')).toHaveAccessibleName('Leo Park, Absent, Not counted');
+  });
+
   test('a new student joins the running lesson', async () => {
     await renderLiveBoard();
 
+    await pressButton('Attendance');
     await pressButton('Add student');
     await typeText('Name', 'Mia Chen');
     await pressButton('Add student');

@@ -53,6 +53,26 @@ test('"Still the same" renews each hold at its own zone', async () => {
   expect(screen.getByLabelText('Mia Chen, Easy, 5:00 left')).toBeOnTheScreen();
 });
 
+test('"Still the same" restores a rating that expired 2 minutes ago, without the gap', async () => {
+  await renderLiveBoard({ students: [LEO] });
+  await pressButton('Rate all: zone 3, Steady');
+  await fastForwardSeconds(420);
+
+  await pressButton('Still the same');
+  await fastForwardSeconds(60);
+
+  expect(screen.getByText('6 / 30 min')).toBeOnTheScreen();
+});
+
+test('"Still the same" is not offered 3 minutes after the expiry', async () => {
+  await renderLiveBoard({ students: [LEO] });
+  await pressButton('Rate all: zone 3, Steady');
+
+  await fastForwardSeconds(480);
+
+  expect(screen.queryByText('Still the same')).not.toBeOnTheScreen();
+});
+
 test('a 45-minute lesson for 36 observed students takes 24 taps and is 99% measured', async () => {
   const students = Array.from({ length: 36 }, (_, index) => ({ displayName: `Pupil ${index}` }));
   await renderAppWithClass({ students });

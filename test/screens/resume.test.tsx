@@ -51,6 +51,16 @@ test('End uses the last saved time', async () => {
   expect(screen.getByText(/10:05–10:07/)).toBeOnTheScreen();
 });
 
+test('a lesson that ran for hours before the kill can end at its planned time', async () => {
+  const services = await renderLiveBoard({ segments: createSegments({ Games: 40 }) });
+  await fastForwardSeconds(5 * 3600);
+  await restartApp(services, 20 * 3600);
+
+  await confirmEnd('End at the planned time');
+
+  expect(screen.getByText(/10:05–10:45/)).toBeOnTheScreen();
+});
+
 test('only End is offered after 2 hours', async () => {
   await killDuringLesson(2 * 3600);
 

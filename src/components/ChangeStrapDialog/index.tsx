@@ -63,7 +63,7 @@ export function ChangeStrapDialog({ student }: ChangeStrapDialogProps): JSX.Elem
       message={
         freeStraps.length === 0
           ? 'There are no free straps. To add one, label it on the Straps tab.'
-          : undefined
+          : 'The change also applies to later lessons.'
       }
       actions={[{ label: 'Cancel', variant: 'secondary', onPress: closeDialog }]}
       isWide

@@ -22,11 +22,15 @@ export const DismissHandlerContext = createContext<RefObject<(() => void) | null
   current: null,
 });
 
+/** The second tap of a double tap that opened a dialog must not dismiss it. */
+const BACKDROP_DELAY_MS = 500;
+
 /** Shows every dialog in one `Modal`, because iOS cannot present one while another is closing. */
 export function DialogProvider({ children }: DialogProviderProps): JSX.Element {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const dismissHandler = useRef<(() => void) | null>(null);
+  const openedAtMs = useRef(0);
   const [isOpen, setIsOpen] = useState(false);
   // The content stays mounted while the modal fades out. A new key discards its state.
   const [dialog, setDialog] = useState<{ key: number; content?: ReactNode }>({ key: 0 });
@@ -34,6 +38,7 @@ export function DialogProvider({ children }: DialogProviderProps): JSX.Element {
   const controls = useMemo<DialogControls>(
     () => ({
       openDialog(content) {
+        openedAtMs.current = Date.now();
         setDialog(({ key }) => ({ key: key + 1, content }));
         setIsOpen(true);
       },
@@ -42,6 +47,12 @@ export function DialogProvider({ children }: DialogProviderProps): JSX.Element {
     [],
   );
   const handleDismiss = (): void => dismissHandler.current?.();
+
+  function handleBackdropPress(): void {
+    if (Date.now() - openedAtMs.current >= BACKDROP_DELAY_MS) {
+      handleDismiss();
+    }
+  }
 
   return (
     <DialogContext value={controls}>
@@ -63,7 +74,7 @@ export function DialogProvider({ children }: DialogProviderProps): JSX.Element {
           <Pressable
             accessible={false}
             tabIndex={-1}
-            onPress={handleDismiss}
+            onPress={handleBackdropPress}
             style={StyleSheet.absoluteFill}
           />
           <View

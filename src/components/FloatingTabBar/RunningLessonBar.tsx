@@ -4,11 +4,11 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLessonNavigation } from '../../hooks/useLessonNavigation';
-import { useLiveClass } from '../../hooks/useLiveSession';
+import { useLiveClass, useLiveSession } from '../../hooks/useLiveSession';
 import { useOpenAlertCount } from '../../hooks/useOpenAlerts';
 import { useSessionStore } from '../../hooks/useStores';
 import { SPACING, useTheme } from '../../theme';
-import { formatCount } from '../../utils/format';
+import { formatCount, formatDuration } from '../../utils/format';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -24,6 +24,7 @@ function LessonLink(): JSX.Element {
   const { colors } = useTheme();
   const { openBoard } = useLessonNavigation();
   const { name } = useLiveClass();
+  const duration = useLiveSession(session => formatDuration(session.elapsedMs));
   const alertCount = useOpenAlertCount();
 
   return (
@@ -35,7 +36,9 @@ function LessonLink(): JSX.Element {
             {name}
           </AppText>
           <AppText variant="caption" color="onPanelSecondary" numberOfLines={1}>
-            {alertCount > 0 ? `Running · ${formatCount(alertCount, 'alert')}` : 'Running'}
+            {alertCount > 0
+              ? `${duration} · ${formatCount(alertCount, 'alert')}`
+              : `Running for ${duration}`}
           </AppText>
         </View>
         <AppText variant="captionStrong" color="accent">

@@ -1,12 +1,12 @@
-import Bell from 'lucide-react-native/icons/bell';
 import { memo, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Student } from '../../domain/roster/student';
-import { getOpenAlerts } from '../../domain/session/alertRules';
+import type { AlertType } from '../../domain/session/alert';
 import type { ZoneValues } from '../../domain/zones';
-import { useParticipant } from '../../hooks/useParticipant';
-import { useSessionStore, useSettingsStore } from '../../hooks/useStores';
+import { useOpenAlertTypes } from '../../hooks/useOpenAlerts';
+import { useStores } from '../../hooks/useStores';
 import { MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '../../theme';
+import { ALERT_ICONS } from '../AlertIcons';
 import { AppPressable } from '../AppPressable';
 import { describeAlert } from './describeAlert';
 import { TileText } from './TileText';
@@ -14,39 +14,44 @@ import { TileText } from './TileText';
 interface AlertChipProps {
   student: Student;
   zoneNames: ZoneValues<string>;
-  /** Shows the bell alone, since the text would cover the name. */
+  /** Shows the icon alone, since the text would cover the name. */
   isDense: boolean;
 }
 
-/** The student's newest open alert, if any. A tap acknowledges it. */
+/** The student's most urgent open alert, if any. A tap acknowledges it. */
 export const AlertChip = memo(function AlertChipView({
   student,
   zoneNames,
   isDense,
 }: AlertChipProps): JSX.Element | null {
   const { colors } = useTheme();
-  const alertsEnabled = useSettingsStore(state => state.settings.alertsEnabled);
-  const acknowledgeAlerts = useSessionStore(state => state.acknowledgeAlerts);
-  const type = useParticipant(
-    student.id,
-    ({ alerts }) => getOpenAlerts(alerts, alertsEnabled).pop()?.type,
-  );
+  const { noticeStore, sessionStore } = useStores();
+  const [type] = useOpenAlertTypes(student.id);
   if (type === undefined) {
     return null;
   }
 
   const description = describeAlert(type, zoneNames);
+  const Icon = ALERT_ICONS[type];
+  const [fill, color] =
+    type === 'sustainedMax' ? [colors.accent, colors.panel] : [colors.panel, colors.accent];
+
+  function acknowledgeAlert(alertType: AlertType): void {
+    sessionStore.getState().acknowledgeAlerts([{ studentId: student.id, type: alertType }]);
+    if (isDense) {
+      noticeStore.getState().showToast(`${student.displayName}: ${description}`);
+    }
+  }
+
   return (
     <AppPressable
       aria-label={`Acknowledge ${description} for ${student.displayName}`}
-      onPress={() => acknowledgeAlerts([{ studentId: student.id, type }])}
+      onPress={() => acknowledgeAlert(type)}
       style={styles.touchTarget}
     >
-      <View style={[styles.chip, { backgroundColor: colors.panel, borderColor: colors.accent }]}>
-        <Bell color={colors.accent} size={14} />
-        {!isDense && (
-          <TileText text={description} variant="label" size={12} color={colors.accent} />
-        )}
+      <View style={[styles.chip, { backgroundColor: fill, borderColor: color }]}>
+        <Icon color={color} size={14} />
+        {!isDense && <TileText text={description} variant="label" size={12} color={color} />}
       </View>
     </AppPressable>
   );

@@ -1,69 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import type { JSX } from 'react';
-import { findEarlierEnd } from '../../domain/session/endSession';
+import { canDiscard, findEarlierEnd } from '../../domain/session/endSession';
 import type { LiveSession } from '../../domain/session/liveSession';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDialog } from '../../hooks/useDialog';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useLessonNavigation } from '../../hooks/useLessonNavigation';
 import { useSessionStore } from '../../hooks/useStores';
-import { formatTimer } from '../../utils/format';
-import { SECOND_MS } from '../../utils/time';
-import { AppText } from '../AppText';
+import { formatDuration } from '../../utils/format';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
+import { EarlierEndOption } from '../EarlierEndOption';
 
 interface EndLessonDialogProps {
   /** The session as it was when the teacher tapped End lesson. */
   session: LiveSession;
 }
 
-const EARLIER_END_TEXTS = {
-  planned: { event: 'The plan ran out', label: 'End at the planned time' },
-  lastMeasurement: { event: 'Effort was last measured', label: 'End at the last measurement' },
-};
-
 export function EndLessonDialog({ session }: EndLessonDialogProps): JSX.Element {
+  const navigation = useNavigation();
   const { closeDialog } = useDialog();
-  const { formatTime } = useFormatters();
   const { openSummary } = useLessonNavigation();
   const endSession = useSessionStore(state => state.endSession);
+  const discardSession = useSessionStore(state => state.discardSession);
   const earlierEnd = findEarlierEnd(session);
-  const { runAction: endLesson, isPending } = useAsyncAction(async (endMs: number) => {
-    // The open dialog keeps taps from the board while the session is saved.
-    await endSession(endMs).finally(closeDialog);
-    openSummary(session);
-  }, "Couldn't end the lesson. It is still running. Try again.");
+  // The open dialog keeps taps from the board until the change is saved.
+  const { runAction, isPending } = useAsyncAction(
+    (closeSession: () => Promise<void>) => closeSession().finally(closeDialog),
+    "Couldn't end the lesson. It is still running. Try again.",
+  );
+
+  function handleEnd(endMs: number): void {
+    runAction(() => endSession(endMs).then(() => openSummary(session)));
+  }
+
+  function handleDiscard(): void {
+    runAction(() => discardSession().then(navigation.goBack));
+  }
 
   return (
     <Dialog
       icon={Flag}
       title="End the lesson?"
-      message={`It has run for ${formatTimer(Math.floor(session.elapsedMs / SECOND_MS))}. The summary opens next.`}
+      message={`It has run for ${formatDuration(session.elapsedMs)}. The summary opens next.`}
       isDismissible={!isPending}
       actions={[
         { label: 'Keep going', variant: 'secondary', isDisabled: isPending, onPress: closeDialog },
         {
           label: earlierEnd ? 'End now' : 'End lesson',
+          variant: earlierEnd ? 'secondary' : 'primary',
           isBusy: isPending,
-          onPress: () => endLesson(session.elapsedMs),
+          onPress: () => handleEnd(session.elapsedMs),
         },
       ]}
     >
       {earlierEnd && (
-        <>
-          <AppText align="center">
-            {EARLIER_END_TEXTS[earlierEnd.reason].event} at{' '}
-            {formatTime(Date.parse(session.startedAt) + earlierEnd.endMs)}. Ending then leaves out
-            everything after it.
-          </AppText>
-          <Button
-            label={EARLIER_END_TEXTS[earlierEnd.reason].label}
-            variant="accent"
-            isDisabled={isPending}
-            onPress={() => endLesson(earlierEnd.endMs)}
-          />
-        </>
+        <EarlierEndOption
+          earlierEnd={earlierEnd}
+          startedAt={session.startedAt}
+          isDisabled={isPending}
+          onEnd={handleEnd}
+        />
+      )}
+      {canDiscard(session) && (
+        <Button
+          label="Discard this lesson"
+          variant="dangerSoft"
+          isDisabled={isPending}
+          onPress={handleDiscard}
+        />
       )}
     </Dialog>
   );

@@ -1,23 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { useDialog } from '../../hooks/useDialog';
-import { useLiveSession } from '../../hooks/useLiveSession';
 import { SPACING } from '../../theme';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
-import { AddStudentDialog } from '../StudentForm/AddStudentDialog';
 import { AlertCountButton } from './AlertCountButton';
+import { AttendanceDialog } from './AttendanceDialog';
 import { LessonProgress } from './LessonProgress';
 import { SegmentStatus } from './SegmentStatus';
 
 export function LessonHeader(): JSX.Element {
   const navigation = useNavigation();
   const { openDialog } = useDialog();
-  const classId = useLiveSession(session => session.classId);
   const { fitsOneRow } = useBreakpoints();
 
   return (
@@ -35,10 +33,10 @@ export function LessonHeader(): JSX.Element {
       <View style={[styles.group, fitsOneRow && styles.progressGroup]}>
         <LessonProgress />
         <IconButton
-          icon={UserPlus}
-          accessibilityLabel="Add student"
+          icon={UserCheck}
+          accessibilityLabel="Attendance"
           color="onPanel"
-          onPress={() => openDialog(<AddStudentDialog classId={classId} />)}
+          onPress={() => openDialog(<AttendanceDialog />)}
         />
         <AlertCountButton />
       </View>

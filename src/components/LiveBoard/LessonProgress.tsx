@@ -37,7 +37,7 @@ export function LessonProgress(): JSX.Element {
             variant={isNarrow ? 'captionStrong' : 'bodyStrong'}
             color={mvpaMinutes >= goalMinutes ? 'accent' : 'onPanel'}
           >
-            {mvpaMinutes} / {goalMinutes} min
+            {isNarrow ? `${mvpaMinutes}/${goalMinutes}` : `${mvpaMinutes} / ${goalMinutes} min`}
           </AppText>
         </View>
         <ProgressBar

@@ -10,15 +10,18 @@ import type { Zone } from '../../domain/zones';
 import { useAssignedStrap } from '../../hooks/useAssignedStrap';
 import { useDialog } from '../../hooks/useDialog';
 import { useLiveClass } from '../../hooks/useLiveSession';
+import { useOpenAlertTypes } from '../../hooks/useOpenAlerts';
 import { useParticipant } from '../../hooks/useParticipant';
 import { useRadioStore, useSessionStore } from '../../hooks/useStores';
 import { SPACING } from '../../theme';
+import { ALERT_ICONS } from '../AlertIcons';
 import { AttendanceButton } from '../AttendanceButton';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { ChangeStrapDialog } from '../ChangeStrapDialog';
 import { Dialog } from '../Dialog';
 import { ZoneButtons } from '../ZoneButtons';
+import { describeAlert } from './describeAlert';
 import { describeStatus, formatStatus } from './describeStatus';
 
 interface StudentDialogProps {
@@ -30,6 +33,7 @@ export function StudentDialog({ student }: StudentDialogProps): JSX.Element {
   const { zoneNames } = useLiveClass();
   const status = useParticipant(student.id, getStudentStatus);
   const isObservable = useParticipant(student.id, canObserve);
+  const alertTypes = useOpenAlertTypes(student.id);
   const strap = useAssignedStrap(student.id);
   const isBatteryLow = useRadioStore(state => strap && state.isBatteryLowByStrap[strap.id]);
   const rateStudents = useSessionStore(state => state.rateStudents);
@@ -55,9 +59,17 @@ export function StudentDialog({ student }: StudentDialogProps): JSX.Element {
       actions={[{ label: 'Close', onPress: closeDialog }]}
       isWide
     >
-      {strapTitle !== undefined && (
+      {(strap || alertTypes.length > 0) && (
         <View style={styles.badges}>
-          <Badge label={strapTitle} icon={Bluetooth} tone="accent" />
+          {alertTypes.map(type => (
+            <Badge
+              key={type}
+              label={describeAlert(type, zoneNames)}
+              icon={ALERT_ICONS[type]}
+              tone="danger"
+            />
+          ))}
+          {strapTitle !== undefined && <Badge label={strapTitle} icon={Bluetooth} tone="accent" />}
           {isBatteryLow && <Badge label="Low battery" icon={BatteryLow} tone="danger" />}
         </View>
       )}
@@ -84,7 +96,7 @@ export function StudentDialog({ student }: StudentDialogProps): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', gap: SPACING.sm, justifyContent: 'center' },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, justifyContent: 'center' },
   zoneButtons: { minHeight: 80 },
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   option: { flexBasis: 160, flexGrow: 1 },

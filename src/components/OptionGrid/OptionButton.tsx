@@ -6,6 +6,7 @@ import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
 
 export interface OptionButtonProps {
+  role: 'radio' | 'checkbox';
   title: string;
   detail: string;
   isSelected: boolean;
@@ -21,6 +22,7 @@ const STATE_COLORS = {
 } satisfies Record<string, Record<string, ColorName>>;
 
 export function OptionButton({
+  role,
   title,
   detail,
   isSelected,
@@ -33,7 +35,7 @@ export function OptionButton({
 
   return (
     <AppPressable
-      role="radio"
+      role={role}
       aria-checked={isSelected}
       aria-label={`${title}, ${detail}`}
       onPress={() => onPress()}

@@ -3,27 +3,33 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme';
 import { OptionButton, type OptionButtonProps } from './OptionButton';
 
-export interface GridOption extends OptionButtonProps {
+export interface GridOption extends Omit<OptionButtonProps, 'role'> {
   id: string;
 }
 
 interface OptionGridProps {
   accessibilityLabel: string;
+  optionRole?: OptionButtonProps['role'];
   columnCount: number;
   options: GridOption[];
 }
 
-/** A single choice among options that each have a title and a line of detail. */
+/** A choice among options that each have a title and a line of detail. */
 export function OptionGrid({
   accessibilityLabel,
+  optionRole = 'radio',
   columnCount,
   options,
 }: OptionGridProps): JSX.Element {
   return (
-    <View role="radiogroup" aria-label={accessibilityLabel} style={styles.grid}>
+    <View
+      role={optionRole === 'radio' ? 'radiogroup' : 'group'}
+      aria-label={accessibilityLabel}
+      style={styles.grid}
+    >
       {options.map(({ id, ...option }) => (
         <View key={id} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-          <OptionButton {...option} />
+          <OptionButton role={optionRole} {...option} />
         </View>
       ))}
     </View>

@@ -43,7 +43,7 @@ export function RateAllBar({ isStacked = false, onRate, style }: RateAllBarProps
       {/* The label and the button share one fixed width, so the zone buttons never move. */}
       <View style={!isStacked && labelStyle}>
         {offersRenewal ? (
-          <Button label="Still the same" variant="accent" isCompact onPress={handleRenew} />
+          <Button label="Still the same" isCompact onPress={handleRenew} />
         ) : (
           <AppText variant="captionStrong" maxFontSizeMultiplier={1.1}>
             {getLabel(observableCount)}

@@ -1,5 +1,7 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useState, type JSX } from 'react';
+import { useMemo, useState, type JSX } from 'react';
+import { findEarlierEnd } from '../../domain/session/endSession';
+import { createLiveSession } from '../../domain/session/liveSession';
 import type { SessionRef } from '../../domain/session/session';
 import { canResume } from '../../domain/session/sessionClock';
 import { useRecording } from '../../hooks/queries/useRecording';
@@ -13,6 +15,7 @@ import { SECOND_MS } from '../../utils/time';
 import { AppText } from '../AppText';
 import type { ButtonProps } from '../Button';
 import { Dialog } from '../Dialog';
+import { EarlierEndOption } from '../EarlierEndOption';
 import { FieldError } from '../FieldError';
 import { Skeleton } from '../Skeleton';
 import { UnreadableLessonDialog } from './UnreadableLessonDialog';
@@ -30,9 +33,15 @@ export function ResumeDialog({ sessionRef }: ResumeDialogProps): JSX.Element {
   const resumeInterruptedSession = useSessionStore(state => state.resumeInterruptedSession);
   const endInterruptedSession = useSessionStore(state => state.endInterruptedSession);
   const [checkedAtMs, setCheckedAtMs] = useState(Date.now);
-  const ending = useAsyncAction(async (interrupted: StoredRecording) => {
-    await endInterruptedSession(interrupted);
-    openSummary(sessionRef);
+  const earlierEnd = useMemo(
+    () => recording && findEarlierEnd(createLiveSession(recording.session, recording.samples)),
+    [recording],
+  );
+  const ending = useAsyncAction(async (endMs: number) => {
+    if (recording) {
+      await endInterruptedSession(recording, endMs);
+      openSummary(sessionRef);
+    }
   });
 
   function handleResume(interrupted: StoredRecording): void {
@@ -61,9 +70,9 @@ export function ResumeDialog({ sessionRef }: ResumeDialogProps): JSX.Element {
   const isResumable = canResume(recording.session, checkedAtMs);
   const endAction: ButtonProps = {
     label: 'End lesson',
-    variant: isResumable ? 'secondary' : 'primary',
+    variant: isResumable || earlierEnd ? 'secondary' : 'primary',
     isBusy: ending.isPending,
-    onPress: () => ending.runAction(recording),
+    onPress: () => ending.runAction(elapsedMs),
   };
   const resumeAction: ButtonProps = {
     label: 'Resume',
@@ -82,6 +91,14 @@ export function ResumeDialog({ sessionRef }: ResumeDialogProps): JSX.Element {
       actions={isResumable ? [endAction, resumeAction] : [endAction]}
     >
       {!isResumable && <AppText align="center">It stopped too long ago to resume.</AppText>}
+      {earlierEnd && (
+        <EarlierEndOption
+          earlierEnd={earlierEnd}
+          startedAt={startedAt}
+          isDisabled={ending.isPending}
+          onEnd={ending.runAction}
+        />
+      )}
       {recording.isIncomplete && (
         <AppText color="danger" align="center">
           Part of what it saved is damaged, so some time will count as not measured.

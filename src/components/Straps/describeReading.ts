@@ -1,4 +1,5 @@
 import type { Strap } from '../../domain/straps/strap';
+import { getDayStart } from '../../utils/calendar';
 import type { Formatters } from '../../utils/formatters';
 import type { StrapStatus } from './useStrapStatus';
 
@@ -11,5 +12,7 @@ export function describeReading(
   if (isNearby) {
     return bpm === undefined ? 'No reading' : `${bpm} bpm`;
   }
-  return lastSeenAt === undefined ? 'Out of range' : `Last seen ${formatShortDate(lastSeenAt)}`;
+  const isBeforeToday =
+    lastSeenAt !== undefined && Date.parse(lastSeenAt) < getDayStart(Date.now());
+  return isBeforeToday ? `Last seen ${formatShortDate(lastSeenAt)}` : 'Out of range';
 }

@@ -5,6 +5,7 @@ import {
   useWindowDimensions,
   View,
   type LayoutChangeEvent,
+  type LayoutRectangle,
 } from 'react-native';
 import { getBestColumnCount, getCellSize } from '../../utils/gridLayout';
 
@@ -15,44 +16,33 @@ interface TileGridProps {
   maxCellWidth: number;
   /** The grid scrolls instead of making its cells narrower than this. */
   minCellWidth?: number;
+  /** Selects the columns instead of the measured height, so that a banner moves no tile. */
+  nominalHeight?: number;
   /** Returns `itemCount` views of the given size. The gap between tiles is part of each cell. */
   renderCells(cellSize: { width: number; height: number }): ReactNode;
-}
-
-interface Viewport {
-  width: number;
-  height: number;
-  /** The first height at this width. It selects the columns, so that a banner moves no tile. */
-  initialHeight: number;
 }
 
 /** Fills its parent with the largest equal cells that fit. */
 export function TileGrid({
   minCellWidth = 0,
+  nominalHeight,
   renderCells,
   ...constraints
 }: TileGridProps): JSX.Element {
   const windowSize = useWindowDimensions();
-  const [measured, setMeasured] = useState<Viewport | null>(null);
-  const { width, height, initialHeight } = measured ?? {
-    ...windowSize,
-    initialHeight: windowSize.height,
-  };
+  const [measured, setMeasured] = useState<LayoutRectangle | null>(null);
+  const { width, height } = measured ?? windowSize;
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that another one covers can report an empty layout.
     if (layout.width > 0) {
-      setMeasured(previous => ({
-        width: layout.width,
-        height: layout.height,
-        initialHeight: previous?.width === layout.width ? previous.initialHeight : layout.height,
-      }));
+      setMeasured(layout);
     }
   }
 
-  const initialGrid = { ...constraints, width, height: initialHeight };
-  const fittedColumnCount = getBestColumnCount(initialGrid);
-  const isScrolling = getCellSize(initialGrid, fittedColumnCount).width < minCellWidth;
+  const nominalGrid = { ...constraints, width, height: nominalHeight ?? height };
+  const fittedColumnCount = getBestColumnCount(nominalGrid);
+  const isScrolling = getCellSize(nominalGrid, fittedColumnCount).width < minCellWidth;
   const columnCount = isScrolling
     ? Math.max(Math.floor(width / minCellWidth), 1)
     : fittedColumnCount;

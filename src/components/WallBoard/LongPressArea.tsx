@@ -5,11 +5,17 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { Badge } from '../Badge';
 
 interface LongPressAreaProps {
-  /** Changes the hint, since "Still the same" is out of sight until the panel opens. */
-  offersRenewal: boolean;
+  /** Selects the hint. The panel's buttons are hidden until it opens. */
+  purpose: keyof typeof HINTS;
   onLongPress(): void;
   children: ReactNode;
 }
+
+const HINTS = {
+  controls: 'Press and hold for teacher controls',
+  rating: 'Press and hold to rate the class',
+  renewal: 'Press and hold to renew ratings',
+};
 
 /** Longer than the default 500 ms, so that a student's slow tap opens nothing. */
 const LONG_PRESS_DELAY_MS = 800;
@@ -20,15 +26,7 @@ const ACCESSIBILITY_ACTIONS = [
 ];
 
 /** Detects a long press anywhere on `children`, and explains it in a hint below them. */
-export function LongPressArea({
-  offersRenewal,
-  onLongPress,
-  children,
-}: LongPressAreaProps): JSX.Element {
-  const hint = offersRenewal
-    ? 'Press and hold to renew ratings'
-    : 'Press and hold for teacher controls';
-
+export function LongPressArea({ purpose, onLongPress, children }: LongPressAreaProps): JSX.Element {
   return (
     // An accessible parent would hide the goal and the tiles from screen readers.
     <Pressable
@@ -52,8 +50,8 @@ export function LongPressArea({
           >
             <Badge
               icon={Pointer}
-              label={pressed ? 'Keep holding…' : hint}
-              tone={pressed || offersRenewal ? 'accent' : 'neutral'}
+              label={pressed ? 'Keep holding…' : HINTS[purpose]}
+              tone={pressed || purpose !== 'controls' ? 'accent' : 'neutral'}
             />
           </View>
         </>

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+/** Most urgent first. */
 export const alertTypeSchema = z.enum(['sustainedMax', 'signalLost', 'lowEffort']);
 export type AlertType = z.infer<typeof alertTypeSchema>;
 

@@ -1,5 +1,5 @@
 import type { Settings } from '../settings';
-import type { Alert, AlertType } from './alert';
+import { alertTypeSchema, type Alert, type AlertType } from './alert';
 import { getFreshness } from './freshness';
 import type { StudentProgress } from './progress';
 import { getExpiryMs } from './sample';
@@ -44,8 +44,19 @@ export function closeSignalAlert(alerts: Alert[]): Alert[] {
   return otherAlerts.length === alerts.length ? alerts : otherAlerts;
 }
 
-export function getOpenAlerts(alerts: Alert[], alertsEnabled: Settings['alertsEnabled']): Alert[] {
-  return alerts.filter(alert => !alert.acknowledged && alertsEnabled[alert.type]);
+/** Most urgent first. */
+export function getOpenAlertTypes(
+  alerts: Alert[],
+  alertsEnabled: Settings['alertsEnabled'],
+): AlertType[] {
+  return alerts
+    .filter(alert => !alert.acknowledged && alertsEnabled[alert.type])
+    .map(alert => alert.type)
+    .sort(compareUrgency);
+}
+
+export function compareUrgency(left: AlertType, right: AlertType): number {
+  return alertTypeSchema.options.indexOf(left) - alertTypeSchema.options.indexOf(right);
 }
 
 function addAlert(alerts: Alert[], newAlert: Alert): Alert[] {

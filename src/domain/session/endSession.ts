@@ -9,6 +9,7 @@ import { getExpiryMs, measurementSourceSchema, type Sample, type SamplesByStuden
 import type { Session, StudentSessionResult } from './session';
 
 const OVERRUN_LIMIT_MS = 10 * MINUTE_MS;
+const DISCARD_LIMIT_MS = MINUTE_MS;
 
 export interface SessionRecording {
   session: Session;
@@ -53,6 +54,11 @@ export function findEarlierEnd(session: LiveSession): EarlierEnd | null {
     return null;
   }
   return { reason: hasPlan ? 'planned' : 'lastMeasurement', endMs };
+}
+
+/** True for a lesson so short that it was probably started by mistake. */
+export function canDiscard({ elapsedMs }: Session): boolean {
+  return elapsedMs < DISCARD_LIMIT_MS;
 }
 
 function getLastExpiryMs(session: LiveSession): number | undefined {

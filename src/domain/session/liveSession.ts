@@ -4,7 +4,8 @@ import { getMvpaTime } from '../zones';
 import type { AlertType } from './alert';
 import {
   closeSignalAlert,
-  getOpenAlerts,
+  compareUrgency,
+  getOpenAlertTypes,
   raiseAlerts,
   type AlertContext,
   type AlertOptions,
@@ -92,13 +93,16 @@ export function addParticipants(session: LiveSession, candidates: Participant[])
   return { ...session, participants: [...session.participants, ...added] };
 }
 
+/** Most urgent first. */
 export function listOpenAlerts(
   session: LiveSession,
   alertsEnabled: AlertOptions['alertsEnabled'],
 ): StudentAlert[] {
-  return session.participants.flatMap(({ studentId, alerts }) =>
-    getOpenAlerts(alerts, alertsEnabled).map(({ type }) => ({ studentId, type })),
-  );
+  return session.participants
+    .flatMap(({ studentId, alerts }) =>
+      getOpenAlertTypes(alerts, alertsEnabled).map(type => ({ studentId, type })),
+    )
+    .sort((left, right) => compareUrgency(left.type, right.type));
 }
 
 export function acknowledgeAlerts(session: LiveSession, targets: StudentAlert[]): LiveSession {

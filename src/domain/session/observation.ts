@@ -1,9 +1,17 @@
+import { MINUTE_MS } from '../../utils/time';
 import { getFreshness } from './freshness';
 import { getPresentParticipants, type LiveParticipant, type LiveSession } from './liveSession';
-import type { Sample } from './sample';
-import { getStudentStatus } from './studentStatus';
+import { getExpiryMs, type Sample } from './sample';
 
-const RENEWAL_WINDOW_SECONDS = 60;
+const RENEWAL_WINDOW_MS = MINUTE_MS;
+
+/** An expired hold stays renewable this long, so that a late tap keeps the individual ratings. */
+const RENEWAL_GRACE_MS = 3 * MINUTE_MS;
+
+interface RenewableHold extends Pick<SampleDraft, 'studentId' | 'zone'> {
+  /** Negative after the expiry. */
+  remainingMs: number;
+}
 
 /** A sample that the teacher enters. It takes the session time at which it is recorded. */
 export interface SampleDraft extends Omit<Sample, 't'> {
@@ -23,18 +31,16 @@ export function getObservableStudentIds(session: LiveSession): string[] {
 }
 
 export function hasExpiringHold(session: LiveSession): boolean {
-  return session.participants.some(participant => {
-    const status = getStudentStatus(participant, session.elapsedMs);
-    return status.kind === 'held' && status.remainingSeconds <= RENEWAL_WINDOW_SECONDS;
-  });
+  return listRenewableHolds(session).some(hold => hold.remainingMs <= RENEWAL_WINDOW_MS);
 }
 
-/** One observation per active hold, at that hold's zone. */
+/** One observation per renewable hold, at that hold's zone. Time after an expiry stays unmeasured. */
 export function createRenewals(session: LiveSession): SampleDraft[] {
-  return getPresentParticipants(session).flatMap(participant => {
-    const { kind, zone } = getStudentStatus(participant, session.elapsedMs);
-    return kind === 'held' ? [{ studentId: participant.studentId, source: 'observed', zone }] : [];
-  });
+  return listRenewableHolds(session).map(({ studentId, zone }) => ({
+    studentId,
+    source: 'observed',
+    zone,
+  }));
 }
 
 /** One sample per participant that ends their last sample, if they have one. */
@@ -42,4 +48,14 @@ export function createResets(participants: LiveParticipant[]): SampleDraft[] {
   return participants.flatMap(({ studentId, progress: { lastSample } }) =>
     lastSample ? [{ studentId, source: 'reset', zone: lastSample.zone }] : [],
   );
+}
+
+function listRenewableHolds(session: LiveSession): RenewableHold[] {
+  return getPresentParticipants(session).flatMap(({ studentId, progress: { lastSample } }) => {
+    if (lastSample?.source !== 'observed' && lastSample?.source !== 'pulseCheck') {
+      return [];
+    }
+    const remainingMs = getExpiryMs(lastSample) - session.elapsedMs;
+    return remainingMs > -RENEWAL_GRACE_MS ? { studentId, zone: lastSample.zone, remainingMs } : [];
+  });
 }
