@@ -20,6 +20,10 @@ export function findChromium(): string {
 
 export default defineConfig({
   testDir: 'e2e',
+  projects: [
+    { name: 'tests', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: 'captureScreenshots.ts' },
+  ],
   fullyParallel: true,
   reporter: 'list',
   timeout: 180_000,
@@ -31,7 +35,7 @@ export default defineConfig({
     viewport: { width: 1180, height: 820 },
   },
   webServer: {
-    command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS} --port ${PORT} --strictPort`,
+    command: `vite build ${VITE_OPTIONS} --logLevel error && vite preview ${VITE_OPTIONS} --port ${PORT} --strictPort`,
     port: PORT,
     timeout: 180_000,
   },

@@ -28,3 +28,17 @@ export async function loadSamples(page: Page) {
   await pressButton(page, 'Load samples');
   await expect(page.getByText('7B · 30 students')).toBeVisible({ timeout: 60_000 });
 }
+
+export async function openTeacherControls(page: Page) {
+  await page.getByText(/^Press and hold/).hover();
+  await page.mouse.down();
+  await expect(page.getByText('Teacher controls', { exact: true })).toBeVisible();
+  await page.mouse.up();
+}
+
+/** Waits until no dialog is fading. The pulsing rings never finish, so they are ignored. */
+export async function waitForTransitions(page: Page) {
+  await page.waitForFunction(() =>
+    document.getAnimations().every(({ effect }) => effect?.getTiming().iterations === Infinity),
+  );
+}

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   chip: {
     alignItems: 'center',
     borderRadius: RADII.pill,
-    borderWidth: 1,
+    borderWidth: 2,
     flexDirection: 'row',
     gap: SPACING.xs,
     height: 21,
