@@ -26,13 +26,16 @@ export function AppText({
   ...textProps
 }: AppTextProps): JSX.Element {
   const { colors } = useTheme();
+  const lineHeight = Math.round(size * LINE_HEIGHT_RATIO);
   const textStyle: TextStyle = {
     color: colors[color],
     fontFamily: TEXT_VARIANTS[variant].fontFamily,
     fontSize: size,
-    // A fixed line height does not shrink, so iOS would find no font size that fits.
-    lineHeight: textProps.adjustsFontSizeToFit ? undefined : Math.round(size * LINE_HEIGHT_RATIO),
     textAlign: align,
+    // A fixed line height does not shrink, so iOS could find no font size that fits.
+    ...(textProps.adjustsFontSizeToFit
+      ? { paddingVertical: (lineHeight - size) / 2 }
+      : { lineHeight }),
   };
   return <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[textStyle, style]} {...textProps} />;
 }

@@ -17,7 +17,7 @@ export interface TitleBarProps {
 }
 
 export function TitleBar({ title, subtitle, onBack, actions = [] }: TitleBarProps): JSX.Element {
-  const { isNarrow, isShort, isCompact, screenMargin } = useBreakpoints();
+  const { isNarrow, isWide, isShort, isCompact, screenMargin } = useBreakpoints();
   const hasActionRow = isNarrow && actions.length > 1;
 
   return (
@@ -32,7 +32,11 @@ export function TitleBar({ title, subtitle, onBack, actions = [] }: TitleBarProp
           />
         )}
         <View style={styles.text}>
-          <AppText variant={isCompact ? 'title' : 'display'} role="heading" numberOfLines={1}>
+          <AppText
+            variant={isCompact || (!isWide && actions.length > 2) ? 'title' : 'display'}
+            role="heading"
+            numberOfLines={1}
+          >
             {title}
           </AppText>
           {subtitle !== undefined && (

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type JSX } from 'react';
 import { useForm } from 'react-hook-form';
@@ -53,7 +52,6 @@ export function AddStudentDialog({ classId }: AddStudentDialogProps): JSX.Elemen
   return (
     <FormDialog
       form={form}
-      icon={UserPlus}
       title="New student"
       message={confirmation ?? 'Only the name is needed.'}
       submitLabel="Add student"

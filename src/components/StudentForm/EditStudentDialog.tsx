@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import UserPen from 'lucide-react-native/icons/user-pen';
 import { useState, type JSX } from 'react';
 import { useForm } from 'react-hook-form';
 import type { Student } from '../../domain/roster/student';
@@ -64,7 +63,6 @@ export function EditStudentDialog({ student }: EditStudentDialogProps): JSX.Elem
   return (
     <FormDialog
       form={form}
-      icon={UserPen}
       title="Edit student"
       message={
         classmateWithSameInitials &&
