@@ -19,7 +19,8 @@ const encodedSampleSchema = z.tuple([
 ]);
 type EncodedSample = z.infer<typeof encodedSampleSchema>;
 
-export const encodedSamplesSchema = z.record(z.string(), z.array(encodedSampleSchema));
+/** Compiled, because a session has tens of thousands of samples. */
+export const encodedSamplesSchema = z.compile(z.record(z.string(), z.array(encodedSampleSchema)));
 type EncodedSamples = z.infer<typeof encodedSamplesSchema>;
 
 export function encodeSamples(samplesByStudent: SamplesByStudent): EncodedSamples {

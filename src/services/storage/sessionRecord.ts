@@ -2,10 +2,13 @@ import * as z from 'zod';
 import { sessionSchema, type Session } from '../../domain/session/session';
 import type { Database } from './Database';
 
-export const recordSchema = z.object({
-  session: sessionSchema,
-  sampleKeyCount: z.int().nonnegative(),
-});
+/** Compiled, because a year's report validates over 1,000 records. */
+export const recordSchema = z.compile(
+  z.object({
+    session: sessionSchema,
+    sampleKeyCount: z.int().nonnegative(),
+  }),
+);
 export type SessionRecord = z.infer<typeof recordSchema>;
 
 /** Missing and unreadable records are omitted. */
