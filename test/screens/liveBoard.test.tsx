@@ -8,11 +8,8 @@ import {
   typeText,
 } from '../support/app';
 import { renderClassDetail } from '../support/classDetail';
-import { ANA, LEO, STRAP_ID } from '../support/seed';
-
-function getTile(name: string) {
-  return screen.getByRole('button', { name: new RegExp(`^${name},`) });
-}
+import { getTile } from '../support/liveBoard';
+import { ANA, STRAP_ID } from '../support/seed';
 
 /** Ana's strap sends one reading of 150 bpm at 1 s, and then stops. */
 async function renderWithStoppedStrap() {
@@ -173,62 +170,6 @@ describe('the student dialog', () => {
     await pressButton(/^Ana Ruiz,/);
 
     expect(screen.getByText('Low battery')).toBeOnTheScreen();
-  });
-});
-
-describe('attendance', () => {
-  async function renderWithAbsentAna() {
-    await renderLiveBoard({ students: [ANA, LEO] });
-    await pressButton(/^Ana Ruiz,/);
-    await pressButton('Mark absent');
-  }
-
-  test("an absent student's strap earns no time", async () => {
-    await renderWithAbsentAna();
-
-    await advanceSeconds(120);
-
-    expect(screen.getByText('0 / 30 min')).toBeOnTheScreen();
-  });
-
-  test('"Rate all" leaves an absent student out', async () => {
-    await renderWithAbsentAna();
-
-    await pressButton('Rate all: zone 3, Steady');
-
-    expect(getTile('Ana Ruiz')).toHaveAccessibleName('Ana Ruiz, Absent, Not counted');
-  });
-
-  test('the attendance list marks a student absent in one tap', async () => {
-    await renderLiveBoard();
-    await pressButton('Attendance');
-
-    await pressByRole('checkbox', 'Leo Park, Present');
-
-    expect(getTile('Leo Park')).toHaveAccessibleName('Leo Park, Absent, Not counted');
-  });
-
-  test('a new student joins the running lesson', async () => {
-    await renderLiveBoard();
-
-    await pressButton('Attendance');
-    await pressButton('Add student');
-    await typeText('Name', 'Mia Chen');
-    await pressButton('Add student');
-    await pressButton('Done');
-
-    expect(getTile('Mia Chen')).toHaveAccessibleName('Mia Chen, Tap to rate, Observed');
-  });
-
-  test('a late student earns time from their arrival', async () => {
-    await renderWithAbsentAna();
-    await advanceSeconds(300);
-
-    await pressButton(/^Ana Ruiz,/);
-    await pressButton('Mark present');
-    await advanceSeconds(65);
-
-    expect(screen.getByText('1 / 30 min')).toBeOnTheScreen();
   });
 });
 
