@@ -16,7 +16,7 @@ import { MAX_STUDENTS_PER_CLASS } from './student';
 const MAX_ROSTER_TEXT_LENGTH = 100_000;
 
 /** Parsing the rest of a whole school's list would delay each keystroke and import nothing. */
-const MAX_PARSED_LINE_COUNT = 200;
+export const MAX_PARSED_LINE_COUNT = 200;
 
 const CLASS_FULL_ERROR = `No room in this class. A class can have up to ${MAX_STUDENTS_PER_CLASS} students.`;
 const LINE_COUNT_ERROR = `Only the first ${MAX_PARSED_LINE_COUNT} lines are read. Paste one class of up to ${MAX_STUDENTS_PER_CLASS} students.`;

@@ -1,4 +1,4 @@
-import type { ValidRosterRow } from './parseRoster';
+import { MAX_PARSED_LINE_COUNT, type ValidRosterRow } from './parseRoster';
 import { splitLines } from './paste/lines';
 import { detectListFormat, removeListNumber } from './paste/listLine';
 import { analyzeLine } from './paste/studentLine';
@@ -6,9 +6,10 @@ import { analyzeLine } from './paste/studentLine';
 /** Keeps the header lines of `text` too, because they define the columns of its flagged lines. */
 export function removeImportedLines(text: string, importedRows: ValidRosterRow[]): string {
   const importedLineNumbers = new Set(importedRows.map(row => row.lineNumber));
-  const lines = splitLines(text).map(analyzeLine);
-  const hasHeader = lines.some(line => line.header);
-  const format = detectListFormat(lines.map(line => line.normalizedText));
+  const lines = splitLines(text);
+  const parsedLines = lines.slice(0, MAX_PARSED_LINE_COUNT).map(analyzeLine);
+  const hasHeader = parsedLines.some(line => line.header);
+  const format = detectListFormat(parsedLines.map(line => line.normalizedText));
   return (
     lines
       .filter(line => !importedLineNumbers.has(line.lineNumber))
