@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceSeconds,
   fastForwardSeconds,
@@ -76,6 +76,7 @@ test('"Still the same" is not offered 3 minutes after the expiry', async () => {
 test('a 45-minute lesson for 36 observed students takes 24 taps and is 99% measured', async () => {
   const students = Array.from({ length: 36 }, (_, index) => ({ displayName: `Pupil ${index}` }));
   await renderAppWithClass({ students });
+  const pressSpy = jest.spyOn(fireEvent, 'press');
 
   await pressButton('Start lesson for 7B');
   await fastForwardSeconds(15);
@@ -93,5 +94,6 @@ test('a 45-minute lesson for 36 observed students takes 24 taps and is 99% measu
   await pressButton('End lesson');
   await advanceSeconds(1);
 
+  expect(pressSpy).toHaveBeenCalledTimes(24);
   expect(screen.getByText('99%')).toBeOnTheScreen();
 });
