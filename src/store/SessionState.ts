@@ -21,8 +21,8 @@ export interface SessionState {
 
   /** Of overlapping calls that resume, end or delete the interrupted session, the first wins. */
   resumeInterruptedSession(recording: StoredRecording): void;
-  /** Ends the interrupted session at `endMs`, which defaults to its last saved time. */
-  endInterruptedSession(recording: StoredRecording, endMs?: number): Promise<void>;
+  /** Ends the interrupted session at session time `endMs`. */
+  endInterruptedSession(recording: StoredRecording, endMs: number): Promise<void>;
   deleteInterruptedSession(): Promise<void>;
 
   /** Brings `session` up to the current time and saves it. */

@@ -160,7 +160,7 @@ export async function loadSessionStore(
         }
       },
 
-      async endInterruptedSession(recording, endMs = recording.session.elapsedMs) {
+      async endInterruptedSession(recording, endMs) {
         if (isInterrupted(recording)) {
           await endRecording(recording, endMs);
         }

@@ -65,7 +65,7 @@ describe('a session interrupted at 30 s', () => {
     const state = stores.sessionStore.getState();
     const actions = {
       resume: () => state.resumeInterruptedSession(recording),
-      end: () => state.endInterruptedSession(recording),
+      end: () => state.endInterruptedSession(recording, recording.session.elapsedMs),
       delete: () => state.deleteInterruptedSession(),
     };
 

@@ -73,7 +73,8 @@ export function recoverHistory(storage: MemoryStorage) {
   return runWithStores(createFakeServices(storage), async stores => {
     const { interruptedRef, endInterruptedSession } = stores.sessionStore.getState();
     if (interruptedRef) {
-      await endInterruptedSession(await readInterruptedRecording(stores));
+      const recording = await readInterruptedRecording(stores);
+      await endInterruptedSession(recording, recording.session.elapsedMs);
     }
     return readHistory(stores);
   });

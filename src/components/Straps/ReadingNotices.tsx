@@ -12,8 +12,8 @@ export function ReadingNotices(): JSX.Element | null {
   const { colors } = useTheme();
   const isLessonRunning = useSessionStore(state => state.session !== null);
   const isRotating = useRadioStore(state => state.rotationIntervalSeconds !== null);
-  const hasBluetoothProblem = useRadioStore(selectBluetoothError) !== null;
-  if (hasBluetoothProblem || !(isLessonRunning || isRotating)) {
+  const hasBluetoothError = useRadioStore(selectBluetoothError) !== null;
+  if (hasBluetoothError || !(isLessonRunning || isRotating)) {
     return null;
   }
   return (
