@@ -6,6 +6,7 @@ const LAYERS = [
   ['hooks'],
   ['store'],
   ['services'],
+  ['reports'],
   ['domain'],
   ['theme', 'types', 'utils', 'assets'],
 ].map(layer => layer.map(directory => `./src/${directory}`));

@@ -1,12 +1,12 @@
 import { expect, test } from '@playwright/test';
-import { renderLessonHtml } from '../src/domain/reports/lessonHtml';
 import type { Sample } from '../src/domain/session/sample';
+import { renderSessionHtml } from '../src/reports/sessionHtml';
 import {
-  buildLessonReport,
+  buildSessionReport,
   createObservation,
   createReadings,
   FORMATTERS,
-} from '../test/support/lessonReport';
+} from '../test/support/sessionReport';
 import { testPageFit } from './pageFit';
 
 const SAMPLES: Sample[] = [
@@ -25,14 +25,14 @@ function createNames(count: number) {
 
 /** A report in which every other name and the number of segments are also at their limits. */
 function renderFullReport(names: string[]) {
-  const report = buildLessonReport({
+  const report = buildSessionReport({
     name: 'Year 9 Wednesday Mixed Fitness and Wellbeing Group Main Hall',
     zoneNames: ['Warming down', 'Getting warm', 'Moving along', 'Working hard', 'Maximum push'],
     segments: Array(12).fill({ id: 'games', name: 'Small-sided games and warm-ups', minutes: 3 }),
     seconds: 2400,
     students: names.map(displayName => ({ displayName, samples: SAMPLES })),
   });
-  return renderLessonHtml(report, FORMATTERS);
+  return renderSessionHtml(report, FORMATTERS);
 }
 
 // The largest class for each of the three layouts.

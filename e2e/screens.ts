@@ -8,7 +8,7 @@ type ScreenSequence = (page: Page, className: string, visitScreen: ScreenVisitor
 
 /** Together these open every screen. Each starts on the Classes tab, with the samples loaded. */
 export const SCREEN_SEQUENCES: Record<string, ScreenSequence> = {
-  async classes(page, className, visitScreen) {
+  async visitClasses(page, className, visitScreen) {
     await visitScreen('classes');
     await pressButton(page, new RegExp(`^${className} ·`));
     await visitScreen('class-detail');
@@ -25,7 +25,7 @@ export const SCREEN_SEQUENCES: Record<string, ScreenSequence> = {
     await visitScreen('lesson-plan');
   },
 
-  async straps(page, className, visitScreen) {
+  async visitStraps(page, className, visitScreen) {
     await openTab(page, 'Straps');
     await page.getByRole('radio', { name: className }).click();
     await expect(page.getByText(/\d+ bpm/).first()).toBeVisible();
@@ -34,11 +34,11 @@ export const SCREEN_SEQUENCES: Record<string, ScreenSequence> = {
     await visitScreen('straps');
   },
 
-  async lesson(page, className, visitScreen) {
+  async visitSession(page, className, visitScreen) {
     await pressButton(page, `Start lesson for ${className}`);
     await page.clock.runFor('00:02');
     await pressButton(page, 'Rate all: zone 3, Steady');
-    await advanceLesson(page, 200);
+    await advanceSession(page, 200);
     await visitScreen('live-board');
     await pressButton(page, /^Ana Ruiz/);
     await visitScreen('live-student');
@@ -58,12 +58,14 @@ export const SCREEN_SEQUENCES: Record<string, ScreenSequence> = {
     await visitScreen('teacher-controls');
   },
 
-  async history(page, className, visitScreen) {
+  async visitHistory(page, className, visitScreen) {
     await openTab(page, 'History');
-    const lessonRow = page.getByRole('button', { name: new RegExp(`^${className}.*MVPA`) }).first();
-    await expect(lessonRow).toBeVisible();
+    const sessionRow = page
+      .getByRole('button', { name: new RegExp(`^${className}.*MVPA`) })
+      .first();
+    await expect(sessionRow).toBeVisible();
     await visitScreen('history');
-    await lessonRow.click();
+    await sessionRow.click();
     await expect(page.getByText('How the lesson went')).toBeVisible();
     await visitScreen('summary');
     await pressButton(page, /^Ana Ruiz/);
@@ -78,7 +80,7 @@ export const SCREEN_SEQUENCES: Record<string, ScreenSequence> = {
     await visitScreen('term-report');
   },
 
-  async settings(page, _className, visitScreen) {
+  async visitSettings(page, _className, visitScreen) {
     await page.getByLabel('Subscribed').dispatchEvent('click');
     await openTab(page, 'Settings');
     await visitScreen('settings');
@@ -91,7 +93,7 @@ export const SCREEN_SEQUENCES: Record<string, ScreenSequence> = {
 };
 
 /** Skips time in steps below a reading's 30 s timeout, which is faster than running each second. */
-async function advanceLesson(page: Page, seconds: number) {
+async function advanceSession(page: Page, seconds: number) {
   for (let elapsedSeconds = 0; elapsedSeconds < seconds; elapsedSeconds += 20) {
     await page.clock.fastForward('00:20');
   }

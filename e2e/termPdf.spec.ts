@@ -1,33 +1,33 @@
 import { test } from '@playwright/test';
-import { renderTermHtml } from '../src/domain/reports/termHtml';
 import { mapZones } from '../src/domain/zones';
-import { FORMATTERS } from '../test/support/lessonReport';
+import { renderTermHtml } from '../src/reports/termHtml';
+import { FORMATTERS } from '../test/support/sessionReport';
 import {
   buildTermReport,
-  createDailyLessons,
-  type EndedLessonSeed,
+  createDailySessions,
+  type EndedSessionSeed,
   type TermClassSeed,
 } from '../test/support/termReport';
 import { testPageFit } from './pageFit';
 
 const SOURCES = ['strap', 'observed', 'pulseCheck'] as const;
 
-/** Names have their maximum length, and the lessons use every source and `schemeCount` schemes. */
+/** Names have their maximum length, and the sessions use every source and `schemeCount` schemes. */
 function createClasses(
   classCount: number,
-  lessonCount: number,
+  sessionCount: number,
   schemeCount: number,
 ): TermClassSeed[] {
-  const lessons = createDailyLessons(lessonCount).map((lesson, index): EndedLessonSeed => ({
-    ...lesson,
+  const sessions = createDailySessions(sessionCount).map((session, index): EndedSessionSeed => ({
+    ...session,
     measuredMinutes: index % 11 === 10 ? 30 : 39,
     source: SOURCES[index % SOURCES.length],
-    settings: { thresholds: [50 - Math.floor((index * schemeCount) / lessonCount), 60, 70, 85] },
+    settings: { thresholds: [50 - Math.floor((index * schemeCount) / sessionCount), 60, 70, 85] },
   }));
   return Array.from({ length: classCount }, (_, classIndex) => ({
     name: `Year 10 Wednesday Morning Mixed Games and Athletics Group ${10 + classIndex}`,
     zoneNames: mapZones(zone => `Maximum WW ${zone}`),
-    lessons: lessons.filter((_lesson, index) => index % classCount === classIndex),
+    sessions: sessions.filter((_session, index) => index % classCount === classIndex),
   }));
 }
 

@@ -1,5 +1,4 @@
-import { formatLessonCsv } from '../../src/domain/reports/lessonCsv';
-import { createLessonReport } from '../../src/domain/reports/lessonReport';
+import { createSessionReport } from '../../src/domain/results/sessionReport';
 import { createStudent } from '../../src/domain/roster/roster';
 import { createSchoolClass } from '../../src/domain/roster/schoolClass';
 import type { Student } from '../../src/domain/roster/student';
@@ -7,10 +6,11 @@ import { createEndedRecording } from '../../src/domain/session/endSession';
 import { createStrapSamples, type SamplesByStudent } from '../../src/domain/session/sample';
 import { createSession } from '../../src/domain/session/session';
 import type { Settings } from '../../src/domain/settings';
+import { formatSessionCsv } from '../../src/reports/sessionCsv';
 import { SECOND_MS } from '../../src/utils/time';
 import type { Trace } from './parseTrace';
 
-/** Returns the CSV export of a lesson with one student per trace. It ends 1 s after the last row. */
+/** Returns the CSV export of a session with one student per trace. It ends 1 s after the last row. */
 export function replayTraces(traces: Trace[], settings: Settings): string {
   const startedAt = new Date(0).toISOString();
   const schoolClass = createSchoolClass({ id: 'replay', name: 'Replay', createdAt: startedAt });
@@ -32,5 +32,5 @@ export function replayTraces(traces: Trace[], settings: Settings): string {
   });
   const endMs = Math.max(...traces.map(({ readings }) => readings.at(-1)?.t ?? 0)) + SECOND_MS;
   const recording = createEndedRecording({ session, samples }, endMs);
-  return formatLessonCsv(createLessonReport(recording, schoolClass, students));
+  return formatSessionCsv(createSessionReport(recording, schoolClass, students));
 }

@@ -7,13 +7,13 @@ import { loadAppStores } from '../../src/store/loadAppStores';
 import { createId } from '../../src/utils/createId';
 import { getSimulatedStrap } from '../simulatedStraps';
 import { createSampleStudents } from './sampleStudents';
-import { SAMPLE_SEGMENTS, simulateLesson } from './simulateLesson';
+import { SAMPLE_SEGMENTS, simulateSession } from './simulateSession';
 
 export const SAMPLE_STRAP_COUNT = 60;
 
 const TERM_WEEK_COUNT = 12;
 
-/** Stores two classes with straps and a term of lessons, through the app's own stores. */
+/** Stores two classes with straps and a term of sessions, through the app's own stores. */
 export async function storeSampleData(services: Services): Promise<void> {
   const stores = await loadAppStores(services);
   await stores.entitlementStore.getState().sendRequest('purchase');
@@ -59,8 +59,8 @@ async function addSampleTerm(stores: AppStores): Promise<void> {
         students: getRoster(students, schoolClass.id),
         settings: stores.settingsStore.getState().settings,
       });
-      const lessonIndex = weekIndex * classes.length + classIndex + 1;
-      const recording = simulateLesson(session, strappedStudentIds, lessonIndex);
+      const sessionIndex = weekIndex * classes.length + classIndex + 1;
+      const recording = simulateSession(session, strappedStudentIds, sessionIndex);
       await stores.repository.saveEndedSession(recording);
     }
   }

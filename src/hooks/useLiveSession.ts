@@ -6,7 +6,7 @@ import { useSessionStore } from './useStores';
 
 /**
  * Selects from the running session, and renders only when the selection changes in a shallow
- * comparison. The caller must unmount when the session ends, as the lesson screens do.
+ * comparison. The caller must unmount when the session ends, as the session screens do.
  */
 export function useLiveSession<Selection>(
   selector: (session: LiveSession) => Selection,

@@ -4,7 +4,7 @@ import { useLiveSession } from './useLiveSession';
 import { useSessionStore } from './useStores';
 
 interface SegmentControls {
-  /** Undefined in extra time, and in a lesson without a plan. */
+  /** Undefined in extra time, and in a session without a plan. */
   segment: Segment | undefined;
   segmentNumber: number;
   segmentCount: number;

@@ -1,12 +1,12 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { JSX } from 'react';
-import { DialogProvider } from '../components/Dialog/DialogProvider';
+import { DialogProvider } from '../components/ui/Dialog/DialogProvider';
 import { ClassDetailScreen } from '../screens/ClassDetailScreen';
 import { LegalScreen } from '../screens/LegalScreen';
-import { LessonPlanScreen } from '../screens/LessonPlanScreen';
 import { LiveBoardScreen } from '../screens/LiveBoardScreen';
 import { PasteRosterScreen } from '../screens/PasteRosterScreen';
+import { PlansScreen } from '../screens/PlansScreen';
 import { PulseCheckScreen } from '../screens/PulseCheckScreen';
 import { SessionSummaryScreen } from '../screens/SessionSummaryScreen';
 import { StudentHistoryScreen } from '../screens/StudentHistoryScreen';
@@ -15,7 +15,7 @@ import { WallBoardScreen } from '../screens/WallBoardScreen';
 import { useTheme } from '../theme';
 import type { RootStackParamList } from '../types/navigation';
 import { BottomTabs } from './BottomTabs';
-import { renderLessonScreen } from './RunningSessionGate';
+import { renderSessionScreen } from './RunningSessionGate';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -32,8 +32,8 @@ export function RootNavigator(): JSX.Element {
           <Stack.Screen name="Tabs" component={BottomTabs} />
           <Stack.Screen name="ClassDetail" component={ClassDetailScreen} />
           <Stack.Screen name="PasteRoster" component={PasteRosterScreen} />
-          <Stack.Screen name="LessonPlan" component={LessonPlanScreen} />
-          <Stack.Group screenLayout={renderLessonScreen}>
+          <Stack.Screen name="Plans" component={PlansScreen} />
+          <Stack.Group screenLayout={renderSessionScreen}>
             <Stack.Screen name="LiveBoard" component={LiveBoardScreen} options={BOARD_OPTIONS} />
             <Stack.Screen name="WallBoard" component={WallBoardScreen} options={BOARD_OPTIONS} />
             <Stack.Screen name="PulseCheck" component={PulseCheckScreen} />

@@ -1,6 +1,6 @@
 import type { JSX, ReactNode } from 'react';
-import { DialogProvider } from '../components/Dialog/DialogProvider';
-import { StoresProvider } from '../components/StoresProvider';
+import { StoresProvider } from '../components/app/StoresProvider';
+import { DialogProvider } from '../components/ui/Dialog/DialogProvider';
 import { useStoreLoader } from '../hooks/useStoreLoader';
 import { SplashScreen } from '../screens/SplashScreen';
 import { StorageErrorScreen } from '../screens/StorageErrorScreen';

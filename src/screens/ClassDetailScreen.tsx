@@ -1,14 +1,14 @@
 import Play from 'lucide-react-native/icons/play';
 import Presentation from 'lucide-react-native/icons/presentation';
 import type { JSX } from 'react';
-import { ClassPanes } from '../components/ClassDetail/ClassPanes';
-import { describeRoster } from '../components/ClassDetail/describeClass';
-import { LessonSetup } from '../components/ClassDetail/LessonSetup';
-import { RosterCard } from '../components/ClassDetail/RosterCard';
-import { ScreenLayout } from '../components/ScreenLayout';
+import { ScreenLayout } from '../components/app/ScreenLayout';
+import { ClassPanes } from '../components/classes/ClassDetail/ClassPanes';
+import { describeRoster } from '../components/classes/ClassDetail/describeClass';
+import { RosterCard } from '../components/classes/ClassDetail/RosterCard';
+import { SessionSetup } from '../components/classes/ClassDetail/SessionSetup';
 import { findAssignedStrap } from '../domain/straps/strap';
-import { useLessonNavigation } from '../hooks/useLessonNavigation';
 import { useRoster, useSchoolClass } from '../hooks/useRoster';
+import { useSessionNavigation } from '../hooks/useSessionNavigation';
 import { useSessionStore, useStrapStore } from '../hooks/useStores';
 import type { RootScreenProps } from '../types/navigation';
 
@@ -17,7 +17,7 @@ export function ClassDetailScreen({
   route,
 }: RootScreenProps<'ClassDetail'>): JSX.Element {
   const { classId } = route.params;
-  const { startLesson } = useLessonNavigation();
+  const { startAndOpenSession } = useSessionNavigation();
   const schoolClass = useSchoolClass(classId);
   const roster = useRoster(classId);
   const isRunning = useSessionStore(state => state.session?.classId === classId);
@@ -36,20 +36,20 @@ export function ClassDetailScreen({
           icon: Presentation,
           variant: 'secondary',
           isDisabled: roster.length === 0,
-          onPress: () => startLesson(classId, 'wall'),
+          onPress: () => startAndOpenSession(classId, 'wall'),
         },
         {
           label: isRunning ? 'Open lesson' : 'Start lesson',
           icon: Play,
           isDisabled: roster.length === 0,
-          onPress: () => startLesson(classId, 'teacher'),
+          onPress: () => startAndOpenSession(classId, 'teacher'),
         },
       ]}
     >
       <ClassPanes
         rosterPane={<RosterCard classId={classId} roster={roster} />}
         setupPane={
-          <LessonSetup
+          <SessionSetup
             schoolClass={schoolClass}
             studentCount={roster.length}
             isRunning={isRunning}

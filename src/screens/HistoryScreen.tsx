@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import { useState, type JSX } from 'react';
-import { Button } from '../components/Button';
-import { EmptyState } from '../components/EmptyState';
-import { HistoryPanes } from '../components/History/HistoryPanes';
-import { ScreenLayout } from '../components/ScreenLayout';
-import { useLessonPages } from '../hooks/queries/useLessonPages';
+import { ScreenLayout } from '../components/app/ScreenLayout';
+import { HistoryPanes } from '../components/history/History/HistoryPanes';
+import { Button } from '../components/ui/Button';
+import { EmptyState } from '../components/ui/EmptyState';
+import { useSessionPages } from '../hooks/queries/useSessionPages';
 import { useRosterStore } from '../hooks/useStores';
 
 export function HistoryScreen(): JSX.Element {
@@ -16,9 +16,9 @@ export function HistoryScreen(): JSX.Element {
   const classId = useRosterStore(
     state => state.classes.find(({ id }) => id === selectedClassId)?.id,
   );
-  const hasNoLessons = useLessonPages().data?.length === 0;
+  const hasNoSessions = useSessionPages().data?.length === 0;
 
-  if (hasNoLessons) {
+  if (hasNoSessions) {
     return (
       <ScreenLayout title="History" isScrollable>
         <EmptyState

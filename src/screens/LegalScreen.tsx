@@ -1,9 +1,9 @@
 import type { JSX } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '../components/Card';
-import { LEGAL_PAGES } from '../components/Legal/legalPages';
-import { LegalText } from '../components/Legal/LegalText';
-import { ScreenLayout } from '../components/ScreenLayout';
+import { ScreenLayout } from '../components/app/ScreenLayout';
+import { LEGAL_PAGES } from '../components/settings/Legal/legalPages';
+import { LegalText } from '../components/settings/Legal/LegalText';
+import { Card } from '../components/ui/Card';
 import { SPACING } from '../theme';
 import type { RootScreenProps } from '../types/navigation';
 

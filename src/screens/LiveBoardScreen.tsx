@@ -1,20 +1,20 @@
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BluetoothBanner } from '../components/BluetoothBanner';
-import { LessonControls } from '../components/LiveBoard/LessonControls';
-import { LessonHeader } from '../components/LiveBoard/LessonHeader';
-import { StudentGrid } from '../components/LiveBoard/StudentGrid';
-import { RotationNotice } from '../components/RotationNotice';
-import { ScreenFrame } from '../components/ScreenFrame';
+import { ScreenFrame } from '../components/app/ScreenFrame';
+import { SessionControls } from '../components/session/LiveBoard/SessionControls';
+import { SessionHeader } from '../components/session/LiveBoard/SessionHeader';
+import { StudentGrid } from '../components/session/LiveBoard/StudentGrid';
+import { BluetoothBanner } from '../components/straps/BluetoothBanner';
+import { RotationNotice } from '../components/straps/RotationNotice';
 import { useBreakpoints } from '../hooks/useBreakpoints';
 import { SPACING } from '../theme';
 
 export function LiveBoardScreen(): JSX.Element {
   const { screenMargin } = useBreakpoints();
   return (
-    <ScreenFrame footer={<LessonControls />}>
+    <ScreenFrame footer={<SessionControls />}>
       <View style={[styles.header, { marginHorizontal: screenMargin }]}>
-        <LessonHeader />
+        <SessionHeader />
         <BluetoothBanner />
         <RotationNotice />
       </View>

@@ -1,10 +1,10 @@
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDiscardGuard } from '../components/DiscardDialog/useDiscardGuard';
-import { PasteField } from '../components/PasteRoster/PasteField';
-import { PreviewCard } from '../components/PasteRoster/PreviewCard';
-import { useRosterImport } from '../components/PasteRoster/useRosterImport';
-import { ScreenLayout } from '../components/ScreenLayout';
+import { useDiscardGuard } from '../components/app/DiscardGuard/useDiscardGuard';
+import { ScreenLayout } from '../components/app/ScreenLayout';
+import { PasteField } from '../components/classes/PasteRoster/PasteField';
+import { PreviewCard } from '../components/classes/PasteRoster/PreviewCard';
+import { useRosterImport } from '../components/classes/PasteRoster/useRosterImport';
 import { useBreakpoints } from '../hooks/useBreakpoints';
 import { useSchoolClass } from '../hooks/useRoster';
 import { SPACING } from '../theme';

@@ -3,22 +3,22 @@ import Check from 'lucide-react-native/icons/check';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useRef, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, type ButtonProps } from '../components/Button';
-import { useDiscardGuard } from '../components/DiscardDialog/useDiscardGuard';
-import { EmptyState } from '../components/EmptyState';
-import { CountdownPanel } from '../components/PulseCheck/CountdownPanel';
-import { EntryList } from '../components/PulseCheck/EntryList';
-import { EntryPad } from '../components/PulseCheck/EntryPad';
-import { usePulseForm } from '../components/PulseCheck/usePulseForm';
-import { usePulseLayout } from '../components/PulseCheck/usePulseLayout';
-import { ScreenLayout } from '../components/ScreenLayout';
+import { useDiscardGuard } from '../components/app/DiscardGuard/useDiscardGuard';
+import { ScreenLayout } from '../components/app/ScreenLayout';
+import { CountdownPanel } from '../components/session/PulseCheck/CountdownPanel';
+import { EntryList } from '../components/session/PulseCheck/EntryList';
+import { EntryPad } from '../components/session/PulseCheck/EntryPad';
+import { getSelectedRow } from '../components/session/PulseCheck/pulseForm';
+import { usePulseForm } from '../components/session/PulseCheck/usePulseForm';
+import { usePulseLayout } from '../components/session/PulseCheck/usePulseLayout';
+import { Button, type ButtonProps } from '../components/ui/Button';
+import { EmptyState } from '../components/ui/EmptyState';
 import {
   createPulseSamples,
   isBlankRow,
   isImplausiblyLow,
   isRejectedRow,
 } from '../domain/session/pulseCheck';
-import { getSelectedRow } from '../domain/session/pulseForm';
 import { useLiveSession } from '../hooks/useLiveSession';
 import { useNoticeStore, useSessionStore } from '../hooks/useStores';
 import { formatCount } from '../utils/format';

@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import type { JSX } from 'react';
-import { ErrorState } from '../components/ErrorState';
-import { ScreenLayout } from '../components/ScreenLayout';
-import { DeleteLessonButton } from '../components/SessionSummary/DeleteLessonButton';
-import { LessonSummary } from '../components/SessionSummary/LessonSummary';
-import { Skeleton } from '../components/Skeleton';
+import { ScreenLayout } from '../components/app/ScreenLayout';
+import { DeleteSessionButton } from '../components/history/SessionSummary/DeleteSessionButton';
+import { SessionSummary } from '../components/history/SessionSummary/SessionSummary';
+import { ErrorState } from '../components/ui/ErrorState';
+import { Skeleton } from '../components/ui/Skeleton';
 import { useRecording } from '../hooks/queries/useRecording';
 import { useSchoolClass } from '../hooks/useRoster';
 import type { RootScreenProps } from '../types/navigation';
@@ -19,7 +19,7 @@ export function SessionSummaryScreen({
   const doneAction = { label: 'Done', icon: Check, onPress: navigation.goBack };
 
   if (status === 'success') {
-    return <LessonSummary title={title} recording={recording} doneAction={doneAction} />;
+    return <SessionSummary title={title} recording={recording} doneAction={doneAction} />;
   }
   return (
     <ScreenLayout title={title} actions={[doneAction]} isScrollable>
@@ -31,7 +31,7 @@ export function SessionSummaryScreen({
           message="Your other lessons are not affected. Try again, or delete this one."
           onRetry={refetch}
         >
-          <DeleteLessonButton sessionRef={sessionRef} className={schoolClass.name} />
+          <DeleteSessionButton sessionRef={sessionRef} className={schoolClass.name} />
         </ErrorState>
       )}
     </ScreenLayout>

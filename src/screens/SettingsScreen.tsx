@@ -1,12 +1,12 @@
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ScreenLayout } from '../components/ScreenLayout';
-import { AboutSection } from '../components/Settings/AboutSection';
-import { AlertSection } from '../components/Settings/AlertSection';
-import { AppearanceSection } from '../components/Settings/AppearanceSection';
-import { EraseDataButton } from '../components/Settings/EraseDataButton';
-import { ProCard } from '../components/Settings/ProCard';
-import { ZoneSection } from '../components/Settings/ZoneSection';
+import { ScreenLayout } from '../components/app/ScreenLayout';
+import { AboutSection } from '../components/settings/Settings/AboutSection';
+import { AlertSection } from '../components/settings/Settings/AlertSection';
+import { AppearanceSection } from '../components/settings/Settings/AppearanceSection';
+import { EraseDataButton } from '../components/settings/Settings/EraseDataButton';
+import { ProCard } from '../components/settings/Settings/ProCard';
+import { ZoneSection } from '../components/settings/Settings/ZoneSection';
 import { useBreakpoints } from '../hooks/useBreakpoints';
 import { SPACING } from '../theme';
 

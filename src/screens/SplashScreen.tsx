@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
-import { Logo } from '../components/Logo';
+import { Logo } from '../components/app/Logo';
 import { useTheme } from '../theme';
 
 /** Matches the native launch screens, so that start-up shows one continuous image. */

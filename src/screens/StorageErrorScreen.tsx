@@ -1,15 +1,15 @@
 import type { JSX } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button } from '../components/Button';
-import { EraseDataDialog } from '../components/EraseDataDialog';
-import { ErrorState } from '../components/ErrorState';
-import { ScreenBackground } from '../components/ScreenBackground';
 import {
   describeStorageError,
   type CollectionReset,
-} from '../components/StorageError/describeStorageError';
-import { TextButton } from '../components/TextButton';
-import { TypedConfirmDialog } from '../components/TypedConfirmDialog';
+} from '../components/app/StorageError/describeStorageError';
+import { EraseDataDialog } from '../components/settings/EraseDataDialog';
+import { Button } from '../components/ui/Button';
+import { ErrorState } from '../components/ui/ErrorState';
+import { ScreenBackground } from '../components/ui/ScreenBackground';
+import { TextButton } from '../components/ui/TextButton';
+import { TypedConfirmDialog } from '../components/ui/TypedConfirmDialog';
 import { useDialog } from '../hooks/useDialog';
 import { removeCollections } from '../services/storage/collectionKeys';
 import type { KeyValueStorage } from '../services/storage/KeyValueStorage';

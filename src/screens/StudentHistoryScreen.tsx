@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
-import { ScreenLayout } from '../components/ScreenLayout';
-import { StudentLessons } from '../components/StudentHistory/StudentLessons';
-import { REMOVED_STUDENT_NAME } from '../domain/reports/lessonReport';
+import { ScreenLayout } from '../components/app/ScreenLayout';
+import { StudentSessions } from '../components/history/StudentHistory/StudentSessions';
+import { REMOVED_STUDENT_NAME } from '../domain/results/sessionReport';
 import { useClassName } from '../hooks/useClassName';
 import { useRosterStore } from '../hooks/useStores';
 import type { RootScreenProps } from '../types/navigation';
@@ -20,7 +20,7 @@ export function StudentHistoryScreen({
       subtitle={className}
       onBack={navigation.goBack}
     >
-      {student && <StudentLessons student={student} />}
+      {student && <StudentSessions student={student} />}
     </ScreenLayout>
   );
 }

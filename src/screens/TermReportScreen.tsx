@@ -1,14 +1,14 @@
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { useState, type JSX } from 'react';
-import { EmptyState } from '../components/EmptyState';
-import { LessonsErrorState } from '../components/LessonsErrorState';
-import { ScreenLayout } from '../components/ScreenLayout';
-import { Skeleton } from '../components/Skeleton';
-import { TermFilters, type TermFilter } from '../components/TermReport/TermFilters';
-import { TermResults } from '../components/TermReport/TermResults';
-import { useTermExportActions } from '../components/TermReport/useTermExportActions';
-import { formatPeriod, getPresetPeriod } from '../domain/reports/period';
-import type { TermRowType } from '../domain/reports/termReport';
+import { ScreenLayout } from '../components/app/ScreenLayout';
+import { SessionsErrorState } from '../components/history/SessionsErrorState';
+import { TermFilters, type TermFilter } from '../components/history/TermReport/TermFilters';
+import { TermResults } from '../components/history/TermReport/TermResults';
+import { useTermExportActions } from '../components/history/TermReport/useTermExportActions';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Skeleton } from '../components/ui/Skeleton';
+import { formatPeriod, getPresetPeriod } from '../domain/results/period';
+import type { TermRowType } from '../domain/results/termReport';
 import { useTermReport } from '../hooks/queries/useTermReport';
 import { useClassName } from '../hooks/useClassName';
 import { useFormatters } from '../hooks/useFormatters';
@@ -29,7 +29,7 @@ export function TermReportScreen({
   const [rowType, setRowType] = useState<TermRowType>('student');
   const className = useClassName(filter.classId) ?? 'All classes';
   const query = useTermReport(filter.period, filter.classId);
-  const report = query.isSuccess && query.data.lessons.length > 0 ? query.data : undefined;
+  const report = query.isSuccess && query.data.sessions.length > 0 ? query.data : undefined;
   const exportActions = useTermExportActions(report, rowType);
 
   return (
@@ -41,7 +41,7 @@ export function TermReportScreen({
     >
       <TermFilters filter={filter} onChange={setFilter} />
       {query.isPending && <Skeleton rowCount={3} rowHeight={120} />}
-      {query.isError && <LessonsErrorState onRetry={query.refetch} />}
+      {query.isError && <SessionsErrorState onRetry={query.refetch} />}
       {query.isSuccess && !report && (
         <EmptyState
           icon={CalendarSearch}

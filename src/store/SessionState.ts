@@ -39,7 +39,7 @@ export interface SessionState {
   setBoard(board: Board): void;
 }
 
-/** The class whose lesson is running or interrupted. It and its students cannot be deleted. */
+/** The class whose session is running or interrupted. It and its students cannot be deleted. */
 export function selectActiveClassId(state: SessionState): string | undefined {
   return (state.session ?? state.interruptedRef)?.classId;
 }

@@ -12,13 +12,13 @@ import type { Services } from '../services/Services';
 import { SECOND_MS } from '../utils/time';
 import type { StrapState } from './strapStore';
 
-interface LessonStraps {
+interface SessionStraps {
   sessionId: string;
   strapIds: string[];
 }
 
 export interface RadioState {
-  /** True while a lesson with straps, or a list of nearby straps, needs Bluetooth. */
+  /** True while a session with straps, or a list of nearby straps, needs Bluetooth. */
   isNeeded: boolean;
   permission: 'notRequested' | 'requesting' | 'granted' | 'denied';
   bluetoothState: BluetoothState;
@@ -31,7 +31,7 @@ export interface RadioState {
   listedStraps: Strap[];
   /** Keeps both lists current until the returned function is called. */
   startDiscovery(): () => void;
-  setLesson(lesson: LessonStraps | null): void;
+  setSession(session: SessionStraps | null): void;
   /** Detects a permission that was granted in the system's Settings. */
   recheckPermission(): Promise<void>;
   handleEvent(event: HeartRateEvent): void;
@@ -50,7 +50,7 @@ export function createRadioStore(
   strapStore: StoreApi<StrapState>,
 ): StoreApi<RadioState> {
   const tracker = new NearbyStrapTracker();
-  let lesson: LessonStraps | null = null;
+  let session: SessionStraps | null = null;
   let discoveryCount = 0;
   let publishTimer: ReturnType<typeof setInterval> | undefined;
 
@@ -59,11 +59,11 @@ export function createRadioStore(
       if (!get().isNeeded || get().permission !== 'granted') {
         return { mode: 'idle' };
       }
-      return lesson ? { mode: 'lesson', ...lesson } : { mode: 'discovery' };
+      return session ? { mode: 'lesson', ...session } : { mode: 'discovery' };
     }
 
     function updateRadio(): void {
-      const isNeeded = discoveryCount > 0 || (lesson !== null && lesson.strapIds.length > 0);
+      const isNeeded = discoveryCount > 0 || (session !== null && session.strapIds.length > 0);
       set({ isNeeded });
       heartRateSource.setTarget(getTarget());
       clearInterval(publishTimer);
@@ -126,8 +126,8 @@ export function createRadioStore(
         return stopDiscovery;
       },
 
-      setLesson(newLesson) {
-        lesson = newLesson;
+      setSession(newSession) {
+        session = newSession;
         updateRadio();
       },
 

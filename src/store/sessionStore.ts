@@ -106,9 +106,10 @@ export async function loadSessionStore(
 
     function syncRadioAndKeepAwake(): void {
       const { session } = get();
-      const lesson = runner && session && { sessionId: session.id, strapIds: runner.getStrapIds() };
-      keepAwake.setEnabled(lesson !== null);
-      radioStore.getState().setLesson(lesson);
+      const sessionStraps = runner &&
+        session && { sessionId: session.id, strapIds: runner.getStrapIds() };
+      keepAwake.setEnabled(sessionStraps !== null);
+      radioStore.getState().setSession(sessionStraps);
     }
 
     rosterStore.subscribe(({ students }) => {

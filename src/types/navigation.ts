@@ -12,7 +12,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ClassDetail: { classId: string };
   PasteRoster: { classId: string };
-  LessonPlan: { classId: string };
+  Plans: { classId: string };
   LiveBoard: undefined;
   WallBoard: undefined;
   PulseCheck: undefined;

@@ -1,4 +1,7 @@
-import { describeGoal, describeRoster } from '../../src/components/ClassDetail/describeClass';
+import {
+  describeGoal,
+  describeRoster,
+} from '../../src/components/classes/ClassDetail/describeClass';
 
 test.each([
   [30, 26, '30 students · 26 with straps · 4 observed'],
@@ -17,7 +20,7 @@ test.each([
   [30, 36, 40, 'Under a minute each'],
 ])(
   'a goal of %i for %i students in %i minutes is "%s"',
-  (goalMinutes, studentCount, lessonMinutes, expected) => {
-    expect(describeGoal(goalMinutes, studentCount, lessonMinutes)).toBe(expected);
+  (goalMinutes, studentCount, sessionMinutes, expected) => {
+    expect(describeGoal(goalMinutes, studentCount, sessionMinutes)).toBe(expected);
   },
 );

@@ -9,7 +9,7 @@ import {
   typeText,
 } from '../support/app';
 import { seedClass } from '../support/seed';
-import { seedLesson } from '../support/seedLesson';
+import { seedSession } from '../support/seedSession';
 
 async function enterFirstClass(name: string) {
   const services = await renderApp();
@@ -100,7 +100,7 @@ describe('deleting a class', () => {
   test('no stored value refers to the class or its students afterwards', async () => {
     const services = createFakeServices();
     const { classId, students } = await seedClass(services);
-    await seedLesson(services, classId);
+    await seedSession(services, classId);
     await renderApp(services);
 
     await openDeleteDialog();
@@ -124,7 +124,7 @@ describe('a class card', () => {
   test("shows the last lesson's date, MVPA share and coverage", async () => {
     const services = createFakeServices();
     const { classId } = await seedClass(services);
-    await seedLesson(services, classId, { seconds: 600, observedZone: 2 });
+    await seedSession(services, classId, { seconds: 600, observedZone: 2 });
 
     await renderApp(services);
 

@@ -12,7 +12,7 @@ import {
 } from '../support/app';
 import { renderProApp } from '../support/billing';
 import { seedClass } from '../support/seed';
-import { seedLesson } from '../support/seedLesson';
+import { seedSession } from '../support/seedSession';
 
 async function openEraseDialog() {
   await openTab('Settings');
@@ -52,7 +52,7 @@ describe('Erase all data', () => {
   test('removes every stored key', async () => {
     const services = createFakeServices();
     const { classId } = await seedClass(services);
-    await seedLesson(services, classId);
+    await seedSession(services, classId);
     await renderApp(services);
 
     await eraseAllData();
@@ -106,7 +106,7 @@ describe('Erase all data', () => {
 });
 
 describe('Erase all data during a lesson', () => {
-  async function eraseDuringLesson() {
+  async function eraseDuringSession() {
     const services = await renderLiveBoard();
     await advanceSeconds(15);
     await pressButton('Back to classes');
@@ -115,7 +115,7 @@ describe('Erase all data during a lesson', () => {
   }
 
   test('saves nothing more of the lesson', async () => {
-    const { storage } = await eraseDuringLesson();
+    const { storage } = await eraseDuringSession();
 
     await advanceSeconds(30);
 
@@ -123,13 +123,13 @@ describe('Erase all data during a lesson', () => {
   });
 
   test('stops reading the straps', async () => {
-    const { heartRateSource } = await eraseDuringLesson();
+    const { heartRateSource } = await eraseDuringSession();
 
     expect(heartRateSource.target).toEqual({ mode: 'idle' });
   });
 
   test('disables keep-awake', async () => {
-    const { keepAwake } = await eraseDuringLesson();
+    const { keepAwake } = await eraseDuringSession();
 
     expect(keepAwake.isEnabled).toBe(false);
   });

@@ -2,7 +2,7 @@
 import { act, render } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { App } from '../../App';
-import * as AppPressableModule from '../../src/components/AppPressable';
+import * as AppPressableModule from '../../src/components/ui/AppPressable';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { advanceSeconds, flushUpdates, pressButton } from '../support/app';
 import { seedClass } from '../support/seed';

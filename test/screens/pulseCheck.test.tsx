@@ -14,7 +14,7 @@ import { recordTextRenders } from '../support/textRenders';
 
 const REJECTION_MESSAGE = 'Check count (max 60 in 15 s)';
 
-/** The samples of the running lesson that have reached storage. */
+/** The samples of the running session that have reached storage. */
 async function readStoredSamples({ storage }: FakeServices) {
   const { repository } = await loadAppStores(createFakeServices(storage));
   const { samples } = await repository.readRecording((await repository.readRunningRef())!);

@@ -10,7 +10,7 @@ import { createSegments } from '../support/seed';
 import { confirmEnd } from '../support/summary';
 
 /** Ana streams in zone 4 from 1 s. The last save before the kill is at 120 s. */
-async function killDuringLesson(downtimeSeconds: number) {
+async function killDuringSession(downtimeSeconds: number) {
   const services = await renderLiveBoard({ segments: createSegments({ Relay: 5, Games: 15 }) });
   await advanceSeconds(125);
   await restartApp(services, downtimeSeconds);
@@ -18,7 +18,7 @@ async function killDuringLesson(downtimeSeconds: number) {
 }
 
 test('Resume continues the plan on the wall clock', async () => {
-  await killDuringLesson(300);
+  await killDuringSession(300);
 
   await pressButton('Resume');
 
@@ -27,7 +27,7 @@ test('Resume continues the plan on the wall clock', async () => {
 });
 
 test('Resume keeps the saved time, and counts the gap as lost', async () => {
-  await killDuringLesson(300);
+  await killDuringSession(300);
 
   await pressButton('Resume');
 
@@ -35,7 +35,7 @@ test('Resume keeps the saved time, and counts the gap as lost', async () => {
 });
 
 test('straps are read again after Resume', async () => {
-  await killDuringLesson(300);
+  await killDuringSession(300);
 
   await pressButton('Resume');
   await advanceSeconds(2);
@@ -44,7 +44,7 @@ test('straps are read again after Resume', async () => {
 });
 
 test('End uses the last saved time', async () => {
-  await killDuringLesson(300);
+  await killDuringSession(300);
 
   await confirmEnd();
 
@@ -62,14 +62,14 @@ test('a lesson that ran for hours before the kill can end at its planned time', 
 });
 
 test('only End is offered after 2 hours', async () => {
-  await killDuringLesson(2 * 3600);
+  await killDuringSession(2 * 3600);
 
   expect(screen.getByRole('button', { name: 'End lesson' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Resume' })).not.toBeOnTheScreen();
 });
 
 test('Resume is refused when the 2 hours pass with the dialog open', async () => {
-  await killDuringLesson(300);
+  await killDuringSession(300);
   await fastForwardSeconds(2 * 3600);
 
   await pressButton('Resume');
@@ -78,7 +78,7 @@ test('Resume is refused when the 2 hours pass with the dialog open', async () =>
 });
 
 test('an ended lesson is not offered again', async () => {
-  const services = await killDuringLesson(300);
+  const services = await killDuringSession(300);
   await confirmEnd();
 
   await restartApp(services);

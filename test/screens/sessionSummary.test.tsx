@@ -10,7 +10,7 @@ async function changeAttendance(label: 'Mark absent' | 'Mark present') {
   await pressButton(label);
 }
 
-async function deleteLesson() {
+async function deleteSession() {
   await pressButton('Delete lesson');
   await pressButton('Delete lesson');
 }
@@ -140,7 +140,7 @@ describe('Delete lesson', () => {
   test('closes the summary and removes the lesson', async () => {
     await renderSummary();
 
-    await deleteLesson();
+    await deleteSession();
 
     expect(screen.getByText('No lessons yet')).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   createDevice,
   getSessionKey,
-  interruptLesson,
+  interruptSession,
   TRUNCATED_JSON,
 } from '../storage/storageSupport';
 import {
@@ -14,7 +14,7 @@ import {
   setAppState,
   typeText,
 } from '../support/app';
-import { seedLesson } from '../support/seedLesson';
+import { seedSession } from '../support/seedSession';
 
 describe('a failed write', () => {
   async function renderWithFailedWrites() {
@@ -78,10 +78,10 @@ test('a move to the background saves the seconds since the last batch', async ()
 });
 
 describe('start-up', () => {
-  /** 7B has one lesson, all of it in MVPA. */
+  /** 7B has one session, all of it in MVPA. */
   async function renderWithValue(key: string, json: string) {
     const { services, storage, classId } = await createDevice();
-    await seedLesson(services, classId, { seconds: 20, observedZone: 3 });
+    await seedSession(services, classId, { seconds: 20, observedZone: 3 });
     storage.values.set(key, json);
     storage.resetRecording();
     await renderApp(services);
@@ -200,7 +200,7 @@ describe('a failed read at start-up', () => {
 
 describe('an interrupted lesson', () => {
   async function renderWithUnreadable(keySuffix: string) {
-    const { services, storage, ref } = await interruptLesson(30);
+    const { services, storage, ref } = await interruptSession(30);
     storage.values.set(getSessionKey(ref, keySuffix), TRUNCATED_JSON);
     storage.resetRecording();
     await renderApp(services);

@@ -5,12 +5,12 @@ import { advanceSeconds, openTab, pressButton, renderApp } from '../support/app'
 import { corruptRecord, seedHistory } from '../support/history';
 import { runWithStores } from '../support/seed';
 
-const LESSON = { start: '2027-01-07T10:05', resultsByName: { 'Ana Ruiz': { mvpaMinutes: 24 } } };
+const SESSION = { start: '2027-01-07T10:05', resultsByName: { 'Ana Ruiz': { mvpaMinutes: 24 } } };
 
 let services: FakeServices;
 
 beforeEach(async () => {
-  services = await seedHistory({ '7B': [LESSON] });
+  services = await seedHistory({ '7B': [SESSION] });
 });
 
 async function pressAndLoad(name: string | RegExp) {
@@ -18,20 +18,20 @@ async function pressAndLoad(name: string | RegExp) {
   await advanceSeconds(1);
 }
 
-async function openLesson() {
+async function openSession() {
   await renderApp(services);
   await openTab('History');
   await pressAndLoad(/7 Jan, 10:05/);
 }
 
-async function deleteLesson() {
+async function deleteSession() {
   await pressButton('Delete lesson');
   await pressAndLoad('Delete lesson');
 }
 
 test('the CSV uses a decimal point in a region with a decimal comma', async () => {
   services.locale.decimalSeparator = ',';
-  await openLesson();
+  await openSession();
 
   await pressButton('Export CSV');
 
@@ -40,7 +40,7 @@ test('the CSV uses a decimal point in a region with a decimal comma', async () =
 
 describe("the link to a student's history", () => {
   beforeEach(async () => {
-    await openLesson();
+    await openSession();
     await pressButton(/^Ana Ruiz/);
     await pressAndLoad('All lessons of Ana Ruiz');
   });
@@ -52,7 +52,7 @@ describe("the link to a student's history", () => {
   test('deleting the lesson from there also closes its first summary', async () => {
     await pressAndLoad('7 Jan 2027');
 
-    await deleteLesson();
+    await deleteSession();
     await pressButton('Back');
 
     expect(screen.getByText('Lessons you finish appear here')).toBeOnTheScreen();
@@ -64,7 +64,7 @@ describe('a deleted student', () => {
     await runWithStores(services, stores =>
       deleteStudent(stores, stores.rosterStore.getState().students[0]!),
     );
-    await openLesson();
+    await openSession();
   });
 
   test('keeps their minutes as "Removed student"', () => {
@@ -80,18 +80,18 @@ describe('a deleted student', () => {
 
 describe('an unreadable lesson', () => {
   test('can be deleted', async () => {
-    corruptRecord(services, LESSON);
-    await openLesson();
+    corruptRecord(services, SESSION);
+    await openSession();
 
-    await deleteLesson();
+    await deleteSession();
 
     expect(screen.getByText('Lessons you finish appear here')).toBeOnTheScreen();
   });
 
   test('opens with "Try again" once it is readable', async () => {
     const readableValues = Object.fromEntries(services.storage.values);
-    corruptRecord(services, LESSON);
-    await openLesson();
+    corruptRecord(services, SESSION);
+    await openSession();
     await services.storage.setMany(readableValues);
 
     await pressAndLoad('Try again');
@@ -105,7 +105,7 @@ describe('a lesson with unreadable samples', () => {
     const { values } = services.storage;
     const sampleKey = [...values.keys()].find(key => key.includes('/samples/'))!;
     values.set(sampleKey, '{');
-    await openLesson();
+    await openSession();
   });
 
   test('shows a notice', () => {

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import * as strapStatusModule from '../../src/components/Straps/useStrapStatus';
+import * as strapStatusModule from '../../src/components/straps/Straps/useStrapStatus';
 import {
   advanceSeconds,
   openTab,

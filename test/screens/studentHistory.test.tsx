@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { pressButton } from '../support/app';
 import { corruptRecord, renderHistory } from '../support/history';
 
-const LESSONS = [
+const SESSIONS = [
   { start: '2026-12-15T10:05', resultsByName: { 'Ana Ruiz': { mvpaMinutes: 10 } } },
   { start: '2027-01-05T10:05', resultsByName: { 'Ana Ruiz': { isAbsent: true } } },
   { start: '2027-01-07T10:05', resultsByName: { 'Ana Ruiz': { mvpaMinutes: 24 } } },
@@ -14,7 +14,7 @@ function openAna() {
 
 describe('a student with two lessons and an absence', () => {
   beforeEach(async () => {
-    await renderHistory({ '7B': LESSONS });
+    await renderHistory({ '7B': SESSIONS });
     await openAna();
   });
 
@@ -56,7 +56,7 @@ describe('a student with two lessons and an absence', () => {
 });
 
 test('a student without lessons has an empty state', async () => {
-  await renderHistory({ '7B': [], '8C': LESSONS });
+  await renderHistory({ '7B': [], '8C': SESSIONS });
 
   await openAna();
 
@@ -64,7 +64,7 @@ test('a student without lessons has an empty state', async () => {
 });
 
 test('an unreadable lesson is reported above the other lessons', async () => {
-  corruptRecord(await renderHistory({ '7B': LESSONS }), { start: '2027-01-07T10:05' });
+  corruptRecord(await renderHistory({ '7B': SESSIONS }), { start: '2027-01-07T10:05' });
 
   await openAna();
 
@@ -73,7 +73,7 @@ test('an unreadable lesson is reported above the other lessons', async () => {
 });
 
 test('a failed read shows the error state', async () => {
-  const { storage } = await renderHistory({ '7B': LESSONS });
+  const { storage } = await renderHistory({ '7B': SESSIONS });
   storage.failsReads = true;
 
   await openAna();

@@ -1,35 +1,35 @@
 import type { FakeServices } from '../fakes/createFakeServices';
 import { runWithStores, STRAP_ID } from '../support/seed';
-import { seedLesson } from '../support/seedLesson';
+import { seedSession } from '../support/seedSession';
 import { advanceTimersBySeconds } from '../support/timers';
 import {
   createDevice,
-  endLesson,
-  interruptLesson,
+  endAndSaveSession,
+  interruptSession,
   moveClock,
   readHistory,
   recoverHistory,
-  resumeLesson,
-  startLesson,
+  resumeSession,
+  launchSession,
 } from './storageSupport';
 
 const HOUR_SECONDS = 60 * 60;
 
 describe('during a lesson', () => {
   test('a clock that moves back an hour changes no result', async () => {
-    const { stores } = await startLesson();
+    const { stores } = await launchSession();
     await advanceTimersBySeconds(30);
 
     moveClock(-HOUR_SECONDS);
     stores.sessionStore.getState().flushSession();
     await advanceTimersBySeconds(30);
-    await endLesson(stores);
+    await endAndSaveSession(stores);
 
     expect(await readHistory(stores)).toMatchObject([{ durationSeconds: 60, mvpaSeconds: 59 }]);
   });
 
   test('batches are still saved after the clock moves back', async () => {
-    const { storage, killApp } = await startLesson();
+    const { storage, killApp } = await launchSession();
     await advanceTimersBySeconds(30);
 
     moveClock(-HOUR_SECONDS);
@@ -40,58 +40,58 @@ describe('during a lesson', () => {
   });
 
   test('a clock that moves forward an hour credits only the 30 s timeout for it', async () => {
-    const { stores } = await startLesson();
+    const { stores } = await launchSession();
     await advanceTimersBySeconds(30);
 
     moveClock(HOUR_SECONDS);
     await advanceTimersBySeconds(30);
-    await endLesson(stores);
+    await endAndSaveSession(stores);
 
     expect(await readHistory(stores)).toMatchObject([{ durationSeconds: 3660, mvpaSeconds: 88 }]);
   });
 
   test('a lesson stays in the month of its start when the clock leaves that month', async () => {
-    const { stores } = await startLesson();
+    const { stores } = await launchSession();
     await advanceTimersBySeconds(30);
 
     jest.setSystemTime(new Date('2026-11-01T09:00:00Z'));
     await advanceTimersBySeconds(30);
-    await endLesson(stores);
+    await endAndSaveSession(stores);
 
     expect(stores.repository.listMonths()).toEqual(['2027-01']);
   });
 });
 
 describe('between launches', () => {
-  function resumeAndEndLesson(services: FakeServices, seconds: number) {
+  function resumeAndEndSession(services: FakeServices, seconds: number) {
     return runWithStores(services, async stores => {
-      await resumeLesson(stores);
+      await resumeSession(stores);
       await advanceTimersBySeconds(seconds);
-      await endLesson(stores);
+      await endAndSaveSession(stores);
       return readHistory(stores);
     });
   }
 
   test('Resume continues from the saved time after the clock moves back', async () => {
-    const { services } = await interruptLesson(30);
+    const { services } = await interruptSession(30);
 
     moveClock(-HOUR_SECONDS);
 
-    const history = await resumeAndEndLesson(services, 30);
+    const history = await resumeAndEndSession(services, 30);
     expect(history).toMatchObject([{ durationSeconds: 60, mvpaSeconds: 59 }]);
   });
 
   test('Resume counts the gap as unmeasured after the clock moves forward', async () => {
-    const { services } = await interruptLesson(30);
+    const { services } = await interruptSession(30);
 
     moveClock(HOUR_SECONDS);
 
-    const history = await resumeAndEndLesson(services, 30);
+    const history = await resumeAndEndSession(services, 30);
     expect(history).toMatchObject([{ durationSeconds: 3660, mvpaSeconds: 88 }]);
   });
 
   test.each(['2020-01-01', '2030-01-01'])('End uses the saved time on %s', async date => {
-    const { storage } = await interruptLesson(30);
+    const { storage } = await interruptSession(30);
 
     jest.setSystemTime(new Date(date));
 
@@ -100,10 +100,10 @@ describe('between launches', () => {
 
   test('two lessons with the same start time are both kept', async () => {
     const { services, storage, classId } = await createDevice();
-    await seedLesson(services, classId, { seconds: 60 });
+    await seedSession(services, classId, { seconds: 60 });
 
     moveClock(-60);
-    await seedLesson(services, classId, { seconds: 30 });
+    await seedSession(services, classId, { seconds: 30 });
 
     expect(await recoverHistory(storage)).toMatchObject([
       { startedAt: '2027-01-08T10:05:00.000Z', durationSeconds: 30 },
@@ -122,7 +122,7 @@ describe('in the background, where Android stops timers', () => {
   }
 
   test('arriving readings are saved every 10 s', async () => {
-    const { services, storage, killApp } = await startLesson();
+    const { services, storage, killApp } = await launchSession();
 
     await sendReadings(services, 65);
     killApp();
@@ -131,7 +131,7 @@ describe('in the background, where Android stops timers', () => {
   });
 
   test('arriving readings retry a failed write', async () => {
-    const { services, storage, killApp } = await startLesson();
+    const { services, storage, killApp } = await launchSession();
     storage.failsWrites = true;
     await sendReadings(services, 60);
 

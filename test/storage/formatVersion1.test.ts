@@ -22,14 +22,14 @@ function getName(studentId: string) {
   return students.find(({ id }) => id === studentId)?.displayName ?? 'removed';
 }
 
-async function readJanuaryLesson() {
+async function readJanuarySession() {
   const [totals] = await stores.repository.readMonthTotals('2027-01');
   return stores.repository.readRecording(totals!);
 }
 
 test('no value is unreadable', async () => {
-  const lessons = await readHistory(stores);
-  const recordings = await Promise.all(lessons.map(ref => stores.repository.readRecording(ref)));
+  const sessions = await readHistory(stores);
+  const recordings = await Promise.all(sessions.map(ref => stores.repository.readRecording(ref)));
 
   expect(recordings.map(recording => recording.isIncomplete)).toEqual([false, false]);
   expect(stores.noticeStore.getState().toast).toBeNull();
@@ -120,7 +120,7 @@ test('lists the ended lessons of both months', async () => {
 
 describe('the January lesson', () => {
   test('keeps its timeline, and the settings of that day', async () => {
-    const { session } = await readJanuaryLesson();
+    const { session } = await readJanuarySession();
 
     expect(session).toMatchObject({
       endedAt: '2027-01-08T10:10:00.000Z',
@@ -131,7 +131,7 @@ describe('the January lesson', () => {
   });
 
   test('has the results of every student, also the absent and the removed one', async () => {
-    const { session } = await readJanuaryLesson();
+    const { session } = await readJanuarySession();
 
     expect(
       session.results.map(result => [
@@ -149,14 +149,14 @@ describe('the January lesson', () => {
   });
 
   test('has its attendance', async () => {
-    const { session } = await readJanuaryLesson();
+    const { session } = await readJanuarySession();
 
     const absentees = session.participants.filter(({ isAbsent }) => isAbsent);
     expect(absentees.map(({ studentId }) => getName(studentId))).toEqual(['Sam Cole']);
   });
 
   test('has an alert of each type', async () => {
-    const { session } = await readJanuaryLesson();
+    const { session } = await readJanuarySession();
 
     expect(session.participants.flatMap(({ alerts }) => alerts)).toEqual([
       { type: 'sustainedMax', raisedAt: 121_000, acknowledged: true },
@@ -172,7 +172,7 @@ describe('the January lesson', () => {
     ['removed', { t: 130_000, source: 'pulseCheck', zone: 2 }],
     ['Sam Cole', { t: 30_000, source: 'reset', zone: 2 }],
   ])('has, for %s, the sample %j', async (name, expectedSample) => {
-    const { samples } = await readJanuaryLesson();
+    const { samples } = await readJanuarySession();
 
     const studentId = Object.keys(samples).find(id => getName(id) === name)!;
     expect(samples[studentId]).toContainEqual(expectedSample);
@@ -187,9 +187,9 @@ test('opens the interrupted lesson', async () => {
 });
 
 test('ends the interrupted lesson with the time in its batches', async () => {
-  const [newestLesson] = await recoverHistory(new MemoryStorage(storedValues));
+  const [newestSession] = await recoverHistory(new MemoryStorage(storedValues));
 
-  expect(newestLesson).toMatchObject({
+  expect(newestSession).toMatchObject({
     startedAt: '2027-02-05T10:05:00.000Z',
     secondsInZone: [0, 0, 179, 0, 0],
   });

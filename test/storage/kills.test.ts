@@ -3,21 +3,21 @@ import type { AppStores } from '../../src/store/AppStores';
 import { deleteClass, deleteSession, deleteStudent } from '../../src/store/deletions';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createSegments, runWithStores, seedClass, STRAP_ID } from '../support/seed';
-import { seedLesson } from '../support/seedLesson';
+import { seedSession } from '../support/seedSession';
 import { advanceTimersBySeconds } from '../support/timers';
 import type { RecordingStorage } from './RecordingStorage';
 import {
   createDevice,
-  endLesson,
+  endAndSaveSession,
   inspectAfterEachWrite,
-  interruptLesson,
+  interruptSession,
   listOrphanedKeys,
   moveClock,
   readHistory,
   readInterruptedRecording,
   recoverHistory,
-  resumeLesson,
-  startLesson,
+  resumeSession,
+  launchSession,
 } from './storageSupport';
 
 /** The distinct results of `readState` on the launch after each possible kill. */
@@ -42,8 +42,8 @@ async function listOrphansAfterKills(storage: RecordingStorage) {
 
 describe('a kill during a lesson', () => {
   /** Ana is in zone 4 from second 1. Leo is rated zone 3 at second 15. */
-  async function recordLesson() {
-    const { storage, stores, killApp } = await startLesson();
+  async function recordSession() {
+    const { storage, stores, killApp } = await launchSession();
     await advanceTimersBySeconds(15);
     stores.sessionStore.getState().rateStudents(3);
     await advanceTimersBySeconds(29);
@@ -52,22 +52,22 @@ describe('a kill during a lesson', () => {
   }
 
   test('loses at most 10 s, because no two saves are further apart', async () => {
-    const storage = await recordLesson();
+    const storage = await recordSession();
 
     const histories = await inspectAfterEachWrite(storage, recoverHistory);
 
     const startMs = Date.parse(histories[0]![0]!.startedAt);
     const writeSeconds = storage.writes.map(({ epochMs }) => (epochMs - startMs) / 1000);
     expect(writeSeconds).toEqual([0, 10, 15, 20, 30, 40]);
-    expect(histories.flat().map(lesson => lesson.durationSeconds)).toEqual(writeSeconds);
+    expect(histories.flat().map(fixture => fixture.durationSeconds)).toEqual(writeSeconds);
   });
 
   test('counts each saved second once', async () => {
-    const storage = await recordLesson();
+    const storage = await recordSession();
 
     const histories = await inspectAfterEachWrite(storage, recoverHistory);
 
-    expect(histories.flat().map(lesson => lesson.secondsInZone)).toEqual([
+    expect(histories.flat().map(fixture => fixture.secondsInZone)).toEqual([
       [0, 0, 0, 0, 0],
       [0, 0, 0, 9, 0],
       [0, 0, 0, 14, 0],
@@ -78,12 +78,12 @@ describe('a kill during a lesson', () => {
   });
 
   test('leaves no orphaned key', async () => {
-    expect(await listOrphansAfterKills(await recordLesson())).toEqual([]);
+    expect(await listOrphansAfterKills(await recordSession())).toEqual([]);
   });
 
   test('keeps a segment change that came between two batches', async () => {
     const segments = createSegments({ Intro: 1, Relay: 1, Stretch: 1 });
-    const { services, stores, killApp } = await startLesson({ segments });
+    const { services, stores, killApp } = await launchSession({ segments });
     await advanceTimersBySeconds(3);
     stores.sessionStore.getState().skipSegment(0);
     await advanceTimersBySeconds(61);
@@ -95,25 +95,25 @@ describe('a kill during a lesson', () => {
   });
 
   test('counts nothing twice in a lesson that was already resumed once', async () => {
-    const { services, storage } = await interruptLesson(20);
+    const { services, storage } = await interruptSession(20);
     storage.resetRecording();
     await runWithStores(services, async stores => {
-      await resumeLesson(stores);
+      await resumeSession(stores);
       await advanceTimersBySeconds(20);
     });
 
     const histories = await inspectAfterEachWrite(storage, recoverHistory);
 
-    expect(histories.flat().map(lesson => lesson.mvpaSeconds)).toEqual([19, 29, 39]);
+    expect(histories.flat().map(fixture => fixture.mvpaSeconds)).toEqual([19, 29, 39]);
   });
 });
 
 describe('a kill during End lesson', () => {
   async function recordEnd() {
-    const { storage, stores } = await startLesson();
+    const { storage, stores } = await launchSession();
     await advanceTimersBySeconds(35);
     storage.resetRecording();
-    await endLesson(stores);
+    await endAndSaveSession(stores);
     return storage;
   }
 
@@ -129,7 +129,7 @@ describe('a kill during End lesson', () => {
   });
 
   test('leaves no orphaned key when the second attempt ends at an earlier time', async () => {
-    const { services, storage, stores } = await startLesson();
+    const { services, storage, stores } = await launchSession();
     // A zone change every 10 ms fills two sample values.
     for (let index = 0; index < 16_000; index += 1) {
       moveClock(0.01);
@@ -138,13 +138,13 @@ describe('a kill during End lesson', () => {
     }
     await advanceTimersBySeconds(0);
     storage.resetRecording();
-    await endLesson(stores);
+    await endAndSaveSession(stores);
 
     const orphanedKeys = await inspectAfterEachWrite(storage, async killedStorage => {
       await runWithStores(createFakeServices(killedStorage), async relaunched => {
         const state = relaunched.sessionStore.getState();
         if (state.interruptedRef) {
-          await resumeLesson(relaunched);
+          await resumeSession(relaunched);
           await state.endSession(5_000);
         }
       });
@@ -156,27 +156,27 @@ describe('a kill during End lesson', () => {
 });
 
 describe('a kill during a change to ended lessons', () => {
-  /** 7B has a lesson in January and one in February. 8A has one in February. */
+  /** 7B has a session in January and one in February. 8A has one in February. */
   async function createSchool() {
     const device = await createDevice();
     const otherClass = await seedClass(device.services, { name: '8A' });
-    const januaryRef = await seedLesson(device.services, device.classId, { observedZone: 3 });
+    const januaryRef = await seedSession(device.services, device.classId, { observedZone: 3 });
     jest.setSystemTime(new Date('2027-02-01T09:00:00Z'));
-    await seedLesson(device.services, device.classId);
-    await seedLesson(device.services, otherClass.classId);
+    await seedSession(device.services, device.classId);
+    await seedSession(device.services, otherClass.classId);
     device.storage.resetRecording();
     return { ...device, januaryRef };
   }
   type School = Awaited<ReturnType<typeof createSchool>>;
 
   async function countEntities(stores: AppStores) {
-    const lessons = await readHistory(stores);
-    const recordings = await Promise.all(lessons.map(ref => stores.repository.readRecording(ref)));
+    const sessions = await readHistory(stores);
+    const recordings = await Promise.all(sessions.map(ref => stores.repository.readRecording(ref)));
     return {
       classes: stores.rosterStore.getState().classes.length,
       students: stores.rosterStore.getState().students.length,
       assignments: stores.strapStore.getState().assignments.length,
-      lessons: recordings.filter(recording => !recording.isIncomplete).length,
+      sessions: recordings.filter(recording => !recording.isIncomplete).length,
     };
   }
 
@@ -201,18 +201,18 @@ describe('a kill during a change to ended lessons', () => {
     {
       entity: 'lesson',
       runDeletion: (stores: AppStores, school: School) => deleteSession(stores, school.januaryRef),
-      expectedCounts: { classes: 2, students: 4, assignments: 2, lessons: 2 },
+      expectedCounts: { classes: 2, students: 4, assignments: 2, sessions: 2 },
     },
     {
       entity: 'student',
       runDeletion: (stores: AppStores, school: School) =>
         deleteStudent(stores, school.students[0]!),
-      expectedCounts: { classes: 2, students: 3, assignments: 1, lessons: 3 },
+      expectedCounts: { classes: 2, students: 3, assignments: 1, sessions: 3 },
     },
     {
       entity: 'class',
       runDeletion: (stores: AppStores, school: School) => deleteClass(stores, school.classId),
-      expectedCounts: { classes: 1, students: 2, assignments: 1, lessons: 1 },
+      expectedCounts: { classes: 1, students: 2, assignments: 1, sessions: 1 },
     },
   ])('deleting a $entity', ({ runDeletion, expectedCounts }) => {
     async function recordDeletion() {
@@ -234,7 +234,7 @@ describe('a kill during a change to ended lessons', () => {
 });
 
 test('a kill between the calls that remove 1,080 batches leaves no orphaned key', async () => {
-  const { services, storage } = await interruptLesson(3 * 60 * 60);
+  const { services, storage } = await interruptSession(3 * 60 * 60);
   storage.resetRecording();
 
   await runWithStores(services, stores =>

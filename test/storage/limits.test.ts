@@ -1,16 +1,16 @@
 import { getSum } from '../../src/utils/math';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { runWithStores } from '../support/seed';
-import { seedLesson } from '../support/seedLesson';
+import { seedSession } from '../support/seedSession';
 import { RecordingStorage } from './RecordingStorage';
 import {
   createDevice,
-  endLesson,
+  endAndSaveSession,
   listOrphanedKeys,
   moveClock,
   readHistory,
   recoverHistory,
-  startLesson,
+  launchSession,
 } from './storageSupport';
 
 const MAX_VALUE_BYTES = 512 * 1024;
@@ -21,58 +21,58 @@ function listWrittenSizes({ writes }: RecordingStorage) {
 }
 
 describe('a lesson of 60 students that is left running for 16 hours', () => {
-  const LESSON_SECONDS = 16 * 60 * 60;
+  const SESSION_SECONDS = 16 * 60 * 60;
   const students = Array.from({ length: 60 }, (_, index) => ({
     displayName: `Student ${index}`,
     strap: { id: `strap-${index}` },
   }));
-  let lesson: Awaited<ReturnType<typeof startLesson>>;
+  let fixture: Awaited<ReturnType<typeof launchSession>>;
   let writeCountBeforeEnd: number;
 
   // The first strap changes zone every second, so that no reading of it is dropped.
   // The others send 150 bpm every 10 s.
   beforeAll(async () => {
     jest.useFakeTimers({ now: new Date('2027-01-08T16:00:00Z') });
-    lesson = await startLesson({ students });
-    const { addReading } = lesson.stores.sessionStore.getState();
-    for (let second = 0; second < LESSON_SECONDS; second += 1) {
+    fixture = await launchSession({ students });
+    const { addReading } = fixture.stores.sessionStore.getState();
+    for (let second = 0; second < SESSION_SECONDS; second += 1) {
       addReading('strap-0', second % 2 === 0 ? 90 : 180);
       if (second % 10 === 0) {
         students.slice(1).forEach(({ strap }) => addReading(strap.id, 150));
-        await lesson.stores.writeBuffer.flush();
+        await fixture.stores.writeBuffer.flush();
       }
       moveClock(1);
     }
-    writeCountBeforeEnd = lesson.storage.writes.length;
-    await endLesson(lesson.stores);
+    writeCountBeforeEnd = fixture.storage.writes.length;
+    await endAndSaveSession(fixture.stores);
   }, 180_000);
 
   test('credits every second', async () => {
-    expect(await readHistory(lesson.stores)).toMatchObject([
+    expect(await readHistory(fixture.stores)).toMatchObject([
       { durationSeconds: 57_600, secondsInZone: [28_800, 0, 0, 3_398_400, 28_800] },
     ]);
   });
 
   test('writes no transaction, and so no value, above 512 KB', () => {
-    const transactionSizes = listWrittenSizes(lesson.storage).map(getSum);
+    const transactionSizes = listWrittenSizes(fixture.storage).map(getSum);
 
     expect(transactionSizes.filter(size => size > MAX_VALUE_BYTES)).toEqual([]);
   });
 
   test('reads back a student whose samples span several values, in order', async () => {
-    const { samples } = await lesson.stores.repository.readRecording(lesson.ref);
+    const { samples } = await fixture.stores.repository.readRecording(fixture.ref);
 
-    const studentSamples = samples[lesson.students[0]!.id]!;
+    const studentSamples = samples[fixture.students[0]!.id]!;
     expect(studentSamples).toHaveLength(57_600);
     expect(studentSamples.filter(({ t }, index) => t !== index * 1000)).toEqual([]);
   });
 
   test('leaves no batch after it ends', () => {
-    expect(listOrphanedKeys(lesson.storage)).toEqual([]);
+    expect(listOrphanedKeys(fixture.storage)).toEqual([]);
   });
 
   test('is recovered after a kill', async () => {
-    const history = await recoverHistory(lesson.storage.replayWrites(writeCountBeforeEnd));
+    const history = await recoverHistory(fixture.storage.replayWrites(writeCountBeforeEnd));
 
     expect(history).toMatchObject([{ durationSeconds: 57_590, mvpaSeconds: 3_426_605 }]);
   });
@@ -130,7 +130,7 @@ describe('40 classes of 60 students with the longest names', () => {
 
 test('start-up and History read no record or samples of an ended session', async () => {
   const { services, storage, classId } = await createDevice();
-  await seedLesson(services, classId);
+  await seedSession(services, classId);
   storage.resetRecording();
 
   await runWithStores(services, readHistory);

@@ -1,21 +1,21 @@
 import { setAttendance } from '../../src/domain/session/session';
 import { deleteClass, deleteSession } from '../../src/store/deletions';
-import { seedLesson } from '../support/seedLesson';
+import { seedSession } from '../support/seedSession';
 import { advanceTimersBySeconds } from '../support/timers';
 import {
   createDevice,
-  interruptLesson,
+  interruptSession,
   launchStores,
   listOrphanedKeys,
   readHistory,
   readInterruptedRecording,
   recoverHistory,
-  startLesson,
+  launchSession,
 } from './storageSupport';
 
 describe('a running session', () => {
   test('a second start has no effect', async () => {
-    const { stores, classId, ref } = await startLesson();
+    const { stores, classId, ref } = await launchSession();
 
     stores.sessionStore.getState().startSession(classId, 'teacher');
 
@@ -23,7 +23,7 @@ describe('a running session', () => {
   });
 
   test('a second end waits for the first, and keeps its end time', async () => {
-    const { stores } = await startLesson();
+    const { stores } = await launchSession();
     await advanceTimersBySeconds(30);
 
     stores.sessionStore.getState().endSession(20_000);
@@ -33,7 +33,7 @@ describe('a running session', () => {
   });
 
   test('a start during the end has no effect', async () => {
-    const { stores, classId } = await startLesson();
+    const { stores, classId } = await launchSession();
     await advanceTimersBySeconds(30);
 
     const ending = stores.sessionStore.getState().endSession(30_000);
@@ -59,7 +59,7 @@ describe('a session interrupted at 30 s', () => {
     ['delete', 'resume', []],
     ['delete', 'end', []],
   ] as const)('%s wins over an overlapping %s', async (first, second, expectedHistory) => {
-    const { services, storage } = await interruptLesson(30);
+    const { services, storage } = await interruptSession(30);
     const { stores, killApp } = await launchStores(services);
     const recording = await readInterruptedRecording(stores);
     const state = stores.sessionStore.getState();
@@ -81,7 +81,7 @@ describe('a session interrupted at 30 s', () => {
 describe('ended sessions', () => {
   test('two overlapping deletions in one month both apply', async () => {
     const { services, classId } = await createDevice();
-    const refs = [await seedLesson(services, classId), await seedLesson(services, classId)];
+    const refs = [await seedSession(services, classId), await seedSession(services, classId)];
     const { stores } = await launchStores(services);
 
     await Promise.all(refs.map(ref => deleteSession(stores, ref)));
@@ -91,7 +91,7 @@ describe('ended sessions', () => {
 
   test('two overlapping attendance corrections both apply', async () => {
     const { services, classId, students } = await createDevice();
-    const ref = await seedLesson(services, classId);
+    const ref = await seedSession(services, classId);
     const { stores } = await launchStores(services);
 
     await Promise.all(
@@ -105,7 +105,7 @@ describe('ended sessions', () => {
 
   test('a class is kept whole if its lesson starts during its deletion', async () => {
     const { services, classId } = await createDevice();
-    await seedLesson(services, classId);
+    await seedSession(services, classId);
     const { stores } = await launchStores(services);
 
     const deletion = deleteClass(stores, classId);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { advanceSeconds, doublePressButton, pressButton, renderApp } from '../support/app';
 import type { RecordingStorage } from './RecordingStorage';
-import { interruptLesson, recoverHistory } from './storageSupport';
+import { interruptSession, recoverHistory } from './storageSupport';
 
 /** Runs `beforeRead` ahead of each read of a session record. */
 function interceptRecordReads(storage: RecordingStorage, beforeRead: () => Promise<void>) {
@@ -17,19 +17,19 @@ function interceptRecordReads(storage: RecordingStorage, beforeRead: () => Promi
 test.each([
   ['Resume', { durationSeconds: 40, mvpaSeconds: 39 }],
   ['End lesson', { durationSeconds: 30, mvpaSeconds: 29 }],
-])('a double tap on %s counts the lesson once', async (label, expectedLesson) => {
-  const { services, storage } = await interruptLesson(30);
+])('a double tap on %s counts the lesson once', async (label, expectedSession) => {
+  const { services, storage } = await interruptSession(30);
   await renderApp(services);
 
   await doublePressButton(label);
   await advanceSeconds(10);
   screen.unmount();
 
-  expect(await recoverHistory(storage)).toMatchObject([expectedLesson]);
+  expect(await recoverHistory(storage)).toMatchObject([expectedSession]);
 });
 
 test('after End lesson, the summary shows no results until it has read the ended lesson', async () => {
-  const { services, storage } = await interruptLesson(30);
+  const { services, storage } = await interruptSession(30);
   await renderApp(services);
   interceptRecordReads(storage, () => new Promise(resolve => setTimeout(resolve, 1000)));
 
@@ -41,7 +41,7 @@ test('after End lesson, the summary shows no results until it has read the ended
 });
 
 test('"Try again" after a failed read offers Resume', async () => {
-  const { services, storage } = await interruptLesson(30);
+  const { services, storage } = await interruptSession(30);
   const getManySpy = interceptRecordReads(storage, () => Promise.reject(new Error('SQLITE_IOERR')));
   await renderApp(services);
   expect(screen.getByText(/^The device's storage didn't respond/)).toBeOnTheScreen();

@@ -22,8 +22,8 @@ export async function launchStores(services: FakeServices) {
   return { stores, killApp: startAppStores(stores) };
 }
 
-/** Starts a lesson on a new device. The recording of writes starts with it. */
-export async function startLesson(seed?: ClassSeed) {
+/** Starts a session on a new device. The recording of writes starts with it. */
+export async function launchSession(seed?: ClassSeed) {
   const device = await createDevice(seed);
   const { stores, killApp } = await launchStores(device.services);
   device.storage.resetRecording();
@@ -33,12 +33,12 @@ export async function startLesson(seed?: ClassSeed) {
   return { ...device, stores, killApp, ref };
 }
 
-/** Runs a lesson for `seconds` on a new device, then kills the app. */
-export async function interruptLesson(seconds: number) {
-  const lesson = await startLesson();
+/** Runs a session for `seconds` on a new device, then kills the app. */
+export async function interruptSession(seconds: number) {
+  const fixture = await launchSession();
   await advanceTimersBySeconds(seconds);
-  lesson.killApp();
-  return lesson;
+  fixture.killApp();
+  return fixture;
 }
 
 /** Moves the wall clock, and fires no timer. */
@@ -47,7 +47,7 @@ export function moveClock(seconds: number) {
 }
 
 /** Ends the running session at the current time. */
-export async function endLesson({ sessionStore, writeBuffer }: AppStores) {
+export async function endAndSaveSession({ sessionStore, writeBuffer }: AppStores) {
   sessionStore.getState().flushSession();
   await sessionStore.getState().endSession(sessionStore.getState().session!.elapsedMs);
   await writeBuffer.flush();
@@ -57,7 +57,7 @@ export function readInterruptedRecording({ repository, sessionStore }: AppStores
   return repository.readRecording(sessionStore.getState().interruptedRef!);
 }
 
-export async function resumeLesson(stores: AppStores) {
+export async function resumeSession(stores: AppStores) {
   stores.sessionStore.getState().resumeInterruptedSession(await readInterruptedRecording(stores));
 }
 

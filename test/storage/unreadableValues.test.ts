@@ -2,24 +2,24 @@ import { NewerSchemaError, UnreadableValueError } from '../../src/services/stora
 import { deleteClass, deleteSession } from '../../src/store/deletions';
 import { loadAppStores } from '../../src/store/loadAppStores';
 import { runWithStores } from '../support/seed';
-import { seedLesson } from '../support/seedLesson';
+import { seedSession } from '../support/seedSession';
 import { advanceTimersBySeconds } from '../support/timers';
 import {
   createDevice,
-  endLesson,
+  endAndSaveSession,
   getSessionKey,
-  interruptLesson,
+  interruptSession,
   listOrphanedKeys,
   recoverHistory,
-  resumeLesson,
+  resumeSession,
   TRUNCATED_JSON,
 } from './storageSupport';
 
-/** Two ended lessons in January 2027, of 60 s and then 120 s. */
+/** Two ended sessions in January 2027, of 60 s and then 120 s. */
 async function createHistory() {
   const device = await createDevice();
-  const firstRef = await seedLesson(device.services, device.classId, { seconds: 60 });
-  const secondRef = await seedLesson(device.services, device.classId, { seconds: 120 });
+  const firstRef = await seedSession(device.services, device.classId, { seconds: 60 });
+  const secondRef = await seedSession(device.services, device.classId, { seconds: 120 });
   device.storage.resetRecording();
   return { ...device, firstRef, secondRef };
 }
@@ -81,23 +81,23 @@ describe.each([
   'entitlement',
 ])('with an unreadable "%s"', key => {
   /** Makes each kind of change that writes one of these keys. */
-  async function changeDamagedHistory() {
+  async function changeCorruptHistory() {
     const { services, storage, classId, firstRef } = await createHistory();
     storage.values.set(key, TRUNCATED_JSON);
     services.billing.isSubscribed = true;
-    await seedLesson(services, classId, { seconds: 30 });
+    await seedSession(services, classId, { seconds: 30 });
     await runWithStores(services, stores => deleteSession(stores, firstRef));
     return storage;
   }
 
   test('lessons can be listed, added and deleted', async () => {
-    const history = await recoverHistory(await changeDamagedHistory());
+    const history = await recoverHistory(await changeCorruptHistory());
 
-    expect(history.map(lesson => lesson.durationSeconds)).toEqual([30, 120]);
+    expect(history.map(fixture => fixture.durationSeconds)).toEqual([30, 120]);
   });
 
   test('the value is never overwritten', async () => {
-    const storage = await changeDamagedHistory();
+    const storage = await changeCorruptHistory();
 
     expect(storage.values.get(key)).toBe(TRUNCATED_JSON);
   });
@@ -112,7 +112,7 @@ describe.each([
 
     const history = await recoverHistory(storage);
 
-    expect(history.map(lesson => lesson.durationSeconds)).toEqual([20, 120, 60]);
+    expect(history.map(fixture => fixture.durationSeconds)).toEqual([20, 120, 60]);
   });
 
   test('deleting the class removes its lessons', async () => {
@@ -140,14 +140,14 @@ test('a subscriber with an unreadable entitlement is Pro once billing answers', 
 });
 
 describe('an ended session with an unreadable record', () => {
-  async function damageFirstRecord() {
+  async function corruptFirstRecord() {
     const history = await createHistory();
     history.storage.values.set(getSessionKey(history.firstRef, 'record'), TRUNCATED_JSON);
     return history;
   }
 
   test('keeps its totals in History', async () => {
-    const { storage } = await damageFirstRecord();
+    const { storage } = await corruptFirstRecord();
 
     expect(await recoverHistory(storage)).toMatchObject([
       { mvpaSeconds: 119 },
@@ -156,7 +156,7 @@ describe('an ended session with an unreadable record', () => {
   });
 
   test('does not hide the other records', async () => {
-    const { services, firstRef, secondRef } = await damageFirstRecord();
+    const { services, firstRef, secondRef } = await corruptFirstRecord();
 
     const sessions = await runWithStores(services, ({ repository }) =>
       repository.readSessions([firstRef, secondRef]),
@@ -166,7 +166,7 @@ describe('an ended session with an unreadable record', () => {
   });
 
   test('can be deleted, and leaves no orphaned key', async () => {
-    const { services, storage, firstRef } = await damageFirstRecord();
+    const { services, storage, firstRef } = await corruptFirstRecord();
 
     await runWithStores(services, stores => deleteSession(stores, firstRef));
 
@@ -187,20 +187,20 @@ test('an ended session with unreadable samples keeps its results', async () => {
 });
 
 describe('an interrupted session whose first batch is unreadable', () => {
-  async function resumeAndEndLesson() {
-    const { services, storage, ref } = await interruptLesson(60);
+  async function resumeAndEndSession() {
+    const { services, storage, ref } = await interruptSession(60);
     const batchKey = getSessionKey(ref, 'batches/0');
     storage.values.set(batchKey, TRUNCATED_JSON);
     await runWithStores(services, async stores => {
-      await resumeLesson(stores);
+      await resumeSession(stores);
       await advanceTimersBySeconds(60);
-      await endLesson(stores);
+      await endAndSaveSession(stores);
     });
     return { storage, batchKey };
   }
 
   test('loses only the 10 s of that batch', async () => {
-    const { storage } = await resumeAndEndLesson();
+    const { storage } = await resumeAndEndSession();
 
     expect(await recoverHistory(storage)).toMatchObject([
       { durationSeconds: 120, mvpaSeconds: 109 },
@@ -208,7 +208,7 @@ describe('an interrupted session whose first batch is unreadable', () => {
   });
 
   test('keeps that batch after it ends', async () => {
-    const { storage, batchKey } = await resumeAndEndLesson();
+    const { storage, batchKey } = await resumeAndEndSession();
 
     expect(storage.values.get(batchKey)).toBe(TRUNCATED_JSON);
   });

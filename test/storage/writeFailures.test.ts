@@ -2,28 +2,28 @@ import { deleteSession } from '../../src/store/deletions';
 import { runWithStores } from '../support/seed';
 import { advanceTimersBySeconds } from '../support/timers';
 import {
-  endLesson,
+  endAndSaveSession,
   inspectAfterEachWrite,
   listOrphanedKeys,
   readHistory,
   recoverHistory,
-  startLesson,
+  launchSession,
 } from './storageSupport';
 
-/** Writes fail from second 30 of a lesson, for `failureSeconds`, and are still failing. */
-async function failWritesInLesson(failureSeconds: number) {
-  const lesson = await startLesson();
+/** Writes fail from second 30 of a session, for `failureSeconds`, and are still failing. */
+async function failWritesInSession(failureSeconds: number) {
+  const fixture = await launchSession();
   await advanceTimersBySeconds(30);
-  lesson.storage.failsWrites = true;
+  fixture.storage.failsWrites = true;
   await advanceTimersBySeconds(failureSeconds);
-  lesson.storage.resetRecording();
-  return lesson;
+  fixture.storage.resetRecording();
+  return fixture;
 }
 
-/** Writes fail for the last 5 minutes of one lesson and the first 5 minutes of the next. */
-async function failWritesAcrossLessons() {
-  const { storage, stores, classId, killApp } = await failWritesInLesson(300);
-  await endLesson(stores);
+/** Writes fail for the last 5 minutes of one session and the first 5 minutes of the next. */
+async function failWritesAcrossSessions() {
+  const { storage, stores, classId, killApp } = await failWritesInSession(300);
+  await endAndSaveSession(stores);
   stores.sessionStore.getState().startSession(classId, 'teacher');
   await advanceTimersBySeconds(300);
   storage.failsWrites = false;
@@ -33,7 +33,7 @@ async function failWritesAcrossLessons() {
 }
 
 test('10 minutes of failed writes are stored with the next batch', async () => {
-  const { storage, killApp } = await failWritesInLesson(600);
+  const { storage, killApp } = await failWritesInSession(600);
 
   storage.failsWrites = false;
   await advanceTimersBySeconds(10);
@@ -43,7 +43,7 @@ test('10 minutes of failed writes are stored with the next batch', async () => {
 });
 
 test('failed writes across End lesson and the next start lose neither lesson', async () => {
-  const storage = await failWritesAcrossLessons();
+  const storage = await failWritesAcrossSessions();
 
   expect(await recoverHistory(storage)).toMatchObject([
     { durationSeconds: 310, mvpaSeconds: 309 },
@@ -52,12 +52,12 @@ test('failed writes across End lesson and the next start lose neither lesson', a
 });
 
 test('failed writes across End lesson and the next start leave no orphaned key', async () => {
-  expect(listOrphanedKeys(await failWritesAcrossLessons())).toEqual([]);
+  expect(listOrphanedKeys(await failWritesAcrossSessions())).toEqual([]);
 });
 
 test('an unsaved ended lesson is stored by the retry timer, with no further change', async () => {
-  const { services, storage, stores, killApp } = await failWritesInLesson(30);
-  await endLesson(stores);
+  const { services, storage, stores, killApp } = await failWritesInSession(30);
+  await endAndSaveSession(stores);
   await advanceTimersBySeconds(600);
 
   storage.failsWrites = false;
@@ -68,9 +68,9 @@ test('an unsaved ended lesson is stored by the retry timer, with no further chan
 });
 
 test('an unsaved ended lesson can be read with its samples', async () => {
-  const { stores, ref } = await failWritesInLesson(30);
+  const { stores, ref } = await failWritesInSession(30);
 
-  await endLesson(stores);
+  await endAndSaveSession(stores);
 
   expect(await stores.repository.readRecording(ref)).toMatchObject({
     session: { state: 'ended', elapsedMs: 60_000 },
@@ -80,8 +80,8 @@ test('an unsaved ended lesson can be read with its samples', async () => {
 });
 
 test('a lesson that is deleted while writes fail does not return', async () => {
-  const { storage, stores, ref } = await failWritesInLesson(30);
-  await endLesson(stores);
+  const { storage, stores, ref } = await failWritesInSession(30);
+  await endAndSaveSession(stores);
   await deleteSession(stores, ref);
 
   storage.failsWrites = false;
@@ -92,7 +92,7 @@ test('a lesson that is deleted while writes fail does not return', async () => {
 
 describe('3 hours of failed writes, with more keys than SQLite binds in one call', () => {
   async function storeBacklog() {
-    const { storage, stores, killApp } = await failWritesInLesson(3 * 60 * 60);
+    const { storage, stores, killApp } = await failWritesInSession(3 * 60 * 60);
     storage.failsWrites = false;
     await stores.writeBuffer.flush();
     killApp();
@@ -109,20 +109,20 @@ describe('3 hours of failed writes, with more keys than SQLite binds in one call
     // The first reading arrives at second 1.
     const unmeasuredSeconds = histories
       .flat()
-      .map(lesson => lesson.durationSeconds - lesson.mvpaSeconds);
+      .map(fixture => fixture.durationSeconds - fixture.mvpaSeconds);
     expect(unmeasuredSeconds).toEqual([1, 1, 1]);
   });
 });
 
 test('a lesson keeps recording after a failed read rejects End lesson', async () => {
-  const { storage, stores } = await startLesson();
+  const { storage, stores } = await launchSession();
   await advanceTimersBySeconds(30);
   storage.failsReads = true;
-  await expect(endLesson(stores)).rejects.toThrow('failsReads');
+  await expect(endAndSaveSession(stores)).rejects.toThrow('failsReads');
   storage.failsReads = false;
 
   await advanceTimersBySeconds(60);
-  await endLesson(stores);
+  await endAndSaveSession(stores);
 
   expect(await readHistory(stores)).toMatchObject([{ durationSeconds: 90, mvpaSeconds: 89 }]);
 });

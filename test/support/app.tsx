@@ -55,7 +55,7 @@ export async function renderAppWithClass(seed?: ClassSeed) {
   return renderApp(services);
 }
 
-/** Starts a lesson. No time has passed, so no strap has sent a reading yet. */
+/** Starts a session. No time has passed, so no strap has sent a reading yet. */
 export async function renderLiveBoard(seed?: ClassSeed) {
   const services = await renderAppWithClass(seed);
   await pressButton(/^Start lesson/);

@@ -1,16 +1,16 @@
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { openTab, renderApp } from './app';
 import { runWithStores } from './seed';
-import { createEndedSession, type EndedLessonSeed } from './termReport';
+import { createEndedSession, type EndedSessionSeed } from './termReport';
 
-type LessonsByClassName = Record<string, EndedLessonSeed[]>;
+type SessionsByClassName = Record<string, EndedSessionSeed[]>;
 
-/** Stores each class with Ana Ruiz, Leo Park and its ended lessons. */
-export async function seedHistory(lessonsByClassName: LessonsByClassName) {
+/** Stores each class with Ana Ruiz, Leo Park and its ended sessions. */
+export async function seedHistory(sessionsByClassName: SessionsByClassName) {
   const services = createFakeServices();
   await runWithStores(services, async ({ repository, rosterStore }) => {
     const { addClass, addStudents } = rosterStore.getState();
-    for (const [className, lessons] of Object.entries(lessonsByClassName)) {
+    for (const [className, sessions] of Object.entries(sessionsByClassName)) {
       const schoolClass = addClass(className);
       const students = addStudents(schoolClass.id, [
         { displayName: 'Ana Ruiz' },
@@ -19,8 +19,8 @@ export async function seedHistory(lessonsByClassName: LessonsByClassName) {
       const samples = Object.fromEntries(
         students.map(({ id }) => [id, [{ t: 0, source: 'observed', zone: 3 } as const]]),
       );
-      for (const lesson of lessons) {
-        const session = createEndedSession(schoolClass, students, lesson);
+      for (const sessionSeed of sessions) {
+        const session = createEndedSession(schoolClass, students, sessionSeed);
         await repository.saveEndedSession({ session, samples });
       }
     }
@@ -28,8 +28,8 @@ export async function seedHistory(lessonsByClassName: LessonsByClassName) {
   return services;
 }
 
-export async function renderHistory(lessonsByClassName: LessonsByClassName) {
-  const services = await renderApp(await seedHistory(lessonsByClassName));
+export async function renderHistory(sessionsByClassName: SessionsByClassName) {
+  const services = await renderApp(await seedHistory(sessionsByClassName));
   await openTab('History');
   return services;
 }
@@ -40,7 +40,7 @@ export function trackReadKeys({ storage }: FakeServices) {
   return () => getMany.mock.calls.flatMap(([keys]) => keys);
 }
 
-export function corruptRecord({ storage }: FakeServices, { start }: EndedLessonSeed) {
+export function corruptRecord({ storage }: FakeServices, { start }: EndedSessionSeed) {
   const recordKey = [...storage.values.keys()].find(key => key.endsWith(`${start}/record`));
   if (recordKey === undefined) {
     throw new Error(`start "${start}" matches no session record`);

@@ -1,7 +1,7 @@
 import { advanceSeconds, pressButton, renderLiveBoard } from './app';
 import type { ClassSeed } from './seed';
 
-/** Ends a 120 s lesson in which Leo is observed in zone 3, and opens its summary. */
+/** Ends a 120 s session in which Leo is observed in zone 3, and opens its summary. */
 export async function renderSummary(seed?: ClassSeed) {
   const services = await renderLiveBoard(seed);
   await pressButton(/^Leo Park/);
@@ -12,7 +12,7 @@ export async function renderSummary(seed?: ClassSeed) {
   return services;
 }
 
-/** Presses the button that ends the lesson, and waits until the summary has read it. */
+/** Presses the button that ends the session, and waits until the summary has read it. */
 export async function confirmEnd(buttonName = 'End lesson') {
   await pressButton(buttonName);
   await advanceSeconds(1);

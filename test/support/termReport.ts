@@ -1,6 +1,6 @@
-import { createPeriod } from '../../src/domain/reports/period';
-import { getSessionTotals } from '../../src/domain/reports/sessionTotals';
-import { createTermReport } from '../../src/domain/reports/termReport';
+import { createPeriod } from '../../src/domain/results/period';
+import { getSessionTotals } from '../../src/domain/results/sessionTotals';
+import { createTermReport } from '../../src/domain/results/termReport';
 import { createSchoolClass, type SchoolClass } from '../../src/domain/roster/schoolClass';
 import type { Student } from '../../src/domain/roster/student';
 import type { MeasurementSource } from '../../src/domain/session/sample';
@@ -15,8 +15,8 @@ interface ResultSeed {
   source?: MeasurementSource;
 }
 
-/** A 40-minute lesson. By default each student has a strap, 40 measured minutes and 30 in MVPA. */
-export interface EndedLessonSeed extends ResultSeed {
+/** A 40-minute session. By default each student has a strap, 40 measured minutes and 30 in MVPA. */
+export interface EndedSessionSeed extends ResultSeed {
   /** In UTC, such as "2027-01-07T10:05". */
   start: string;
   settings?: Partial<Settings>;
@@ -27,13 +27,13 @@ export interface TermClassSeed extends Partial<SchoolClass> {
   studentNames?: string[];
   /** Those of `studentNames` who have left the roster. */
   removedNames?: string[];
-  lessons: EndedLessonSeed[];
+  sessions: EndedSessionSeed[];
 }
 
 export function createEndedSession(
   schoolClass: SchoolClass,
   students: Student[],
-  seed: EndedLessonSeed,
+  seed: EndedSessionSeed,
 ): Session {
   const session = createSession({
     id: `${schoolClass.id}-${seed.start}`,
@@ -66,10 +66,10 @@ export function createEndedSession(
   };
 }
 
-/** One lesson a day, oldest first, up to 7 January 2027. */
-export function createDailyLessons(lessonCount: number): EndedLessonSeed[] {
-  return Array.from({ length: lessonCount }, (_, index) => ({
-    start: new Date(Date.UTC(2027, 0, 8 - lessonCount + index, 10, 5)).toISOString().slice(0, 16),
+/** One session a day, oldest first, up to 7 January 2027. */
+export function createDailySessions(sessionCount: number): EndedSessionSeed[] {
+  return Array.from({ length: sessionCount }, (_, index) => ({
+    start: new Date(Date.UTC(2027, 0, 8 - sessionCount + index, 10, 5)).toISOString().slice(0, 16),
     mvpaMinutes: 14 + ((index * 7) % 17),
   }));
 }
@@ -77,7 +77,12 @@ export function createDailyLessons(lessonCount: number): EndedLessonSeed[] {
 /** A report of 1 January 2026 to 8 January 2027. By default a class is 7B, with Ana and Leo. */
 export function buildTermReport(...classSeeds: TermClassSeed[]) {
   const classes = classSeeds.map((seed, classIndex) => {
-    const { studentNames = ['Ana Ruiz', 'Leo Park'], removedNames = [], lessons, ...fields } = seed;
+    const {
+      studentNames = ['Ana Ruiz', 'Leo Park'],
+      removedNames = [],
+      sessions,
+      ...fields
+    } = seed;
     const classId = `class-${classIndex}`;
     const schoolClass = {
       ...createSchoolClass({ id: classId, name: '7B', createdAt: '2026-01-01T00:00:00.000Z' }),
@@ -92,16 +97,16 @@ export function buildTermReport(...classSeeds: TermClassSeed[]) {
     return {
       schoolClass,
       roster: students.filter(({ displayName }) => !removedNames.includes(displayName)),
-      sessions: lessons.map(lesson => createEndedSession(schoolClass, students, lesson)),
+      records: sessions.map(sessionSeed => createEndedSession(schoolClass, students, sessionSeed)),
     };
   });
-  const sessions = classes
-    .flatMap(item => item.sessions)
+  const records = classes
+    .flatMap(item => item.records)
     .sort((left, right) => left.startedAt.localeCompare(right.startedAt));
   return createTermReport({
     period: createPeriod('2026-01-01T12:00Z', '2027-01-08T12:00Z'),
-    lessons: sessions.map(getSessionTotals),
-    sessions,
+    sessions: records.map(getSessionTotals),
+    records,
     classes: classes.map(item => item.schoolClass),
     students: classes.flatMap(item => item.roster),
   });

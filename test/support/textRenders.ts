@@ -1,5 +1,5 @@
 import { Children } from 'react';
-import * as AppTextModule from '../../src/components/AppText';
+import * as AppTextModule from '../../src/components/ui/AppText';
 
 /** All text passes through `AppText`, so its calls include text that shows for a single frame. */
 const appTextSpy = jest.spyOn(AppTextModule, 'AppText');

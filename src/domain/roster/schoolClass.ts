@@ -8,7 +8,7 @@ export const DEFAULT_ZONE_NAMES: ZoneValues<string> = ['Rest', 'Easy', 'Steady',
 export const MAX_SEGMENT_COUNT = 12;
 export const MAX_GOAL_MINUTES = 600;
 const DEFAULT_GOAL_MINUTES = 30;
-const DEFAULT_LESSON_MINUTES = 40;
+const DEFAULT_SESSION_MINUTES = 40;
 
 export const segmentSchema = z.object({
   id: z.string(),
@@ -65,9 +65,9 @@ export function getPlannedMinutes(segments: Segment[]): number {
   return getSum(segments.map(segment => segment.minutes));
 }
 
-/** The planned minutes, or a typical lesson's for a class without a plan. */
-export function getLessonMinutes(segments: Segment[]): number {
-  return segments.length > 0 ? getPlannedMinutes(segments) : DEFAULT_LESSON_MINUTES;
+/** The planned minutes, or a typical session's for a class without a plan. */
+export function getSessionMinutes(segments: Segment[]): number {
+  return segments.length > 0 ? getPlannedMinutes(segments) : DEFAULT_SESSION_MINUTES;
 }
 
 /** No `lowEffort` alert is raised during such a segment. */
@@ -75,8 +75,8 @@ export function isRestSegment(segment: Segment): boolean {
   return getComparisonKey(segment.name) === 'rest';
 }
 
-/** The class total when every student spends half of the lesson in MVPA. */
+/** The class total when every student spends half of the session in MVPA. */
 export function suggestGoalMinutes(studentCount: number, segments: Segment[]): number {
-  const lessonMinutes = getLessonMinutes(segments);
-  return clampNumber(Math.round((studentCount * lessonMinutes) / 2), 1, MAX_GOAL_MINUTES);
+  const sessionMinutes = getSessionMinutes(segments);
+  return clampNumber(Math.round((studentCount * sessionMinutes) / 2), 1, MAX_GOAL_MINUTES);
 }

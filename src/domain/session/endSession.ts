@@ -44,7 +44,7 @@ export function createEndedRecording(
   return { session: endedSession, samples: keptSamples };
 }
 
-/** The time at which a lesson that was left running probably ended, or null if it is on time. */
+/** The time at which a session that was left running probably ended, or null if it is on time. */
 export function findEarlierEnd(session: LiveSession): EarlierEnd | null {
   const hasPlan = session.segments.length > 0;
   const endMs = hasPlan
@@ -56,7 +56,7 @@ export function findEarlierEnd(session: LiveSession): EarlierEnd | null {
   return { reason: hasPlan ? 'planned' : 'lastMeasurement', endMs };
 }
 
-/** True for a lesson so short that it was probably started by mistake. */
+/** True for a session so short that it was probably started by mistake. */
 export function canDiscard({ elapsedMs }: Session): boolean {
   return elapsedMs < DISCARD_LIMIT_MS;
 }
@@ -78,7 +78,7 @@ function computeResult(studentId: string, samples: Sample[], endMs: number): Stu
   };
 }
 
-/** Rounds the running total instead of each zone, so the sum never exceeds the lesson's length. */
+/** Rounds the running total instead of each zone, so the sum never exceeds the session's length. */
 function roundToSeconds(msInZone: ZoneValues<number>): ZoneValues<number> {
   const getSecondsUpTo = (zoneCount: number): number =>
     Math.round(getSum(msInZone.slice(0, zoneCount)) / SECOND_MS);

@@ -10,11 +10,11 @@ export interface TimeRange {
 }
 
 export interface SegmentRange extends TimeRange {
-  /** Undefined in extra time, and in a lesson without a plan. */
+  /** Undefined in extra time, and in a session without a plan. */
   segment: Segment | undefined;
 }
 
-/** Equals `segments.length` in extra time, and in a lesson without a plan. */
+/** Equals `segments.length` in extra time, and in a session without a plan. */
 export function getSegmentIndex({ segmentStartsMs }: Timeline): number {
   return segmentStartsMs.length - 1;
 }

@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Period } from '../../domain/reports/period';
-import { createTermReport, type TermReport } from '../../domain/reports/termReport';
+import type { Period } from '../../domain/results/period';
+import { createTermReport, type TermReport } from '../../domain/results/termReport';
 import { HISTORY_QUERY_KEY } from '../../services/queryClient';
-import { readLessons } from '../../services/storage/readLessons';
+import { readHistory } from '../../services/storage/readHistory';
 import type { AppStores } from '../../store/AppStores';
 import { useStores } from '../useStores';
 
@@ -23,7 +23,7 @@ export async function readTermReport(
   period: Period,
   classId?: string,
 ): Promise<TermReport> {
-  const { lessons, sessions } = await readLessons(repository, { classId, period });
+  const { sessions, records } = await readHistory(repository, { classId, period });
   const { classes, students } = rosterStore.getState();
-  return createTermReport({ period, lessons, sessions, classes, students });
+  return createTermReport({ period, sessions, records, classes, students });
 }

@@ -3,7 +3,7 @@ import {
   getSessionTotals,
   sessionTotalsSchema,
   type SessionTotals,
-} from '../../domain/reports/sessionTotals';
+} from '../../domain/results/sessionTotals';
 import type { Database } from './Database';
 import { isRecordKeyInMonth } from './sessionKeys';
 import { readValidSessions } from './sessionRecord';

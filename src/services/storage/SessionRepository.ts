@@ -1,4 +1,4 @@
-import { getSessionTotals, type SessionTotals } from '../../domain/reports/sessionTotals';
+import { getSessionTotals, type SessionTotals } from '../../domain/results/sessionTotals';
 import type { SessionRecording } from '../../domain/session/endSession';
 import { appendSamples, type SamplesByStudent } from '../../domain/session/sample';
 import {

@@ -21,7 +21,7 @@ const runArbitrary = fc.record({
   intervalsMs: fc.array(fc.nat(12_000), { minLength: 1, maxLength: 50, size: 'max' }),
 });
 
-const lessonArbitrary = fc
+const sessionArbitrary = fc
   .tuple(fc.array(runArbitrary, { maxLength: 8 }), fc.nat(400_000))
   .map(([runs, tailMs]) => {
     const samples: Sample[] = [];
@@ -48,7 +48,7 @@ function runUntil(session: LiveSession, endMs: number, samples: Sample[]) {
 
 test('credited time never exceeds elapsed time', () => {
   fc.assert(
-    fc.property(lessonArbitrary, ({ samples, endMs }) => {
+    fc.property(sessionArbitrary, ({ samples, endMs }) => {
       expect(getSum(getMsInZone(computeProgress(samples), endMs))).toBeLessThanOrEqual(endMs);
     }),
   );
@@ -56,7 +56,7 @@ test('credited time never exceeds elapsed time', () => {
 
 test("rounded results never exceed the lesson's rounded length", () => {
   fc.assert(
-    fc.property(lessonArbitrary, ({ samples, endMs }) => {
+    fc.property(sessionArbitrary, ({ samples, endMs }) => {
       const recording = { session: createTestSession(), samples: { [STUDENT_ID]: samples } };
 
       const [result] = createEndedRecording(recording, endMs).session.results;
@@ -68,7 +68,7 @@ test("rounded results never exceed the lesson's rounded length", () => {
 
 test('zone time, alerts and segments do not depend on how often the clock ticks', () => {
   fc.assert(
-    fc.property(lessonArbitrary, fc.array(fractionArbitrary), ({ samples, endMs }, fractions) => {
+    fc.property(sessionArbitrary, fc.array(fractionArbitrary), ({ samples, endMs }, fractions) => {
       const ticksMs = [...fractions, 1]
         .map(fraction => Math.floor(fraction * endMs))
         .sort((left, right) => left - right);
@@ -87,7 +87,7 @@ test('zone time, alerts and segments do not depend on how often the clock ticks'
 
 test('a resumed session equals an uninterrupted one with the same saved samples', () => {
   fc.assert(
-    fc.property(lessonArbitrary, fractionArbitrary, ({ samples, endMs }, fraction) => {
+    fc.property(sessionArbitrary, fractionArbitrary, ({ samples, endMs }, fraction) => {
       const killMs = Math.floor(fraction * endMs);
       const running = runUntil(createPlannedSession(), killMs, samples);
       const savedSession = sessionSchema.parse(JSON.parse(JSON.stringify(running)));

@@ -1,10 +1,10 @@
 import { createStrap, createStraps } from '../../fakes/bluetooth/fakeStrap';
 import { FakeBleError } from '../../fakes/bluetooth/radioModel';
 import { advanceTimersBySeconds } from '../../support/timers';
-import { getStrapIds, runLesson } from './radioHarness';
+import { getStrapIds, runSession } from './radioHarness';
 
 test('emits a reading for each notification', async () => {
-  const { getEvents, clearEvents } = await runLesson([createStrap('a', { bpm: 132 })], 5);
+  const { getEvents, clearEvents } = await runSession([createStrap('a', { bpm: 132 })], 5);
 
   clearEvents();
   await advanceTimersBySeconds(3);
@@ -13,7 +13,7 @@ test('emits a reading for each notification', async () => {
 });
 
 test('subscribes to characteristic 0x2A37 of service 0x180D', async () => {
-  const { manager } = await runLesson([createStrap('a')], 0);
+  const { manager } = await runSession([createStrap('a')], 0);
   const monitorSpy = jest.spyOn(manager, 'monitorCharacteristicForDevice');
 
   await advanceTimersBySeconds(5);
@@ -29,14 +29,14 @@ test('subscribes to characteristic 0x2A37 of service 0x180D', async () => {
 test('keeps one connection per strap while the straps fit', async () => {
   const straps = createStraps('strap', 6);
 
-  const { manager } = await runLesson(straps, 60);
+  const { manager } = await runSession(straps, 60);
 
   expect(manager.getConnectedIds()).toEqual(getStrapIds(straps));
   expect(manager.attempts).toHaveLength(6);
 });
 
 test('reconnects 5 s after a connection drops', async () => {
-  const { manager } = await runLesson([createStrap('a')], 10);
+  const { manager } = await runSession([createStrap('a')], 10);
 
   manager.dropLink('a');
   await advanceTimersBySeconds(10);
@@ -45,7 +45,7 @@ test('reconnects 5 s after a connection drops', async () => {
 });
 
 test('retries an attempt immediately after an error', async () => {
-  const { manager } = await runLesson([createStrap('a')], 0);
+  const { manager } = await runSession([createStrap('a')], 0);
   jest
     .spyOn(manager, 'connectToDevice')
     .mockRejectedValueOnce(new FakeBleError('DeviceDisconnected'));
@@ -59,7 +59,7 @@ test.each([
   { outcome: 'rejects', discover: () => Promise.reject(new FakeBleError('ServiceNotFound')) },
   { outcome: 'never settles', discover: () => new Promise<void>(() => {}) },
 ])('reconnects when service discovery $outcome', async ({ discover }) => {
-  const { manager, collectReadIds } = await runLesson([createStrap('a')], 0);
+  const { manager, collectReadIds } = await runSession([createStrap('a')], 0);
   jest
     .spyOn(manager, 'discoverAllServicesAndCharacteristicsForDevice')
     .mockImplementationOnce(discover);
@@ -69,7 +69,7 @@ test.each([
 
 test('replaces a connection that stops notifying', async () => {
   const strap = createStrap('a');
-  const { manager } = await runLesson([strap], 5);
+  const { manager } = await runSession([strap], 5);
 
   strap.isNotifying = false;
   await advanceTimersBySeconds(22);
@@ -78,14 +78,14 @@ test('replaces a connection that stops notifying', async () => {
 });
 
 test.each([{ hasContact: false }, { bpm: 0 }])('emits no reading for %j', async overrides => {
-  const { getEvents } = await runLesson([createStrap('a', overrides)], 10);
+  const { getEvents } = await runSession([createStrap('a', overrides)], 10);
 
   expect(getEvents('reading')).toEqual([]);
 });
 
 test('reads a connected strap within 1 s of skin contact', async () => {
   const strap = createStrap('a', { hasContact: false });
-  const { collectReadIds } = await runLesson([strap], 30);
+  const { collectReadIds } = await runSession([strap], 30);
 
   strap.hasContact = true;
 
@@ -94,7 +94,7 @@ test('reads a connected strap within 1 s of skin contact', async () => {
 
 test('updates the RSSI of a connected strap', async () => {
   const strap = createStrap('a');
-  const { getEvents } = await runLesson([strap], 5);
+  const { getEvents } = await runSession([strap], 5);
 
   strap.rssi = -85;
   await advanceTimersBySeconds(7);
@@ -107,14 +107,14 @@ describe('battery', () => {
     { batteryPercent: 20, isLow: true },
     { batteryPercent: 21, isLow: false },
   ])('level $batteryPercent gives isLow $isLow', async ({ batteryPercent, isLow }) => {
-    const { getEvents } = await runLesson([createStrap('a', { batteryPercent })], 5);
+    const { getEvents } = await runSession([createStrap('a', { batteryPercent })], 5);
 
     expect(getEvents('battery')).toEqual([{ type: 'battery', strapId: 'a', isLow }]);
   });
 
   test('a failed read does not fail the connection', async () => {
     const strap = createStrap('a', { batteryPercent: null });
-    const { manager, collectReadIds } = await runLesson([strap], 20);
+    const { manager, collectReadIds } = await runSession([strap], 20);
 
     expect(await collectReadIds(1)).toEqual(['a']);
     expect(manager.attempts).toHaveLength(1);
@@ -122,7 +122,7 @@ describe('battery', () => {
 
   test('is read again when the strap returns to range', async () => {
     const strap = createStrap('a', { batteryPercent: 5 });
-    const { getEvents } = await runLesson([strap], 5);
+    const { getEvents } = await runSession([strap], 5);
     strap.isInRange = false;
     await advanceTimersBySeconds(15);
 

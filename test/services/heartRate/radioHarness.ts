@@ -41,21 +41,21 @@ export function createRadio(straps: FakeStrap[], options: FakeBleManagerOptions 
     return [...new Set(getEvents('reading').map(({ strapId }) => strapId))].sort();
   }
 
-  function setLesson(strapIds: string[], sessionId = 'session-1'): void {
+  function setSession(strapIds: string[], sessionId = 'session-1'): void {
     source.setTarget({ mode: 'lesson', sessionId, strapIds });
   }
 
-  return { manager, source, getEvents, clearEvents, collectReadIds, setLesson };
+  return { manager, source, getEvents, clearEvents, collectReadIds, setSession };
 }
 
-/** Starts a lesson with all of `straps`, and runs it for `seconds`. */
-export async function runLesson(
+/** Starts a session with all of `straps`, and runs it for `seconds`. */
+export async function runSession(
   straps: FakeStrap[],
   seconds: number,
   options?: FakeBleManagerOptions,
 ) {
   const radio = createRadio(straps, options);
-  radio.setLesson(getStrapIds(straps));
+  radio.setSession(getStrapIds(straps));
   await advanceTimersBySeconds(seconds);
   return radio;
 }

@@ -1,13 +1,13 @@
 import { createStrap, createStraps, POLAR_BROADCAST } from '../../fakes/bluetooth/fakeStrap';
 import { advanceTimersBySeconds } from '../../support/timers';
-import { createRadio, getStrapIds, runLesson } from './radioHarness';
+import { createRadio, getStrapIds, runSession } from './radioHarness';
 
 describe.each([
   { adapterState: 'PoweredOff', expectedState: 'off' },
   { adapterState: 'Unauthorized', expectedState: 'unauthorized' },
 ] as const)('adapter state $adapterState, then PoweredOn', ({ adapterState, expectedState }) => {
-  async function runInterruptedLesson(strapCount: number) {
-    const radio = await runLesson(createStraps('strap', strapCount), 10);
+  async function runInterruptedSession(strapCount: number) {
+    const radio = await runSession(createStraps('strap', strapCount), 10);
     radio.manager.setAdapterState(adapterState);
     await advanceTimersBySeconds(5);
     radio.manager.setAdapterState('PoweredOn');
@@ -16,7 +16,7 @@ describe.each([
   }
 
   test('reports each state', async () => {
-    const { getEvents } = await runInterruptedLesson(1);
+    const { getEvents } = await runInterruptedSession(1);
 
     expect(getEvents('bluetoothState').map(({ state }) => state)).toEqual([
       'on',
@@ -26,13 +26,13 @@ describe.each([
   });
 
   test('restores every persistent connection', async () => {
-    const { manager } = await runInterruptedLesson(6);
+    const { manager } = await runInterruptedSession(6);
 
     expect(manager.getConnectedIds()).toHaveLength(6);
   });
 
   test('resumes rotation', async () => {
-    const { collectReadIds } = await runInterruptedLesson(12);
+    const { collectReadIds } = await runInterruptedSession(12);
 
     expect(await collectReadIds(10)).toHaveLength(12);
   });
@@ -42,10 +42,10 @@ describe.each([
   { errorName: 'BluetoothUnauthorized', expectedState: 'unauthorized' },
   { errorName: 'LocationServicesDisabled', expectedState: 'locationOff' },
 ] as const)('scan error $errorName that clears later', ({ errorName, expectedState }) => {
-  async function runDelayedLesson() {
+  async function runDelayedSession() {
     const radio = createRadio([createStrap('a')]);
     radio.manager.scanErrorName = errorName;
-    radio.setLesson(['a']);
+    radio.setSession(['a']);
     await advanceTimersBySeconds(25);
     radio.manager.scanErrorName = null;
     await advanceTimersBySeconds(10);
@@ -53,7 +53,7 @@ describe.each([
   }
 
   test('reports each state once', async () => {
-    const { getEvents } = await runDelayedLesson();
+    const { getEvents } = await runDelayedSession();
 
     expect(getEvents('bluetoothState').map(({ state }) => state)).toEqual([
       'on',
@@ -63,7 +63,7 @@ describe.each([
   });
 
   test('reads the strap', async () => {
-    const { collectReadIds } = await runDelayedLesson();
+    const { collectReadIds } = await runDelayedSession();
 
     expect(await collectReadIds(1)).toEqual(['a']);
   });
@@ -71,7 +71,7 @@ describe.each([
 
 test('reads a strap that comes into range during the lesson', async () => {
   const strap = createStrap('a', { isInRange: false });
-  const { collectReadIds } = await runLesson([strap], 60);
+  const { collectReadIds } = await runSession([strap], 60);
 
   strap.isInRange = true;
 
@@ -80,18 +80,18 @@ test('reads a strap that comes into range during the lesson', async () => {
 
 test('reads a strap whose identifier changed once the target names it', async () => {
   const strap = createStrap('old');
-  const { manager, setLesson, collectReadIds } = await runLesson([strap], 10);
+  const { manager, setSession, collectReadIds } = await runSession([strap], 10);
 
   strap.isInRange = false;
   manager.addStrap(createStrap('new'));
-  setLesson(['new']);
+  setSession(['new']);
 
   expect(await collectReadIds(5)).toEqual(['new']);
 });
 
 describe('in the background, without timers', () => {
   test('broadcasts are read through a filtered scan', async () => {
-    const { manager, collectReadIds } = await runLesson([createStrap('a', POLAR_BROADCAST)], 5);
+    const { manager, collectReadIds } = await runSession([createStrap('a', POLAR_BROADCAST)], 5);
 
     manager.appState.setState('background');
 
@@ -100,7 +100,7 @@ describe('in the background, without timers', () => {
 
   test('rotation continues', async () => {
     const straps = createStraps('strap', 10);
-    const { manager, collectReadIds } = await runLesson(straps, 5);
+    const { manager, collectReadIds } = await runSession(straps, 5);
 
     manager.appState.setState('background');
     await advanceTimersBySeconds(20);
@@ -109,7 +109,7 @@ describe('in the background, without timers', () => {
   });
 
   test('a dropped connection is restored', async () => {
-    const { manager, collectReadIds } = await runLesson([createStrap('a')], 5);
+    const { manager, collectReadIds } = await runSession([createStrap('a')], 5);
 
     manager.appState.setState('background');
     manager.dropLink('a');
@@ -131,7 +131,7 @@ describe('in the background, without timers', () => {
 });
 
 test('the scan is unfiltered again in the foreground', async () => {
-  const { manager } = await runLesson([], 1);
+  const { manager } = await runSession([], 1);
 
   manager.appState.setState('background');
   manager.appState.setState('active');
@@ -141,23 +141,23 @@ test('the scan is unfiltered again in the foreground', async () => {
 
 describe('a second lesson', () => {
   test('receives the adapter state again', async () => {
-    const { manager, setLesson, clearEvents, getEvents } = await runLesson([createStrap('a')], 5);
+    const { manager, setSession, clearEvents, getEvents } = await runSession([createStrap('a')], 5);
     manager.setAdapterState('PoweredOff');
     await advanceTimersBySeconds(1);
     clearEvents();
 
-    setLesson(['a'], 'session-2');
+    setSession(['a'], 'session-2');
 
     expect(getEvents('bluetoothState')).toEqual([{ type: 'bluetoothState', state: 'off' }]);
   });
 
   test('does not count the idle time before it as a rotation interval', async () => {
     const straps = createStraps('strap', 24);
-    const { source, setLesson, getEvents } = await runLesson(straps, 60);
+    const { source, setSession, getEvents } = await runSession(straps, 60);
     source.setTarget({ mode: 'idle' });
     await advanceTimersBySeconds(900);
 
-    setLesson(getStrapIds(straps), 'session-2');
+    setSession(getStrapIds(straps), 'session-2');
     await advanceTimersBySeconds(60);
 
     const intervalsSeconds = getEvents('rotation').map(event => event.intervalSeconds ?? 0);

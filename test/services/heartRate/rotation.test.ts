@@ -1,22 +1,22 @@
 import { createStrap, createStraps } from '../../fakes/bluetooth/fakeStrap';
 import { advanceTimersBySeconds } from '../../support/timers';
-import { getStrapIds, runLesson } from './radioHarness';
+import { getStrapIds, runSession } from './radioHarness';
 
 test('reads every strap when the straps exceed the limit', async () => {
   const straps = createStraps('strap', 12);
-  const { collectReadIds } = await runLesson(straps, 15, { connectFailurePercent: 5 });
+  const { collectReadIds } = await runSession(straps, 15, { connectFailurePercent: 5 });
 
   expect(await collectReadIds(15)).toEqual(getStrapIds(straps));
 });
 
 test('reports no rotation while the straps fit', async () => {
-  const { getEvents } = await runLesson(createStraps('strap', 6), 30);
+  const { getEvents } = await runSession(createStraps('strap', 6), 30);
 
   expect(getEvents('rotation')).toEqual([]);
 });
 
 test('reports an interval within 2 s of the mean time between turns', async () => {
-  const { manager, getEvents } = await runLesson(createStraps('strap', 20), 60);
+  const { manager, getEvents } = await runSession(createStraps('strap', 20), 60);
 
   const meanIntervalSeconds = (60 * 20) / manager.attempts.length;
   const reportedSeconds = getEvents('rotation').pop()?.intervalSeconds ?? NaN;
@@ -25,16 +25,16 @@ test('reports an interval within 2 s of the mean time between turns', async () =
 });
 
 test('reports the end of rotation when the straps fit again', async () => {
-  const { getEvents, setLesson } = await runLesson(createStraps('strap', 8), 10);
+  const { getEvents, setSession } = await runSession(createStraps('strap', 8), 10);
 
-  setLesson(['strap-0']);
+  setSession(['strap-0']);
   await advanceTimersBySeconds(11);
 
   expect(getEvents('rotation').pop()).toEqual({ type: 'rotation', intervalSeconds: null });
 });
 
 test('starts no attempt to an absent strap', async () => {
-  const { manager } = await runLesson([createStrap('a', { isInRange: false })], 30);
+  const { manager } = await runSession([createStrap('a', { isInRange: false })], 30);
 
   expect(manager.attempts).toEqual([]);
 });
@@ -43,7 +43,7 @@ test.each([{ isInRange: false }, { bpm: 0 }, { isConnectable: false }, { isNotif
   'six straps with %j do not starve the others',
   async overrides => {
     const workingStraps = createStraps('working', 8);
-    const { collectReadIds } = await runLesson(
+    const { collectReadIds } = await runSession(
       [...createStraps('faulty', 6, overrides), ...workingStraps],
       70,
     );
@@ -54,7 +54,7 @@ test.each([{ isInRange: false }, { bpm: 0 }, { isConnectable: false }, { isNotif
 
 test('working straps do not starve a strap that recovers', async () => {
   const strap = createStrap('a', { bpm: 0 });
-  const { collectReadIds } = await runLesson([strap, ...createStraps('working', 10)], 60);
+  const { collectReadIds } = await runSession([strap, ...createStraps('working', 10)], 60);
 
   strap.bpm = 120;
 
@@ -64,7 +64,7 @@ test('working straps do not starve a strap that recovers', async () => {
 describe('connection limit', () => {
   test.each([4, 10])('reads %i straps on a tablet with an unknown limit of 3', async strapCount => {
     const straps = createStraps('strap', strapCount);
-    const { collectReadIds } = await runLesson(straps, 40, { connectionLimit: 3 });
+    const { collectReadIds } = await runSession(straps, 40, { connectionLimit: 3 });
 
     expect(await collectReadIds(15)).toEqual(getStrapIds(straps));
   });
@@ -74,10 +74,10 @@ describe('connection limit', () => {
     { sessionId: 'session-2', expectedRotation: false },
   ])('is reset only by a new session: $sessionId', async ({ sessionId, expectedRotation }) => {
     const straps = createStraps('strap', 6);
-    const { manager, getEvents, setLesson } = await runLesson(straps, 30, { connectionLimit: 3 });
+    const { manager, getEvents, setSession } = await runSession(straps, 30, { connectionLimit: 3 });
 
     manager.connectionLimit = 6;
-    setLesson(getStrapIds(straps), sessionId);
+    setSession(getStrapIds(straps), sessionId);
     await advanceTimersBySeconds(20);
 
     expect(getEvents('rotation').pop()?.intervalSeconds !== null).toBe(expectedRotation);
@@ -85,7 +85,7 @@ describe('connection limit', () => {
 
   test('is not lowered by a strap that leaves range during its attempts', async () => {
     const strap = createStrap('a', { isInRange: false, isConnectable: false });
-    const { getEvents } = await runLesson([strap, ...createStraps('working', 5)], 10);
+    const { getEvents } = await runSession([strap, ...createStraps('working', 5)], 10);
 
     for (let index = 0; index < 4; index++) {
       strap.isInRange = true;
@@ -101,7 +101,7 @@ describe('connection limit', () => {
     const workingStraps = createStraps('working', 5);
     const faultyStrap = createStrap('faulty', { isConnectable: false });
 
-    const { manager } = await runLesson([faultyStrap, ...workingStraps], 90);
+    const { manager } = await runSession([faultyStrap, ...workingStraps], 90);
 
     expect(manager.getConnectedIds()).toEqual(getStrapIds(workingStraps));
   });

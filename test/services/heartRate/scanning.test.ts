@@ -1,9 +1,9 @@
 import { createStrap } from '../../fakes/bluetooth/fakeStrap';
 import { advanceTimersBySeconds } from '../../support/timers';
-import { createRadio, runLesson } from './radioHarness';
+import { createRadio, runSession } from './radioHarness';
 
 test('scans unfiltered, with duplicates and low latency', async () => {
-  const { manager } = await runLesson([], 1);
+  const { manager } = await runSession([], 1);
 
   expect(manager.getRunningScans()).toMatchObject([
     { serviceUuids: null, options: { allowDuplicates: true, scanMode: 2 } },
@@ -11,9 +11,9 @@ test('scans unfiltered, with duplicates and low latency', async () => {
 });
 
 test('reports the name and RSSI of a strap that is not in the lesson', async () => {
-  const { getEvents, setLesson } = createRadio([createStrap('a', { name: 'TICKR 1', rssi: -71 })]);
+  const { getEvents, setSession } = createRadio([createStrap('a', { name: 'TICKR 1', rssi: -71 })]);
 
-  setLesson([]);
+  setSession([]);
   await advanceTimersBySeconds(1);
 
   expect(getEvents('detection')).toEqual([
@@ -23,7 +23,7 @@ test('reports the name and RSSI of a strap that is not in the lesson', async () 
 
 test('keeps the name when later packets omit it', async () => {
   const strap = createStrap('a', { name: 'TICKR 1', isConnectable: false });
-  const { getEvents } = await runLesson([strap], 2);
+  const { getEvents } = await runSession([strap], 2);
 
   strap.name = null;
   await advanceTimersBySeconds(5);
@@ -32,13 +32,13 @@ test('keeps the name when later packets omit it', async () => {
 });
 
 test('ignores a device without the heart-rate service', async () => {
-  const { getEvents } = await runLesson([createStrap('speaker', { serviceUuids: [] })], 5);
+  const { getEvents } = await runSession([createStrap('speaker', { serviceUuids: [] })], 5);
 
   expect(getEvents('detection')).toEqual([]);
 });
 
 test('replaces the scan every 4 minutes', async () => {
-  const { manager } = await runLesson([], 500);
+  const { manager } = await runSession([], 500);
 
   expect(manager.scans).toMatchObject([
     { startedAt: 0, isRunning: false },
@@ -61,10 +61,10 @@ test('defers a fifth scan start until 30 s after the first', async () => {
 });
 
 test('retries a failed scan every 10 s', async () => {
-  const { manager, setLesson } = createRadio([]);
+  const { manager, setSession } = createRadio([]);
   manager.scanErrorName = 'ScanStartFailed';
 
-  setLesson([]);
+  setSession([]);
   await advanceTimersBySeconds(25);
 
   expect(manager.scans.map(scan => scan.startedAt)).toEqual([0, 10_000, 20_000]);

@@ -1,7 +1,7 @@
 import { createStrap, createStraps } from '../../fakes/bluetooth/fakeStrap';
 import { FakeBleError } from '../../fakes/bluetooth/radioModel';
 import { advanceTimersBySeconds } from '../../support/timers';
-import { createRadio, runLesson } from './radioHarness';
+import { createRadio, runSession } from './radioHarness';
 
 test('discovery reads every strap in range', async () => {
   const { source, collectReadIds } = createRadio([createStrap('a'), createStrap('b')]);
@@ -12,27 +12,27 @@ test('discovery reads every strap in range', async () => {
 });
 
 test('a lesson connects only to its own straps', async () => {
-  const { manager, setLesson } = createRadio([createStrap('a'), createStrap('b')]);
+  const { manager, setSession } = createRadio([createStrap('a'), createStrap('b')]);
 
-  setLesson(['b']);
+  setSession(['b']);
   await advanceTimersBySeconds(10);
 
   expect(manager.attempts).toMatchObject([{ strapId: 'b' }]);
 });
 
 test('a strap that leaves the lesson is disconnected', async () => {
-  const { manager, setLesson } = await runLesson([createStrap('a'), createStrap('b')], 10);
+  const { manager, setSession } = await runSession([createStrap('a'), createStrap('b')], 10);
 
-  setLesson(['b']);
+  setSession(['b']);
   await advanceTimersBySeconds(1);
 
   expect(manager.getConnectedIds()).toEqual(['b']);
 });
 
 test('an equal target restarts neither the scan nor a connection', async () => {
-  const { manager, setLesson } = await runLesson([createStrap('a')], 10);
+  const { manager, setSession } = await runSession([createStrap('a')], 10);
 
-  setLesson(['a']);
+  setSession(['a']);
   await advanceTimersBySeconds(10);
 
   expect(manager.scans).toHaveLength(1);
@@ -40,7 +40,7 @@ test('an equal target restarts neither the scan nor a connection', async () => {
 });
 
 test('idle stops the scan', async () => {
-  const { manager, source } = await runLesson([], 1);
+  const { manager, source } = await runSession([], 1);
 
   source.setTarget({ mode: 'idle' });
 
@@ -48,7 +48,7 @@ test('idle stops the scan', async () => {
 });
 
 test('idle closes every connection', async () => {
-  const { manager, source } = await runLesson(createStraps('strap', 10), 10);
+  const { manager, source } = await runSession(createStraps('strap', 10), 10);
 
   source.setTarget({ mode: 'idle' });
   await advanceTimersBySeconds(1);
@@ -57,7 +57,7 @@ test('idle closes every connection', async () => {
 });
 
 test('idle cancels a pending attempt', async () => {
-  const { manager, source } = await runLesson([createStrap('a', { isConnectable: false })], 2);
+  const { manager, source } = await runSession([createStrap('a', { isConnectable: false })], 2);
   expect(manager.getPendingIds()).toEqual(['a']);
 
   source.setTarget({ mode: 'idle' });
@@ -67,7 +67,7 @@ test('idle cancels a pending attempt', async () => {
 });
 
 test('an attempt that fails after the source becomes idle is not retried', async () => {
-  const { manager, source } = await runLesson([createStrap('a')], 0);
+  const { manager, source } = await runSession([createStrap('a')], 0);
   const connectSpy = jest.spyOn(manager, 'connectToDevice').mockImplementation(async () => {
     await new Promise(resolve => setTimeout(resolve, 3_000));
     throw new FakeBleError('DeviceDisconnected');
@@ -81,7 +81,7 @@ test('an attempt that fails after the source becomes idle is not retried', async
 });
 
 test('idle leaves no timer running', async () => {
-  const { source } = await runLesson([], 1);
+  const { source } = await runSession([], 1);
 
   source.setTarget({ mode: 'idle' });
 
@@ -89,7 +89,7 @@ test('idle leaves no timer running', async () => {
 });
 
 test('a removed listener receives no event', async () => {
-  const { source } = await runLesson([createStrap('a')], 5);
+  const { source } = await runSession([createStrap('a')], 5);
   const listener = jest.fn();
   const removeListener = source.addListener(listener);
 

@@ -1,0 +1,55 @@
+import { useIsFocused } from '@react-navigation/native';
+import SaveOff from 'lucide-react-native/icons/save-off';
+import type { JSX, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useBreakpoints } from '../../../hooks/useBreakpoints';
+import { useNoticeStore, useStores } from '../../../hooks/useStores';
+import { useTabBarInset } from '../../../hooks/useTabBarInset';
+import { SPACING } from '../../../theme';
+import { Banner } from '../../ui/Banner';
+import { ScreenBackground } from '../../ui/ScreenBackground';
+import { Toast } from '../Toast';
+
+interface ScreenFrameProps {
+  /** Controls on the bottom edge. They stay above the keyboard, and toasts appear above them. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The background, the "Couldn't save" banner and toasts. Every screen but the wall board has it. */
+export function ScreenFrame({ footer, children }: ScreenFrameProps): JSX.Element {
+  const { writeBuffer } = useStores();
+  const { screenMargin } = useBreakpoints();
+  const hasSaveError = useNoticeStore(state => state.hasSaveError);
+  const isFocused = useIsFocused();
+  const tabBarInset = useTabBarInset();
+  const marginStyle = { marginHorizontal: screenMargin };
+
+  return (
+    <ScreenBackground ignoresBottomInset={tabBarInset > 0}>
+      {/* Android needs the padding too: an edge-to-edge window does not resize. */}
+      <KeyboardAvoidingView role="main" behavior="padding" style={styles.fill}>
+        {hasSaveError && isFocused && (
+          <Banner
+            icon={SaveOff}
+            title="Couldn't save"
+            message="Keep Rallybeat open and it will keep trying. Check the free storage space."
+            action={{ label: 'Retry', onPress: () => writeBuffer.flush() }}
+            style={[styles.banner, marginStyle]}
+          />
+        )}
+        <View style={styles.fill}>
+          {children}
+          {isFocused && <Toast bottomInset={tabBarInset} />}
+        </View>
+        {footer && <View style={[styles.footer, marginStyle]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </ScreenBackground>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  banner: { marginTop: SPACING.sm },
+  footer: { marginBottom: SPACING.md },
+});

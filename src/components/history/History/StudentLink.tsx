@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Student } from '../../../domain/roster/student';
+import { useClassName } from '../../../hooks/useClassName';
+import { SPACING, useTheme } from '../../../theme';
+import { AppPressable } from '../../ui/AppPressable';
+import { AppText } from '../../ui/AppText';
+import { IconBadge } from '../../ui/IconBadge';
+
+interface StudentLinkProps {
+  student: Student;
+}
+
+export function StudentLink({ student }: StudentLinkProps): JSX.Element {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const className = useClassName(student.classId);
+
+  return (
+    <AppPressable
+      aria-label={`History of ${student.displayName}, ${className}`}
+      onPress={() => navigation.navigate('StudentHistory', { studentId: student.id })}
+      style={styles.row}
+    >
+      <IconBadge text={student.initials} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {student.displayName}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          {className}
+        </AppText>
+      </View>
+      <ChevronRight color={colors.textSecondary} size={20} />
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACING.compact,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,83 @@
+import type { JSX, ReactNode } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+import type { SessionReport, StudentRow } from '../../../domain/results/sessionReport';
+import { useBreakpoints } from '../../../hooks/useBreakpoints';
+import { useDialog } from '../../../hooks/useDialog';
+import { getSourceLabels } from '../../../reports/sessionText';
+import { RADII, SPACING, useTheme } from '../../../theme';
+import { SECOND_MS } from '../../../utils/time';
+import { ResultHeader } from './ResultHeader';
+import { ResultRow } from './ResultRow';
+import { StudentResultDialog } from './StudentResultDialog';
+
+interface ResultListProps {
+  report: SessionReport;
+  /** `header` and `footer` scroll with the table. */
+  header: ReactNode;
+  footer: ReactNode;
+}
+
+/** The table of minutes per zone: the whole class, then each student. */
+export function ResultList({ report, header, footer }: ResultListProps): JSX.Element {
+  const { rows, timeline, totals, zoneNames } = report;
+  const { colors } = useTheme();
+  const { screenMargin } = useBreakpoints();
+  const { openDialog } = useDialog();
+  const barSeconds = timeline.endMs / SECOND_MS;
+  // A virtualized list has no view around its items, so each item draws its part of the card.
+  const itemStyle = [styles.item, { backgroundColor: colors.card, borderColor: colors.divider }];
+
+  function renderStudent(row: StudentRow): JSX.Element {
+    return (
+      <ResultRow
+        name={row.displayName}
+        times={row.isAbsent ? null : row}
+        availableSeconds={barSeconds}
+        sourceLabels={getSourceLabels(row)}
+        zoneNames={zoneNames}
+        onPress={() => openDialog(<StudentResultDialog report={report} row={row} />)}
+      />
+    );
+  }
+
+  function renderClassTotals(): JSX.Element {
+    return (
+      <ResultRow
+        name="Whole class"
+        times={totals}
+        availableSeconds={totals.presentCount * barSeconds}
+        sourceLabels={[]}
+        zoneNames={zoneNames}
+      />
+    );
+  }
+
+  return (
+    <SectionList<StudentRow | 'totals'>
+      sections={[{ data: ['totals', ...rows] }]}
+      keyExtractor={item => (item === 'totals' ? item : item.studentId)}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      renderSectionHeader={() => (
+        <View style={[itemStyle, styles.firstItem]}>
+          <ResultHeader zoneNames={zoneNames} />
+        </View>
+      )}
+      renderItem={({ item, index }) => (
+        <View style={[itemStyle, index === rows.length && styles.lastItem]}>
+          {item === 'totals' ? renderClassTotals() : renderStudent(item)}
+        </View>
+      )}
+      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+      stickySectionHeadersEnabled
+      contentContainerStyle={{ paddingHorizontal: screenMargin }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+  item: { borderTopWidth: 0, borderWidth: 1 },
+  firstItem: { borderTopLeftRadius: RADII.lg, borderTopRightRadius: RADII.lg, borderTopWidth: 1 },
+  lastItem: { borderBottomLeftRadius: RADII.lg, borderBottomRightRadius: RADII.lg },
+  footer: { alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+});

@@ -1,0 +1,59 @@
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getClassMvpaMinutes } from '../../../domain/session/liveSession';
+import { useBreakpoints } from '../../../hooks/useBreakpoints';
+import { useLiveSession } from '../../../hooks/useLiveSession';
+import { SPACING } from '../../../theme';
+import { SECOND_MS } from '../../../utils/time';
+import { AppText } from '../../ui/AppText';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { TimerText } from '../../ui/TimerText';
+
+export function SessionProgress(): JSX.Element {
+  const { isNarrow, isCompact } = useBreakpoints();
+  const elapsedSeconds = useLiveSession(session => Math.floor(session.elapsedMs / SECOND_MS));
+  const mvpaMinutes = useLiveSession(getClassMvpaMinutes);
+  const goalMinutes = useLiveSession(session => session.mvpaGoalMinutes);
+
+  return (
+    <View style={styles.progress}>
+      <View accessible>
+        <AppText variant="caption" color="onPanelSecondary">
+          Elapsed
+        </AppText>
+        <TimerText seconds={elapsedSeconds} size={18} color="onPanel" />
+      </View>
+      <View style={styles.goal}>
+        <View style={styles.goalText}>
+          <AppText
+            variant="caption"
+            color="onPanelSecondary"
+            numberOfLines={1}
+            style={styles.label}
+          >
+            {isCompact ? 'MVPA' : 'Class MVPA'}
+          </AppText>
+          <AppText
+            variant={isNarrow ? 'captionStrong' : 'bodyStrong'}
+            color={mvpaMinutes >= goalMinutes ? 'accent' : 'onPanel'}
+          >
+            {isNarrow ? `${mvpaMinutes}/${goalMinutes}` : `${mvpaMinutes} / ${goalMinutes} min`}
+          </AppText>
+        </View>
+        <ProgressBar
+          accessibilityLabel="Class MVPA goal"
+          value={mvpaMinutes}
+          max={goalMinutes}
+          height={12}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: SPACING.sm },
+  goal: { flex: 1, gap: SPACING.xs },
+  goalText: { alignItems: 'baseline', flexDirection: 'row', gap: SPACING.xs },
+  label: { flex: 1 },
+});

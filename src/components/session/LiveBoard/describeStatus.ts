@@ -1,0 +1,57 @@
+import type { LucideIcon } from 'lucide-react-native';
+import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
+import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
+import Eye from 'lucide-react-native/icons/eye';
+import Pointer from 'lucide-react-native/icons/pointer';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { StudentStatus } from '../../../domain/session/studentStatus';
+import { getZoneValue, type ZoneValues } from '../../../domain/zones';
+import { formatTimer } from '../../../utils/format';
+
+export interface StatusDescription {
+  headline: string;
+  detail: string;
+  /** Shown in the ring when the status has no bpm. */
+  icon?: LucideIcon;
+}
+
+const UNRATED_DESCRIPTION = { headline: 'Tap to rate', detail: 'Observed', icon: Pointer };
+
+/** `strapTitle` is undefined for a student without a strap. */
+export function describeStatus(
+  status: StudentStatus,
+  zoneNames: ZoneValues<string>,
+  strapTitle: string | undefined,
+): StatusDescription {
+  switch (status.kind) {
+    case 'fresh':
+      return { headline: getZoneValue(zoneNames, status.zone), detail: 'Live' };
+    case 'stale':
+      return {
+        headline: getZoneValue(zoneNames, status.zone),
+        detail: `${status.ageSeconds}s ago`,
+      };
+    case 'held':
+      return {
+        headline: getZoneValue(zoneNames, status.zone),
+        detail: `${formatTimer(status.remainingSeconds).replace(/^0/, '')} left`,
+        icon: Eye,
+      };
+    case 'lost':
+      return strapTitle === undefined
+        ? UNRATED_DESCRIPTION
+        : { headline: 'No signal', detail: strapTitle, icon: BluetoothOff };
+    case 'absent':
+      return { headline: 'Absent', detail: 'Not counted', icon: UserX };
+    case 'unknown':
+      return strapTitle === undefined
+        ? UNRATED_DESCRIPTION
+        : { headline: 'Waiting for strap', detail: strapTitle, icon: BluetoothSearching };
+  }
+}
+
+/** "150 bpm, Push, Live" */
+export function formatStatus({ bpm }: StudentStatus, description: StatusDescription): string {
+  const text = `${description.headline}, ${description.detail}`;
+  return bpm === undefined ? text : `${bpm} bpm, ${text}`;
+}

@@ -1,0 +1,14 @@
+import type { WallZone } from '../../../domain/session/wallBoard';
+import { getZoneValue, type ZoneValues } from '../../../domain/zones';
+import { ZONE_COLORS, type ThemeColors } from '../../../theme';
+
+export function getWallZoneName(zone: WallZone, zoneNames: ZoneValues<string>): string {
+  return zone === null ? 'No zone' : getZoneValue(zoneNames, zone);
+}
+
+export function getWallZoneColors(
+  zone: WallZone,
+  colors: ThemeColors,
+): { fill: string; text: string } {
+  return zone === null ? { fill: colors.stale, text: colors.onStale } : ZONE_COLORS[zone];
+}

@@ -1,0 +1,103 @@
+import Crown from 'lucide-react-native/icons/crown';
+import { useState, type JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useProProduct } from '../../../hooks/queries/useProProduct';
+import { useBreakpoints } from '../../../hooks/useBreakpoints';
+import { useEntitlementStore } from '../../../hooks/useStores';
+import { AppText } from '../../ui/AppText';
+import { Banner } from '../../ui/Banner';
+import type { ButtonProps } from '../../ui/Button';
+import { Dialog } from '../../ui/Dialog';
+import { TextButton } from '../../ui/TextButton';
+import { LegalDialog } from '../Legal/LegalDialog';
+import { RENEWAL_TERMS, type LegalPageName } from '../Legal/legalPages';
+import { PRICE_NOTICE } from './describeBillingResult';
+import { OfferCard } from './OfferCard';
+import { useBillingRequest } from './useBillingRequest';
+import { usePaywallClose } from './usePaywallClose';
+
+interface PaywallDialogProps {
+  reason: 'class' | 'pdf' | 'settings';
+  /**
+   * Called once if Pro becomes active while the paywall is open. The dialog is then closing, so
+   * this must not open a share sheet.
+   */
+  onUnlock?(): void;
+}
+
+const REASON_TEXTS = {
+  class: { title: 'Add more classes with Pro', message: 'The free plan has one class.' },
+  pdf: { title: 'Export PDFs with Pro', message: 'CSV export is on the free plan.' },
+  settings: { title: 'Do more with Pro', message: 'For every class you teach.' },
+};
+
+export function PaywallDialog({ reason, onUnlock }: PaywallDialogProps): JSX.Element {
+  const { isShort } = useBreakpoints();
+  const closePaywall = usePaywallClose(onUnlock);
+  const productQuery = useProProduct();
+  const activeRequest = useEntitlementStore(state => state.activeRequest);
+  const {
+    notice: requestNotice,
+    hasPurchaseFailed,
+    startRequest,
+    clearNotice,
+  } = useBillingRequest();
+  const [legalPage, setLegalPage] = useState<LegalPageName | null>(null);
+
+  function handlePriceRetry(): void {
+    clearNotice();
+    productQuery.refetch();
+  }
+
+  function handleDismiss(): void {
+    // A stray tap on the backdrop while the store's sheet opens must not cancel `onUnlock`.
+    if (activeRequest === null) {
+      closePaywall();
+    }
+  }
+
+  // Rendered in place of the offer, because `openDialog` would discard `onUnlock`.
+  if (legalPage !== null) {
+    return <LegalDialog page={legalPage} onBack={() => setLegalPage(null)} />;
+  }
+
+  const notice = requestNotice ?? (productQuery.isError ? PRICE_NOTICE : null);
+  const primaryAction: ButtonProps = productQuery.isError
+    ? { label: 'Try again', onPress: handlePriceRetry }
+    : {
+        label: hasPurchaseFailed ? 'Try again' : 'Subscribe',
+        isBusy: activeRequest === 'purchase',
+        isDisabled: productQuery.isPending || activeRequest === 'restore',
+        onPress: () => startRequest('purchase'),
+      };
+
+  return (
+    <Dialog
+      {...REASON_TEXTS[reason]}
+      icon={isShort ? undefined : Crown}
+      isWide
+      notice={notice && <Banner {...notice} />}
+      actions={[{ label: 'Not now', variant: 'secondary', onPress: closePaywall }, primaryAction]}
+      onDismiss={handleDismiss}
+    >
+      <OfferCard product={productQuery.data} isLoading={productQuery.isPending} />
+      <View>
+        <AppText variant="caption" color="textSecondary" align="center">
+          {RENEWAL_TERMS}
+        </AppText>
+        <View style={styles.links}>
+          <TextButton label="Privacy" onPress={() => setLegalPage('privacy')} />
+          <TextButton label="Terms" onPress={() => setLegalPage('terms')} />
+          <TextButton
+            label={activeRequest === 'restore' ? 'Restoring…' : 'Restore purchases'}
+            onPress={() => startRequest('restore')}
+          />
+        </View>
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

@@ -1,0 +1,39 @@
+import Info from 'lucide-react-native/icons/info';
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRadioStore, useSessionStore } from '../../../hooks/useStores';
+import { selectBluetoothError } from '../../../store/radioStore';
+import { SPACING, useTheme } from '../../../theme';
+import { InlineNotice } from '../../ui/InlineNotice';
+import { RotationNotice } from '../RotationNotice';
+
+/** Explains missing or slow readings, unless the Bluetooth banner already does. */
+export function ReadingNotices(): JSX.Element | null {
+  const { colors } = useTheme();
+  const isSessionRunning = useSessionStore(state => state.session !== null);
+  const isRotating = useRadioStore(state => state.rotationIntervalSeconds !== null);
+  const hasBluetoothError = useRadioStore(selectBluetoothError) !== null;
+  if (hasBluetoothError || !(isSessionRunning || isRotating)) {
+    return null;
+  }
+  return (
+    <View style={[styles.notices, { borderColor: colors.divider }]}>
+      {isSessionRunning && (
+        <InlineNotice
+          icon={Info}
+          text="A lesson is running, so straps outside it may show no reading."
+        />
+      )}
+      <RotationNotice />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: {
+    borderTopWidth: 1,
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+});

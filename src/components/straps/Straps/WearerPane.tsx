@@ -1,0 +1,49 @@
+import type { JSX } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { getStrapTitle, type Strap } from '../../../domain/straps/strap';
+import { useStrapWearers } from '../../../hooks/useStrapWearers';
+import { SPACING, useTheme } from '../../../theme';
+import { AppText } from '../../ui/AppText';
+import { Card } from '../../ui/Card';
+import { StrapActions } from './StrapActions';
+import { WearerPicker } from './WearerPicker';
+
+interface WearerPaneProps {
+  strap: Strap | undefined;
+  classId: string | undefined;
+}
+
+export function WearerPane({ strap, classId }: WearerPaneProps): JSX.Element {
+  const { colors } = useTheme();
+  const { roster, wearersByStrapId } = useStrapWearers(classId);
+
+  return (
+    <Card style={styles.card}>
+      {roster.length > 0 && (
+        <View style={styles.header}>
+          <AppText variant="heading" role="heading" numberOfLines={1} ellipsizeMode="middle">
+            {strap ? `Who wears ${getStrapTitle(strap)}?` : 'Tap a strap, then a student'}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {wearersByStrapId.size} of {roster.length} with a strap
+          </AppText>
+        </View>
+      )}
+      <ScrollView key={classId} contentContainerStyle={styles.students}>
+        <WearerPicker strap={strap} classId={classId} />
+      </ScrollView>
+      {strap && (
+        <View style={[styles.footer, { borderColor: colors.divider }]}>
+          <StrapActions strap={strap} classId={classId} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 3, padding: 0 },
+  header: { padding: SPACING.md, paddingBottom: SPACING.sm },
+  students: { flexGrow: 1, padding: SPACING.md, paddingTop: SPACING.xs },
+  footer: { borderTopWidth: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,18 @@
+import type { Strap } from '../../../domain/straps/strap';
+import { getDayStart } from '../../../utils/calendar';
+import type { Formatters } from '../../../utils/formatters';
+import type { StrapStatus } from './useStrapStatus';
+
+/** The heart rate of a strap in range, or when any other strap was last in range. */
+export function describeReading(
+  { lastSeenAt }: Strap,
+  { isNearby, bpm }: StrapStatus,
+  { formatShortDate }: Formatters,
+): string {
+  if (isNearby) {
+    return bpm === undefined ? 'No reading' : `${bpm} bpm`;
+  }
+  const isBeforeToday =
+    lastSeenAt !== undefined && Date.parse(lastSeenAt) < getDayStart(Date.now());
+  return isBeforeToday ? `Last seen ${formatShortDate(lastSeenAt)}` : 'Out of range';
+}

@@ -1,0 +1,20 @@
+import { useState } from 'react';
+import type { SchoolClass } from '../../../domain/roster/schoolClass';
+import { useRosterStore, useSessionStore } from '../../../hooks/useStores';
+import { selectActiveClassId } from '../../../store/SessionState';
+
+interface ClassSelection {
+  classes: SchoolClass[];
+  /** Undefined only if there is no class. */
+  classId: string | undefined;
+  selectClass(classId: string): void;
+}
+
+/** The class that the teacher chose, else the class of the running session, else the first. */
+export function useSelectedClass(): ClassSelection {
+  const classes = useRosterStore(state => state.classes);
+  const activeClassId = useSessionStore(selectActiveClassId);
+  const [chosenClassId, selectClass] = useState<string>();
+  const chosenClass = classes.find(({ id }) => id === chosenClassId);
+  return { classes, classId: chosenClass?.id ?? activeClassId ?? classes[0]?.id, selectClass };
+}

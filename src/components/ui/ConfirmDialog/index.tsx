@@ -1,0 +1,38 @@
+import type { JSX } from 'react';
+import { useDialog } from '../../../hooks/useDialog';
+import { Dialog, type DialogProps } from '../Dialog';
+
+interface ConfirmDialogProps extends Omit<DialogProps, 'actions' | 'onDismiss'> {
+  confirmLabel: string;
+  isDestructive?: boolean;
+  /** Called after the dialog has started to close. */
+  onConfirm(): void;
+}
+
+export function ConfirmDialog({
+  confirmLabel,
+  isDestructive = false,
+  onConfirm,
+  ...dialogProps
+}: ConfirmDialogProps): JSX.Element {
+  const { closeDialog } = useDialog();
+
+  function handleConfirm(): void {
+    closeDialog();
+    onConfirm();
+  }
+
+  return (
+    <Dialog
+      {...dialogProps}
+      actions={[
+        { label: 'Cancel', variant: 'secondary', onPress: closeDialog },
+        {
+          label: confirmLabel,
+          variant: isDestructive ? 'danger' : 'primary',
+          onPress: handleConfirm,
+        },
+      ]}
+    />
+  );
+}

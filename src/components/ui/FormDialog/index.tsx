@@ -1,0 +1,69 @@
+import { useRef, useState, type JSX } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useDialog } from '../../../hooks/useDialog';
+import { Dialog, type DialogProps } from '../Dialog';
+import { DiscardDialog } from '../DiscardDialog';
+import { FormSubmitContext } from '../FormField';
+
+interface FormDialogProps<Input extends FieldValues, Output> extends Omit<
+  DialogProps,
+  'actions' | 'onDismiss'
+> {
+  form: UseFormReturn<Input, unknown, Output>;
+  submitLabel?: string;
+  cancelLabel?: string;
+  /** Keeps the dialog open after `onSubmit`, for entering several items in a row. */
+  staysOpen?: boolean;
+  /** Called with valid values only. */
+  onSubmit(values: Output): void;
+}
+
+/** A dialog of `FormField`s. */
+export function FormDialog<Input extends FieldValues, Output>({
+  form,
+  submitLabel = 'Save',
+  cancelLabel = 'Cancel',
+  staysOpen = false,
+  onSubmit,
+  ...dialogProps
+}: FormDialogProps<Input, Output>): JSX.Element {
+  const { closeDialog } = useDialog();
+  const { isDirty } = useFormState({ control: form.control });
+  // The form's own `isSubmitting` changes only with the next render, which a second tap can precede.
+  const isSubmitting = useRef(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  const submitForm = form.handleSubmit(values => {
+    if (!staysOpen) {
+      closeDialog();
+    }
+    onSubmit(values);
+  });
+
+  function handleSubmit(): void {
+    if (!isSubmitting.current) {
+      isSubmitting.current = true;
+      submitForm().finally(() => {
+        isSubmitting.current = false;
+      });
+    }
+  }
+
+  const handleCancel = (): void => (isDirty ? setIsConfirmingDiscard(true) : closeDialog());
+
+  if (isConfirmingDiscard) {
+    return <DiscardDialog onKeep={() => setIsConfirmingDiscard(false)} onDiscard={closeDialog} />;
+  }
+  return (
+    <FormSubmitContext value={handleSubmit}>
+      <Dialog
+        {...dialogProps}
+        onDismiss={handleCancel}
+        actions={[
+          { label: cancelLabel, variant: 'secondary', onPress: handleCancel },
+          { label: submitLabel, onPress: handleSubmit },
+        ]}
+      />
+    </FormSubmitContext>
+  );
+}

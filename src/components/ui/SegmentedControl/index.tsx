@@ -1,0 +1,80 @@
+import type { JSX } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { CONTROL_HEIGHT, RADII, SPACING, useTheme } from '../../../theme';
+import { AppPressable } from '../AppPressable';
+import { AppText } from '../AppText';
+
+interface SegmentedControlProps<Value> {
+  accessibilityLabel: string;
+  options: readonly { value: Value; label: string }[];
+  selectedValue: Value;
+  onSelect(value: Value): void;
+  /** One scrolling row instead of wrapping rows, for a list of any length. */
+  isScrollable?: boolean;
+}
+
+/** A single choice. The selected option is filled. */
+export function SegmentedControl<Value>({
+  accessibilityLabel,
+  options,
+  selectedValue,
+  onSelect,
+  isScrollable = false,
+}: SegmentedControlProps<Value>): JSX.Element {
+  const { colors } = useTheme();
+  const selectedStyle = { backgroundColor: colors.primary, borderColor: colors.primary };
+  const unselectedStyle = { backgroundColor: colors.card, borderColor: colors.border };
+
+  const group = (
+    <View
+      role="radiogroup"
+      aria-label={accessibilityLabel}
+      style={[styles.group, !isScrollable && styles.wrapping]}
+    >
+      {options.map(({ value, label }) => {
+        const isSelected = value === selectedValue;
+        return (
+          <AppPressable
+            key={String(value)}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onSelect(value)}
+            style={[styles.option, isSelected ? selectedStyle : unselectedStyle]}
+          >
+            <AppText
+              variant="bodyStrong"
+              color={isSelected ? 'onPrimary' : 'text'}
+              numberOfLines={1}
+            >
+              {label}
+            </AppText>
+          </AppPressable>
+        );
+      })}
+    </View>
+  );
+
+  return isScrollable ? (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
+      {group}
+    </ScrollView>
+  ) : (
+    group
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0 },
+  group: { flexDirection: 'row', gap: SPACING.sm },
+  wrapping: { flexShrink: 1, flexWrap: 'wrap' },
+  option: {
+    alignItems: 'center',
+    borderRadius: RADII.md,
+    borderWidth: 1,
+    justifyContent: 'center',
+    maxWidth: 260,
+    minHeight: CONTROL_HEIGHT,
+    minWidth: CONTROL_HEIGHT,
+    paddingHorizontal: SPACING.md,
+  },
+});

@@ -1,0 +1,20 @@
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { SessionTotals } from '../../domain/results/sessionTotals';
+import { HISTORY_QUERY_KEY } from '../../services/queryClient';
+import { useStores } from '../useStores';
+
+/** The ended sessions of `classId`, or of every class, newest first. A page is one index month. */
+export function useSessionPages(classId?: string): UseInfiniteQueryResult<SessionTotals[]> {
+  const { repository } = useStores();
+  return useInfiniteQuery({
+    queryKey: [HISTORY_QUERY_KEY, 'pages', classId],
+    async queryFn({ pageParam: monthIndex }): Promise<SessionTotals[]> {
+      const month = repository.listMonths(classId)[monthIndex];
+      return month === undefined ? [] : repository.readMonthTotals(month, classId);
+    },
+    initialPageParam: 0,
+    getNextPageParam: (_, pages) =>
+      pages.length < repository.listMonths(classId).length ? pages.length : undefined,
+    select: ({ pages }) => pages.flat(),
+  });
+}

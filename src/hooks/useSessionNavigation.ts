@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { getSessionRef, type Board, type SessionRef } from '../domain/session/session';
+import { selectActiveClassId } from '../store/SessionState';
+import { useStores } from './useStores';
+
+interface SessionNavigation {
+  /** Opens the running session instead if it belongs to `classId`. */
+  startAndOpenSession(classId: string, board: Board): void;
+  openBoard(board: Board): void;
+  /** Replaces the session screens with the summary of an ended session. */
+  openSummary(ref: SessionRef): void;
+}
+
+const BOARD_ROUTES = { teacher: 'LiveBoard', wall: 'WallBoard' } as const;
+
+export function useSessionNavigation(): SessionNavigation {
+  const navigation = useNavigation();
+  const { noticeStore, sessionStore } = useStores();
+
+  function startAndOpenSession(classId: string, board: Board): void {
+    sessionStore.getState().startSession(classId, board);
+    if (selectActiveClassId(sessionStore.getState()) === classId) {
+      openBoard(board);
+    } else {
+      noticeStore.getState().showToast('End the running lesson before you start another', {
+        label: 'Open it',
+        onPress: () => openBoard('teacher'),
+      });
+    }
+  }
+
+  function openBoard(board: Board): void {
+    sessionStore.getState().setBoard(board);
+    // A reset leaves no screen with student names mounted below the wall board.
+    navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: BOARD_ROUTES[board] }] });
+  }
+
+  function openSummary(ref: SessionRef): void {
+    const summaryRoute = { name: 'SessionSummary', params: getSessionRef(ref) } as const;
+    navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, summaryRoute] });
+  }
+
+  return { startAndOpenSession, openBoard, openSummary };
+}
