@@ -43,6 +43,12 @@ const iconImportRestriction = {
   message: 'Import from lucide-react-native/icons/NAME; the package root adds 1.9 MB.',
 };
 
+const storeImportRestriction = {
+  group: ['**/hooks/useStores', '**/hooks/useAppStore'],
+  importNames: ['useStores', 'useAppStore'],
+  message: 'Use a selector hook, or useAction with a function of store/actions/.',
+};
+
 const message = 'Hermes does not implement it.';
 
 module.exports = {
@@ -50,7 +56,9 @@ module.exports = {
   extends: '@react-native',
   plugins: ['import'],
   ignorePatterns: ['!.ci', 'build/', 'coverage/', 'test-results/'],
-  settings: { 'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } } },
+  settings: {
+    'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } },
+  },
   rules: {
     curly: 'error',
     'import/no-restricted-paths': [
@@ -58,6 +66,13 @@ module.exports = {
       {
         zones: [
           ...layerZones,
+          {
+            target: './src/components/ui',
+            from: './src',
+            except: ['./components/ui', './hooks', './theme', './types', './utils'],
+            message: 'A ui component uses its props and the theme: no store, service or entity.',
+          },
+          { target: './src/domain', from: './src/theme', message: 'Rules have no presentation.' },
           {
             target: ['./src', './App.tsx', './index.js'],
             from: ['./bench', './dev', './e2e', './test'],
@@ -106,6 +121,18 @@ module.exports = {
         'react-native/no-color-literals': 'error',
         'react-native/no-raw-text': ['error', { skip: ['AppText', 'FieldError', 'SvgText'] }],
         'react-native/no-unused-styles': 'error',
+      },
+    },
+    {
+      files: ['src/{components,navigation,screens}/**/*.{ts,tsx}'],
+      rules: {
+        '@typescript-eslint/no-restricted-imports': [
+          'error',
+          {
+            paths: [iconImportRestriction],
+            patterns: [...nativeImportRestrictions, storeImportRestriction],
+          },
+        ],
       },
     },
     {

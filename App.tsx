@@ -1,22 +1,25 @@
 import type { JSX } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ErrorBoundary } from './src/components/app/ErrorBoundary';
+import { ScreenErrorBoundary } from './src/components/app/ScreenErrorBoundary';
+import { AppStoreContext } from './src/hooks/useAppStore';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { StartupGate } from './src/navigation/StartupGate';
-import type { Services } from './src/services/Services';
+import type { AppStore } from './src/store/appStore';
 
 interface AppProps {
-  services: Services;
+  appStore: AppStore;
 }
 
-export function App({ services }: AppProps): JSX.Element {
+export function App({ appStore }: AppProps): JSX.Element {
   return (
-    <SafeAreaProvider>
-      <StartupGate services={services}>
-        <ErrorBoundary>
-          <RootNavigator />
-        </ErrorBoundary>
-      </StartupGate>
-    </SafeAreaProvider>
+    <AppStoreContext value={appStore}>
+      <SafeAreaProvider>
+        <StartupGate>
+          <ScreenErrorBoundary>
+            <RootNavigator />
+          </ScreenErrorBoundary>
+        </StartupGate>
+      </SafeAreaProvider>
+    </AppStoreContext>
   );
 }

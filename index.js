@@ -2,11 +2,12 @@ import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
 import { createNativeServices } from './src/services/createNativeServices';
+import { createAppStore } from './src/store/appStore';
 
-const services = createNativeServices();
+const appStore = createAppStore(createNativeServices());
 
 function NativeApp() {
-  return <App services={services} />;
+  return <App appStore={appStore} />;
 }
 
 AppRegistry.registerComponent(appName, () => NativeApp);

@@ -1,13 +1,13 @@
 import { clear } from 'idb-keyval';
 import { useState, type JSX } from 'react';
-import type { Services } from '../src/services/Services';
+import type { AppStore } from '../src/store/appStore';
 import { BILLING_OUTCOMES, type BillingOutcome } from './FakeBilling';
 import { usePreviewStore } from './previewStore';
 import { SAMPLE_STRAP_COUNT, storeSampleData } from './sampleData/storeSampleData';
 import { StrapControls } from './StrapControls';
 
 interface ControlBarProps {
-  services: Services;
+  appStore: AppStore;
 }
 
 const FLAG_LABELS = [
@@ -19,13 +19,15 @@ const FLAG_LABELS = [
   ['isSubscribed', 'Subscribed'],
 ] as const;
 
-export function ControlBar({ services }: ControlBarProps): JSX.Element {
+export function ControlBar({ appStore }: ControlBarProps): JSX.Element {
   const state = usePreviewStore();
   const { setState } = usePreviewStore;
   const [isBusy, setIsBusy] = useState(false);
 
   async function reinstallApp(hasSampleData: boolean): Promise<void> {
+    const { services, disposeStores } = appStore.getState();
     setIsBusy(true);
+    disposeStores();
     setState(usePreviewStore.getInitialState());
     await clear();
     if (hasSampleData) {

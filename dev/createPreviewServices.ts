@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import startToneUrl from '../src/assets/tones/pulse_start.wav';
 import stopToneUrl from '../src/assets/tones/pulse_stop.wav';
 import type { Services } from '../src/services/Services';
@@ -40,6 +41,7 @@ export function createPreviewServices(): Services {
   startStrapSimulation(heartRateSource);
 
   return {
+    appState: AppState,
     billing,
     bluetoothPermission,
     DatePicker: BrowserDatePicker,

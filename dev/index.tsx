@@ -1,15 +1,16 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../App';
+import { createAppStore } from '../src/store/appStore';
 import { ControlBar } from './ControlBar';
 import { createPreviewServices } from './createPreviewServices';
 
-const services = createPreviewServices();
+const appStore = createAppStore(createPreviewServices());
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <>
-    <ControlBar services={services} />
+    <ControlBar appStore={appStore} />
     <div id="app">
-      <App services={services} />
+      <App appStore={appStore} />
     </div>
   </>,
 );

@@ -1,3 +1,5 @@
+import { installFakeTimers } from './support/timers';
+
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock(
   'react-native-safe-area-context',
@@ -5,5 +7,5 @@ jest.mock(
 );
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-01-08T10:05:00Z') });
+  installFakeTimers('2027-01-08T10:05:00Z');
 });

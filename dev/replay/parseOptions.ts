@@ -2,8 +2,8 @@ import { parseArgs } from 'node:util';
 import { createIntegerInputSchema } from '../../src/domain/fieldSchemas';
 import {
   DEFAULT_SETTINGS,
-  maxHrSchema,
-  thresholdsSchema,
+  maxHrFieldSchema,
+  thresholdFieldsSchema,
   type Settings,
 } from '../../src/domain/settings';
 import type { Thresholds } from '../../src/domain/zones';
@@ -33,7 +33,7 @@ export function parseOptions(args: string[]): ReplayOptions {
 }
 
 function parseMaxHr(text: string): number {
-  const result = createIntegerInputSchema(maxHrSchema).safeParse(text);
+  const result = createIntegerInputSchema(maxHrFieldSchema).safeParse(text);
   if (!result.success) {
     throw new Error(`--max-hr "${text}": ${result.error.issues[0]?.message}`);
   }
@@ -41,7 +41,7 @@ function parseMaxHr(text: string): number {
 }
 
 function parseThresholds(text: string): Thresholds {
-  const result = thresholdsSchema.safeParse(text.split(',').map(Number));
+  const result = thresholdFieldsSchema.safeParse(text.split(',').map(Number));
   if (!result.success) {
     throw new Error(`--thresholds "${text}": expected four increasing integers from 1 to 99`);
   }

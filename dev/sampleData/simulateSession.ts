@@ -1,12 +1,15 @@
-import { getPlannedMinutes, type Segment } from '../../src/domain/roster/schoolClass';
-import { createEndedRecording, type SessionRecording } from '../../src/domain/session/endSession';
+import { getPlannedMinutes, getSegmentDurationMs, type Segment } from '../../src/domain/plans/plan';
+import { createEndedRecording } from '../../src/domain/session/endSession';
 import {
   createStrapSamples,
   type Sample,
   type SamplesByStudent,
 } from '../../src/domain/session/sample';
-import { advanceSegments } from '../../src/domain/session/segments';
-import { setAttendance, type Session } from '../../src/domain/session/session';
+import {
+  updateParticipant,
+  type Session,
+  type SessionRecording,
+} from '../../src/domain/session/session';
 import { MINUTE_MS, SECOND_MS } from '../../src/utils/time';
 import { simulateBpm } from '../simulatedStraps';
 
@@ -43,7 +46,9 @@ export function simulateSession(
     const strapSamples = createStrapSamples(readings, maxHr, session.thresholds);
     const scenario = (studentIndex + sessionIndex * 7) % 29;
     if (scenario === 0) {
-      sessionWithAttendance = setAttendance(sessionWithAttendance, studentId, true);
+      sessionWithAttendance = updateParticipant(sessionWithAttendance, studentId, () => ({
+        isAbsent: true,
+      }));
     } else if (!strappedStudentIds.has(studentId)) {
       samples[studentId] = convertToObservations(strapSamples);
     } else {
@@ -52,18 +57,14 @@ export function simulateSession(
   });
 
   const elapsedMs = getPlannedMinutes(session.segments) * MINUTE_MS;
-  const segmentStartsMs = advanceSegments({ ...session, elapsedMs });
-  return createEndedRecording(
-    { session: { ...sessionWithAttendance, segmentStartsMs }, samples },
-    elapsedMs,
-  );
+  return createEndedRecording({ session: sessionWithAttendance, samples }, elapsedMs);
 }
 
 /** The class's intensity at each reading. */
 function getIntensities(effortFactor: number): number[] {
   let intensity = 0;
-  return SAMPLE_SEGMENTS.flatMap(({ minutes }, segmentIndex) =>
-    Array.from({ length: (minutes * MINUTE_MS) / READING_INTERVAL_MS }, () => {
+  return SAMPLE_SEGMENTS.flatMap((segment, segmentIndex) =>
+    Array.from({ length: getSegmentDurationMs(segment) / READING_INTERVAL_MS }, () => {
       const target = (SEGMENT_INTENSITIES[segmentIndex] ?? 0) * effortFactor;
       intensity += (target - intensity) * RESPONSE_RATE;
       return intensity;

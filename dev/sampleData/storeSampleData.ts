@@ -1,7 +1,7 @@
 import { getRoster } from '../../src/domain/roster/roster';
-import { suggestGoalMinutes } from '../../src/domain/roster/schoolClass';
 import { createSession } from '../../src/domain/session/session';
 import type { Services } from '../../src/services/Services';
+import { saveClassSegments } from '../../src/store/actions/plans';
 import type { AppStores } from '../../src/store/AppStores';
 import { loadAppStores } from '../../src/store/loadAppStores';
 import { createId } from '../../src/utils/createId';
@@ -24,14 +24,14 @@ export async function storeSampleData(services: Services): Promise<void> {
   addSampleClass(stores, '7B', 30, 12);
   addSampleClass(stores, 'Year 9 Fitness', 60, 14);
   await addSampleTerm(stores);
-  await stores.writeBuffer.flush();
+  await stores.database.flush();
 }
 
 function addSampleClass(stores: AppStores, name: string, studentCount: number, age: number): void {
-  const { addClass, addStudents, updateClass } = stores.rosterStore.getState();
-  const { id: classId } = addClass(name);
-  const mvpaGoalMinutes = suggestGoalMinutes(studentCount, SAMPLE_SEGMENTS);
-  updateClass(classId, { segments: SAMPLE_SEGMENTS, mvpaGoalMinutes });
+  const { addClass, addStudents } = stores.rosterStore.getState();
+  const schoolClass = addClass(name);
+  const classId = schoolClass.id;
+  saveClassSegments(stores, schoolClass, SAMPLE_SEGMENTS);
   const students = addStudents(classId, createSampleStudents(studentCount, age));
   getRoster(students, classId).forEach((student, index) => {
     const isObserved = index % 8 === 7;

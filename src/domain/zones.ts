@@ -17,6 +17,17 @@ export function getZoneValue<Value>(values: ZoneValues<Value>, zone: Zone): Valu
   return values[ZONE_INDEXES[zone]];
 }
 
+/** Returns a copy of `values` with `amount` added to the value of `zone`. */
+export function addZoneValue(
+  values: ZoneValues<number>,
+  zone: Zone,
+  amount: number,
+): ZoneValues<number> {
+  const result: ZoneValues<number> = [values[0], values[1], values[2], values[3], values[4]];
+  result[ZONE_INDEXES[zone]] += amount;
+  return result;
+}
+
 export function mapZones<Value>(getValue: (zone: Zone) => Value): ZoneValues<Value> {
   return [getValue(1), getValue(2), getValue(3), getValue(4), getValue(5)];
 }

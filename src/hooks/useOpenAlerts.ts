@@ -1,6 +1,5 @@
 import type { AlertType } from '../domain/session/alert';
-import { getOpenAlertTypes } from '../domain/session/alertRules';
-import { listOpenAlerts, type StudentAlert } from '../domain/session/liveSession';
+import { getOpenAlerts, listOpenAlerts, type StudentAlert } from '../domain/session/openAlerts';
 import { useLiveSession } from './useLiveSession';
 import { useParticipant } from './useParticipant';
 import { useSettingsStore } from './useStores';
@@ -20,5 +19,7 @@ export function useOpenAlertCount(): number {
 /** Most urgent first. */
 export function useOpenAlertTypes(studentId: string): AlertType[] {
   const alertsEnabled = useSettingsStore(state => state.settings.alertsEnabled);
-  return useParticipant(studentId, ({ alerts }) => getOpenAlertTypes(alerts, alertsEnabled));
+  return useParticipant(studentId, ({ alerts }) =>
+    getOpenAlerts(alerts, alertsEnabled).map(({ type }) => type),
+  );
 }

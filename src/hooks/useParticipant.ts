@@ -1,4 +1,5 @@
-import { findParticipant, type LiveParticipant } from '../domain/session/liveSession';
+import type { LiveParticipant } from '../domain/session/liveSession';
+import { findParticipant } from '../domain/session/session';
 import { useLiveSession } from './useLiveSession';
 
 /** Like `useLiveSession`, for one student. `nowMs` is the session time. */

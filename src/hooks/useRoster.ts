@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { getRoster } from '../domain/roster/roster';
-import type { SchoolClass } from '../domain/roster/schoolClass';
+import { isArchived, type SchoolClass } from '../domain/roster/schoolClass';
 import type { Student } from '../domain/roster/student';
-import { useRosterStore } from './useStores';
+import { useRosterStore, useSettingsStore } from './useStores';
 
 /** The caller must unmount when the class is deleted. */
 export function useSchoolClass(classId: string): SchoolClass {
@@ -13,11 +14,19 @@ export function useSchoolClass(classId: string): SchoolClass {
   return schoolClass;
 }
 
+/** The classes that are not archived, in alphabetical order. */
+export function useActiveClasses(): SchoolClass[] {
+  return useRosterStore(
+    useShallow(state => state.classes.filter(schoolClass => !isArchived(schoolClass))),
+  );
+}
+
 /** The students of one class, in alphabetical order. An undefined `classId` has none. */
 export function useRoster(classId: string | undefined): Student[] {
   const students = useRosterStore(state => state.students);
+  const nameOrder = useSettingsStore(state => state.settings.nameOrder);
   return useMemo(
-    () => (classId === undefined ? [] : getRoster(students, classId)),
-    [students, classId],
+    () => (classId === undefined ? [] : getRoster(students, classId, nameOrder)),
+    [students, classId, nameOrder],
   );
 }

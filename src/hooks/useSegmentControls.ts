@@ -1,5 +1,6 @@
-import type { Segment } from '../domain/roster/schoolClass';
+import type { Segment } from '../domain/plans/plan';
 import { getSegmentIndex } from '../domain/session/segments';
+import { skipSegment, undoSkip } from '../domain/session/segmentTimer';
 import { useLiveSession } from './useLiveSession';
 import { useSessionStore } from './useStores';
 
@@ -10,15 +11,14 @@ interface SegmentControls {
   segmentCount: number;
   title: string;
   skipSegment(): void;
-  /** Returns to `segment`. Call it on the controls of the render in which the skip happened. */
+  /** Undoes the latest skip. */
   undoSkip(): void;
 }
 
 export function useSegmentControls(): SegmentControls {
   const segments = useLiveSession(session => session.segments);
   const segmentIndex = useLiveSession(getSegmentIndex);
-  const skipSegment = useSessionStore(state => state.skipSegment);
-  const undoSkip = useSessionStore(state => state.undoSkip);
+  const updateTimer = useSessionStore(state => state.updateTimer);
   const segment = segments[segmentIndex];
 
   return {
@@ -26,7 +26,7 @@ export function useSegmentControls(): SegmentControls {
     segmentNumber: segmentIndex + 1,
     segmentCount: segments.length,
     title: segment?.name ?? (segments.length > 0 ? 'Extra time' : 'Open-ended lesson'),
-    skipSegment: () => skipSegment(segmentIndex),
-    undoSkip: () => undoSkip(segmentIndex),
+    skipSegment: () => updateTimer(session => skipSegment(session, segmentIndex)),
+    undoSkip: () => updateTimer(undoSkip),
   };
 }

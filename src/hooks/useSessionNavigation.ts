@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getSessionRef, type Board, type SessionRef } from '../domain/session/session';
-import { selectActiveClassId } from '../store/SessionState';
+import { selectActiveClassId } from '../store/session/SessionLifecycle';
 import { useStores } from './useStores';
 
 interface SessionNavigation {
@@ -9,6 +9,7 @@ interface SessionNavigation {
   openBoard(board: Board): void;
   /** Replaces the session screens with the summary of an ended session. */
   openSummary(ref: SessionRef): void;
+  openTabs(): void;
 }
 
 const BOARD_ROUTES = { teacher: 'LiveBoard', wall: 'WallBoard' } as const;
@@ -40,5 +41,7 @@ export function useSessionNavigation(): SessionNavigation {
     navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, summaryRoute] });
   }
 
-  return { startAndOpenSession, openBoard, openSummary };
+  const openTabs = (): void => navigation.reset({ index: 0, routes: [{ name: 'Tabs' }] });
+
+  return { startAndOpenSession, openBoard, openSummary, openTabs };
 }

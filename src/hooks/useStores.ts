@@ -1,6 +1,5 @@
 import { createContext, useContext } from 'react';
 import { useStore, type StoreApi } from 'zustand';
-import type { Services } from '../services/Services';
 import type { AppStores } from '../store/AppStores';
 
 type StoreHook<State> = <Selection>(selector: (state: State) => Selection) => Selection;
@@ -15,10 +14,6 @@ export function useStores(): AppStores {
   return stores;
 }
 
-export function useServices(): Services {
-  return useStores().services;
-}
-
 function createStoreHook<State>(
   getStore: (stores: AppStores) => StoreApi<State>,
 ): StoreHook<State> {
@@ -29,8 +24,12 @@ function createStoreHook<State>(
 
 export const useEntitlementStore = createStoreHook(stores => stores.entitlementStore);
 export const useNoticeStore = createStoreHook(stores => stores.noticeStore);
+export const usePlanStore = createStoreHook(stores => stores.planStore);
+export const usePreparationStore = createStoreHook(stores => stores.preparationStore);
+export const usePulseCountdownStore = createStoreHook(stores => stores.pulseCountdownStore);
 export const useRadioStore = createStoreHook(stores => stores.radioStore);
 export const useRosterStore = createStoreHook(stores => stores.rosterStore);
 export const useSessionStore = createStoreHook(stores => stores.sessionStore);
 export const useSettingsStore = createStoreHook(stores => stores.settingsStore);
 export const useStrapStore = createStoreHook(stores => stores.strapStore);
+export const useTermStore = createStoreHook(stores => stores.termStore);

@@ -1,6 +1,6 @@
 import type { JSX, ReactNode } from 'react';
 import { ScreenBackground } from '../components/ui/ScreenBackground';
-import { useSessionStore } from '../hooks/useStores';
+import { useRunningClassId } from '../hooks/useLiveSession';
 
 interface RunningSessionGateProps {
   children: ReactNode;
@@ -8,7 +8,7 @@ interface RunningSessionGateProps {
 
 /** Unmounts a session screen as soon as the session ends, which `useLiveSession` relies on. */
 function RunningSessionGate({ children }: RunningSessionGateProps): ReactNode {
-  const isRunning = useSessionStore(state => state.session !== null);
+  const isRunning = useRunningClassId() !== undefined;
   return isRunning ? children : <ScreenBackground>{null}</ScreenBackground>;
 }
 

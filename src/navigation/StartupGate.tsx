@@ -1,39 +1,34 @@
 import type { JSX, ReactNode } from 'react';
 import { StoresProvider } from '../components/app/StoresProvider';
 import { DialogProvider } from '../components/ui/Dialog/DialogProvider';
-import { useStoreLoader } from '../hooks/useStoreLoader';
+import { useStartup } from '../hooks/useAppStore';
 import { SplashScreen } from '../screens/SplashScreen';
 import { StorageErrorScreen } from '../screens/StorageErrorScreen';
-import type { Services } from '../services/Services';
 import { ThemeProvider } from '../theme';
 
 interface StartupGateProps {
-  services: Services;
   children: ReactNode;
 }
 
 /** Renders `children` once the stores have loaded. Until then, no screen can write to storage. */
-export function StartupGate({ services, children }: StartupGateProps): JSX.Element {
-  const { state, reloadStores } = useStoreLoader(services);
+export function StartupGate({ children }: StartupGateProps): JSX.Element {
+  const startup = useStartup();
 
-  switch (state.status) {
+  switch (startup.status) {
     case 'loading':
-      return <SplashScreen />;
+      return <SplashScreen migrationShare={startup.migrationShare} />;
     case 'failed':
       return (
         <ThemeProvider preference="system">
           <DialogProvider>
-            <StorageErrorScreen
-              error={state.error}
-              storage={services.storage}
-              onRetry={reloadStores}
-            />
+            <StorageErrorScreen error={startup.error} />
           </DialogProvider>
         </ThemeProvider>
       );
     case 'loaded':
+      // A reload can finish before React renders the splash screen. The key remounts every screen.
       return (
-        <StoresProvider stores={state.stores} onReload={reloadStores}>
+        <StoresProvider key={startup.generation} stores={startup.stores}>
           {children}
         </StoresProvider>
       );

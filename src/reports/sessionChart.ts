@@ -1,15 +1,15 @@
 import {
   getMvpaShare,
   getVerdict,
-  MVPA_GUIDELINE_SHARE,
-  VERDICT_LABELS,
   type SessionTotals,
   type Verdict,
 } from '../domain/results/sessionTotals';
 import type { StudentSession } from '../domain/results/studentSessions';
+import { MVPA_GUIDELINE_SHARE } from '../domain/roster/target';
 import type { ColorName } from '../theme/colors';
 import { formatPercent } from '../utils/format';
 import type { Formatters } from '../utils/formatters';
+import { VERDICT_LABELS } from './verdictLabels';
 
 interface ChartSeries {
   key: Verdict | 'absent';

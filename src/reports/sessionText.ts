@@ -3,9 +3,10 @@ import {
   getCoverage,
   getMvpaShare,
   getVerdict,
-  MIN_VERDICT_COVERAGE,
   type Verdict,
 } from '../domain/results/sessionTotals';
+import { MIN_OWN_TIME_COVERAGE } from '../domain/results/studentResult';
+import { getEndedGoalMinutes } from '../domain/session/goal';
 import type { MeasurementSource } from '../domain/session/sample';
 import type { Stat } from '../types/Stat';
 import { formatIsoDate, formatPercent } from '../utils/format';
@@ -57,11 +58,11 @@ export function getSessionStats(
 ): Stat[] {
   const { mvpaSeconds, presentCount } = totals;
   const verdict = getVerdict(totals);
-  const goalShare = (mvpaSeconds * SECOND_MS) / (session.mvpaGoalMinutes * MINUTE_MS);
+  const goalShare = (mvpaSeconds * SECOND_MS) / (getEndedGoalMinutes(session) * MINUTE_MS);
   const goalText =
     goalShare >= 1
-      ? `Goal of ${session.mvpaGoalMinutes} reached`
-      : `${formatPercent(goalShare)} of the ${session.mvpaGoalMinutes} min goal`;
+      ? `Goal of ${getEndedGoalMinutes(session)} reached`
+      : `${formatPercent(goalShare)} of the ${getEndedGoalMinutes(session)} min goal`;
   return [
     {
       value: formatPercent(getMvpaShare(totals)),
@@ -79,7 +80,7 @@ export function getSessionStats(
       caption: 'of the lesson measured',
       note:
         verdict === 'insufficientData'
-          ? `A result needs ${formatPercent(MIN_VERDICT_COVERAGE)}`
+          ? `A result needs ${formatPercent(MIN_OWN_TIME_COVERAGE)}`
           : 'Enough data',
     },
   ];

@@ -1,9 +1,10 @@
-import { getVerdict, VERDICT_LABELS, type SessionTotals } from '../domain/results/sessionTotals';
-import { type TermReport, type TermRowType, type TermStudent } from '../domain/results/termReport';
+import { getVerdict, type SessionTotals } from '../domain/results/sessionTotals';
+import type { TermReport, TermRowType, TermStudent } from '../domain/results/termReport';
 import { getTermTotals, type TermTotals } from '../domain/results/termTotals';
 import { formatIsoDate, formatIsoTime, formatMinutes, formatPercent } from '../utils/format';
 import { formatCsv, formatSourcesCell } from './csv';
 import { getTermZoneNames } from './termText';
+import { VERDICT_LABELS } from './verdictLabels';
 
 /** One row per student, or one per session. The figures of both tables use the same columns. */
 export function formatTermCsv(report: TermReport, rowType: TermRowType): string {

@@ -1,6 +1,6 @@
 import { escape as escapeHtml } from 'html-escaper';
 import { formatPeriod } from '../domain/results/period';
-import { getVerdict, VERDICT_LABELS } from '../domain/results/sessionTotals';
+import { getVerdict } from '../domain/results/sessionTotals';
 import type { TermReport } from '../domain/results/termReport';
 import { countVerdicts, getTermTotals } from '../domain/results/termTotals';
 import { LIGHT_COLORS } from '../theme/colors';
@@ -24,6 +24,7 @@ import {
   getTermTitle,
   getTermZoneNames,
 } from './termText';
+import { VERDICT_LABELS } from './verdictLabels';
 
 /** The table's rows and the footer's zone schemes share this many lines of the page. */
 const SHARED_LINE_COUNT = 21;

@@ -1,5 +1,6 @@
 import { formatPeriod } from '../domain/results/period';
-import { MIN_VERDICT_COVERAGE, type SessionTotals } from '../domain/results/sessionTotals';
+import type { SessionTotals } from '../domain/results/sessionTotals';
+import { MIN_OWN_TIME_COVERAGE } from '../domain/results/studentResult';
 import { listSources, type TermReport } from '../domain/results/termReport';
 import { countVerdicts, getTermTotals, type TermTotals } from '../domain/results/termTotals';
 import { getZoneValue, mapZones, type ZoneValues } from '../domain/zones';
@@ -39,7 +40,7 @@ export function getTermStats({ classes, sessions }: TermReport, formatters: Form
 export function describeTermChart({ schemeUsages, unreadableCount }: TermReport): string {
   const sentences = [
     'The dashed line is the 50% guideline.',
-    `A lesson has enough data when at least ${formatPercent(MIN_VERDICT_COVERAGE)} of it was measured.`,
+    `A lesson has enough data when at least ${formatPercent(MIN_OWN_TIME_COVERAGE)} of it was measured.`,
   ];
   if (schemeUsages.length > 1) {
     sentences.push('The zone settings changed during this period, and each lesson keeps its own.');

@@ -7,9 +7,10 @@ import { describeRoster } from '../components/classes/ClassDetail/describeClass'
 import { RosterCard } from '../components/classes/ClassDetail/RosterCard';
 import { SessionSetup } from '../components/classes/ClassDetail/SessionSetup';
 import { findAssignedStrap } from '../domain/straps/strap';
+import { useRunningClassId } from '../hooks/useLiveSession';
 import { useRoster, useSchoolClass } from '../hooks/useRoster';
 import { useSessionNavigation } from '../hooks/useSessionNavigation';
-import { useSessionStore, useStrapStore } from '../hooks/useStores';
+import { useStrapStore } from '../hooks/useStores';
 import type { RootScreenProps } from '../types/navigation';
 
 export function ClassDetailScreen({
@@ -20,7 +21,7 @@ export function ClassDetailScreen({
   const { startAndOpenSession } = useSessionNavigation();
   const schoolClass = useSchoolClass(classId);
   const roster = useRoster(classId);
-  const isRunning = useSessionStore(state => state.session?.classId === classId);
+  const isRunning = useRunningClassId() === classId;
   const strapCount = useStrapStore(
     state => roster.filter(student => findAssignedStrap(state, student.id)).length,
   );

@@ -8,18 +8,19 @@ import { ClassNameDialog } from '../components/classes/Classes/ClassNameDialog';
 import { PaywallDialog } from '../components/settings/PaywallDialog';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
-import { canCreateClass } from '../domain/entitlement';
+import { useAction } from '../hooks/mutations/useAction';
 import { useDialog } from '../hooks/useDialog';
 import { useFormatters } from '../hooks/useFormatters';
-import { useRosterStore, useStores } from '../hooks/useStores';
+import { useRosterStore } from '../hooks/useStores';
 import { useToday } from '../hooks/useToday';
+import { canAddClass } from '../store/actions/classes';
 
 export function ClassesScreen(): JSX.Element {
   const navigation = useNavigation();
   const { openDialog } = useDialog();
   const { formatLongDate } = useFormatters();
   const today = useToday();
-  const { entitlementStore } = useStores();
+  const checkClassLimit = useAction(canAddClass);
   const classes = useRosterStore(state => state.classes);
   const addClass = useRosterStore(state => state.addClass);
   const hasClasses = classes.length > 0;
@@ -30,7 +31,7 @@ export function ClassesScreen(): JSX.Element {
 
   function handleClassName(name: string): void {
     // Read from the store, because the entitlement can change while the name dialog is open.
-    if (canCreateClass(classes.length, entitlementStore.getState().isPro)) {
+    if (checkClassLimit()) {
       createClass(name);
     } else {
       openDialog(<PaywallDialog reason="class" onUnlock={() => createClass(name)} />);

@@ -11,12 +11,15 @@ import { SegmentList } from '../components/classes/Plans/SegmentList';
 import { Button, type ButtonProps } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { EmptyState } from '../components/ui/EmptyState';
+import { MAX_SEGMENT_COUNT, type Segment } from '../domain/plans/plan';
 import type { SegmentDraft } from '../domain/plans/planForm';
-import { MAX_SEGMENT_COUNT, type Segment } from '../domain/roster/schoolClass';
+import { useAction } from '../hooks/mutations/useAction';
 import { useBreakpoints } from '../hooks/useBreakpoints';
+import { useClassPlan } from '../hooks/useClassPlan';
 import { useDialog } from '../hooks/useDialog';
 import { useSchoolClass } from '../hooks/useRoster';
-import { useRosterStore } from '../hooks/useStores';
+import { usePlanStore } from '../hooks/useStores';
+import { saveClassSegments } from '../store/actions/plans';
 import { SPACING } from '../theme';
 import type { RootScreenProps } from '../types/navigation';
 import { createId } from '../utils/createId';
@@ -25,13 +28,15 @@ export function PlansScreen({ navigation, route }: RootScreenProps<'Plans'>): JS
   const { classId } = route.params;
   const { openDialog } = useDialog();
   const { isNarrow } = useBreakpoints();
-  const { name, segments } = useSchoolClass(classId);
-  const classes = useRosterStore(state => state.classes);
-  const updateClass = useRosterStore(state => state.updateClass);
-  const sourceClasses = classes.filter(other => other.id !== classId && other.segments.length > 0);
+  const schoolClass = useSchoolClass(classId);
+  const { name, planId } = schoolClass;
+  const segments = useClassPlan(schoolClass)?.segments ?? [];
+  const plans = usePlanStore(state => state.items);
+  const savePlan = useAction(saveClassSegments);
+  const sourcePlans = plans.filter(other => other.id !== planId && other.segments.length > 0);
 
   function saveSegments(updatedSegments: Segment[]): void {
-    updateClass(classId, { segments: updatedSegments });
+    savePlan(schoolClass, updatedSegments);
   }
 
   function addSegment(draft: SegmentDraft): void {
@@ -45,7 +50,7 @@ export function PlansScreen({ navigation, route }: RootScreenProps<'Plans'>): JS
     onPress: () =>
       openDialog(
         <CopyPlanDialog
-          sourceClasses={sourceClasses}
+          sourcePlans={sourcePlans}
           replacesPlan={segments.length > 0}
           onCopy={saveSegments}
         />,
@@ -63,7 +68,7 @@ export function PlansScreen({ navigation, route }: RootScreenProps<'Plans'>): JS
       title="Lesson plan"
       subtitle={`${name} · Saved as you go`}
       onBack={navigation.goBack}
-      actions={sourceClasses.length > 0 ? [copyAction, addAction] : [addAction]}
+      actions={sourcePlans.length > 0 ? [copyAction, addAction] : [addAction]}
       isScrollable
     >
       <View style={[styles.panes, !isNarrow && styles.sideBySide]}>

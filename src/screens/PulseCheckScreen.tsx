@@ -27,7 +27,7 @@ export function PulseCheckScreen(): JSX.Element {
   const navigation = useNavigation();
   const { isSideBySide, isCompact, spacing } = usePulseLayout();
   const thresholds = useLiveSession(session => session.thresholds);
-  const addSamples = useSessionStore(state => state.addSamples);
+  const savePulseCheck = useSessionStore(state => state.savePulseCheck);
   const showToast = useNoticeStore(state => state.showToast);
   const [form, dispatch] = usePulseForm();
   const hasEntries = !form.rows.every(isBlankRow);
@@ -42,7 +42,7 @@ export function PulseCheckScreen(): JSX.Element {
       dispatch({ type: 'selectRow', index: rejectedIndex });
     } else if (!isSaved.current) {
       isSaved.current = true;
-      addSamples(samples);
+      savePulseCheck(samples);
       showToast(`Pulse Check saved for ${formatCount(samples.length, 'student')}`);
       leaveScreen();
     }

@@ -10,22 +10,16 @@ import { ErrorState } from '../components/ui/ErrorState';
 import { ScreenBackground } from '../components/ui/ScreenBackground';
 import { TextButton } from '../components/ui/TextButton';
 import { TypedConfirmDialog } from '../components/ui/TypedConfirmDialog';
+import { useRecovery } from '../hooks/mutations/useRecovery';
 import { useDialog } from '../hooks/useDialog';
-import { removeCollections } from '../services/storage/collectionKeys';
-import type { KeyValueStorage } from '../services/storage/KeyValueStorage';
 import { UnreadableValueError } from '../services/storage/storageErrors';
 
 interface StorageErrorScreenProps {
   error: unknown;
-  storage: KeyValueStorage;
-  onRetry(): void;
 }
 
-export function StorageErrorScreen({
-  error,
-  storage,
-  onRetry,
-}: StorageErrorScreenProps): JSX.Element {
+export function StorageErrorScreen({ error }: StorageErrorScreenProps): JSX.Element {
+  const { reloadStores, resetCollections, eraseUnreadableData } = useRecovery();
   const { openDialog } = useDialog();
   const { title, message, reset } = describeStorageError(error);
 
@@ -37,13 +31,13 @@ export function StorageErrorScreen({
         expectedText="RESET"
         confirmLabel="Reset"
         failureMessage="Couldn't reset it. Check the free storage space."
-        onConfirm={() => removeCollections(storage, collections).then(onRetry)}
+        onConfirm={() => resetCollections(collections)}
       />,
     );
   }
 
   function handleErase(): void {
-    openDialog(<EraseDataDialog onConfirm={() => storage.clear().then(onRetry)} />);
+    openDialog(<EraseDataDialog onConfirm={eraseUnreadableData} />);
   }
 
   return (
@@ -52,7 +46,7 @@ export function StorageErrorScreen({
         <ErrorState
           title={title}
           message={`${message} Nothing has been changed.`}
-          onRetry={onRetry}
+          onRetry={reloadStores}
         >
           {reset && (
             <Button label={reset.label} variant="secondary" onPress={() => handleReset(reset)} />

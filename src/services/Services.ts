@@ -1,3 +1,4 @@
+import type { AppStateSource } from './appState/AppStateSource';
 import type { Billing } from './billing/Billing';
 import type { BluetoothPermission } from './bluetoothPermission/BluetoothPermission';
 import type { DatePicker } from './datePicker/DatePicker';
@@ -8,8 +9,9 @@ import type { ReportExporter } from './reportExport/ReportExporter';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 import type { TonePlayer } from './tones/TonePlayer';
 
-/** Every external dependency of the app. An entry point passes one set of these to `App`. */
+/** Every external dependency of the app. An entry point creates one set of these. */
 export interface Services {
+  appState: AppStateSource;
   billing: Billing;
   bluetoothPermission: BluetoothPermission;
   DatePicker: DatePicker;

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { createNativeBilling } from './billing/createNativeBilling';
 import { createNativeBluetoothPermission } from './bluetoothPermission/createNativeBluetoothPermission';
 import { createNativeDatePicker } from './datePicker/createNativeDatePicker';
@@ -11,6 +12,7 @@ import { createNativeTonePlayer } from './tones/createNativeTonePlayer';
 
 export function createNativeServices(): Services {
   return {
+    appState: AppState,
     billing: createNativeBilling(),
     bluetoothPermission: createNativeBluetoothPermission(),
     DatePicker: createNativeDatePicker(),

@@ -1,10 +1,14 @@
-import { QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
 /** Starts the key of every query that reads ended sessions. A change to them invalidates it. */
 export const HISTORY_QUERY_KEY = 'history';
 
-export function createQueryClient(): QueryClient {
+export function createQueryClient(
+  onError: (operation: string, error: unknown) => void,
+): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({ onError: error => onError('query', error) }),
+    mutationCache: new MutationCache({ onError: error => onError('action', error) }),
     defaultOptions: {
       // Reads are local: they work offline, and are stale only after invalidation.
       queries: { networkMode: 'always', retry: false, staleTime: Infinity },

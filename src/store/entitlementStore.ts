@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { entitlementSchema, type Entitlement } from '../domain/entitlement';
+import type { Entitlement } from '../domain/entitlement';
 import { BillingError, type Billing, type BillingErrorCode } from '../services/billing/Billing';
-import { ENTITLEMENT_KEY } from '../services/storage/collectionKeys';
 import type { Database } from '../services/storage/Database';
+import { KEYS } from '../services/storage/storageKeys';
+import { saveState } from './saveState';
 
 export type BillingRequest = 'purchase' | 'restore';
 export type BillingResult = 'subscribed' | 'notSubscribed' | BillingErrorCode;
@@ -24,7 +25,7 @@ export async function loadEntitlementStore(
   billing: Billing,
 ): Promise<StoreApi<EntitlementState>> {
   // An unreadable cache means Free until the billing query answers.
-  const cached = await database.readOrRebuild(ENTITLEMENT_KEY, entitlementSchema, () => undefined);
+  const cached = await database.readOrRebuild(KEYS.entitlement, () => null);
   // Responses can arrive out of order. A query is numbered when it starts, and a purchase or a
   // restore when it completes, so that a slow query never overwrites a newer entitlement.
   let lastSequenceNumber = 0;
@@ -35,7 +36,7 @@ export async function loadEntitlementStore(
     return lastSequenceNumber;
   }
 
-  return createStore<EntitlementState>((set, get) => {
+  return createStore<EntitlementState>((set, get, store) => {
     function saveEntitlement(entitlement: Entitlement, sequenceNumber: number): void {
       if (sequenceNumber < savedSequenceNumber) {
         return;
@@ -43,8 +44,9 @@ export async function loadEntitlementStore(
       savedSequenceNumber = sequenceNumber;
       // A missing key means Free, so a user who was never Pro needs no write.
       if (entitlement.isPro || get().isPro) {
-        database.writeValue(ENTITLEMENT_KEY, entitlement);
-        set({ isPro: entitlement.isPro });
+        saveState(database, store, { isPro: entitlement.isPro }, transaction =>
+          transaction.writeValue(KEYS.entitlement, entitlement),
+        );
       }
     }
 

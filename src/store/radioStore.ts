@@ -24,6 +24,7 @@ export interface RadioState {
   bluetoothState: BluetoothState;
   /** Null unless straps share the connections by rotation. */
   rotationIntervalSeconds: number | null;
+  rotationExemptIds: ReadonlySet<string>;
   isBatteryLowByStrap: Record<string, boolean>;
   /** Updated once a second during discovery. */
   nearbyStraps: NearbyStrap[];
@@ -43,6 +44,11 @@ export type BluetoothError = Exclude<BluetoothState, 'on'>;
 export function selectBluetoothError(state: RadioState): BluetoothError | null {
   const bluetoothState = state.permission === 'denied' ? 'unauthorized' : state.bluetoothState;
   return state.isNeeded && bluetoothState !== 'on' ? bluetoothState : null;
+}
+
+/** The time between the turns of `strapId`, or null if it does not wait for turns. */
+export function selectRotationSeconds(state: RadioState, strapId: string): number | null {
+  return state.rotationExemptIds.has(strapId) ? null : state.rotationIntervalSeconds;
 }
 
 export function createRadioStore(
@@ -115,6 +121,7 @@ export function createRadioStore(
       permission: 'notRequested',
       bluetoothState: 'on',
       rotationIntervalSeconds: null,
+      rotationExemptIds: new Set(),
       isBatteryLowByStrap: {},
       nearbyStraps: [],
       listedStraps: sortStraps(strapStore.getState().straps),
@@ -150,7 +157,10 @@ export function createRadioStore(
           case 'bluetoothState':
             return set({ bluetoothState: event.state });
           case 'rotation':
-            return set({ rotationIntervalSeconds: event.intervalSeconds });
+            return set({
+              rotationIntervalSeconds: event.intervalSeconds,
+              rotationExemptIds: new Set(event.exemptStrapIds),
+            });
         }
       },
     };

@@ -1,31 +1,33 @@
-import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createStudent, getRoster } from '../domain/roster/roster';
 import {
-  createSchoolClass,
-  schoolClassSchema,
-  type SchoolClass,
-} from '../domain/roster/schoolClass';
+  changeStudent,
+  createStudent,
+  getRoster,
+  repairClassInitials,
+} from '../domain/roster/roster';
+import { createSchoolClass, type SchoolClass } from '../domain/roster/schoolClass';
 import {
   MAX_STUDENTS_PER_CLASS,
-  studentSchema,
   type Student,
+  type StudentChanges,
   type StudentDraft,
 } from '../domain/roster/student';
-import { CLASSES_KEY, STUDENTS_KEY } from '../services/storage/collectionKeys';
 import type { Database } from '../services/storage/Database';
+import { KEYS } from '../services/storage/storageKeys';
 import { createId } from '../utils/createId';
 import { compareText } from '../utils/text';
+import { saveState } from './saveState';
 
 export interface RosterState {
-  /** In alphabetical order. */
+  /** In alphabetical order, with the archived ones. */
   classes: SchoolClass[];
   students: Student[];
   addClass(name: string): SchoolClass;
   updateClass(classId: string, changes: Partial<Omit<SchoolClass, 'id'>>): void;
   /** Drafts that exceed the class limit are not added. */
   addStudents(classId: string, drafts: StudentDraft[]): Student[];
-  updateStudent(student: Student, draft: StudentDraft): void;
+  /** A field that `changes` lacks keeps its value. A new `classId` does not move assignments. */
+  updateStudent(studentId: string, changes: StudentChanges): void;
   /** Does not cascade to assignments or sessions. Screens call `deletions.deleteClass`. */
   removeClass(classId: string): void;
   /** Does not cascade to assignments. Screens call `deletions.deleteStudent`. */
@@ -34,21 +36,28 @@ export interface RosterState {
 
 export async function loadRosterStore(database: Database): Promise<StoreApi<RosterState>> {
   const [storedClasses = [], storedStudents] = await Promise.all([
-    database.readValue(CLASSES_KEY, z.array(schoolClassSchema)),
-    database.readChunkedList(STUDENTS_KEY, studentSchema),
+    database.readValue(KEYS.classes),
+    database.readList(KEYS.students),
   ]);
 
-  return createStore<RosterState>((set, get) => {
+  return createStore<RosterState>((_set, get, store) => {
     function saveClasses(unsorted: SchoolClass[]): void {
       const classes = [...unsorted].sort((left, right) => compareText(left.name, right.name));
-      database.writeValue(CLASSES_KEY, classes);
-      set({ classes });
+      saveState(database, store, { classes }, transaction =>
+        transaction.writeValue(KEYS.classes, classes),
+      );
     }
 
-    function saveStudents(students: Student[]): void {
-      database.writeChunkedList(STUDENTS_KEY, students);
-      set({ students });
+    /** Checks the initials of `changedClassIds` again, since they depend on the classmates' names. */
+    function saveStudents(unchecked: Student[], changedClassIds: string[]): void {
+      const students = changedClassIds.reduce(repairClassInitials, unchecked);
+      saveState(database, store, { students }, transaction =>
+        transaction.writeList(KEYS.students, students),
+      );
     }
+
+    const findStudent = (studentId: string): Student | undefined =>
+      get().students.find(({ id }) => id === studentId);
 
     return {
       classes: storedClasses,
@@ -75,23 +84,39 @@ export async function loadRosterStore(database: Database): Promise<StoreApi<Rost
         for (const draft of drafts.slice(0, MAX_STUDENTS_PER_CLASS - roster.length)) {
           added.push(createStudent({ id: createId(), classId }, draft, [...roster, ...added]));
         }
-        saveStudents([...get().students, ...added]);
-        return added;
+        saveStudents([...get().students, ...added], [classId]);
+        return added.flatMap(({ id }) => findStudent(id) ?? []);
       },
 
-      updateStudent(student, draft) {
+      updateStudent(studentId, changes) {
         const { students } = get();
-        const updated = createStudent(student, draft, students);
-        saveStudents(students.map(other => (other.id === student.id ? updated : other)));
+        const student = findStudent(studentId);
+        if (student) {
+          const updated = changeStudent(student, changes, students);
+          const classIds = new Set([student.classId, updated.classId]);
+          saveStudents(
+            students.map(other => (other === student ? updated : other)),
+            [...classIds],
+          );
+        }
       },
 
       removeClass(classId) {
-        saveStudents(get().students.filter(student => student.classId !== classId));
+        saveStudents(
+          get().students.filter(student => student.classId !== classId),
+          [],
+        );
         saveClasses(get().classes.filter(schoolClass => schoolClass.id !== classId));
       },
 
       removeStudent(studentId) {
-        saveStudents(get().students.filter(student => student.id !== studentId));
+        const student = findStudent(studentId);
+        if (student) {
+          saveStudents(
+            get().students.filter(other => other !== student),
+            [student.classId],
+          );
+        }
       },
     };
   });

@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../domain/settings';
-import { SETTINGS_KEY } from '../services/storage/collectionKeys';
+import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
 import type { Database } from '../services/storage/Database';
+import { KEYS } from '../services/storage/storageKeys';
+import { saveState } from './saveState';
 
 export interface SettingsState {
   settings: Settings;
@@ -9,15 +10,16 @@ export interface SettingsState {
 }
 
 export async function loadSettingsStore(database: Database): Promise<StoreApi<SettingsState>> {
-  const storedSettings = await database.readValue(SETTINGS_KEY, settingsSchema);
+  const storedSettings = await database.readValue(KEYS.settings);
 
-  return createStore<SettingsState>((set, get) => ({
+  return createStore<SettingsState>((_set, get, store) => ({
     settings: storedSettings ?? DEFAULT_SETTINGS,
 
     updateSettings(changes) {
       const settings = { ...get().settings, ...changes };
-      database.writeValue(SETTINGS_KEY, settings);
-      set({ settings });
+      saveState(database, store, { settings }, transaction =>
+        transaction.writeValue(KEYS.settings, settings),
+      );
     },
   }));
 }

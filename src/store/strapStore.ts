@@ -1,18 +1,12 @@
-import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Student } from '../domain/roster/student';
 import { addAssignment, type StrapPair } from '../domain/straps/assignments';
 import { applyDetections, type NearbyStrap } from '../domain/straps/detections';
-import {
-  strapAssignmentSchema,
-  strapSchema,
-  type Strap,
-  type StrapAssignment,
-  type StrapInventory,
-} from '../domain/straps/strap';
-import { ASSIGNMENTS_KEY, STRAPS_KEY } from '../services/storage/collectionKeys';
+import type { Strap, StrapAssignment, StrapInventory } from '../domain/straps/strap';
 import type { Database } from '../services/storage/Database';
+import { KEYS } from '../services/storage/storageKeys';
 import type { RosterState } from './rosterStore';
+import { saveState } from './saveState';
 
 export interface StrapState extends StrapInventory {
   /** An undefined `label` removes the label. */
@@ -37,16 +31,17 @@ export async function loadStrapStore(
   rosterStore: StoreApi<RosterState>,
 ): Promise<StoreApi<StrapState>> {
   const [storedStraps = [], storedAssignments] = await Promise.all([
-    database.readValue(STRAPS_KEY, z.array(strapSchema)),
-    database.readChunkedList(ASSIGNMENTS_KEY, strapAssignmentSchema),
+    database.readValue(KEYS.straps),
+    database.readList(KEYS.assignments),
   ]);
 
-  return createStore<StrapState>((set, get) => {
+  return createStore<StrapState>((_set, get, store) => {
     function saveInventory(changes: Partial<StrapInventory>): void {
       const { straps, assignments } = { ...get(), ...changes };
-      database.writeValue(STRAPS_KEY, straps);
-      database.writeChunkedList(ASSIGNMENTS_KEY, assignments);
-      set({ straps, assignments });
+      saveState(database, store, { straps, assignments }, transaction => {
+        transaction.writeValue(KEYS.straps, straps);
+        transaction.writeList(KEYS.assignments, assignments);
+      });
     }
 
     /** A nearby strap is stored only once the teacher labels or assigns it. */

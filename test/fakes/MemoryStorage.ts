@@ -1,9 +1,12 @@
 import type { KeyValueStorage } from '../../src/services/storage/KeyValueStorage';
+import { getSum } from '../../src/utils/math';
 
 export class MemoryStorage implements KeyValueStorage {
   readonly values: Map<string, string>;
   failsReads = false;
   failsWrites = false;
+  /** A write that would make the values longer than this in total is rejected. */
+  quotaLength = Infinity;
 
   constructor(entries: Record<string, string> = {}) {
     this.values = new Map(Object.entries(entries));
@@ -21,7 +24,16 @@ export class MemoryStorage implements KeyValueStorage {
 
   async setMany(entries: Record<string, string>): Promise<void> {
     this.assertEnabled('failsWrites');
+    if (this.quotaLength < Infinity && this.getTotalLength(entries) > this.quotaLength) {
+      throw new Error(`The write exceeds MemoryStorage.quotaLength ${this.quotaLength}`);
+    }
     Object.entries(entries).forEach(([key, value]) => this.values.set(key, value));
+  }
+
+  /** The length of all values, once `entries` are written. */
+  getTotalLength(entries: Record<string, string> = {}): number {
+    const values = Object.values({ ...Object.fromEntries(this.values), ...entries });
+    return getSum(values.map(value => value.length));
   }
 
   async removeMany(keys: string[]): Promise<void> {

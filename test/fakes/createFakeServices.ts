@@ -2,12 +2,14 @@ import { FakeBilling } from '../../dev/FakeBilling';
 import type { KeepAwake } from '../../src/services/keepAwake/KeepAwake';
 import type { Services } from '../../src/services/Services';
 import type { Tone, TonePlayer } from '../../src/services/tones/TonePlayer';
+import { FakeAppState } from './bluetooth/FakeAppState';
 import { FakeBluetoothPermission } from './FakeBluetoothPermission';
 import { FakeHeartRateSource } from './FakeHeartRateSource';
 import { FakeReportExporter } from './FakeReportExporter';
 import { MemoryStorage } from './MemoryStorage';
 
 export interface FakeServices extends Services {
+  appState: FakeAppState;
   billing: FakeBilling;
   bluetoothPermission: FakeBluetoothPermission;
   heartRateSource: FakeHeartRateSource;
@@ -19,6 +21,7 @@ export interface FakeServices extends Services {
 
 export function createFakeServices(storage = new MemoryStorage()): FakeServices {
   return {
+    appState: new FakeAppState(),
     billing: new FakeBilling(),
     bluetoothPermission: new FakeBluetoothPermission(),
     DatePicker: () => null,

@@ -19,7 +19,7 @@ test('three students at 100 s total 5.0 minutes', () => {
 test.each([
   ['50% guideline reached', [ACTIVE_STUDENT, RESTING_STUDENT]],
   ['Below the 50% guideline', [RESTING_STUDENT]],
-  ['Not enough data', [ACTIVE_STUDENT, {}]],
+  ['Not enough data', [ACTIVE_STUDENT, {}, {}]],
 ])('gives the verdict "%s"', (expected, students) => {
   expect(getStat('of measured time in MVPA', { students })?.note).toBe(expected);
 });

@@ -123,6 +123,7 @@ describe('the goal', () => {
     await renderClassDetail({
       students: createStudentSeeds(3),
       segments: createSegments({ Games: 50 }),
+      mvpaGoalMinutes: 30,
     });
 
     await pressButton('Use suggested 75 min');
@@ -130,19 +131,19 @@ describe('the goal', () => {
     expect(screen.getByText('75 min')).toBeOnTheScreen();
   });
 
-  test('the suggestion assumes 40 minutes without a plan', async () => {
+  test('assumes 40 minutes without a plan', async () => {
     await renderClassDetail({ students: createStudentSeeds(3) });
 
-    expect(screen.getByText('Use suggested 60 min')).toBeOnTheScreen();
+    expect(screen.getByText('60 min')).toBeOnTheScreen();
   });
 
-  test('the suggestion is capped at 600', async () => {
+  test('can exceed 600 while it follows the roster', async () => {
     await renderClassDetail({
       students: createStudentSeeds(11),
       segments: createSegments({ Run: 60, Swim: 60 }),
     });
 
-    expect(screen.getByText('Use suggested 600 min')).toBeOnTheScreen();
+    expect(screen.getByText('660 min')).toBeOnTheScreen();
   });
 
   test('there is no suggestion that equals the goal', async () => {

@@ -3,6 +3,7 @@ import { act, render } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { App } from '../../App';
 import * as AppPressableModule from '../../src/components/ui/AppPressable';
+import { createAppStore } from '../../src/store/appStore';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { advanceSeconds, flushUpdates, pressButton } from '../support/app';
 import { seedClass } from '../support/seed';
@@ -22,7 +23,7 @@ async function renderSecond(changedCount: number) {
   await seedClass(services, { students: STUDENTS });
   render(
     <Profiler id="app" onRender={onCommit}>
-      <App services={services} />
+      <App appStore={createAppStore(services)} />
     </Profiler>,
   );
   await flushUpdates();

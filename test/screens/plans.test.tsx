@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import type { Segment } from '../../src/domain/roster/schoolClass';
+import type { Segment } from '../../src/domain/plans/plan';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { doublePressButton, pressButton, renderApp, restartApp, typeText } from '../support/app';
 import { openClassDetail } from '../support/classDetail';
@@ -144,7 +144,7 @@ describe('copying from another class', () => {
 
   async function selectOtherPlan() {
     await pressButton('Copy from a class');
-    await pressButton('8A · 1 segment, 30 min');
+    await pressButton('8A plan · 1 segment, 30 min');
   }
 
   test('is not offered when no other class has a plan', async () => {

@@ -48,8 +48,8 @@ describe('results', () => {
     expect(screen.getByText('50% guideline reached')).toBeOnTheScreen();
   });
 
-  test('a lesson with coverage below 80% has not enough data', async () => {
-    await renderSummary({ students: [LEO, UNMEASURED_STUDENT] });
+  test('a lesson with one of three students measured has not enough data', async () => {
+    await renderSummary({ students: [LEO, UNMEASURED_STUDENT, UNMEASURED_STUDENT] });
 
     expect(screen.getByText('Not enough data')).toBeOnTheScreen();
   });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { deleteStudent } from '../../src/store/deletions';
+import { deleteStudent } from '../../src/store/actions/deletions';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { advanceSeconds, openTab, pressButton, renderApp } from '../support/app';
 import { corruptRecord, seedHistory } from '../support/history';

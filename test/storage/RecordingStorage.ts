@@ -21,6 +21,11 @@ export class RecordingStorage extends MemoryStorage {
     this.initialEntries = Object.fromEntries(this.values);
   }
 
+  /** The writes other than those of the error log. */
+  getDataWrites(): RecordedWrite[] {
+    return this.writes.filter(({ entries }) => !('errorLog' in entries));
+  }
+
   /** The storage that a kill leaves behind after the first `writeCount` recorded writes. */
   replayWrites(writeCount: number): RecordingStorage {
     const values = new Map(Object.entries(this.initialEntries));

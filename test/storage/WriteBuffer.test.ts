@@ -11,16 +11,26 @@ class SlowStorage extends RecordingStorage {
   }
 }
 
+function writeValue(buffer: WriteBuffer, key: string, value: string) {
+  buffer.addChanges({ values: new Map([[key, value]]) });
+  buffer.flush();
+}
+
+function deleteKeys(buffer: WriteBuffer, prefix: string) {
+  buffer.addChanges({ deletedPrefixes: [prefix] });
+  buffer.flush();
+}
+
 function createBuffer(storage = new RecordingStorage()) {
   const onFlush = jest.fn();
   return { storage, onFlush, buffer: new WriteBuffer(storage, onFlush) };
 }
 
-test('changes without an await between them share one transaction', async () => {
+test('changes before one flush share one write', async () => {
   const { storage, buffer } = createBuffer();
 
-  buffer.setValue('a', '1');
-  buffer.setValue('b', '2');
+  writeValue(buffer, 'a', '1');
+  writeValue(buffer, 'b', '2');
   await buffer.flush();
 
   expect(storage.writes.map(write => write.entries)).toEqual([{ a: '1', b: '2' }]);
@@ -30,19 +40,19 @@ test('a failing transaction is attempted once, however many values it has', asyn
   const { storage, buffer, onFlush } = createBuffer();
   storage.failsWrites = true;
 
-  buffer.setValue('a', '1');
-  buffer.setValue('b', '2');
+  writeValue(buffer, 'a', '1');
+  writeValue(buffer, 'b', '2');
   await advanceTimersBySeconds(0);
 
-  expect(onFlush.mock.calls).toEqual([[false]]);
+  expect(onFlush.mock.calls).toEqual([[expect.objectContaining({ isSaved: false })]]);
 });
 
 test('a value that changes during its write is written again afterwards', async () => {
   const { storage, buffer } = createBuffer(new SlowStorage());
-  buffer.setValue('a', '1');
+  writeValue(buffer, 'a', '1');
   await advanceTimersBySeconds(0.5);
 
-  buffer.setValue('a', '2');
+  writeValue(buffer, 'a', '2');
   await advanceTimersBySeconds(2);
 
   expect(storage.writes.map(write => write.entries)).toEqual([{ a: '1' }, { a: '2' }]);
@@ -51,7 +61,7 @@ test('a value that changes during its write is written again afterwards', async 
 test('a value is readable during its write', async () => {
   const { buffer } = createBuffer(new SlowStorage({ a: '1' }));
 
-  buffer.setValue('a', '2');
+  writeValue(buffer, 'a', '2');
   await advanceTimersBySeconds(0.5);
 
   expect(await buffer.getValues(['a'])).toEqual(['2']);
@@ -59,10 +69,10 @@ test('a value is readable during its write', async () => {
 
 test('a removal during a write also removes the written key', async () => {
   const { storage, buffer } = createBuffer(new SlowStorage({ 'b/0': '1' }));
-  buffer.setValue('a/0', '1');
+  writeValue(buffer, 'a/0', '1');
   await advanceTimersBySeconds(0.5);
 
-  buffer.removeByPrefix('a/');
+  deleteKeys(buffer, 'a/');
   await advanceTimersBySeconds(2);
 
   expect([...storage.values.keys()]).toEqual(['b/0']);
@@ -71,9 +81,9 @@ test('a removal during a write also removes the written key', async () => {
 test('removed keys are hidden while the removal fails', async () => {
   const { storage, buffer } = createBuffer(new RecordingStorage({ 'a/0': '1', 'b/0': '2' }));
   storage.failsWrites = true;
-  buffer.setValue('a/1', '3');
+  writeValue(buffer, 'a/1', '3');
 
-  buffer.removeByPrefix('a/');
+  deleteKeys(buffer, 'a/');
   await buffer.flush();
 
   expect(await buffer.getValues(['a/0', 'a/1', 'b/0'])).toEqual([null, null, '2']);
@@ -82,7 +92,7 @@ test('removed keys are hidden while the removal fails', async () => {
 test('clearAndClose discards the writes that had failed', async () => {
   const { storage, buffer } = createBuffer();
   storage.failsWrites = true;
-  buffer.setValue('a', '1');
+  writeValue(buffer, 'a', '1');
   await buffer.flush();
   storage.failsWrites = false;
 
@@ -95,7 +105,7 @@ test('clearAndClose discards the writes that had failed', async () => {
 test('a failed clearAndClose keeps the pending writes', async () => {
   const { storage, buffer } = createBuffer();
   storage.failsWrites = true;
-  buffer.setValue('a', '1');
+  writeValue(buffer, 'a', '1');
 
   await expect(buffer.clearAndClose()).rejects.toThrow('failsWrites');
   storage.failsWrites = false;

@@ -1,16 +1,17 @@
 import type { FakeServices } from '../fakes/createFakeServices';
 import { runWithStores, STRAP_ID } from '../support/seed';
 import { seedSession } from '../support/seedSession';
-import { advanceTimersBySeconds } from '../support/timers';
+import { advanceTimersBySeconds, stallTimers } from '../support/timers';
 import {
   createDevice,
   endAndSaveSession,
   interruptSession,
+  launchSession,
   moveClock,
   readHistory,
+  readInterruptedRecording,
   recoverHistory,
   resumeSession,
-  launchSession,
 } from './storageSupport';
 
 const HOUR_SECONDS = 60 * 60;
@@ -39,9 +40,31 @@ describe('during a lesson', () => {
     expect(await recoverHistory(storage)).toMatchObject([{ durationSeconds: 50, mvpaSeconds: 49 }]);
   });
 
-  test('a clock that moves forward an hour credits only the 30 s timeout for it', async () => {
+  test('a clock that gains an hour changes no result', async () => {
     const { stores } = await launchSession();
     await advanceTimersBySeconds(30);
+
+    moveClock(HOUR_SECONDS);
+    await advanceTimersBySeconds(30);
+    await endAndSaveSession(stores);
+
+    expect(await readHistory(stores)).toMatchObject([{ durationSeconds: 60, mvpaSeconds: 59 }]);
+  });
+
+  test('a session that sleeps for 18 hours waits as an interrupted one of 8 hours', async () => {
+    const { services, stores } = await launchSession();
+    services.appState.setState('background');
+
+    moveClock(18 * HOUR_SECONDS);
+    await advanceTimersBySeconds(5);
+
+    expect((await readInterruptedRecording(stores)).session.elapsedMs).toBe(28_800_000);
+  });
+
+  test('an hour of sleep credits only the 30 s timeout for it', async () => {
+    const { services, stores } = await launchSession();
+    await advanceTimersBySeconds(30);
+    services.appState.setState('background');
 
     moveClock(HOUR_SECONDS);
     await advanceTimersBySeconds(30);
@@ -115,7 +138,7 @@ describe('between launches', () => {
 describe('in the background, where Android stops timers', () => {
   async function sendReadings({ heartRateSource }: FakeServices, seconds: number) {
     for (let second = 0; second < seconds; second += 1) {
-      moveClock(1);
+      stallTimers(1);
       heartRateSource.emitEvent({ type: 'reading', strapId: STRAP_ID, bpm: 150 });
       await advanceTimersBySeconds(0);
     }

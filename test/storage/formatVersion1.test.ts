@@ -32,7 +32,7 @@ test('no value is unreadable', async () => {
   const recordings = await Promise.all(sessions.map(ref => stores.repository.readRecording(ref)));
 
   expect(recordings.map(recording => recording.isIncomplete)).toEqual([false, false]);
-  expect(stores.noticeStore.getState().toast).toBeNull();
+  expect(await stores.errorLog.readEntries()).toEqual([]);
 });
 
 test('opens the classes', () => {
@@ -41,16 +41,29 @@ test('opens the classes', () => {
       name: '7B',
       zoneNames: ['Chill', 'Walk', 'Jog', 'Run', 'Sprint'],
       mvpaGoalMinutes: 12,
+      hidesInitials: false,
+      createdAt: '2027-01-08T10:05:00.000Z',
+    },
+    { name: 'Year 9 Fitness', hidesInitials: true },
+  ]);
+});
+
+test("turns a class's segments into a named plan that it uses", () => {
+  expect(stores.planStore.getState().items).toMatchObject([
+    {
+      id: stores.rosterStore.getState().classes[0]!.planId,
+      name: '7B plan',
       segments: [
         { name: 'Warm-up', minutes: 1 },
         { name: 'Relay', minutes: 3 },
         { name: 'Rest', minutes: 2 },
       ],
-      hidesInitials: false,
-      createdAt: '2027-01-08T10:05:00.000Z',
     },
-    { name: 'Year 9 Fitness', mvpaGoalMinutes: 30, segments: [], hidesInitials: true },
   ]);
+});
+
+test('a class with the untouched default goal follows its roster', () => {
+  expect(stores.rosterStore.getState().classes[1]).not.toHaveProperty('mvpaGoalMinutes');
 });
 
 test('opens the students of each class', () => {
@@ -124,7 +137,7 @@ describe('the January lesson', () => {
 
     expect(session).toMatchObject({
       endedAt: '2027-01-08T10:10:00.000Z',
-      segmentStartsMs: [0, 30_000, 210_000],
+      segmentRuns: [{ startMs: 0 }, { startMs: 30_000 }, { startMs: 210_000 }],
       thresholds: [50, 60, 70, 85],
       mvpaFromZone: 3,
     });
@@ -145,6 +158,14 @@ describe('the January lesson', () => {
       ['removed', [0, 170, 0, 130, 0], ['observed', 'pulseCheck']],
       ['Sam Cole', [0, 30, 0, 0, 0], ['observed']],
       ['Zoë O’Neill', [229, 0, 0, 0, 0], ['strap']],
+    ]);
+  });
+
+  test('gives each student half of its length as their target', async () => {
+    const { session } = await readJanuarySession();
+
+    expect(session.participants.map(({ targetMinutes }) => targetMinutes)).toEqual([
+      2.5, 2.5, 2.5, 2.5, 2.5,
     ]);
   });
 
@@ -181,7 +202,12 @@ describe('the January lesson', () => {
 
 test('opens the interrupted lesson', async () => {
   expect(await readInterruptedRecording(stores)).toMatchObject({
-    session: { state: 'running', board: 'wall', elapsedMs: 90_000, segmentStartsMs: [0, 60_000] },
+    session: {
+      state: 'running',
+      board: 'wall',
+      elapsedMs: 90_000,
+      segmentRuns: [{ startMs: 0 }, { startMs: 60_000 }],
+    },
     isIncomplete: false,
   });
 });

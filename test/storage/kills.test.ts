@@ -1,6 +1,8 @@
-import { setAttendance } from '../../src/domain/session/session';
+import { correctAttendance } from '../../src/domain/session/corrections';
+import { skipSegment } from '../../src/domain/session/segmentTimer';
+import { deleteClass, deleteSession, deleteStudent } from '../../src/store/actions/deletions';
 import type { AppStores } from '../../src/store/AppStores';
-import { deleteClass, deleteSession, deleteStudent } from '../../src/store/deletions';
+import { selectInterruptedRef } from '../../src/store/session/SessionLifecycle';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createSegments, runWithStores, seedClass, STRAP_ID } from '../support/seed';
 import { seedSession } from '../support/seedSession';
@@ -11,13 +13,13 @@ import {
   endAndSaveSession,
   inspectAfterEachWrite,
   interruptSession,
+  launchSession,
   listOrphanedKeys,
   moveClock,
   readHistory,
   readInterruptedRecording,
   recoverHistory,
   resumeSession,
-  launchSession,
 } from './storageSupport';
 
 /** The distinct results of `readState` on the launch after each possible kill. */
@@ -85,13 +87,13 @@ describe('a kill during a lesson', () => {
     const segments = createSegments({ Intro: 1, Relay: 1, Stretch: 1 });
     const { services, stores, killApp } = await launchSession({ segments });
     await advanceTimersBySeconds(3);
-    stores.sessionStore.getState().skipSegment(0);
+    stores.sessionStore.getState().updateTimer(session => skipSegment(session, 0));
     await advanceTimersBySeconds(61);
 
     killApp();
 
     const { session } = await runWithStores(services, readInterruptedRecording);
-    expect(session.segmentStartsMs).toEqual([0, 3_000, 63_000]);
+    expect(session.segmentRuns.map(run => run.startMs)).toEqual([0, 3_000, 63_000]);
   });
 
   test('counts nothing twice in a lesson that was already resumed once', async () => {
@@ -143,7 +145,7 @@ describe('a kill during End lesson', () => {
     const orphanedKeys = await inspectAfterEachWrite(storage, async killedStorage => {
       await runWithStores(createFakeServices(killedStorage), async relaunched => {
         const state = relaunched.sessionStore.getState();
-        if (state.interruptedRef) {
+        if (selectInterruptedRef(state)) {
           await resumeSession(relaunched);
           await state.endSession(5_000);
         }
@@ -183,8 +185,8 @@ describe('a kill during a change to ended lessons', () => {
   test('an attendance correction reaches the record and the index together', async () => {
     const { services, storage, students, januaryRef } = await createSchool();
     await runWithStores(services, ({ repository }) =>
-      repository.updateEndedSession(januaryRef, session =>
-        setAttendance(session, students[0]!.id, true),
+      repository.updateEndedSession(januaryRef, recording =>
+        correctAttendance(recording, students[0]!.id, 'absent'),
       ),
     );
 
@@ -237,9 +239,7 @@ test('a kill between the calls that remove 1,080 batches leaves no orphaned key'
   const { services, storage } = await interruptSession(3 * 60 * 60);
   storage.resetRecording();
 
-  await runWithStores(services, stores =>
-    stores.sessionStore.getState().deleteInterruptedSession(),
-  );
+  await runWithStores(services, stores => stores.sessionStore.getState().discardSession());
 
   expect(await listOrphansAfterKills(storage)).toEqual([]);
 });

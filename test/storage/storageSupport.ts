@@ -1,6 +1,8 @@
 import { getSessionRef, type SessionRef } from '../../src/domain/session/session';
 import type { AppStores } from '../../src/store/AppStores';
-import { loadAppStores, startAppStores } from '../../src/store/loadAppStores';
+import { loadAppStores } from '../../src/store/loadAppStores';
+import { selectInterruptedRef, selectLiveSession } from '../../src/store/session/SessionLifecycle';
+import { startAppStores } from '../../src/store/startAppStores';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import type { MemoryStorage } from '../fakes/MemoryStorage';
 import { runWithStores, seedClass, type ClassSeed } from '../support/seed';
@@ -28,7 +30,7 @@ export async function launchSession(seed?: ClassSeed) {
   const { stores, killApp } = await launchStores(device.services);
   device.storage.resetRecording();
   stores.sessionStore.getState().startSession(device.classId, 'teacher');
-  const ref = getSessionRef(stores.sessionStore.getState().session!);
+  const ref = getSessionRef(selectLiveSession(stores.sessionStore.getState())!);
   await advanceTimersBySeconds(0);
   return { ...device, stores, killApp, ref };
 }
@@ -47,18 +49,18 @@ export function moveClock(seconds: number) {
 }
 
 /** Ends the running session at the current time. */
-export async function endAndSaveSession({ sessionStore, writeBuffer }: AppStores) {
+export async function endAndSaveSession({ sessionStore, database }: AppStores) {
   sessionStore.getState().flushSession();
-  await sessionStore.getState().endSession(sessionStore.getState().session!.elapsedMs);
-  await writeBuffer.flush();
+  await sessionStore.getState().endSession(selectLiveSession(sessionStore.getState())!.elapsedMs);
+  await database.flush();
 }
 
 export function readInterruptedRecording({ repository, sessionStore }: AppStores) {
-  return repository.readRecording(sessionStore.getState().interruptedRef!);
+  return repository.readRecording(selectInterruptedRef(sessionStore.getState())!);
 }
 
 export async function resumeSession(stores: AppStores) {
-  stores.sessionStore.getState().resumeInterruptedSession(await readInterruptedRecording(stores));
+  await stores.sessionStore.getState().resumeSession();
 }
 
 /** Every ended session that History lists. Newest first. */
@@ -71,10 +73,10 @@ export async function readHistory({ repository }: AppStores) {
 /** Launches the app on `storage`, ends an interrupted session, and returns the history. */
 export function recoverHistory(storage: MemoryStorage) {
   return runWithStores(createFakeServices(storage), async stores => {
-    const { interruptedRef, endInterruptedSession } = stores.sessionStore.getState();
-    if (interruptedRef) {
+    const { lifecycle, endSession } = stores.sessionStore.getState();
+    if (lifecycle.status === 'interrupted') {
       const recording = await readInterruptedRecording(stores);
-      await endInterruptedSession(recording, recording.session.elapsedMs);
+      await endSession(recording.session.elapsedMs);
     }
     return readHistory(stores);
   });
@@ -98,7 +100,15 @@ export function getSessionKey({ classId, startedAt, id }: SessionRef, suffix: st
 
 /** Follows the references of docs/storage.md without the app's code, and lists the other keys. */
 export function listOrphanedKeys({ values }: MemoryStorage) {
-  const reachableKeys = new Set(['schemaVersion', 'students', 'straps', 'assignments', 'settings']);
+  const reachableKeys = new Set([
+    'schemaVersion',
+    'students',
+    'straps',
+    'assignments',
+    'plans',
+    'settings',
+    'errorLog',
+  ]);
   function readJson(key: string) {
     reachableKeys.add(key);
     return JSON.parse(values.get(key) ?? 'null');

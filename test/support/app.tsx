@@ -1,8 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, Dimensions, type AppStateStatus } from 'react-native';
+import { Dimensions, type AppStateStatus } from 'react-native';
 import { App } from '../../App';
+import { createAppStore, type AppStore } from '../../src/store/appStore';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { seedClass, type ClassSeed } from './seed';
+import { stallTimers } from './timers';
 
 export const TABLET_SIZE = { width: 1180, height: 820 };
 export const PHONE_SIZE = { width: 390, height: 844 };
@@ -10,15 +12,16 @@ export const PHONE_SIZE = { width: 390, height: 844 };
 /** An update can start a read whose result starts another. This many rounds cover every screen. */
 const UPDATE_ROUND_COUNT = 3;
 
-const appStateListeners = new Set<(state: AppStateStatus) => void>();
+let appStore: AppStore | undefined;
 
-beforeEach(() => {
-  setWindowSize(TABLET_SIZE);
-  jest.mocked(AppState.addEventListener).mockImplementation((_, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
-});
+beforeEach(() => setWindowSize(TABLET_SIZE));
+
+afterEach(() => act(() => appStore?.getState().disposeStores()));
+
+/** The store of the latest `renderApp`. */
+export function getAppStore() {
+  return appStore!;
+}
 
 export function setWindowSize(size: { width: number; height: number }) {
   act(() => Dimensions.set({ window: { ...size, scale: 2, fontScale: 1 } }));
@@ -38,12 +41,13 @@ export async function advanceSeconds(seconds: number) {
 
 /** Like `advanceSeconds`, but runs the timers of the last second only, which is much faster. */
 export async function fastForwardSeconds(seconds: number) {
-  jest.setSystemTime(Date.now() + (seconds - 1) * 1000);
+  stallTimers(seconds - 1);
   await advanceSeconds(1);
 }
 
 export async function renderApp(services = createFakeServices()) {
-  render(<App services={services} />);
+  appStore = createAppStore(services);
+  render(<App appStore={appStore} />);
   await flushUpdates();
   return services;
 }
@@ -62,15 +66,22 @@ export async function renderLiveBoard(seed?: ClassSeed) {
   return services;
 }
 
-/** Kills the app without letting it save, waits `downtimeSeconds` and launches it again. */
-export async function restartApp(services: FakeServices, downtimeSeconds = 0) {
+/** Stops the app without letting it save. */
+export function killApp() {
   screen.unmount();
+  getAppStore().getState().disposeStores();
+}
+
+/** Kills the app, waits `downtimeSeconds` and launches it again. */
+export async function restartApp(services: FakeServices, downtimeSeconds = 0) {
+  killApp();
   jest.setSystemTime(Date.now() + downtimeSeconds * 1000);
   await renderApp(services);
 }
 
 export async function setAppState(state: AppStateStatus) {
-  act(() => appStateListeners.forEach(listener => listener(state)));
+  const { appState } = getAppStore().getState().services as FakeServices;
+  act(() => appState.setState(state));
   await flushUpdates();
 }
 

@@ -1,7 +1,9 @@
+import type { Segment } from '../../src/domain/plans/plan';
 import type { SchoolClass } from '../../src/domain/roster/schoolClass';
 import type { StudentDraft } from '../../src/domain/roster/student';
 import type { AppStores } from '../../src/store/AppStores';
-import { loadAppStores, startAppStores } from '../../src/store/loadAppStores';
+import { loadAppStores } from '../../src/store/loadAppStores';
+import { startAppStores } from '../../src/store/startAppStores';
 import type { FakeServices } from '../fakes/createFakeServices';
 
 export interface StudentSeed extends StudentDraft {
@@ -11,6 +13,8 @@ export interface StudentSeed extends StudentDraft {
 
 export interface ClassSeed extends Partial<Omit<SchoolClass, 'id'>> {
   students?: StudentSeed[];
+  /** Gives the class a plan named after it. */
+  segments?: Segment[];
 }
 
 export const STRAP_ID = 'strap-1';
@@ -33,16 +37,20 @@ export async function runWithStores<Result>(
   const stores = await loadAppStores(services);
   const stopStores = startAppStores(stores);
   const result = await action(stores);
-  await stores.writeBuffer.flush();
+  await stores.database.flush();
   stopStores();
   return result;
 }
 
 /** Stores a class. By default it is 7B, with Ana and Leo. */
 export function seedClass(services: FakeServices, seed: ClassSeed = {}) {
-  const { name = '7B', students: studentSeeds = [ANA, LEO], ...fields } = seed;
-  return runWithStores(services, ({ rosterStore, strapStore }) => {
+  const { name = '7B', students: studentSeeds = [ANA, LEO], segments, ...fields } = seed;
+  return runWithStores(services, ({ planStore, rosterStore, strapStore }) => {
     const { id: classId } = rosterStore.getState().addClass(name);
+    if (segments) {
+      fields.planId = `plan-${classId}`;
+      planStore.getState().saveItem({ id: fields.planId, name: `${name} plan`, segments });
+    }
     rosterStore.getState().updateClass(classId, fields);
     const students = rosterStore.getState().addStudents(classId, studentSeeds);
     students.forEach((student, index) => {

@@ -1,5 +1,6 @@
 import { getSessionRef } from '../../src/domain/session/session';
 import type { Zone } from '../../src/domain/zones';
+import { selectLiveSession } from '../../src/store/session/SessionLifecycle';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { runWithStores } from './seed';
 
@@ -17,11 +18,11 @@ export function seedSession(
 ) {
   return runWithStores(services, async ({ sessionStore, strapStore }) => {
     sessionStore.getState().startSession(classId, 'teacher');
-    const session = sessionStore.getState().session!;
+    const session = selectLiveSession(sessionStore.getState())!;
     const strappedIds = strapStore.getState().assignments.map(({ studentId }) => studentId);
     for (const { studentId } of session.participants) {
       if (observedZone && !strappedIds.includes(studentId)) {
-        sessionStore.getState().rateStudents(observedZone, studentId);
+        sessionStore.getState().rateStudents(observedZone, [studentId]);
       }
     }
     await jest.advanceTimersByTimeAsync(seconds * 1000);

@@ -1,8 +1,8 @@
+import type { Segment } from '../../src/domain/plans/plan';
 import { createSessionReport } from '../../src/domain/results/sessionReport';
 import { createSchoolClass, type SchoolClass } from '../../src/domain/roster/schoolClass';
 import { createEndedRecording } from '../../src/domain/session/endSession';
 import { createStrapSamples, type Sample } from '../../src/domain/session/sample';
-import { advanceSegments } from '../../src/domain/session/segments';
 import { createSession } from '../../src/domain/session/session';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import type { Zone } from '../../src/domain/zones';
@@ -17,6 +17,7 @@ export interface ReportStudent {
 
 interface ReportSeed extends Partial<SchoolClass> {
   seconds?: number;
+  segments?: Segment[];
   students: ReportStudent[];
 }
 
@@ -42,7 +43,12 @@ export function createReadings(bpmBySecond: Record<number, number>): Sample[] {
 }
 
 /** Ends a session of class 7B with the domain functions alone, and returns its report. */
-export function buildSessionReport({ seconds = 120, students: seeds, ...classFields }: ReportSeed) {
+export function buildSessionReport({
+  seconds = 120,
+  students: seeds,
+  segments,
+  ...classFields
+}: ReportSeed) {
   const elapsedMs = seconds * 1000;
   const schoolClass = {
     ...createSchoolClass({ id: 'class', name: '7B', createdAt: STARTED_AT }),
@@ -61,10 +67,10 @@ export function buildSessionReport({ seconds = 120, students: seeds, ...classFie
     startedAt: STARTED_AT,
     board: 'teacher',
     schoolClass,
+    plan: segments && { id: 'plan', name: 'Relay games', segments },
     students,
     settings: DEFAULT_SETTINGS,
   });
-  session.segmentStartsMs = advanceSegments({ ...session, elapsedMs });
   session.participants.forEach((participant, index) => {
     participant.isAbsent = seeds[index]?.isAbsent ?? false;
   });

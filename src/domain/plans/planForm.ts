@@ -1,10 +1,15 @@
 import * as z from 'zod';
-import { createIntegerInputSchema, createTextInputSchema } from '../fieldSchemas';
-import { segmentSchema, type Segment } from '../roster/schoolClass';
+import {
+  createIntegerInputSchema,
+  createIntegerSchema,
+  createTextInputSchema,
+  createTextSchema,
+} from '../fieldSchemas';
+import type { Segment } from './plan';
 
 export const segmentFormSchema = z.object({
-  name: createTextInputSchema(segmentSchema.shape.name),
-  minutes: createIntegerInputSchema(segmentSchema.shape.minutes),
+  name: createTextInputSchema(createTextSchema('Segment name', 30)),
+  minutes: createIntegerInputSchema(createIntegerSchema('Minutes', 1, 60)),
 });
 export type SegmentDraft = z.output<typeof segmentFormSchema>;
 

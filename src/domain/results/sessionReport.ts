@@ -1,8 +1,13 @@
 import { compareText } from '../../utils/text';
 import type { SchoolClass } from '../roster/schoolClass';
 import type { Student } from '../roster/student';
-import type { SessionRecording } from '../session/endSession';
-import type { Participant, Session, StudentSessionResult } from '../session/session';
+import { getEffectiveSamplesByStudent } from '../session/effectiveSamples';
+import type {
+  Participant,
+  Session,
+  SessionRecording,
+  StudentSessionResult,
+} from '../session/session';
 import { getMvpaTime, type ZoneValues } from '../zones';
 import { getSessionTimeline, type SessionTimeline } from './sessionTimeline';
 import { getSessionTotals, type SessionTotals } from './sessionTotals';
@@ -28,10 +33,12 @@ export interface SessionReport extends SessionRecording {
 export const REMOVED_STUDENT_NAME = 'Removed student';
 
 export function createSessionReport(
-  { session, samples, isIncomplete = false }: SessionRecording & { isIncomplete?: boolean },
+  recording: SessionRecording & { isIncomplete?: boolean },
   schoolClass: SchoolClass,
   students: Student[],
 ): SessionReport {
+  const { session, isIncomplete = false } = recording;
+  const samples = getEffectiveSamplesByStudent(recording);
   return {
     session,
     samples,

@@ -1,10 +1,11 @@
 import { getSum } from '../../utils/math';
 import { MINUTE_MS, SECOND_MS } from '../../utils/time';
-import type { SessionRecording } from '../session/endSession';
-import { getCreditedMs, type Sample } from '../session/sample';
-import { getSegmentRanges, type TimeRange } from '../session/segments';
+import { getOwnTimeMs } from '../session/attendance';
+import { getCreditedRanges, type TimeRange } from '../session/sample';
+import { getSegmentRanges } from '../session/segments';
+import type { SessionRecording } from '../session/session';
 import { getMvpaTime, getZoneValue, mapZones, type Zone } from '../zones';
-import { getPresentResults, getSessionTotals, type SessionTotals } from './sessionTotals';
+import { getSessionTotals, type SessionTotals } from './sessionTotals';
 
 /** The class totals within a part of the session. */
 export interface TimelineInterval extends TimeRange {
@@ -38,18 +39,11 @@ const MAX_UNMEASURED_END_MS = 30 * MINUTE_MS;
 /** A shorter segment was skipped, and has no result. */
 const MIN_SEGMENT_MS = 5 * SECOND_MS;
 
-/** The time that each of one student's samples earns, in a session that ends at `endMs`. */
-export function getCreditedRanges(samples: Sample[], endMs: number): (Sample & TimeRange)[] {
-  return samples.map((sample, index) => ({
-    ...sample,
-    startMs: sample.t,
-    endMs: sample.t + getCreditedMs(sample, samples[index + 1]?.t ?? endMs),
-  }));
-}
-
+/** `samples` are the effective samples. */
 export function getSessionTimeline({ session, samples }: SessionRecording): SessionTimeline {
   const sessionTotals = getSessionTotals(session);
-  const zoneRanges = getPresentResults(session).flatMap(({ studentId }) =>
+  const participants = session.participants.filter(({ isAbsent }) => !isAbsent);
+  const zoneRanges = participants.flatMap(({ studentId }) =>
     mergeZoneRanges(getCreditedRanges(samples[studentId] ?? [], session.elapsedMs)),
   );
 
@@ -62,7 +56,11 @@ export function getSessionTimeline({ session, samples }: SessionRecording): Sess
     );
     const durationSeconds = (endMs - startMs) / SECOND_MS;
     const mvpaSeconds = getMvpaTime(secondsInZone, session.mvpaFromZone);
-    const totals = { ...sessionTotals, durationSeconds, secondsInZone, mvpaSeconds };
+    const ownTimesMs = participants.map(
+      participant => getOwnTimeMs(participant, endMs) - getOwnTimeMs(participant, startMs),
+    );
+    const ownSeconds = getSum(ownTimesMs) / SECOND_MS;
+    const totals = { ...sessionTotals, durationSeconds, ownSeconds, secondsInZone, mvpaSeconds };
     return { startMs, endMs, totals };
   }
 
@@ -72,9 +70,9 @@ export function getSessionTimeline({ session, samples }: SessionRecording): Sess
     measureInterval(index * binDurationMs, Math.min((index + 1) * binDurationMs, endMs)),
   );
   const segments = (session.segments.length > 0 ? getSegmentRanges(session) : [])
-    .map((range, index) => ({
+    .map(range => ({
       ...measureInterval(range.startMs, range.endMs),
-      segmentNumber: index + 1,
+      segmentNumber: range.segmentIndex + 1,
       name: range.segment?.name ?? 'Extra time',
     }))
     .filter(segment => segment.endMs - segment.startMs >= MIN_SEGMENT_MS);
@@ -89,7 +87,7 @@ export function getWidthShare(range: TimeRange, { endMs }: SessionTimeline): num
 /** The share of the present students' time in `interval` that was in `zone`, from 0 to 1. */
 export function getZoneShare({ totals }: TimelineInterval, zone: Zone): number {
   const seconds = getZoneValue(totals.secondsInZone, zone);
-  return seconds > 0 ? seconds / (totals.presentCount * totals.durationSeconds) : 0;
+  return seconds > 0 ? seconds / totals.ownSeconds : 0;
 }
 
 /** Joins adjacent ranges in the same zone, so that each interval scans far fewer of them. */

@@ -1,61 +1,62 @@
 import * as z from 'zod';
 import { getSum } from '../../utils/math';
-import { SECOND_MS } from '../../utils/time';
+import { MVPA_GUIDELINE_SHARE } from '../roster/target';
 import {
   getSessionRef,
+  planRefSchema,
   secondsInZoneSchema,
   sessionRefSchema,
   type Session,
-  type StudentSessionResult,
 } from '../session/session';
-import { getMvpaTime, getZoneValue, mapZones } from '../zones';
+import { getZoneValue, mapZones } from '../zones';
+import { getDurationSeconds, listStudentResults, type StudentResult } from './studentResult';
 
-/** The guideline for PE: half of the session in MVPA. */
-export const MVPA_GUIDELINE_SHARE = 0.5;
-
-/** Below this coverage, the measured time does not represent the session. */
-export const MIN_VERDICT_COVERAGE = 0.8;
+/** A session has a verdict when this many students, or half of those present, are measured. */
+export const MIN_MEASURED_STUDENT_COUNT = 5;
 
 export type Verdict = 'reached' | 'below' | 'insufficientData';
 
-export const VERDICT_LABELS: Record<Verdict, string> = {
-  reached: 'Reached 50%',
-  below: 'Below 50%',
-  insufficientData: 'Not enough data',
-};
-
 /** The class totals of an ended session, over its present students. History lists these. */
 export const sessionTotalsSchema = sessionRefSchema.extend({
+  plan: planRefSchema.optional(),
   durationSeconds: z.number(),
+  /** The students who took part at any time. */
   presentCount: z.number(),
+  /** The sum of their own time. */
+  ownSeconds: z.number(),
   secondsInZone: secondsInZoneSchema,
   mvpaSeconds: z.number(),
+  /** The measured students, and their MVPA time. Every average of minutes divides these two. */
+  measuredCount: z.number(),
+  measuredMvpaSeconds: z.number(),
 });
 export type SessionTotals = z.infer<typeof sessionTotalsSchema>;
 
-export function getPresentResults(session: Session): StudentSessionResult[] {
-  const absentIds = new Set(
-    session.participants.filter(({ isAbsent }) => isAbsent).map(({ studentId }) => studentId),
-  );
-  return session.results.filter(result => !absentIds.has(result.studentId));
-}
-
-export function getDurationSeconds(session: Session): number {
-  return Math.round(session.elapsedMs / SECOND_MS);
-}
-
 export function getSessionTotals(session: Session): SessionTotals {
-  const results = getPresentResults(session);
-  const secondsInZone = mapZones(zone =>
-    getSum(results.map(result => getZoneValue(result.secondsInZone, zone))),
-  );
+  return sumResults(session, listStudentResults(session));
+}
+
+/** The totals of a part of the class. */
+export function sumResults(session: Session, results: StudentResult[]): SessionTotals {
+  const measuredResults = results.filter(({ isMeasured }) => isMeasured);
   return {
     ...getSessionRef(session),
+    plan: session.plan,
     durationSeconds: getDurationSeconds(session),
-    presentCount: results.length,
-    secondsInZone,
-    mvpaSeconds: getMvpaTime(secondsInZone, session.mvpaFromZone),
+    presentCount: results.filter(hasTakenPart).length,
+    ownSeconds: getSum(results.map(({ ownSeconds }) => ownSeconds)),
+    secondsInZone: mapZones(zone =>
+      getSum(results.map(result => getZoneValue(result.secondsInZone, zone))),
+    ),
+    mvpaSeconds: getSum(results.map(({ mvpaSeconds }) => mvpaSeconds)),
+    measuredCount: measuredResults.length,
+    measuredMvpaSeconds: getSum(measuredResults.map(({ mvpaSeconds }) => mvpaSeconds)),
   };
+}
+
+/** False for a student who was absent, or sat out the whole session. */
+export function hasTakenPart({ attendance, ownSeconds }: StudentResult): boolean {
+  return attendance === 'present' || ownSeconds > 0;
 }
 
 /** MVPA time over measured time, from 0 to 1. Null when no time was measured. */
@@ -66,16 +67,23 @@ export function getMvpaShare(
   return measuredSeconds > 0 ? totals.mvpaSeconds / measuredSeconds : null;
 }
 
-/** Measured time over present students × session length, from 0 to 1. */
-export function getCoverage(totals: SessionTotals): number {
-  const availableSeconds = totals.presentCount * totals.durationSeconds;
-  return availableSeconds > 0 ? getSum(totals.secondsInZone) / availableSeconds : 0;
+/** Measured time over the students' own time, from 0 to 1. */
+export function getCoverage(totals: Pick<SessionTotals, 'secondsInZone' | 'ownSeconds'>): number {
+  return totals.ownSeconds > 0 ? Math.min(getSum(totals.secondsInZone) / totals.ownSeconds, 1) : 0;
 }
 
-/** Compares a session with the guideline. Both limits are inclusive. */
+/** MVPA time per measured student. Null when nobody is measured. */
+export function getMeanMvpaSeconds(
+  totals: Pick<SessionTotals, 'measuredCount' | 'measuredMvpaSeconds'>,
+): number | null {
+  return totals.measuredCount > 0 ? totals.measuredMvpaSeconds / totals.measuredCount : null;
+}
+
+/** Compares a session with the guideline. Each limit is inclusive. */
 export function getVerdict(totals: SessionTotals): Verdict {
   const mvpaShare = getMvpaShare(totals);
-  if (mvpaShare === null || getCoverage(totals) < MIN_VERDICT_COVERAGE) {
+  const requiredCount = Math.min(MIN_MEASURED_STUDENT_COUNT, totals.presentCount / 2);
+  if (mvpaShare === null || totals.measuredCount < requiredCount) {
     return 'insufficientData';
   }
   return mvpaShare >= MVPA_GUIDELINE_SHARE ? 'reached' : 'below';

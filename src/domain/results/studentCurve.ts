@@ -1,8 +1,11 @@
-import type { Sample, StrapReading } from '../session/sample';
-import type { TimeRange } from '../session/segments';
+import {
+  getCreditedRanges,
+  type Sample,
+  type StrapReading,
+  type TimeRange,
+} from '../session/sample';
 import type { Session } from '../session/session';
 import { getThresholdBpms, getZoneValue, mapZones, type ZoneValues } from '../zones';
-import { getCreditedRanges } from './sessionTimeline';
 
 interface BpmBand {
   minBpm: number;

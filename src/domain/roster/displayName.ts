@@ -24,6 +24,13 @@ export function getUniqueNameByKeys(
   return candidate;
 }
 
+/** The words of a name, without a suffix such as "2" or "Jr.". */
+export function getNameWords(displayName: string): string[] {
+  return normalizeText(displayName)
+    .split(' ')
+    .filter((word, index) => /\p{L}/u.test(word) && (index === 0 || !isGenerationalSuffix(word)));
+}
+
 export function isGenerationalSuffix(word: string): boolean {
   return GENERATIONAL_SUFFIX.test(word);
 }

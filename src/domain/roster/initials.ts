@@ -1,38 +1,56 @@
 import { normalizeText } from '../../utils/text';
-import { isGenerationalSuffix } from './displayName';
+import { getNameWords } from './displayName';
 import type { Student } from './student';
+
+type Classmate = Pick<Student, 'displayName' | 'initials' | 'hasTypedInitials'>;
 
 const LETTERS = /\p{L}/gu;
 
-/** For a name that has no visible character. */
+/** For a name that has no visible character, or only one letter. */
 const FALLBACK_INITIALS = '?';
 
 /** Initials are projected, so a third letter must not turn them into one of these. */
-const OFFENSIVE_WORDS = new Set(
+const OFFENSIVE_WORDS =
   'ape ass bra bum cow cum die dik dog fag fat fuc fuk gay hag hoe jap jew nig pee pig poo rat sex sob tit wee'.split(
     ' ',
-  ),
-);
+  );
 
 /**
- * Returns the first letters of the first and last word. If `existingInitials` contains them, another
- * letter is added. A suffix such as "2" or "Jr." does not count as a word.
+ * Returns the first letters of the first and last word. If a classmate has them, another letter is
+ * added, unless that spells an insult or a word of a name in the class.
  */
-export function deriveInitials(displayName: string, existingInitials: string[]): string {
-  const name = normalizeText(displayName);
-  const [firstWord, ...otherWords] = name
-    .split(' ')
-    .filter((word, index) => index === 0 || !isGenerationalSuffix(word))
-    .map(word => word.match(LETTERS))
-    .filter(letters => letters !== null);
-  const lastWord = otherWords.pop();
+export function deriveInitials(displayName: string, classmates: Classmate[]): string {
+  const names = [displayName, ...classmates.map(classmate => classmate.displayName)];
+  return selectInitials(listAllowedInitials(displayName, getBlockedWords(names)), classmates);
+}
 
-  if (firstWord === undefined) {
-    return Array.from(name)[0] ?? FALLBACK_INITIALS;
-  }
-  const [shortest, ...longer] = listCandidates(firstWord, lastWord);
-  const candidates = [shortest, ...longer.filter(text => !OFFENSIVE_WORDS.has(text.toLowerCase()))];
-  return candidates.find(text => !existingInitials.includes(text)) ?? shortest;
+/** Derives again the initials that reveal a name or collide. The others stay. */
+export function repairInitials<Item extends Classmate>(roster: Item[]): Item[] {
+  const blockedWords = getBlockedWords(roster.map(student => student.displayName));
+  const repaired = [...roster];
+  roster.forEach((student, index) => {
+    const { displayName, initials, hasTypedInitials } = student;
+    const allowedInitials = listAllowedInitials(displayName, blockedWords);
+    const isFirstUse = repaired.findIndex(other => other.initials === initials) === index;
+    const isValid = hasTypedInitials
+      ? !isWholeName(initials, displayName)
+      : isFirstUse && allowedInitials.includes(initials);
+    if (!isValid) {
+      const classmates = repaired.filter(other => other !== student);
+      repaired[index] = {
+        ...student,
+        initials: selectInitials(allowedInitials, classmates),
+        hasTypedInitials: undefined,
+      };
+    }
+  });
+  return repaired;
+}
+
+/** Ignores letter case, spaces and punctuation. */
+export function isWholeName(initials: string, displayName: string): boolean {
+  const nameKey = getLetterKey(displayName);
+  return nameKey !== '' && getLetterKey(initials) === nameKey;
 }
 
 /** Returns the initials that two or more of `students` share. Letter case counts. */
@@ -41,11 +59,15 @@ export function findDuplicateInitials(students: Pick<Student, 'initials'>[]): Se
   return new Set(allInitials.filter((initials, index) => allInitials.indexOf(initials) < index));
 }
 
-/** "Alex Reed" gives AR, ARe and AlR. "Emma" gives E, Em and Emm. */
-function listCandidates(
-  firstWord: RegExpMatchArray,
-  lastWord: RegExpMatchArray | undefined,
-): [string, ...string[]] {
+/** In order of preference. "Alex Reed" gives AR, ARe and AlR. "Emma" gives E, Em and Emm. */
+export function listInitialsCandidates(displayName: string): string[] {
+  const [firstWord, ...otherWords] = getNameWords(displayName).map(
+    word => word.match(LETTERS) ?? [],
+  );
+  const lastWord = otherWords.pop();
+  if (firstWord === undefined) {
+    return Array.from(normalizeText(displayName)).slice(0, 1);
+  }
   const first = capitalizeLetter(firstWord[0]);
   const firstTwo = first + lowercaseLetter(firstWord[1]);
   if (lastWord === undefined) {
@@ -55,12 +77,39 @@ function listCandidates(
   return [first + last, first + last + lowercaseLetter(lastWord[1]), firstTwo + last];
 }
 
+function listAllowedInitials(displayName: string, blockedWords: Set<string>): string[] {
+  const candidates = listInitialsCandidates(displayName);
+  const allowedInitials = candidates.filter(text => !blockedWords.has(text.toLowerCase()));
+  if (allowedInitials.length > 0) {
+    return allowedInitials;
+  }
+  const [firstLetter = FALLBACK_INITIALS] = Array.from(candidates[0] ?? '');
+  return [isWholeName(firstLetter, displayName) ? FALLBACK_INITIALS : firstLetter];
+}
+
+function selectInitials(allowedInitials: string[], classmates: Classmate[]): string {
+  const freeInitials = allowedInitials.find(text =>
+    classmates.every(({ initials }) => initials !== text),
+  );
+  return freeInitials ?? allowedInitials[0] ?? FALLBACK_INITIALS;
+}
+
+/** A one-letter word, as in "Ana B.", is already an initial. */
+function getBlockedWords(displayNames: string[]): Set<string> {
+  const words = displayNames.flatMap(name => name.toLowerCase().match(/\p{L}{2,}/gu) ?? []);
+  return new Set([...OFFENSIVE_WORDS, ...words, ...displayNames.map(getLetterKey)]);
+}
+
+function getLetterKey(text: string): string {
+  return text.replace(/\P{L}/gu, '').toLowerCase();
+}
+
 /** Returns at most one code point, although lower-casing "İ" adds a combining dot. */
 function lowercaseLetter(letter = ''): string {
   return Array.from(letter.toLowerCase())[0] ?? '';
 }
 
-/** Returns one code point, although upper-casing can add more: "ß" becomes "SS". */
-function capitalizeLetter(letter: string): string {
-  return Array.from(letter.toUpperCase())[0] ?? letter;
+/** Returns at most one code point, although upper-casing can add more: "ß" becomes "SS". */
+function capitalizeLetter(letter = ''): string {
+  return Array.from(letter.toUpperCase())[0] ?? '';
 }

@@ -1,22 +1,40 @@
 import * as z from 'zod';
 import { createIntegerSchema, createTextSchema } from '../fieldSchemas';
-import { maxHrSchema } from '../settings';
 
 export const MAX_STUDENTS_PER_CLASS = 60;
 export const MAX_DISPLAY_NAME_LENGTH = 40;
-const MAX_INITIALS_LENGTH = 3;
 
 export const studentSchema = z.object({
   id: z.string(),
   classId: z.string(),
-  displayName: createTextSchema('Name', MAX_DISPLAY_NAME_LENGTH),
-  initials: createTextSchema('Initials', MAX_INITIALS_LENGTH),
-  age: createIntegerSchema('Age', 5, 19).optional(),
-  maxHrOverride: maxHrSchema.optional(),
+  displayName: z.string(),
+  initials: z.string(),
+  /** Typed initials stay. Derived ones follow the names in the class. */
+  hasTypedInitials: z.boolean().optional(),
+  age: z.number().optional(),
+  maxHrOverride: z.number().positive().optional(),
+  /** The student ID in the school's own system. It is text, so that leading zeros stay. */
+  externalId: z.string().optional(),
+  /** Only an import with separate name columns supplies these two. */
+  firstName: z.string().optional(),
+  lastName: z.string().optional(),
+  /** MVPA minutes per session. It overrides the class's. */
+  targetMinutes: z.number().positive().optional(),
+  isHiddenOnWall: z.boolean().optional(),
 });
 export type Student = z.infer<typeof studentSchema>;
 
 /** What the teacher enters. Missing or blank `initials` are derived from `displayName`. */
-export interface StudentDraft extends Pick<Student, 'displayName' | 'age' | 'maxHrOverride'> {
+export interface StudentDraft extends Omit<
+  Student,
+  'id' | 'classId' | 'initials' | 'hasTypedInitials'
+> {
   initials?: string;
 }
+
+export type StudentChanges = Partial<StudentDraft & Pick<Student, 'classId'>>;
+
+export const nameFieldSchema = createTextSchema('Name', MAX_DISPLAY_NAME_LENGTH);
+export const initialsFieldSchema = createTextSchema('Initials', 3);
+export const ageFieldSchema = createIntegerSchema('Age', 5, 19).optional();
+export const externalIdFieldSchema = createTextSchema('Student ID', 40);

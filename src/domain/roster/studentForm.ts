@@ -1,24 +1,25 @@
 import * as z from 'zod';
 import { normalizeText } from '../../utils/text';
 import { createIntegerInputSchema, createTextInputSchema } from '../fieldSchemas';
+import { maxHrFieldSchema } from '../settings';
 import { getUniqueName } from './displayName';
 import { deriveInitials } from './initials';
-import { studentSchema, type Student } from './student';
+import { ageFieldSchema, initialsFieldSchema, nameFieldSchema, type Student } from './student';
 
 /** Matches "Mia Chen, 12", which is the format of a pasted list. */
 const TRAILING_AGE = /, ?\d{1,2}$/;
 
 export const studentFormSchema = z.object({
-  displayName: createTextInputSchema(studentSchema.shape.displayName).refine(
+  displayName: createTextInputSchema(nameFieldSchema).refine(
     name => !TRAILING_AGE.test(name),
     'Put the age in the Age field',
   ),
   initials: z
     .string()
     .transform(text => normalizeText(text) || undefined)
-    .pipe(studentSchema.shape.initials.optional()),
-  age: createIntegerInputSchema(studentSchema.shape.age),
-  maxHrOverride: createIntegerInputSchema(studentSchema.shape.maxHrOverride),
+    .pipe(initialsFieldSchema.optional()),
+  age: createIntegerInputSchema(ageFieldSchema),
+  maxHrOverride: createIntegerInputSchema(maxHrFieldSchema.optional()),
 });
 export type StudentFormInput = z.input<typeof studentFormSchema>;
 export type StudentFormOutput = z.output<typeof studentFormSchema>;
@@ -40,11 +41,10 @@ export interface IdentityPreview {
 }
 
 /** Derived initials are left blank, so that they follow a change of name. */
-export function getStudentInput(student: Student, classmates: Student[]): StudentFormInput {
-  const { derivedInitials } = getIdentityPreview(student, classmates);
+export function getStudentInput(student: Student): StudentFormInput {
   return {
     displayName: student.displayName,
-    initials: student.initials === derivedInitials ? '' : student.initials,
+    initials: student.hasTypedInitials ? student.initials : '',
     age: String(student.age ?? ''),
     maxHrOverride: String(student.maxHrOverride ?? ''),
   };
@@ -59,9 +59,8 @@ export function getIdentityPreview(
     return { derivedInitials: '' };
   }
   const existingNames = classmates.map(classmate => classmate.displayName);
-  const existingInitials = classmates.map(classmate => classmate.initials);
   const uniqueName = getUniqueName(typedName, existingNames);
-  const derivedInitials = deriveInitials(uniqueName, existingInitials);
+  const derivedInitials = deriveInitials(uniqueName, classmates);
   const initials = normalizeText(input.initials) || derivedInitials;
   return {
     suffixedName: uniqueName === typedName ? undefined : uniqueName,

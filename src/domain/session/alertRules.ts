@@ -1,9 +1,8 @@
 import type { Settings } from '../settings';
-import { alertTypeSchema, type Alert, type AlertType } from './alert';
-import { getFreshness } from './freshness';
+import type { Alert, AlertType } from './alert';
 import type { StudentProgress } from './progress';
-import { getExpiryMs } from './sample';
-import type { TimeRange } from './segments';
+import { getExpiryMs, type TimeRange } from './sample';
+import { getStreakRange } from './zoneStreak';
 
 export const SUSTAINED_MAX_MS = 120_000;
 export const LOW_EFFORT_MS = 180_000;
@@ -11,12 +10,10 @@ export const LOW_EFFORT_MS = 180_000;
 /** While connections rotate, a late reading does not mean that the strap is lost. */
 const ROTATION_GRACE_MS = 30_000;
 
-export interface AlertOptions {
-  alertsEnabled: Settings['alertsEnabled'];
-  isRotating: boolean;
-}
+export type AlertToggles = Settings['alertsEnabled'];
 
-export interface AlertContext extends AlertOptions {
+export interface AlertContext {
+  alertsEnabled: AlertToggles;
   activityRanges: TimeRange[];
 }
 
@@ -25,15 +22,15 @@ export function raiseAlerts(
   alerts: Alert[],
   progress: StudentProgress,
   nowMs: number,
-  context: AlertContext,
+  { alertsEnabled, activityRanges }: AlertContext,
 ): Alert[] {
   const dueAlerts = [
-    findSignalAlert(progress, nowMs, context),
-    findZoneAlert(progress, nowMs, context),
+    findSignalAlert(progress, nowMs),
+    findSustainedMaxAlert(progress, nowMs),
+    findLowEffortAlert(progress, nowMs, activityRanges),
   ];
   return dueAlerts.reduce(
-    (result, alert) =>
-      alert && context.alertsEnabled[alert.type] ? addAlert(result, alert) : result,
+    (result, alert) => (alert && alertsEnabled[alert.type] ? addAlert(result, alert) : result),
     alerts,
   );
 }
@@ -44,71 +41,79 @@ export function closeSignalAlert(alerts: Alert[]): Alert[] {
   return otherAlerts.length === alerts.length ? alerts : otherAlerts;
 }
 
-/** Most urgent first. */
-export function getOpenAlertTypes(
-  alerts: Alert[],
-  alertsEnabled: Settings['alertsEnabled'],
-): AlertType[] {
-  return alerts
-    .filter(alert => !alert.acknowledged && alertsEnabled[alert.type])
-    .map(alert => alert.type)
-    .sort(compareUrgency);
-}
-
-export function compareUrgency(left: AlertType, right: AlertType): number {
-  return alertTypeSchema.options.indexOf(left) - alertTypeSchema.options.indexOf(right);
-}
-
-function addAlert(alerts: Alert[], newAlert: Alert): Alert[] {
-  const previous = alerts.find(alert => alert.type === newAlert.type);
-  if (previous && previous.raisedAt >= newAlert.raisedAt) {
-    return alerts;
-  }
-  return [...alerts.filter(alert => alert !== previous), newAlert];
-}
-
-function findSignalAlert(
-  { lastSample }: StudentProgress,
-  nowMs: number,
-  { isRotating }: AlertContext,
-): Alert | null {
-  if (lastSample?.source !== 'strap') {
+/** The time in the zone that raised `alert`. It ends at the session time while it continues. */
+export function getAlertEpisode({
+  type,
+  raisedAt,
+  lastInZoneAt = raisedAt,
+}: Alert): TimeRange | null {
+  if (type === 'signalLost') {
     return null;
   }
-  const graceMs = isRotating ? ROTATION_GRACE_MS : 0;
-  const isLost = getFreshness(nowMs - graceMs - lastSample.t) === 'lost';
-  return isLost ? createAlert('signalLost', getExpiryMs(lastSample)) : null;
+  const delayMs = type === 'sustainedMax' ? SUSTAINED_MAX_MS : LOW_EFFORT_MS;
+  return { startMs: raisedAt - delayMs, endMs: lastInZoneAt };
 }
 
-function findZoneAlert(
-  { lastSample, zoneStartMs }: StudentProgress,
-  nowMs: number,
-  { activityRanges }: AlertContext,
-): Alert | null {
-  if (lastSample === null || zoneStartMs === null) {
+function addAlert(alerts: Alert[], dueAlert: Alert): Alert[] {
+  const previous = alerts.find(alert => alert.type === dueAlert.type);
+  const isSameEpisode = previous !== undefined && previous.raisedAt >= dueAlert.raisedAt;
+  const alert = isSameEpisode ? continueEpisode(previous, dueAlert) : dueAlert;
+  return alert === previous ? alerts : [...alerts.filter(other => other !== previous), alert];
+}
+
+function continueEpisode(previous: Alert, dueAlert: Alert): Alert {
+  const { lastInZoneAt } = dueAlert;
+  if (lastInZoneAt === undefined || lastInZoneAt === previous.lastInZoneAt) {
+    return previous;
+  }
+  const { type, raisedAt, acknowledgedAt = raisedAt } = previous;
+  const isDueAgain = type === 'sustainedMax' && lastInZoneAt - acknowledgedAt >= SUSTAINED_MAX_MS;
+  return isDueAgain ? dueAlert : { ...previous, lastInZoneAt };
+}
+
+function findSignalAlert({ lastReading }: StudentProgress, nowMs: number): Alert | null {
+  if (lastReading === null) {
     return null;
   }
-  const zoneEndMs = Math.min(nowMs, getExpiryMs(lastSample));
-  if (lastSample.zone === 5 && zoneEndMs - zoneStartMs >= SUSTAINED_MAX_MS) {
-    return createAlert('sustainedMax', zoneStartMs + SUSTAINED_MAX_MS);
-  }
-  if (lastSample.zone === 1) {
-    return findLowEffortAlert({ startMs: zoneStartMs, endMs: zoneEndMs }, activityRanges);
-  }
-  return null;
+  const raisedAt = getExpiryMs(lastReading);
+  const graceMs = lastReading.timeoutMs === undefined ? 0 : ROTATION_GRACE_MS;
+  return nowMs > raisedAt + graceMs ? { type: 'signalLost', raisedAt, acknowledged: false } : null;
 }
 
-function findLowEffortAlert(zoneRange: TimeRange, activityRanges: TimeRange[]): Alert | null {
-  const latestEpisode = activityRanges
-    .map(range => ({
-      startMs: Math.max(range.startMs, zoneRange.startMs),
-      endMs: Math.min(range.endMs, zoneRange.endMs),
-    }))
-    .filter(overlap => overlap.endMs - overlap.startMs >= LOW_EFFORT_MS)
-    .pop();
-  return latestEpisode ? createAlert('lowEffort', latestEpisode.startMs + LOW_EFFORT_MS) : null;
+function findSustainedMaxAlert(
+  { lastSample, zone5Streak }: StudentProgress,
+  nowMs: number,
+): Alert | null {
+  if (lastSample === null || zone5Streak === null) {
+    return null;
+  }
+  const episode = getStreakRange(zone5Streak, lastSample, nowMs);
+  return createZoneAlert('sustainedMax', episode, SUSTAINED_MAX_MS);
 }
 
-function createAlert(type: AlertType, raisedAt: number): Alert {
-  return { type, raisedAt, acknowledged: false };
+function findLowEffortAlert(
+  { lastSample, zone1Streak }: StudentProgress,
+  nowMs: number,
+  activityRanges: TimeRange[],
+): Alert | null {
+  if (lastSample === null || zone1Streak === null) {
+    return null;
+  }
+  const zoneRange = getStreakRange(zone1Streak, lastSample, nowMs);
+  const dueAlerts = activityRanges.flatMap(range => {
+    const startMs = Math.max(range.startMs, zoneRange.startMs);
+    const endMs = Math.min(range.endMs, zoneRange.endMs);
+    return createZoneAlert('lowEffort', { startMs, endMs }, LOW_EFFORT_MS) ?? [];
+  });
+  return dueAlerts.pop() ?? null;
+}
+
+/** Null for an episode shorter than `delayMs`. */
+function createZoneAlert(
+  type: AlertType,
+  { startMs, endMs }: TimeRange,
+  delayMs: number,
+): Alert | null {
+  const raisedAt = startMs + delayMs;
+  return raisedAt <= endMs ? { type, raisedAt, lastInZoneAt: endMs, acknowledged: false } : null;
 }

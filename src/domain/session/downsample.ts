@@ -3,14 +3,23 @@ import type { Sample } from './sample';
 const MAX_KEPT_INTERVAL_MS = 10_000;
 
 /** Drops the strap readings of one student that change neither zone time nor alerts. */
-export function downsampleReadings(samples: Sample[]): Sample[] {
+export function downsampleReadings(samples: Sample[], previousSample?: Sample): Sample[] {
   const keptSamples: Sample[] = [];
   samples.forEach((sample, index) => {
-    if (!isRedundant(sample, keptSamples[keptSamples.length - 1], samples[index + 1])) {
+    const twoBefore = index === 1 ? previousSample : samples[index - 2];
+    if (
+      mayEndStreak(sample, twoBefore) ||
+      !isRedundant(sample, keptSamples[keptSamples.length - 1], samples[index + 1])
+    ) {
       keptSamples.push(sample);
     }
   });
   return keptSamples;
+}
+
+/** The second reading after zone 1 or 5 decides whether that `ZoneStreak` ends. */
+function mayEndStreak(sample: Sample, twoBefore?: Sample): boolean {
+  return (twoBefore?.zone === 1 || twoBefore?.zone === 5) && twoBefore.zone !== sample.zone;
 }
 
 function isRedundant(sample: Sample, lastKept?: Sample, next?: Sample): boolean {

@@ -3,78 +3,77 @@ import { getSum } from '../../utils/math';
 import { MINUTE_MS, SECOND_MS } from '../../utils/time';
 import { mapZones, type ZoneValues } from '../zones';
 import { downsampleReadings } from './downsample';
-import type { LiveSession } from './liveSession';
-import { computeProgress, getMsInZone } from './progress';
-import { getExpiryMs, measurementSourceSchema, type Sample, type SamplesByStudent } from './sample';
-import type { Session, StudentSessionResult } from './session';
+import { getEffectiveSamples } from './effectiveSamples';
+import { getCreditedMs, measurementSourceSchema, type Sample, type SampleSource } from './sample';
+import { advanceSegments } from './segmentTimer';
+import type { Session, SessionRecording, StudentSessionResult } from './session';
 
-const OVERRUN_LIMIT_MS = 10 * MINUTE_MS;
+const CONFIRMATION_TIMEOUT_MS = 30_000;
 const DISCARD_LIMIT_MS = MINUTE_MS;
 
-export interface SessionRecording {
-  session: Session;
-  samples: SamplesByStudent;
-}
-
-export interface EarlierEnd {
-  reason: 'planned' | 'lastMeasurement';
-  endMs: number;
-}
-
-/** Ends the session at session time `endMs`, and discards what happened after it. */
+/** Ends the session at session time `endMs`. Later samples are kept, so the end can be changed. */
 export function createEndedRecording(
   { session, samples }: SessionRecording,
   endMs: number,
 ): SessionRecording {
-  const keptSamples = mapValues(samples, studentSamples =>
-    downsampleReadings(studentSamples.filter(sample => sample.t <= endMs)),
-  );
-  const participants = session.participants.filter(({ joinedAtMs = 0 }) => joinedAtMs <= endMs);
-  const endedSession: Session = {
-    ...session,
-    state: 'ended',
-    endedAt: new Date(Date.parse(session.startedAt) + endMs).toISOString(),
-    elapsedMs: endMs,
-    segmentStartsMs: session.segmentStartsMs.filter(startMs => startMs === 0 || startMs < endMs),
-    participants,
-    results: participants.map(({ studentId }) =>
-      computeResult(studentId, keptSamples[studentId] ?? [], endMs),
-    ),
+  const recording: SessionRecording = {
+    session: {
+      ...session,
+      state: 'ended',
+      recordedMs: Math.max(session.elapsedMs, endMs),
+      originalEndMs: endMs,
+      pulseEntries: undefined,
+    },
+    samples: mapValues(samples, studentSamples => downsampleReadings(studentSamples)),
   };
-  return { session: endedSession, samples: keptSamples };
+  return { ...recording, session: setEndTime(recording, endMs) };
 }
 
-/** The time at which a session that was left running probably ended, or null if it is on time. */
-export function findEarlierEnd(session: LiveSession): EarlierEnd | null {
-  const hasPlan = session.segments.length > 0;
-  const endMs = hasPlan
-    ? session.segmentStartsMs[session.segments.length]
-    : getLastExpiryMs(session);
-  if (endMs === undefined || session.elapsedMs - endMs <= OVERRUN_LIMIT_MS) {
-    return null;
-  }
-  return { reason: hasPlan ? 'planned' : 'lastMeasurement', endMs };
+/** Returns the ended session with the length `endMs`, and its results for that length. */
+export function setEndTime({ session, samples }: SessionRecording, endMs: number): Session {
+  const endedAt = new Date(Date.parse(session.startedAt) + endMs).toISOString();
+  return computeResults({
+    session: advanceSegments({ ...session, endedAt, elapsedMs: endMs }),
+    samples,
+  });
+}
+
+/** Returns the session with the results that its samples give. */
+export function computeResults(recording: SessionRecording): Session {
+  const { session } = recording;
+  const results = session.participants
+    .filter(({ joinedAtMs = 0 }) => joinedAtMs <= session.elapsedMs)
+    .map(participant => ({
+      studentId: participant.studentId,
+      ...sumSamples(getEffectiveSamples(recording, participant), session.elapsedMs),
+    }));
+  return { ...session, results };
+}
+
+/** The time of the tap on End lesson, unless its confirmation comes much later. */
+export function getConfirmedEndMs(tappedAtMs: number, confirmedAtMs: number): number {
+  return confirmedAtMs - tappedAtMs > CONFIRMATION_TIMEOUT_MS ? confirmedAtMs : tappedAtMs;
 }
 
 /** True for a session so short that it was probably started by mistake. */
-export function canDiscard({ elapsedMs }: Session): boolean {
+export function canDiscard(elapsedMs: number): boolean {
   return elapsedMs < DISCARD_LIMIT_MS;
 }
 
-function getLastExpiryMs(session: LiveSession): number | undefined {
-  const expiriesMs = session.participants.flatMap(({ progress: { lastSample } }) =>
-    lastSample ? [getExpiryMs(lastSample)] : [],
-  );
-  return expiriesMs.length > 0 ? Math.max(...expiriesMs) : undefined;
-}
-
-function computeResult(studentId: string, samples: Sample[], endMs: number): StudentSessionResult {
+function sumSamples(samples: Sample[], endMs: number): Omit<StudentSessionResult, 'studentId'> {
+  const msByZone = { 1: 0, 2: 0, 3: 0, 4: 0, 5: 0 };
+  const msBySource: Partial<Record<SampleSource, number>> = {};
+  samples.forEach((sample, index) => {
+    const creditedMs = getCreditedMs(sample, samples[index + 1]?.t ?? endMs);
+    msByZone[sample.zone] += creditedMs;
+    msBySource[sample.source] = (msBySource[sample.source] ?? 0) + creditedMs;
+  });
+  const sources = measurementSourceSchema.options.filter(source => source in msBySource);
+  const strapMs = sources.length > 1 ? msBySource.strap : undefined;
   return {
-    studentId,
-    secondsInZone: roundToSeconds(getMsInZone(computeProgress(samples), endMs)),
-    sources: measurementSourceSchema.options.filter(source =>
-      samples.some(sample => sample.source === source),
-    ),
+    secondsInZone: roundToSeconds(mapZones(zone => msByZone[zone])),
+    sources,
+    strapSeconds: strapMs === undefined ? undefined : Math.round(strapMs / SECOND_MS),
   };
 }
 

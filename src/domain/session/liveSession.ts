@@ -1,28 +1,22 @@
-import { getSum } from '../../utils/math';
-import { MINUTE_MS } from '../../utils/time';
-import { getMvpaTime } from '../zones';
-import type { AlertType } from './alert';
-import {
-  closeSignalAlert,
-  compareUrgency,
-  getOpenAlertTypes,
-  raiseAlerts,
-  type AlertContext,
-  type AlertOptions,
-} from './alertRules';
-import {
-  applySample,
-  computeProgress,
-  getMsInZone,
-  INITIAL_PROGRESS,
-  type StudentProgress,
-} from './progress';
+import { closeSignalAlert, raiseAlerts, type AlertContext, type AlertToggles } from './alertRules';
+import { changeAttendance, isPresent, type Attendance } from './attendance';
+import { getEffectiveSamples } from './effectiveSamples';
+import { applySample, computeProgress, INITIAL_PROGRESS, type StudentProgress } from './progress';
 import type { Sample, SamplesByStudent } from './sample';
-import { advanceSegments, getActivityRanges } from './segments';
-import type { Participant, Session } from './session';
+import { getActivityRanges } from './segments';
+import { advanceSegments } from './segmentTimer';
+import {
+  findParticipant,
+  updateParticipant,
+  type Participant,
+  type Session,
+  type SessionRecording,
+} from './session';
 
 export interface LiveParticipant extends Participant {
   progress: StudentProgress;
+  /** The strap that the student wears in this session: a loan, or else their assigned one. */
+  strapId?: string;
 }
 
 /** A running session with the state that its samples imply. */
@@ -30,16 +24,28 @@ export interface LiveSession extends Session {
   participants: LiveParticipant[];
 }
 
-export interface StudentAlert {
-  studentId: string;
-  type: AlertType;
+export function createLiveSession(recording: SessionRecording): LiveSession {
+  const participants = recording.session.participants.map(participant => ({
+    ...participant,
+    progress: computeProgress(getEffectiveSamples(recording, participant)),
+  }));
+  return { ...recording.session, participants };
 }
 
-export function createLiveSession(session: Session, samples: SamplesByStudent): LiveSession {
-  const participants = session.participants.map(participant => ({
-    ...participant,
-    progress: computeProgress(samples[participant.studentId] ?? []),
-  }));
+/** Computes the progress of `studentIds` again, after a change to which of their samples count. */
+export function recomputeProgress(
+  session: LiveSession,
+  samples: SamplesByStudent,
+  studentIds: string[],
+): LiveSession {
+  const participants = session.participants.map(participant =>
+    studentIds.includes(participant.studentId)
+      ? {
+          ...participant,
+          progress: computeProgress(getEffectiveSamples({ session, samples }, participant)),
+        }
+      : participant,
+  );
   return { ...session, participants };
 }
 
@@ -48,20 +54,14 @@ export function advanceSession(
   session: LiveSession,
   newSamples: SamplesByStudent,
   elapsedMs: number,
-  alertOptions: AlertOptions,
+  alertsEnabled: AlertToggles,
 ): LiveSession {
-  const segmentStartsMs = advanceSegments({ ...session, elapsedMs });
-  const advanced = { ...session, elapsedMs, segmentStartsMs };
-  const context = { ...alertOptions, activityRanges: getActivityRanges(advanced) };
+  const advanced = advanceSegments({ ...session, elapsedMs });
+  const context = { alertsEnabled, activityRanges: getActivityRanges(advanced) };
   const participants = session.participants.map(participant =>
-    participant.isAbsent
-      ? participant
-      : advanceParticipant(
-          participant,
-          newSamples[participant.studentId] ?? [],
-          elapsedMs,
-          context,
-        ),
+    isPresent(participant)
+      ? advanceParticipant(participant, newSamples[participant.studentId] ?? [], elapsedMs, context)
+      : participant,
   );
   return { ...advanced, participants };
 }
@@ -75,13 +75,16 @@ function advanceParticipant(
   let { alerts, progress } = participant;
   for (const sample of newSamples) {
     // A sample can end an episode that became due since the last update.
-    alerts = closeSignalAlert(raiseAlerts(alerts, progress, sample.t, context));
+    alerts = raiseAlerts(alerts, progress, sample.t, context);
+    if (sample.source === 'strap' || sample.source === 'reset') {
+      alerts = closeSignalAlert(alerts);
+    }
     progress = applySample(progress, sample);
   }
   return { ...participant, progress, alerts: raiseAlerts(alerts, progress, elapsedMs, context) };
 }
 
-/** Adds the `candidates` that are not in `session` yet. */
+/** Appends the `candidates` that are not in `session` yet. */
 export function addParticipants(session: LiveSession, candidates: Participant[]): LiveSession {
   const added = candidates
     .filter(candidate => findParticipant(session, candidate.studentId) === undefined)
@@ -93,46 +96,22 @@ export function addParticipants(session: LiveSession, candidates: Participant[])
   return { ...session, participants: [...session.participants, ...added] };
 }
 
-/** Most urgent first. */
-export function listOpenAlerts(
-  session: LiveSession,
-  alertsEnabled: AlertOptions['alertsEnabled'],
-): StudentAlert[] {
-  return session.participants
-    .flatMap(({ studentId, alerts }) =>
-      getOpenAlertTypes(alerts, alertsEnabled).map(type => ({ studentId, type })),
-    )
-    .sort((left, right) => compareUrgency(left.type, right.type));
-}
-
-export function acknowledgeAlerts(session: LiveSession, targets: StudentAlert[]): LiveSession {
-  const participants = session.participants.map(participant => {
-    const types = targets
-      .filter(target => target.studentId === participant.studentId)
-      .map(target => target.type);
-    const alerts = participant.alerts.map(alert =>
-      types.includes(alert.type) ? { ...alert, acknowledged: true } : alert,
-    );
-    return { ...participant, alerts };
-  });
-  return { ...session, participants };
-}
-
-export function findParticipant(
+/** Applies from now. A student without a sample is excused from the start, as they never took part. */
+export function setLiveAttendance(
   session: LiveSession,
   studentId: string,
-): LiveParticipant | undefined {
-  return session.participants.find(participant => participant.studentId === studentId);
+  attendance: Attendance,
+): LiveSession {
+  return updateParticipant(session, studentId, participant => {
+    if (attendance === 'present') {
+      return changeAttendance(participant, attendance, session.elapsedMs);
+    }
+    const atMs = participant.progress.lastSample === null ? 0 : session.elapsedMs;
+    return { ...changeAttendance(participant, attendance, atMs), alerts: [] };
+  });
 }
 
+/** Those who are neither absent nor sitting out. */
 export function getPresentParticipants(session: LiveSession): LiveParticipant[] {
-  return session.participants.filter(participant => !participant.isAbsent);
-}
-
-/** Whole minutes, rounded down so that the goal is never shown as reached early. */
-export function getClassMvpaMinutes(session: LiveSession): number {
-  const mvpaTimesMs = getPresentParticipants(session).map(({ progress }) =>
-    getMvpaTime(getMsInZone(progress, session.elapsedMs), session.mvpaFromZone),
-  );
-  return Math.floor(getSum(mvpaTimesMs) / MINUTE_MS);
+  return session.participants.filter(isPresent);
 }

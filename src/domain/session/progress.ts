@@ -1,30 +1,33 @@
-import { getZoneValue, mapZones, type ZoneValues } from '../zones';
-import { getCreditedMs, getExpiryMs, type Sample } from './sample';
+import { addZoneValue, type ZoneValues } from '../zones';
+import { getCreditedMs, type Sample } from './sample';
+import { advanceStreak, type ZoneStreak } from './zoneStreak';
 
 /** Everything that the rules need from one student's samples, in constant space. */
 export interface StudentProgress {
   lastSample: Sample | null;
+  /** Null until the student's current strap has sent a reading. */
+  lastReading: Sample | null;
   /** Time credited before `lastSample`. */
   closedMsInZone: ZoneValues<number>;
-  /** Start of the continuous time in the current zone. A pulse check does not start it. */
-  zoneStartMs: number | null;
-  /** Null until the student's current strap has sent a reading. */
-  lastReadingMs: number | null;
+  zone1Streak: ZoneStreak | null;
+  zone5Streak: ZoneStreak | null;
 }
 
 export const INITIAL_PROGRESS: StudentProgress = {
   lastSample: null,
+  lastReading: null,
   closedMsInZone: [0, 0, 0, 0, 0],
-  zoneStartMs: null,
-  lastReadingMs: null,
+  zone1Streak: null,
+  zone5Streak: null,
 };
 
 export function applySample(progress: StudentProgress, sample: Sample): StudentProgress {
   return {
     lastSample: sample,
+    lastReading: getLastReading(progress, sample),
     closedMsInZone: getMsInZone(progress, sample.t),
-    zoneStartMs: getZoneStartMs(progress, sample),
-    lastReadingMs: getLastReadingMs(progress, sample),
+    zone1Streak: advanceStreak(progress.zone1Streak, 1, progress.lastSample, sample),
+    zone5Streak: advanceStreak(progress.zone5Streak, 5, progress.lastSample, sample),
   };
 }
 
@@ -34,34 +37,14 @@ export function computeProgress(samples: Sample[]): StudentProgress {
 
 export function getMsInZone(progress: StudentProgress, untilMs: number): ZoneValues<number> {
   const { lastSample, closedMsInZone } = progress;
-  if (lastSample === null) {
-    return closedMsInZone;
-  }
-  const openMs = getCreditedMs(lastSample, untilMs);
-  return mapZones(
-    zone => getZoneValue(closedMsInZone, zone) + (zone === lastSample.zone ? openMs : 0),
-  );
+  return lastSample === null
+    ? closedMsInZone
+    : addZoneValue(closedMsInZone, lastSample.zone, getCreditedMs(lastSample, untilMs));
 }
 
-function getZoneStartMs(
-  { lastSample, zoneStartMs }: StudentProgress,
-  sample: Sample,
-): number | null {
-  const isContinuous = lastSample?.zone === sample.zone && sample.t <= getExpiryMs(lastSample);
-  const continuedStartMs = isContinuous ? zoneStartMs : null;
-  switch (sample.source) {
-    case 'reset':
-      return null;
-    case 'pulseCheck':
-      return continuedStartMs;
-    default:
-      return continuedStartMs ?? sample.t;
-  }
-}
-
-function getLastReadingMs({ lastReadingMs }: StudentProgress, sample: Sample): number | null {
+function getLastReading({ lastReading }: StudentProgress, sample: Sample): Sample | null {
   if (sample.source === 'reset') {
     return null;
   }
-  return sample.source === 'strap' ? sample.t : lastReadingMs;
+  return sample.source === 'strap' ? sample : lastReading;
 }

@@ -1,17 +1,20 @@
-import { getZone, type Thresholds, type Zone } from '../zones';
-import type { SampleDraft } from './observation';
+import * as z from 'zod';
+import { getZone, zoneSchema, type Thresholds } from '../zones';
+import type { SampleDraft } from './sample';
 
 export const PULSE_CHECK_SECONDS = 15;
 export const MAX_BEAT_COUNT = 60;
 const BPM_PER_BEAT = 60 / PULSE_CHECK_SECONDS;
 const MIN_PLAUSIBLE_BPM = 50;
 
-export type PulseEntry =
-  | { kind: 'blank' }
-  /** The counted beats as typed: one or two decimal digits. */
-  | { kind: 'count'; digits: string }
+export const pulseEntrySchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('blank') }),
+  /** The counted beats, as typed. */
+  z.object({ kind: z.literal('count'), digits: z.string() }),
   /** The zone that the student signalled with their fingers. */
-  | { kind: 'signal'; zone: Zone };
+  z.object({ kind: z.literal('signal'), zone: zoneSchema }),
+]);
+export type PulseEntry = z.infer<typeof pulseEntrySchema>;
 
 export interface PulseRow {
   studentId: string;

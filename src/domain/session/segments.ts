@@ -1,74 +1,103 @@
-import { MINUTE_MS, SECOND_MS } from '../../utils/time';
-import { isRestSegment, type Segment } from '../roster/schoolClass';
-import type { Session } from './session';
+import { SECOND_MS } from '../../utils/time';
+import {
+  getRoundDurationMs,
+  getSegmentDurationMs,
+  isRestSegment,
+  type Segment,
+} from '../plans/plan';
+import type { TimeRange } from './sample';
+import type { SegmentRun, Session } from './session';
 
-type Timeline = Pick<Session, 'segments' | 'segmentStartsMs' | 'elapsedMs'>;
-
-export interface TimeRange {
-  startMs: number;
-  endMs: number;
-}
+export type Timeline = Pick<Session, 'segments' | 'segmentRuns' | 'elapsedMs'>;
 
 export interface SegmentRange extends TimeRange {
+  segmentIndex: number;
   /** Undefined in extra time, and in a session without a plan. */
   segment: Segment | undefined;
 }
 
-/** Equals `segments.length` in extra time, and in a session without a plan. */
-export function getSegmentIndex({ segmentStartsMs }: Timeline): number {
-  return segmentStartsMs.length - 1;
+export interface Countdown {
+  durationMs: number;
+  remainingMs: number;
 }
 
-/** The session time at which the current segment expires, or null without a current segment. */
-function getSegmentDeadlineMs(timeline: Timeline): number | null {
-  const segmentIndex = getSegmentIndex(timeline);
-  const segment = timeline.segments[segmentIndex];
-  const startMs = timeline.segmentStartsMs[segmentIndex];
-  return segment && startMs !== undefined ? startMs + segment.minutes * MINUTE_MS : null;
+export interface IntervalPhase extends Countdown {
+  kind: 'go' | 'recover';
+  /** Starts at 1. */
+  roundNumber: number;
+  roundCount: number;
+}
+
+export function getCurrentRun({ segmentRuns }: Timeline): SegmentRun {
+  return segmentRuns[segmentRuns.length - 1] ?? segmentRuns[0];
+}
+
+/** Equals `segments.length` in extra time, and in a session without a plan. */
+export function getSegmentIndex(timeline: Timeline): number {
+  return getCurrentRun(timeline).segmentIndex;
+}
+
+export function getCurrentSegment(timeline: Timeline): Segment | undefined {
+  return timeline.segments[getSegmentIndex(timeline)];
+}
+
+export function isTimerPaused(timeline: Timeline): boolean {
+  return getCurrentRun(timeline).pausedAtMs !== undefined;
+}
+
+/** Null without a current segment. */
+export function getSegmentCountdown(timeline: Timeline): Countdown | null {
+  const segment = getCurrentSegment(timeline);
+  if (segment === undefined) {
+    return null;
+  }
+  const { startMs, addedMs = 0, pausedMs = 0, pausedAtMs } = getCurrentRun(timeline);
+  const durationMs = getSegmentDurationMs(segment) + addedMs;
+  const timedMs = (pausedAtMs ?? timeline.elapsedMs) - startMs - pausedMs;
+  return { durationMs, remainingMs: durationMs - timedMs };
 }
 
 /** Rounded up. Null without a current segment. */
 export function getSegmentRemainingSeconds(timeline: Timeline): number | null {
-  const deadlineMs = getSegmentDeadlineMs(timeline);
-  return deadlineMs === null ? null : Math.ceil((deadlineMs - timeline.elapsedMs) / SECOND_MS);
+  const countdown = getSegmentCountdown(timeline);
+  return countdown && Math.ceil(countdown.remainingMs / SECOND_MS);
 }
 
-/** Returns `segmentStartsMs` at `elapsedMs`. Each segment starts at the previous deadline. */
-export function advanceSegments(timeline: Timeline): number[] {
-  const deadlineMs = getSegmentDeadlineMs(timeline);
-  if (deadlineMs === null || timeline.elapsedMs < deadlineMs) {
-    return timeline.segmentStartsMs;
+/** Null unless the current segment has intervals. Added time adds rounds. */
+export function getIntervalPhase(timeline: Timeline): IntervalPhase | null {
+  const segment = getCurrentSegment(timeline);
+  const countdown = getSegmentCountdown(timeline);
+  if (!segment || !countdown || !('intervals' in segment)) {
+    return null;
   }
-  return advanceSegments({
-    ...timeline,
-    segmentStartsMs: [...timeline.segmentStartsMs, deadlineMs],
-  });
+  const roundMs = getRoundDurationMs(segment.intervals);
+  const goMs = segment.intervals.goSeconds * SECOND_MS;
+  const timedMs = countdown.durationMs - countdown.remainingMs;
+  const roundIndex = Math.floor(timedMs / roundMs);
+  const isGo = timedMs % roundMs < goMs;
+  const startMs = roundIndex * roundMs + (isGo ? 0 : goMs);
+  const endMs = Math.min(roundIndex * roundMs + (isGo ? goMs : roundMs), countdown.durationMs);
+  return {
+    kind: isGo ? 'go' : 'recover',
+    roundNumber: roundIndex + 1,
+    roundCount: Math.ceil(countdown.durationMs / roundMs),
+    durationMs: endMs - startMs,
+    remainingMs: endMs - timedMs,
+  };
 }
 
-/** Has no effect unless `segmentIndex` is the current segment, so a repeated call skips once. */
-export function skipSegment<S extends Timeline>(session: S, segmentIndex: number): S {
-  if (segmentIndex !== getSegmentIndex(session) || segmentIndex >= session.segments.length) {
-    return session;
-  }
-  return { ...session, segmentStartsMs: [...session.segmentStartsMs, session.elapsedMs] };
-}
-
-/** Returns to the skipped segment at `segmentIndex`, with its original deadline. */
-export function undoSkip<S extends Timeline>(session: S, segmentIndex: number): S {
-  const segmentStartsMs = session.segmentStartsMs.slice(0, segmentIndex + 1);
-  return { ...session, segmentStartsMs: advanceSegments({ ...session, segmentStartsMs }) };
-}
-
-/** The started segments in order. Together they cover 0 to `elapsedMs`. */
-export function getSegmentRanges(timeline: Timeline): SegmentRange[] {
-  return timeline.segmentStartsMs.map((startMs, index) => ({
-    segment: timeline.segments[index],
+/** One range per run that started before `elapsedMs`. Together they cover 0 to `elapsedMs`. */
+export function getSegmentRanges({ segments, segmentRuns, elapsedMs }: Timeline): SegmentRange[] {
+  const startedRuns = segmentRuns.filter(({ startMs }) => startMs === 0 || startMs < elapsedMs);
+  return startedRuns.map(({ segmentIndex, startMs }, index) => ({
+    segmentIndex,
+    segment: segments[segmentIndex],
     startMs,
-    endMs: timeline.segmentStartsMs[index + 1] ?? timeline.elapsedMs,
+    endMs: startedRuns[index + 1]?.startMs ?? elapsedMs,
   }));
 }
 
-/** The time between segments named "Rest", with adjacent segments merged. */
+/** The time between rest segments, with adjacent segments merged. */
 export function getActivityRanges(timeline: Timeline): TimeRange[] {
   const restRanges = getSegmentRanges(timeline).filter(
     ({ segment }) => segment !== undefined && isRestSegment(segment),

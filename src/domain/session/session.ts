@@ -1,20 +1,31 @@
 import * as z from 'zod';
 import { getMaxHr } from '../heartRate';
-import { segmentSchema, type SchoolClass } from '../roster/schoolClass';
+import { planSchema, segmentSchema, type Plan, type Segment } from '../plans/plan';
+import type { SchoolClass } from '../roster/schoolClass';
 import type { Student } from '../roster/student';
-import { thresholdsSchema, type Settings } from '../settings';
+import { getClassTargetMinutes } from '../roster/target';
+import { settingsSchema, type Settings } from '../settings';
+import { strapAssignmentSchema } from '../straps/strap';
 import { mapZones, zoneSchema } from '../zones';
 import { alertSchema } from './alert';
-import { measurementSourceSchema } from './sample';
+import { pulseEntrySchema } from './pulseCheck';
+import { measurementSourceSchema, type SamplesByStudent } from './sample';
 
 export const secondsInZoneSchema = z.tuple(mapZones(() => z.number()));
 
 const participantSchema = z.object({
   studentId: z.string(),
   maxHr: z.number(),
+  targetMinutes: z.number(),
+  /** True if the student had a strap at the last update, whether or not it sent a reading. */
+  hasStrap: z.boolean().optional(),
   isAbsent: z.boolean(),
   /** Session time. Only a student who was added during the session has it. */
   joinedAtMs: z.number().optional(),
+  /** The time that the student sat out or had not arrived. The last range can be open. */
+  excusedRanges: z
+    .array(z.object({ startMs: z.number(), endMs: z.number().optional() }))
+    .optional(),
   /** The latest alert of each type. */
   alerts: z.array(alertSchema),
 });
@@ -24,8 +35,37 @@ const studentSessionResultSchema = z.object({
   studentId: z.string(),
   secondsInZone: secondsInZoneSchema,
   sources: z.array(measurementSourceSchema),
+  /** The time from strap readings. Only a result with a strap and another source has it. */
+  strapSeconds: z.number().optional(),
 });
 export type StudentSessionResult = z.infer<typeof studentSessionResultSchema>;
+
+/** One continuous stay in a segment. Going back to a segment starts another run of it. */
+const segmentRunSchema = z.object({
+  /** Equals `segments.length` in extra time, and in a session without a plan. */
+  segmentIndex: z.int().nonnegative(),
+  startMs: z.number(),
+  /** What the teacher added to the segment's length. */
+  addedMs: z.number().optional(),
+  /** The total of the timer's finished pauses. */
+  pausedMs: z.number().optional(),
+  /** The start of the current pause. */
+  pausedAtMs: z.number().optional(),
+  followsSkip: z.boolean().optional(),
+});
+export type SegmentRun = z.infer<typeof segmentRunSchema>;
+
+/** Changes whose strap readings count. The stored samples stay, so removing it reverses it. */
+const correctionSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('swap'),
+    studentIds: z.tuple([z.string(), z.string()]),
+    /** Later readings are not swapped. Without it, all are. */
+    untilMs: z.number().optional(),
+  }),
+  z.object({ type: z.literal('exclusion'), studentIds: z.tuple([z.string()]) }),
+]);
+export type Correction = z.infer<typeof correctionSchema>;
 
 /** The fields that locate a session in storage. */
 export const sessionRefSchema = z.object({
@@ -35,67 +75,127 @@ export const sessionRefSchema = z.object({
 });
 export type SessionRef = z.infer<typeof sessionRefSchema>;
 
+export const planRefSchema = planSchema.pick({ id: true, name: true });
+
 export const sessionSchema = sessionRefSchema.extend({
   state: z.enum(['running', 'ended']),
   endedAt: z.iso.datetime().optional(),
   /** Session time: the last update of a running session, or the length of an ended one. */
   elapsedMs: z.number(),
-  /** The total by which the wall clock was moved back during the session. */
+  /** When the recording of an ended session stopped. Its samples reach up to this time. */
+  recordedMs: z.number().optional(),
+  /** The length with which the session was first ended. */
+  originalEndMs: z.number().optional(),
+  /** Session time minus the wall clock's time since `startedAt`. */
   clockCorrectionMs: z.number(),
+  plan: planRefSchema.optional(),
   segments: z.array(segmentSchema),
-  /** One entry per started segment, then one for the start of extra time. */
-  segmentStartsMs: z.array(z.number()).min(1),
-  mvpaGoalMinutes: z.number(),
-  thresholds: thresholdsSchema,
+  segmentRuns: z.tuple([segmentRunSchema], segmentRunSchema),
+  /** The fixed class goal. Without it, the goal is the sum of the students' targets. */
+  mvpaGoalMinutes: z.number().optional(),
+  thresholds: settingsSchema.shape.thresholds,
   mvpaFromZone: zoneSchema,
+  /** Format 1 did not record these two. */
+  hrFormula: settingsSchema.shape.hrFormula.optional(),
+  defaultMaxHr: z.number().optional(),
   /** The board that Resume reopens. */
   board: z.enum(['teacher', 'wall']),
+  /** Assignments for this session only. They override the class's, in order. */
+  strapLoans: z.array(strapAssignmentSchema).optional(),
+  /** The entries of an unsaved Pulse Check, by student id. */
+  pulseEntries: z.record(z.string(), pulseEntrySchema).optional(),
+  /** In the order of the tiles. */
   participants: z.array(participantSchema),
+  /** In the order in which they apply. */
+  corrections: z.array(correctionSchema),
   /** Empty until the session ends. Includes absent students, since attendance can be corrected. */
   results: z.array(studentSessionResultSchema),
 });
 export type Session = z.infer<typeof sessionSchema>;
 export type Board = Session['board'];
 
+export interface SessionRecording {
+  session: Session;
+  samples: SamplesByStudent;
+}
+
+interface ParticipantContext {
+  schoolClass: Pick<SchoolClass, 'targetMinutes'>;
+  segments: Segment[];
+  settings: Pick<Settings, 'hrFormula' | 'defaultMaxHr'>;
+}
+
 interface NewSession extends Pick<Session, 'id' | 'startedAt' | 'board'> {
   schoolClass: SchoolClass;
+  plan?: Plan;
   students: Student[];
   settings: Settings;
 }
 
 /** Copies the plan and the settings, so that later edits never change the session's figures. */
-export function createSession({ schoolClass, students, settings, ...fields }: NewSession): Session {
+export function createSession({
+  schoolClass,
+  plan,
+  students,
+  settings,
+  ...fields
+}: NewSession): Session {
+  const segments = plan?.segments ?? [];
   return {
     ...fields,
     classId: schoolClass.id,
     state: 'running',
     elapsedMs: 0,
     clockCorrectionMs: 0,
-    segments: schoolClass.segments,
-    segmentStartsMs: [0],
+    plan: plan && { id: plan.id, name: plan.name },
+    segments,
+    segmentRuns: [{ segmentIndex: 0, startMs: 0 }],
     mvpaGoalMinutes: schoolClass.mvpaGoalMinutes,
     thresholds: settings.thresholds,
     mvpaFromZone: settings.mvpaFromZone,
-    participants: students.map(student => createParticipant(student, settings)),
+    hrFormula: settings.hrFormula,
+    defaultMaxHr: settings.defaultMaxHr,
+    participants: students.map(student =>
+      createParticipant(student, { schoolClass, segments, settings }),
+    ),
+    corrections: [],
     results: [],
   };
 }
 
-export function createParticipant(student: Student, settings: Settings): Participant {
-  return { studentId: student.id, maxHr: getMaxHr(student, settings), isAbsent: false, alerts: [] };
+export function createParticipant(
+  student: Student,
+  { schoolClass, segments, settings }: ParticipantContext,
+): Participant {
+  return {
+    studentId: student.id,
+    maxHr: getMaxHr(student, settings),
+    targetMinutes: student.targetMinutes ?? getClassTargetMinutes(schoolClass, segments),
+    isAbsent: false,
+    alerts: [],
+  };
 }
 
 export function getSessionRef({ id, classId, startedAt }: SessionRef): SessionRef {
   return { id, classId, startedAt };
 }
 
-export function setAttendance<S extends Session>(
+export function findParticipant<Item extends Participant>(
+  { participants }: { participants: Item[] },
+  studentId: string,
+): Item | undefined {
+  return participants.find(participant => participant.studentId === studentId);
+}
+
+export function updateParticipant<S extends Session>(
   session: S,
   studentId: string,
-  isAbsent: boolean,
+  getChanges: (participant: S['participants'][number]) => Partial<Participant>,
 ): S {
   const participants = session.participants.map(participant =>
-    participant.studentId === studentId ? { ...participant, isAbsent, alerts: [] } : participant,
+    participant.studentId === studentId
+      ? { ...participant, ...getChanges(participant) }
+      : participant,
   );
   return { ...session, participants };
 }

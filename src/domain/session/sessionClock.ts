@@ -3,15 +3,30 @@ import type { Session } from './session';
 
 const RESUME_TIMEOUT_MS = 2 * HOUR_MS;
 
+/** A session stops recording at this length. */
+export const MAX_SESSION_MS = 8 * HOUR_MS;
+
 export type SessionClock = Pick<Session, 'startedAt' | 'elapsedMs' | 'clockCorrectionMs'>;
 
-/** Follows the wall clock. When that moves back, session time continues from its last value. */
-export function advanceClock(clock: SessionClock, epochMs: number): SessionClock {
-  const wallElapsedMs = epochMs - Date.parse(clock.startedAt);
-  const elapsedMs = Math.max(clock.elapsedMs, wallElapsedMs + clock.clockCorrectionMs);
+export interface ClockReading {
+  epochMs: number;
+  /** The monotonic time since the previous reading. It omits the time that the device slept. */
+  monotonicDeltaMs: number;
+  /** True if the app was active since the previous reading, so the device has not slept. */
+  wasActive: boolean;
+}
+
+/** Follows monotonic time while the app is active, and otherwise the wall clock, but only forward. */
+export function advanceClock(clock: SessionClock, reading: ClockReading): SessionClock {
+  const wallElapsedMs = reading.epochMs - Date.parse(clock.startedAt);
+  const monotonicMs = clock.elapsedMs + reading.monotonicDeltaMs;
+  const wallMs = reading.wasActive ? monotonicMs : wallElapsedMs + clock.clockCorrectionMs;
+  const limitMs = Math.max(MAX_SESSION_MS, clock.elapsedMs);
+  const elapsedMs = Math.min(Math.max(monotonicMs, wallMs), limitMs);
   return { startedAt: clock.startedAt, elapsedMs, clockCorrectionMs: elapsedMs - wallElapsedMs };
 }
 
 export function canResume(session: SessionClock, epochMs: number): boolean {
-  return advanceClock(session, epochMs).elapsedMs - session.elapsedMs <= RESUME_TIMEOUT_MS;
+  const { elapsedMs } = advanceClock(session, { epochMs, monotonicDeltaMs: 0, wasActive: false });
+  return elapsedMs < MAX_SESSION_MS && elapsedMs - session.elapsedMs <= RESUME_TIMEOUT_MS;
 }

@@ -2,7 +2,10 @@ import { compareText } from '../../utils/text';
 import type { SchoolClass } from '../roster/schoolClass';
 import type { Student } from '../roster/student';
 import { ZONES, type Zone, type ZoneValues } from '../zones';
-import { findParticipant, getClassMvpaMinutes, type LiveSession } from './liveSession';
+import { isPresent } from './attendance';
+import { getClassMvpaMinutes, getLiveGoalMinutes } from './goal';
+import type { LiveSession } from './liveSession';
+import { findParticipant } from './session';
 import { getStudentStatus } from './studentStatus';
 
 /** Null stands for both unknown and lost, so that the class cannot tell them apart. */
@@ -50,7 +53,7 @@ export function createWallBoardModel(
   const tiles = createTiles(session, students);
   return {
     mvpaMinutes: getClassMvpaMinutes(session),
-    goalMinutes: session.mvpaGoalMinutes,
+    goalMinutes: getLiveGoalMinutes(session),
     zoneNames,
     slices: createSlices(tiles),
     tiles: hidesInitials ? [] : tiles,
@@ -60,7 +63,7 @@ export function createWallBoardModel(
 function createTiles(session: LiveSession, students: WallStudent[]): WallTile[] {
   return students.flatMap(({ id, initials }) => {
     const participant = findParticipant(session, id);
-    if (participant === undefined || participant.isAbsent) {
+    if (participant === undefined || !isPresent(participant)) {
       return [];
     }
     return { id, initials, zone: getStudentStatus(participant, session.elapsedMs).zone ?? null };

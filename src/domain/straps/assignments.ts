@@ -18,6 +18,19 @@ export function addAssignment(
   return [...assignments.filter(assignment => !isReplaced(assignment)), added];
 }
 
+/** The strap of each of `studentIds`, who are classmates, once `loans` override `assignments`. */
+export function getStrapIdByStudent(
+  studentIds: string[],
+  assignments: StrapAssignment[],
+  loans: StrapAssignment[] = [],
+): Map<string, string> {
+  const effectiveAssignments = loans.reduce(
+    (result, loan) => addAssignment(result, loan, studentIds),
+    assignments.filter(({ studentId }) => studentIds.includes(studentId)),
+  );
+  return new Map(effectiveAssignments.map(({ studentId, strapId }) => [studentId, strapId]));
+}
+
 /** Maps a strap's identifier to the student of `roster` who wears it. */
 export function getWearersByStrapId(
   assignments: StrapAssignment[],

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { getComparisonKey } from '../../utils/text';
 import { createTextInputSchema } from '../fieldSchemas';
-import { strapLabelSchema, type Strap } from './strap';
+import { labelFieldSchema, type Strap } from './strap';
 
 const FINAL_NUMBER_PATTERN = /\d{1,6}$/;
 
@@ -24,7 +24,7 @@ export function createLabelSeriesSchema(
   return createTextInputSchema(createUniqueLabelSchema(straps))
     .transform(firstLabel => createLabelSeries(firstLabel, count, straps))
     .refine(
-      labels => labels.every(label => strapLabelSchema.safeParse(label).success),
+      labels => labels.every(label => labelFieldSchema.safeParse(label).success),
       'Shorten the label to leave room for its number',
     );
 }
@@ -56,7 +56,7 @@ export function suggestLabel(straps: Strap[]): string | undefined {
 
 function createUniqueLabelSchema(straps: Strap[]): z.ZodString {
   const usedKeys = getLabelKeys(straps);
-  return strapLabelSchema.refine(
+  return labelFieldSchema.refine(
     label => !usedKeys.has(getComparisonKey(label)),
     'Another strap has this label',
   );

@@ -2,19 +2,24 @@ import * as z from 'zod';
 import { compareText } from '../../utils/text';
 import { createTextSchema } from '../fieldSchemas';
 
-export const strapLabelSchema = createTextSchema('Label', 20);
+export const labelFieldSchema = createTextSchema('Label', 20);
 
 export const strapSchema = z.object({
   /** The platform's device identifier. */
   id: z.string(),
   /** The advertised name. */
   name: z.string().optional(),
-  label: strapLabelSchema.optional(),
+  label: z.string().optional(),
   lastSeenAt: z.iso.datetime().optional(),
 });
 export type Strap = z.infer<typeof strapSchema>;
 
-export const strapAssignmentSchema = z.object({ strapId: z.string(), studentId: z.string() });
+export const strapAssignmentSchema = z.object({
+  strapId: z.string(),
+  studentId: z.string(),
+  /** The student's own strap is never passed to another group. */
+  isOwn: z.boolean().optional(),
+});
 export type StrapAssignment = z.infer<typeof strapAssignmentSchema>;
 
 /** The straps that the teacher has labelled or assigned, and who wears them. */

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { BillingError, type Billing, type ProProduct } from '../../services/billing/Billing';
-import { useServices } from '../useStores';
+import { useServices } from '../useAppStore';
 
 const PRODUCT_TIMEOUT_MS = 10_000;
 

@@ -1,4 +1,4 @@
-import type { AppStateStatus } from 'react-native';
+import type { AppStateSource } from '../appState/AppStateSource';
 import { isHeartRateDevice } from './advertisement';
 import type { AdapterState, Advertisement, BleClient } from './BleClient';
 import { ConnectionPool } from './ConnectionPool';
@@ -20,12 +20,6 @@ const UNAVAILABLE_STATES: Partial<Record<AdapterState, BluetoothState>> = {
   Unauthorized: 'unauthorized',
   Unsupported: 'unsupported',
 };
-
-/** The subset of React Native's `AppState` that the source uses. */
-export interface AppStateSource {
-  readonly currentState: AppStateStatus;
-  addEventListener(type: 'change', listener: () => void): unknown;
-}
 
 export interface BleHeartRateSourceOptions {
   /** Called once, for the first target that is not idle: a new `BleManager` prompts on iOS. */

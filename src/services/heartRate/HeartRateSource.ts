@@ -14,8 +14,11 @@ export type HeartRateEvent =
   | { type: 'reading'; strapId: string; bpm: number }
   | { type: 'battery'; strapId: string; isLow: boolean }
   | { type: 'bluetoothState'; state: BluetoothState }
-  /** `intervalSeconds` is the typical time between a strap's readings, or null without rotation. */
-  | { type: 'rotation'; intervalSeconds: number | null };
+  /**
+   * `intervalSeconds` is the typical time between a strap's readings, or null without rotation.
+   * `exemptStrapIds` take no turns, because they broadcast.
+   */
+  | { type: 'rotation'; intervalSeconds: number | null; exemptStrapIds?: string[] };
 
 export type HeartRateListener = (event: HeartRateEvent) => void;
 

@@ -1,128 +1,166 @@
-import * as z from 'zod';
-import { splitIntoChunks } from '../../utils/collections';
-import { getChunkKey } from './collectionKeys';
-import { NewerSchemaError, UnreadableValueError } from './storageErrors';
-import { PENDING_REMOVALS_KEY, type WriteBuffer } from './WriteBuffer';
+import type { ErrorLog } from './ErrorLog';
+import type { KeyValueStorage } from './KeyValueStorage';
+import { migrateStorage, SCHEMA_VERSION } from './migrations/migrateStorage';
+import type { ProgressListener } from './migrations/Migration';
+import { createStorageAccess } from './storageAccess';
+import {
+  getChunkKey,
+  parseValue,
+  serializeValue,
+  tryParseValue,
+  type ListKey,
+  type StorageKey,
+} from './StorageKey';
+import { KEYS } from './storageKeys';
+import { Transaction } from './Transaction';
+import { WriteBuffer } from './WriteBuffer';
 
-/** Raise it together with a migration and a new fixture. See docs/storage.md. */
-const SCHEMA_VERSION = 1;
+interface DatabaseOptions {
+  errorLog: ErrorLog;
+  onFlush(isSaved: boolean): void;
+  onMigrationProgress?: ProgressListener;
+}
 
-const SCHEMA_VERSION_KEY = 'schemaVersion';
-
-/** At up to 270 bytes per student, this keeps a value below 512 KB. */
-const MAX_ITEMS_PER_CHUNK = 1_500;
-
-/** Versioned, validated JSON values. */
+/** Versioned, validated JSON values with atomic changes. */
 export class Database {
-  private readonly chunkCountByCollection = new Map<string, number>();
-  private isVersionStored = false;
-  private isRebuildReported = false;
+  private readonly chunkCountByList = new Map<string, number>();
+  private openTransaction: Transaction | null = null;
 
   private constructor(
-    readonly buffer: WriteBuffer,
-    private readonly onFirstRebuild: () => void,
+    private readonly buffer: WriteBuffer,
+    private readonly errorLog: ErrorLog,
+    private isVersionStored: boolean,
   ) {}
 
-  /** Checks the format version, and restores a removal that a kill interrupted. Writes nothing. */
-  static async open(buffer: WriteBuffer, onFirstRebuild: () => void): Promise<Database> {
-    const database = new Database(buffer, onFirstRebuild);
-    const storedVersion = await database.readValue(SCHEMA_VERSION_KEY, z.int().positive());
-    if (storedVersion !== undefined && storedVersion > SCHEMA_VERSION) {
-      throw new NewerSchemaError(storedVersion, SCHEMA_VERSION);
-    }
-    database.isVersionStored = storedVersion !== undefined;
-    const prefixesSchema = z.array(z.string().regex(/^sessions\/[^/]+\//));
-    const prefixes = await database.readOrRebuild(PENDING_REMOVALS_KEY, prefixesSchema, () => []);
-    prefixes?.forEach(prefix => buffer.markRemoved(prefix));
+  /** Migrates the stored data, and restores a removal that a kill interrupted. */
+  static async open(
+    rawStorage: KeyValueStorage,
+    { errorLog, onFlush, onMigrationProgress }: DatabaseOptions,
+  ): Promise<Database> {
+    const storage = createStorageAccess(rawStorage);
+    const storedVersion = await migrateStorage(storage, onMigrationProgress);
+    const buffer = new WriteBuffer(storage, result => {
+      if (result.isSaved) {
+        errorLog.saveEntries();
+      } else {
+        errorLog.recordError('save', result.error);
+      }
+      onFlush(result.isSaved);
+    });
+    const database = new Database(buffer, errorLog, storedVersion !== undefined);
+    buffer.addChanges({
+      deletedPrefixes: await database.readOrRebuild(KEYS.pendingRemovals, () => []),
+    });
     return database;
   }
 
   /** Resolves to undefined for a missing key, and rejects for an unreadable value. */
-  async readValue<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | undefined> {
-    const [json = null] = await this.buffer.getValues([key]);
-    if (json === null) {
-      return undefined;
-    }
-    const value = parseJson(json, schema);
-    if (value === undefined) {
-      throw new UnreadableValueError(key);
-    }
-    return value;
+  async readValue<Value>(key: StorageKey<Value>): Promise<Value | undefined> {
+    const [json = null] = await this.buffer.getValues([key.name]);
+    return json === null ? undefined : parseValue(key, json);
   }
 
-  /**
-   * Reads a value that the app can derive or do without. If it is unreadable, `rebuildValue`
-   * supplies the result, and `key` becomes read-only so that the value is never overwritten.
-   */
+  /** For a value that the app can derive or do without. The next flush replaces an unreadable one. */
   async readOrRebuild<Value>(
-    key: string,
-    schema: z.ZodType<Value>,
-    rebuildValue: () => Promise<Value> | Value | undefined,
+    key: StorageKey<Value>,
+    rebuildValue: () => Promise<NoInfer<Value>> | NoInfer<Value>,
   ): Promise<Value | undefined> {
-    try {
-      return await this.readValue(key, schema);
-    } catch (error) {
-      if (!(error instanceof UnreadableValueError)) {
-        throw error;
-      }
-      this.buffer.markReadOnly(key);
-      if (!this.isRebuildReported) {
-        this.isRebuildReported = true;
-        this.onFirstRebuild();
-      }
-      return rebuildValue();
+    const [json = null] = await this.buffer.getValues([key.name]);
+    const value = this.parseOrLog(key, json);
+    if (json === null || value !== undefined) {
+      return value;
     }
+    const rebuiltValue = await rebuildValue();
+    // A transaction can have written the key during the rebuild.
+    const [latestJson] = await this.buffer.getValues([key.name]);
+    if (latestJson === json) {
+      this.buffer.addChanges({ values: new Map([[key.name, serializeValue(key, rebuiltValue)]]) });
+    }
+    return rebuiltValue;
   }
 
   /** Omits missing and unreadable values, so that one of them does not hide the others. */
-  async readValidValues<Value>(keys: string[], schema: z.ZodType<Value>): Promise<Value[]> {
-    const jsonValues = await this.buffer.getValues(keys);
-    return jsonValues
-      .map(json => (json === null ? undefined : parseJson(json, schema)))
+  async readValidValues<Value>(keys: StorageKey<Value>[]): Promise<Value[]> {
+    const jsonValues = await this.buffer.getValues(keys.map(key => key.name));
+    return keys
+      .map((key, index) => this.parseOrLog(key, jsonValues[index]))
       .filter(value => value !== undefined);
   }
 
-  /** Concatenates the chunks of `collection`, up to the first missing one. */
-  async readChunkedList<Item>(collection: string, itemSchema: z.ZodType<Item>): Promise<Item[]> {
-    const chunkSchema = z.array(itemSchema);
+  /** Concatenates the chunks of `key`, up to the first missing one. */
+  async readList<Item>(key: ListKey<Item>): Promise<Item[]> {
     const chunks: Item[][] = [];
-    let chunk = await this.readValue(getChunkKey(collection, 0), chunkSchema);
+    let chunk = await this.readValue(getChunkKey(key, 0));
     while (chunk !== undefined) {
       chunks.push(chunk);
-      chunk = await this.readValue(getChunkKey(collection, chunks.length), chunkSchema);
+      chunk = await this.readValue(getChunkKey(key, chunks.length));
     }
-    this.chunkCountByCollection.set(collection, chunks.length);
+    this.chunkCountByList.set(key.name, chunks.length);
     return chunks.flat();
   }
 
-  async hasValue(key: string): Promise<boolean> {
-    const [json] = await this.buffer.getValues([key]);
+  async hasValue(key: StorageKey<unknown>): Promise<boolean> {
+    const [json] = await this.buffer.getValues([key.name]);
     return json !== null;
   }
 
-  writeValue(key: string, value: unknown): void {
+  listKeyNames(): Promise<string[]> {
+    return this.buffer.getAllKeys();
+  }
+
+  /**
+   * Stores all changes of the synchronous `callback`, or none if it throws. A call inside another
+   * one joins that transaction.
+   */
+  runTransaction<Result>(callback: (transaction: Transaction) => Result): Result {
+    if (this.openTransaction) {
+      return callback(this.openTransaction);
+    }
+    const transaction = new Transaction(this.chunkCountByList);
+    this.openTransaction = transaction;
+    try {
+      const result = callback(transaction);
+      this.commitTransaction(transaction);
+      return result;
+    } catch (error) {
+      transaction.rollBack();
+      this.errorLog.recordError('transaction', error);
+      throw error;
+    } finally {
+      this.openTransaction = null;
+    }
+  }
+
+  /** Tries to store the pending changes now. Never rejects. */
+  flush(): Promise<void> {
+    return this.buffer.flush();
+  }
+
+  /** Resolves once no change is pending, however many retries that takes. */
+  waitUntilStored(): Promise<void> {
+    return this.buffer.waitUntilStored();
+  }
+
+  /** Removes every key, then closes the database. If it rejects, nothing has changed. */
+  clearAndClose(): Promise<void> {
+    return this.buffer.clearAndClose();
+  }
+
+  /** Discards the pending changes, and stores no later one. */
+  close(): void {
+    this.buffer.close();
+  }
+
+  private commitTransaction(transaction: Transaction): void {
     if (!this.isVersionStored) {
-      this.buffer.setValue(SCHEMA_VERSION_KEY, JSON.stringify(SCHEMA_VERSION));
+      transaction.writeValue(KEYS.schemaVersion, SCHEMA_VERSION);
       this.isVersionStored = true;
     }
-    this.buffer.setValue(key, JSON.stringify(value));
+    this.buffer.addChanges(transaction.changes);
+    this.buffer.flush();
   }
 
-  /** Empties the chunks that `items` no longer fills, in the same transaction. */
-  writeChunkedList(collection: string, items: unknown[]): void {
-    const chunks = splitIntoChunks(items, MAX_ITEMS_PER_CHUNK);
-    const chunkCount = Math.max(chunks.length, this.chunkCountByCollection.get(collection) ?? 0);
-    for (let index = 0; index < chunkCount; index += 1) {
-      this.writeValue(getChunkKey(collection, index), chunks[index] ?? []);
-    }
-    this.chunkCountByCollection.set(collection, chunkCount);
-  }
-}
-
-function parseJson<Value>(json: string, schema: z.ZodType<Value>): Value | undefined {
-  try {
-    return schema.parse(JSON.parse(json));
-  } catch {
-    return undefined;
+  private parseOrLog<Value>(key: StorageKey<Value>, json?: string | null): Value | undefined {
+    return tryParseValue(key, json, error => this.errorLog.recordError('read', error));
   }
 }

@@ -1,21 +1,9 @@
-import * as z from 'zod';
-import {
-  getSessionTotals,
-  sessionTotalsSchema,
-  type SessionTotals,
-} from '../../domain/results/sessionTotals';
+import { getSessionTotals, type SessionTotals } from '../../domain/results/sessionTotals';
 import type { Database } from './Database';
-import { isRecordKeyInMonth } from './sessionKeys';
-import { readValidSessions } from './sessionRecord';
+import { getIndexPageKey, INDEX_PAGE_PREFIX, KEYS, selectRecordKeys } from './storageKeys';
+import type { Transaction } from './Transaction';
 
-const MONTHS_KEY = 'sessionMonths';
-const PAGE_PREFIX = 'sessionIndex/';
-
-/** Maps the month of each page to the ids of the classes on that page. */
-const classIdsByMonthSchema = z.record(z.string(), z.array(z.string()));
-type ClassIdsByMonth = z.infer<typeof classIdsByMonthSchema>;
-
-const entriesSchema = z.array(sessionTotalsSchema);
+type ClassIdsByMonth = Record<string, string[]>;
 
 export interface IndexPage {
   month: string;
@@ -31,10 +19,8 @@ export class SessionIndex {
 
   static async open(database: Database): Promise<SessionIndex> {
     const index = new SessionIndex(database);
-    const classIdsByMonth = await database.readOrRebuild(MONTHS_KEY, classIdsByMonthSchema, () =>
-      index.rebuildMonths(),
-    );
-    index.classIdsByMonth = classIdsByMonth ?? {};
+    index.classIdsByMonth =
+      (await database.readOrRebuild(KEYS.sessionMonths, () => index.rebuildMonths())) ?? {};
     return index;
   }
 
@@ -48,7 +34,7 @@ export class SessionIndex {
   }
 
   async readPage(month: string): Promise<IndexPage> {
-    const entries = await this.database.readOrRebuild(PAGE_PREFIX + month, entriesSchema, () =>
+    const entries = await this.database.readOrRebuild(getIndexPageKey(month), () =>
       this.rebuildEntries(month),
     );
     return { month, entries: entries ?? [] };
@@ -58,25 +44,28 @@ export class SessionIndex {
     return Promise.all(months.map(month => this.readPage(month)));
   }
 
-  writePage({ month, entries }: IndexPage): void {
-    this.classIdsByMonth[month] = getClassIds(entries);
-    this.database.writeValue(PAGE_PREFIX + month, sortNewestFirst(entries));
-    this.database.writeValue(MONTHS_KEY, this.classIdsByMonth);
+  writePage(transaction: Transaction, { month, entries }: IndexPage): void {
+    const previous = this.classIdsByMonth;
+    this.classIdsByMonth = { ...previous, [month]: getClassIds(entries) };
+    transaction.addRollback(() => {
+      this.classIdsByMonth = previous;
+    });
+    transaction.writeValue(getIndexPageKey(month), sortNewestFirst(entries));
+    transaction.writeValue(KEYS.sessionMonths, this.classIdsByMonth);
   }
 
   private async rebuildMonths(): Promise<ClassIdsByMonth> {
-    const keys = await this.database.buffer.getAllKeys();
-    const pageKeys = keys.filter(key => key.startsWith(PAGE_PREFIX));
-    const pages = await this.readPages(pageKeys.map(key => key.slice(PAGE_PREFIX.length)));
+    const keyNames = await this.database.listKeyNames();
+    const pageNames = keyNames.filter(name => name.startsWith(INDEX_PAGE_PREFIX));
+    const pages = await this.readPages(pageNames.map(name => name.slice(INDEX_PAGE_PREFIX.length)));
     return Object.fromEntries(pages.map(({ month, entries }) => [month, getClassIds(entries)]));
   }
 
   private async rebuildEntries(month: string): Promise<SessionTotals[]> {
-    const keys = await this.database.buffer.getAllKeys();
-    const recordKeys = keys.filter(key => isRecordKeyInMonth(key, month));
-    const sessions = await readValidSessions(this.database, recordKeys);
-    const endedSessions = sessions.filter(session => session.state === 'ended');
-    return sortNewestFirst(endedSessions.map(getSessionTotals));
+    const keys = selectRecordKeys(await this.database.listKeyNames(), month);
+    const records = await this.database.readValidValues(keys);
+    const endedRecords = records.filter(({ session }) => session.state === 'ended');
+    return sortNewestFirst(endedRecords.map(({ session }) => getSessionTotals(session)));
   }
 }
 

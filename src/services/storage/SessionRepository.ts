@@ -1,16 +1,16 @@
 import { getSessionTotals, type SessionTotals } from '../../domain/results/sessionTotals';
-import type { SessionRecording } from '../../domain/session/endSession';
 import { appendSamples, type SamplesByStudent } from '../../domain/session/sample';
 import {
   getSessionRef,
-  sessionRefSchema,
   type Session,
+  type SessionRecording,
   type SessionRef,
 } from '../../domain/session/session';
 import { TaskQueue } from '../../utils/TaskQueue';
 import type { Database } from './Database';
-import { decodeSamples, encodedSamplesSchema, encodeSamples, splitSamples } from './sampleCodec';
+import { decodeSamples, encodeSamples, splitSamples } from './sampleCodec';
 import type { IndexPage, SessionIndex } from './SessionIndex';
+import { UnreadableValueError } from './storageErrors';
 import {
   getClassPrefix,
   getMonth,
@@ -18,11 +18,11 @@ import {
   getSampleKey,
   getSamplePrefix,
   getSessionPrefix,
-  isRecordKey,
-  RUNNING_SESSION_KEY,
-} from './sessionKeys';
-import { readValidSessions, recordSchema, type SessionRecord } from './sessionRecord';
-import { UnreadableValueError } from './storageErrors';
+  KEYS,
+  selectRecordKeys,
+  type SessionRecord,
+} from './storageKeys';
+import type { Transaction } from './Transaction';
 
 export interface StoredRecording extends SessionRecording {
   sampleKeyCount: number;
@@ -53,23 +53,21 @@ export class SessionRepository {
   }
 
   async readRunningRef(): Promise<SessionRef | null> {
-    const ref = await this.database.readOrRebuild(
-      RUNNING_SESSION_KEY,
-      sessionRefSchema.nullable(),
-      () => this.findRunningRef(),
+    return (
+      (await this.database.readOrRebuild(KEYS.runningSession, () => this.findRunningRef())) ?? null
     );
-    return ref ?? null;
   }
 
   /** Reads no samples. Unreadable sessions are omitted. */
-  readSessions(refs: SessionRef[]): Promise<Session[]> {
-    return readValidSessions(this.database, refs.map(getRecordKey));
+  async readSessions(refs: SessionRef[]): Promise<Session[]> {
+    const records = await this.database.readValidValues(refs.map(getRecordKey));
+    return records.map(record => record.session);
   }
 
   async readRecording(ref: SessionRef): Promise<StoredRecording> {
     const { session, sampleKeyCount } = await this.readRecord(ref);
     const keys = Array.from({ length: sampleKeyCount }, (_, index) => getSampleKey(session, index));
-    const parts = await this.database.readValidValues(keys, encodedSamplesSchema);
+    const parts = await this.database.readValidValues(keys);
     const samples: SamplesByStudent = {};
     parts.forEach(part => appendSamples(samples, decodeSamples(part)));
     return { session, samples, sampleKeyCount, isIncomplete: parts.length < sampleKeyCount };
@@ -78,12 +76,14 @@ export class SessionRepository {
   /** Appends `batch` after the `batchCount` stored ones, and returns the new count. */
   saveRunningSession(session: Session, batch: SamplesByStudent, batchCount: number): number {
     const hasSamples = Object.keys(batch).length > 0;
-    if (hasSamples) {
-      this.database.writeValue(getSampleKey(session, batchCount), encodeSamples(batch));
-    }
     const sampleKeyCount = hasSamples ? batchCount + 1 : batchCount;
-    this.writeRecord({ session, sampleKeyCount });
-    this.database.writeValue(RUNNING_SESSION_KEY, getSessionRef(session));
+    this.database.runTransaction(transaction => {
+      if (hasSamples) {
+        transaction.writeValue(getSampleKey(session, batchCount), encodeSamples(batch));
+      }
+      transaction.writeValue(getRecordKey(session), { session, sampleKeyCount });
+      transaction.writeValue(KEYS.runningSession, getSessionRef(session));
+    });
     return sampleKeyCount;
   }
 
@@ -92,27 +92,38 @@ export class SessionRepository {
     return this.changeHistory(async () => {
       const page = await this.index.readPage(getMonth(session.startedAt));
       const parts = splitSamples(samples);
-      const staleKeys = await this.listSampleKeysFrom(session, parts.length);
+      const staleKeyNames = await this.listSampleKeysFrom(session, parts.length);
       // One transaction per part bounds its size. No record refers to the parts until the commit.
       for (const [index, part] of parts.entries()) {
-        this.database.writeValue(getSampleKey(session, index), encodeSamples(part));
-        await this.database.buffer.flush();
+        this.database.runTransaction(transaction =>
+          transaction.writeValue(getSampleKey(session, index), encodeSamples(part)),
+        );
+        await this.database.flush();
       }
-      this.writeIndexedRecord({ session, sampleKeyCount: parts.length }, page);
-      this.database.writeValue(RUNNING_SESSION_KEY, null);
-      // As a prefix, "samples/2" also matches "samples/20", which is stale too.
-      staleKeys.forEach(key => this.database.buffer.removeByPrefix(key));
-      if (!keepsBatches) {
-        this.database.buffer.removeByPrefix(getSamplePrefix(session, 'running'));
-      }
+      this.database.runTransaction(transaction => {
+        this.writeIndexedRecord(transaction, { session, sampleKeyCount: parts.length }, page);
+        transaction.writeValue(KEYS.runningSession, null);
+        // As a prefix, "samples/2" also matches "samples/20", which is stale too.
+        staleKeyNames.forEach(name => transaction.removeObsoleteKeys(name));
+        if (!keepsBatches) {
+          transaction.removeObsoleteKeys(getSamplePrefix(session, 'running'));
+        }
+      });
     });
   }
 
-  updateEndedSession(ref: SessionRef, update: (session: Session) => Session): Promise<void> {
+  /** Replaces the record with the result of `update`. The samples never change. */
+  updateEndedSession(
+    ref: SessionRef,
+    update: (recording: StoredRecording) => Session,
+  ): Promise<void> {
     return this.changeHistory(async () => {
-      const record = await this.readRecord(ref);
+      const recording = await this.readRecording(ref);
       const page = await this.index.readPage(getMonth(ref.startedAt));
-      this.writeIndexedRecord({ ...record, session: update(record.session) }, page);
+      const record = { session: update(recording), sampleKeyCount: recording.sampleKeyCount };
+      this.database.runTransaction(transaction =>
+        this.writeIndexedRecord(transaction, record, page),
+      );
     });
   }
 
@@ -121,24 +132,29 @@ export class SessionRepository {
     return this.changeHistory(async () => {
       const runningRef = await this.readRunningRef();
       const page = await this.index.readPage(getMonth(ref.startedAt));
-      this.index.writePage({ ...page, entries: page.entries.filter(({ id }) => id !== ref.id) });
-      this.database.buffer.removeByPrefix(getSessionPrefix(ref));
-      if (runningRef?.id === ref.id) {
-        this.database.writeValue(RUNNING_SESSION_KEY, null);
-      }
+      const entries = page.entries.filter(({ id }) => id !== ref.id);
+      this.database.runTransaction(transaction => {
+        this.index.writePage(transaction, { ...page, entries });
+        transaction.deleteKeys(getSessionPrefix(ref));
+        if (runningRef?.id === ref.id) {
+          transaction.writeValue(KEYS.runningSession, null);
+        }
+      });
     });
   }
 
   /** The writes of `beforeCommit` join the transaction. If it throws, no session is deleted. */
-  deleteClassSessions(classId: string, beforeCommit?: () => void): Promise<void> {
+  deleteClassSessions(classId: string, beforeCommit: () => void): Promise<void> {
     return this.changeHistory(async () => {
       const pages = await this.index.readPages(this.index.listMonths(classId));
-      beforeCommit?.();
-      pages.forEach(page => {
-        const entries = page.entries.filter(entry => entry.classId !== classId);
-        this.index.writePage({ ...page, entries });
+      this.database.runTransaction(transaction => {
+        beforeCommit();
+        pages.forEach(page => {
+          const entries = page.entries.filter(entry => entry.classId !== classId);
+          this.index.writePage(transaction, { ...page, entries });
+        });
+        transaction.deleteKeys(getClassPrefix(classId));
       });
-      this.database.buffer.removeByPrefix(getClassPrefix(classId));
     });
   }
 
@@ -150,39 +166,42 @@ export class SessionRepository {
   /** The index holds every ended session, so only the other records can be running. */
   private async findRunningRef(): Promise<SessionRef | null> {
     const pages = await this.index.readPages(this.index.listMonths());
-    const endedKeys = new Set(pages.flatMap(page => page.entries.map(getRecordKey)));
-    const keys = await this.database.buffer.getAllKeys();
-    const candidateKeys = keys.filter(key => isRecordKey(key) && !endedKeys.has(key));
-    const sessions = await readValidSessions(this.database, candidateKeys);
-    const runningSession = sessions.find(session => session.state === 'running');
-    return runningSession ? getSessionRef(runningSession) : null;
+    const endedNames = new Set(
+      pages.flatMap(page => page.entries.map(ref => getRecordKey(ref).name)),
+    );
+    const keyNames = await this.database.listKeyNames();
+    const candidateKeys = selectRecordKeys(keyNames.filter(name => !endedNames.has(name)));
+    const records = await this.database.readValidValues(candidateKeys);
+    const runningRecord = records.find(({ session }) => session.state === 'running');
+    return runningRecord ? getSessionRef(runningRecord.session) : null;
   }
 
-  /** Finds the parts that a killed `saveEndedSession` stored for a later end time. */
+  /** Finds the further parts that a killed `saveEndedSession` stored. */
   private async listSampleKeysFrom(session: Session, firstIndex: number): Promise<string[]> {
     const key = getSampleKey(session, firstIndex);
     if (!(await this.database.hasValue(key))) {
       return [];
     }
-    return [key, ...(await this.listSampleKeysFrom(session, firstIndex + 1))];
+    return [key.name, ...(await this.listSampleKeysFrom(session, firstIndex + 1))];
   }
 
   private async readRecord(ref: SessionRef): Promise<SessionRecord> {
-    const record = await this.database.readValue(getRecordKey(ref), recordSchema);
+    const key = getRecordKey(ref);
+    const record = await this.database.readValue(key);
     if (record === undefined) {
-      throw new UnreadableValueError(getRecordKey(ref));
+      throw new UnreadableValueError(key.name);
     }
     return record;
   }
 
-  private writeRecord(record: SessionRecord): void {
-    // Parsing strips the fields that a live session derives from its samples.
-    this.database.writeValue(getRecordKey(record.session), recordSchema.parse(record));
-  }
-
-  private writeIndexedRecord(record: SessionRecord, page: IndexPage): void {
+  private writeIndexedRecord(
+    transaction: Transaction,
+    record: SessionRecord,
+    page: IndexPage,
+  ): void {
     const otherEntries = page.entries.filter(entry => entry.id !== record.session.id);
-    this.writeRecord(record);
-    this.index.writePage({ ...page, entries: [getSessionTotals(record.session), ...otherEntries] });
+    const entries = [getSessionTotals(record.session), ...otherEntries];
+    transaction.writeValue(getRecordKey(record.session), record);
+    this.index.writePage(transaction, { ...page, entries });
   }
 }

@@ -1,34 +1,35 @@
-import { splitIntoChunks } from '../../utils/collections';
 import { getSum } from '../../utils/math';
 import { TaskQueue } from '../../utils/TaskQueue';
 import type { KeyValueStorage } from './KeyValueStorage';
-
-/** Holds the prefixes of an unfinished removal, so that the next start-up can finish it. */
-export const PENDING_REMOVALS_KEY = 'pendingRemovals';
+import { MAX_KEYS_PER_CALL } from './storageAccess';
+import { KEYS } from './storageKeys';
 
 const RETRY_INTERVAL_MS = 10_000;
 
-/**
- * SQLite before 3.32 (Android 11 and earlier) binds at most 999 variables per statement.
- * This also limits `setMany`, which selects the keys that it has written.
- */
-const MAX_KEYS_PER_CALL = 500;
-
-/** Unsaved changes are merged into one transaction up to this total of characters. */
+/** Unsaved changes are merged into one batch up to this total of characters. */
 const MAX_MERGED_LENGTH = 1_000_000;
 
-type Transaction = Map<string, string>;
+type Batch = Map<string, string>;
 
-/**
- * A write-back buffer over `KeyValueStorage`. A change is readable at once, and stays in memory
- * until it is stored. Changes made without an `await` between them share one transaction.
- */
+/** Changes that are stored together or not at all. No key under a prefix may be written again. */
+export interface ChangeSet {
+  values: Batch;
+  /** Keys that `values` replace. They are removed only once `values` are stored. */
+  obsoletePrefixes: string[];
+  /** Keys that the teacher deleted. On a full disk they are removed first, to free space. */
+  deletedPrefixes: string[];
+}
+
+export type FlushResult = { isSaved: true } | { isSaved: false; error: unknown };
+
+/** A write-back buffer. A change is readable at once, and stays in memory until it is stored. */
 export class WriteBuffer {
-  private openTransaction: Transaction = new Map();
-  /** The transactions that are being stored or have failed. Oldest first. */
-  private readonly backlog: Transaction[] = [];
+  private openBatch: Batch = new Map();
+  /** The batches that are being stored or have failed. Oldest first. */
+  private readonly backlog: Batch[] = [];
   private readonly pendingPrefixes = new Set<string>();
-  private readonly readOnlyKeys = new Set<string>();
+  private readonly deletedPrefixes = new Set<string>();
+  private readonly storedCallbacks: (() => void)[] = [];
   private readonly queue = new TaskQueue();
   private scheduledFlush?: Promise<void>;
   private retryTimer?: ReturnType<typeof setTimeout>;
@@ -36,18 +37,15 @@ export class WriteBuffer {
 
   constructor(
     private readonly storage: KeyValueStorage,
-    private readonly onFlush: (isSaved: boolean) => void,
+    private readonly onFlush: (result: FlushResult) => void,
   ) {}
 
   /** Returns one value per key, in order. A missing key gives null. */
   async getValues(keys: string[]): Promise<(string | null)[]> {
     const pendingValues = this.getPendingValues();
     const storedKeys = keys.filter(key => !pendingValues.has(key) && !this.isRemoved(key));
-    const chunks = await Promise.all(
-      splitIntoChunks(storedKeys, MAX_KEYS_PER_CALL).map(chunk => this.storage.getMany(chunk)),
-    );
-    const storedValues = new Map(chunks.flatMap(chunk => Object.entries(chunk)));
-    return keys.map(key => pendingValues.get(key) ?? storedValues.get(key) ?? null);
+    const storedValues = await this.storage.getMany(storedKeys);
+    return keys.map(key => pendingValues.get(key) ?? storedValues[key] ?? null);
   }
 
   async getAllKeys(): Promise<string[]> {
@@ -56,27 +54,11 @@ export class WriteBuffer {
     return [...keys].filter(key => !this.isRemoved(key));
   }
 
-  /** Has no effect on a read-only key. */
-  setValue(key: string, value: string): void {
-    if (!this.readOnlyKeys.has(key)) {
-      this.openTransaction.set(key, value);
-      this.flush();
-    }
-  }
-
-  markReadOnly(key: string): void {
-    this.readOnlyKeys.add(key);
-  }
-
-  /** Hides the keys that start with `prefix`. The next flush removes them. */
-  markRemoved(prefix: string): void {
-    this.pendingPrefixes.add(prefix);
-  }
-
-  /** No key that starts with `prefix` may be written afterwards. */
-  removeByPrefix(prefix: string): void {
-    this.markRemoved(prefix);
-    this.flush();
+  /** The next flush stores `changes`. */
+  addChanges({ values, obsoletePrefixes = [], deletedPrefixes = [] }: Partial<ChangeSet>): void {
+    values?.forEach((value, key) => this.openBatch.set(key, value));
+    [...obsoletePrefixes, ...deletedPrefixes].forEach(prefix => this.pendingPrefixes.add(prefix));
+    deletedPrefixes.forEach(prefix => this.deletedPrefixes.add(prefix));
   }
 
   /** Never rejects: a failure is reported to `onFlush` and retried. */
@@ -89,13 +71,22 @@ export class WriteBuffer {
       clearTimeout(this.retryTimer);
       try {
         await this.storePendingChanges();
-        this.onFlush(true);
-      } catch {
+        this.onFlush({ isSaved: true });
+      } catch (error) {
         this.retryTimer = setTimeout(() => this.flush(), RETRY_INTERVAL_MS);
-        this.onFlush(false);
+        this.onFlush({ isSaved: false, error });
       }
+      this.notifyIfStored();
     });
     return this.scheduledFlush;
+  }
+
+  /** Resolves once no change is pending, however many retries that takes. */
+  waitUntilStored(): Promise<void> {
+    return new Promise(resolve => {
+      this.storedCallbacks.push(resolve);
+      this.notifyIfStored();
+    });
   }
 
   /** Removes every stored key, then closes the buffer. If it rejects, nothing has changed. */
@@ -114,52 +105,76 @@ export class WriteBuffer {
 
   private async storePendingChanges(): Promise<void> {
     const prefixes = [...this.pendingPrefixes];
-    if (prefixes.length > 0 && !this.readOnlyKeys.has(PENDING_REMOVALS_KEY)) {
-      this.openTransaction.set(PENDING_REMOVALS_KEY, JSON.stringify(prefixes));
+    const deletedPrefixes = [...this.deletedPrefixes];
+    if (prefixes.length > 0) {
+      this.openBatch.set(KEYS.pendingRemovals.name, JSON.stringify(prefixes));
     }
-    this.enqueueOpenTransaction();
-    for (const transaction of [...this.backlog]) {
-      await this.storage.setMany(Object.fromEntries(transaction));
-      this.backlog.shift();
+    this.enqueueOpenBatch();
+    try {
+      await this.storeBacklog();
+    } catch (error) {
+      if (deletedPrefixes.length === 0) {
+        throw error;
+      }
+      await this.storage.removeMany(await this.listStoredKeys(deletedPrefixes));
+      await this.storeBacklog();
     }
     if (prefixes.length > 0) {
-      await this.removeStoredKeys(prefixes);
+      await this.finishRemoval(prefixes);
     }
   }
 
-  private enqueueOpenTransaction(): void {
+  private enqueueOpenBatch(): void {
     const previous = this.backlog.pop();
-    const merged = this.mergeTransactions([previous ?? new Map(), this.openTransaction]);
+    const merged = this.mergeBatches([previous ?? new Map(), this.openBatch]);
     if (previous && exceedsMergeLimits(merged)) {
-      this.backlog.push(previous, this.openTransaction);
+      this.backlog.push(previous, this.openBatch);
     } else {
       this.backlog.push(merged);
     }
-    this.openTransaction = new Map();
+    this.openBatch = new Map();
   }
 
-  private async removeStoredKeys(prefixes: string[]): Promise<void> {
-    const keys = (await this.storage.getAllKeys()).filter(key => hasPrefix(key, prefixes));
-    if (!this.readOnlyKeys.has(PENDING_REMOVALS_KEY)) {
-      keys.push(PENDING_REMOVALS_KEY);
+  private async storeBacklog(): Promise<void> {
+    for (const batch of [...this.backlog]) {
+      const entries = [...batch].filter(([key]) => !hasPrefix(key, [...this.deletedPrefixes]));
+      await this.storage.setMany(Object.fromEntries(entries));
+      this.backlog.shift();
     }
-    for (const chunk of splitIntoChunks(keys, MAX_KEYS_PER_CALL)) {
-      await this.storage.removeMany(chunk);
+  }
+
+  private async finishRemoval(prefixes: string[]): Promise<void> {
+    await this.storage.removeMany([
+      ...(await this.listStoredKeys(prefixes)),
+      KEYS.pendingRemovals.name,
+    ]);
+    for (const prefix of prefixes) {
+      this.pendingPrefixes.delete(prefix);
+      this.deletedPrefixes.delete(prefix);
     }
-    prefixes.forEach(prefix => this.pendingPrefixes.delete(prefix));
+  }
+
+  private async listStoredKeys(prefixes: string[]): Promise<string[]> {
+    return (await this.storage.getAllKeys()).filter(key => hasPrefix(key, prefixes));
+  }
+
+  private notifyIfStored(): void {
+    if (!this.hasPendingChanges()) {
+      this.storedCallbacks.splice(0).forEach(callback => callback());
+    }
   }
 
   private hasPendingChanges(): boolean {
-    return this.openTransaction.size + this.backlog.length + this.pendingPrefixes.size > 0;
+    return this.openBatch.size + this.backlog.length + this.pendingPrefixes.size > 0;
   }
 
-  private getPendingValues(): Transaction {
-    return this.mergeTransactions([...this.backlog, this.openTransaction]);
+  private getPendingValues(): Batch {
+    return this.mergeBatches([...this.backlog, this.openBatch]);
   }
 
   /** The last value of a key wins. Removed keys are omitted. */
-  private mergeTransactions(transactions: Transaction[]): Transaction {
-    const entries = transactions.flatMap(transaction => [...transaction]);
+  private mergeBatches(batches: Batch[]): Batch {
+    const entries = batches.flatMap(batch => [...batch]);
     return new Map(entries.filter(([key]) => !this.isRemoved(key)));
   }
 
@@ -168,9 +183,9 @@ export class WriteBuffer {
   }
 }
 
-function exceedsMergeLimits(transaction: Transaction): boolean {
-  const totalLength = getSum([...transaction.values()].map(value => value.length));
-  return transaction.size > MAX_KEYS_PER_CALL || totalLength > MAX_MERGED_LENGTH;
+function exceedsMergeLimits(batch: Batch): boolean {
+  const totalLength = getSum([...batch.values()].map(value => value.length));
+  return batch.size > MAX_KEYS_PER_CALL || totalLength > MAX_MERGED_LENGTH;
 }
 
 function hasPrefix(key: string, prefixes: string[]): boolean {

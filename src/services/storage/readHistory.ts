@@ -1,8 +1,8 @@
 import { getPeriodEndMs, isInPeriod, type Period } from '../../domain/results/period';
 import type { SessionTotals } from '../../domain/results/sessionTotals';
 import type { Session } from '../../domain/session/session';
-import { getMonth } from './sessionKeys';
 import type { SessionRepository } from './SessionRepository';
+import { getMonth } from './storageKeys';
 
 interface HistoryFilter {
   classId?: string;

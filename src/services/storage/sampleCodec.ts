@@ -6,28 +6,38 @@ import {
 } from '../../domain/session/sample';
 import { zoneSchema } from '../../domain/zones';
 import { mapValues, splitIntoChunks } from '../../utils/collections';
+import { SECOND_MS } from '../../utils/time';
 
 /** At up to 32 bytes per sample, this keeps a value below 512 KB. */
 const MAX_SAMPLES_PER_VALUE = 15_000;
 
-/** `[ms since the previous sample in this list, zone, bpm, source]`. No source means `strap`. */
+/**
+ * `[ms since the previous sample in this list, zone, bpm, source, timeout in s]`. A strap reading
+ * omits the source, and a sample with its source's timeout omits that.
+ */
 const encodedSampleSchema = z.tuple([
   z.number(),
   zoneSchema,
   z.number().nullable(),
-  sampleSourceSchema.optional(),
+  z.union([sampleSourceSchema, z.number()]).optional(),
+  z.number().optional(),
 ]);
 type EncodedSample = z.infer<typeof encodedSampleSchema>;
 
 /** Compiled, because a session has tens of thousands of samples. */
 export const encodedSamplesSchema = z.compile(z.record(z.string(), z.array(encodedSampleSchema)));
-type EncodedSamples = z.infer<typeof encodedSamplesSchema>;
+export type EncodedSamples = z.infer<typeof encodedSamplesSchema>;
 
 export function encodeSamples(samplesByStudent: SamplesByStudent): EncodedSamples {
   return mapValues(samplesByStudent, samples =>
-    samples.map(({ t, zone, bpm = null, source }, index): EncodedSample => {
+    samples.map(({ t, zone, bpm = null, source, timeoutMs }, index): EncodedSample => {
       const deltaMs = t - (samples[index - 1]?.t ?? 0);
-      return source === 'strap' ? [deltaMs, zone, bpm] : [deltaMs, zone, bpm, source];
+      const encoded: EncodedSample =
+        source === 'strap' ? [deltaMs, zone, bpm] : [deltaMs, zone, bpm, source];
+      if (timeoutMs !== undefined) {
+        encoded.push(timeoutMs / SECOND_MS);
+      }
+      return encoded;
     }),
   );
 }
@@ -35,9 +45,20 @@ export function encodeSamples(samplesByStudent: SamplesByStudent): EncodedSample
 export function decodeSamples(encodedSamples: EncodedSamples): SamplesByStudent {
   return mapValues(encodedSamples, samples => {
     let t = 0;
-    return samples.map(([deltaMs, zone, bpm, source = 'strap']): Sample => {
+    return samples.map(([deltaMs, zone, bpm, sourceOrTimeout, timeout]): Sample => {
       t += deltaMs;
-      return { t, source, zone, bpm: bpm ?? undefined };
+      const hasSource = typeof sourceOrTimeout === 'string';
+      const sample: Sample = {
+        t,
+        source: hasSource ? sourceOrTimeout : 'strap',
+        zone,
+        bpm: bpm ?? undefined,
+      };
+      const timeoutSeconds = hasSource ? timeout : sourceOrTimeout;
+      if (timeoutSeconds !== undefined) {
+        sample.timeoutMs = Math.round(timeoutSeconds * SECOND_MS);
+      }
+      return sample;
     });
   });
 }

@@ -1,6 +1,33 @@
 import fc from 'fast-check';
-import { deriveInitials, findDuplicateInitials } from '../../../src/domain/roster/initials';
-import { studentSchema } from '../../../src/domain/roster/student';
+import {
+  deriveInitials,
+  findDuplicateInitials,
+  repairInitials,
+} from '../../../src/domain/roster/initials';
+import { createStudent } from '../../../src/domain/roster/roster';
+import { initialsFieldSchema, type Student } from '../../../src/domain/roster/student';
+
+const createClassmates = (allInitials: string[]) =>
+  allInitials.map(initials => ({ displayName: 'Classmate', initials }));
+
+test.each([
+  ['Bailey Bella Ben Jack Jo Layla Leah Leo', 'B Be B J J L Le L'],
+  ['Bailey Bella Benjamin Ben', 'B Be B B'],
+  ['김민서 김민지 김민준', '김 김민 김'],
+])('a class of %s projects %s', (names, expected) => {
+  const students = names
+    .split(' ')
+    .reduce<Student[]>(
+      (roster, displayName) =>
+        repairInitials([
+          ...roster,
+          createStudent({ id: displayName, classId: 'a' }, { displayName }, roster),
+        ]),
+      [],
+    );
+
+  expect(students.map(({ initials }) => initials).join(' ')).toBe(expected);
+});
 
 describe('deriveInitials', () => {
   test.each([
@@ -15,7 +42,9 @@ describe('deriveInitials', () => {
     ["Sione 'Ulu", 'SU'],
     ['李明', '李'],
     ['𠮷田 太郎', '𠮷太'],
-    ['ß', 'S'],
+    ['ßa', 'S'],
+    ['王 芳', '王'],
+    ['李', '?'],
     ['🙂🙂', '🙂'],
     ['1041', '1'],
     ['=1+1', '='],
@@ -25,27 +54,27 @@ describe('deriveInitials', () => {
   });
 
   test('adds the second surname letter on a collision', () => {
-    expect(deriveInitials('Alex REED', ['AR'])).toBe('ARe');
+    expect(deriveInitials('Alex REED', createClassmates(['AR']))).toBe('ARe');
   });
 
   test("adds the first name's second letter on a second collision", () => {
-    expect(deriveInitials('Amy Reyes', ['AR', 'ARe'])).toBe('AmR');
+    expect(deriveInitials('Amy Reyes', createClassmates(['AR', 'ARe']))).toBe('AmR');
   });
 
   test('leaves a collision that no added letter resolves', () => {
-    expect(deriveInitials('Amy Reyes', ['AR', 'ARe', 'AmR'])).toBe('AR');
+    expect(deriveInitials('Amy Reyes', createClassmates(['AR', 'ARe', 'AmR']))).toBe('AR');
   });
 
   test('skips a letter that would spell an offensive word', () => {
-    expect(deriveInitials('Finn Atkins', ['FA'])).toBe('FiA');
+    expect(deriveInitials('Finn Atkins', createClassmates(['FA']))).toBe('FiA');
   });
 
   test('adds letters to a one-word name on a collision', () => {
-    expect(deriveInitials('Emily', ['E', 'Em'])).toBe('Emi');
+    expect(deriveInitials('Emily', createClassmates(['E', 'Em']))).toBe('Emi');
   });
 
   test('stays within three code points when case conversion expands letters', () => {
-    expect(deriveInitials('ß ßİ', ['SS'])).toBe('SSi');
+    expect(deriveInitials('ß ßİ', createClassmates(['SS']))).toBe('SSi');
   });
 
   test('returns valid initials for any valid name, with or without a collision', () => {
@@ -55,9 +84,9 @@ describe('deriveInitials', () => {
     fc.assert(
       fc.property(name, fc.boolean(), (displayName, hasCollision) => {
         const existingInitials = hasCollision ? [deriveInitials(displayName, [])] : [];
-        const initials = deriveInitials(displayName, existingInitials);
+        const initials = deriveInitials(displayName, createClassmates(existingInitials));
 
-        expect(studentSchema.shape.initials.safeParse(initials).success).toBe(true);
+        expect(initialsFieldSchema.safeParse(initials).success).toBe(true);
       }),
       { seed: 1, numRuns: 1_000 },
     );

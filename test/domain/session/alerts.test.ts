@@ -1,9 +1,7 @@
-import {
-  acknowledgeAlerts,
-  listOpenAlerts,
-  type LiveSession,
-} from '../../../src/domain/session/liveSession';
-import { setAttendance } from '../../../src/domain/session/session';
+import { getAlertEpisode } from '../../../src/domain/session/alertRules';
+import { getRotationTimeouts } from '../../../src/domain/session/freshness';
+import { setLiveAttendance, type LiveSession } from '../../../src/domain/session/liveSession';
+import { acknowledgeAlerts, listOpenAlerts } from '../../../src/domain/session/openAlerts';
 import { DEFAULT_SETTINGS } from '../../../src/domain/settings';
 import { createSegments } from '../../support/seed';
 import {
@@ -33,20 +31,32 @@ describe('signalLost', () => {
   ])(
     'after $elapsedMs ms with isRotating $isRotating, the alerts are $expected',
     ({ isRotating, elapsedMs, expected }) => {
-      const samples = [createSample('strap', 3)];
+      const samples = [{ ...createSample('strap', 3), ...(isRotating && getRotationTimeouts(9)) }];
 
-      const session = advanceSessionTo(createTestSession(), elapsedMs, samples, { isRotating });
+      const session = advanceSessionTo(createTestSession(), elapsedMs, samples);
 
       expect(getOpenTypes(session)).toEqual(expected);
     },
   );
 
-  test('closes on the next sample', () => {
+  test.each([
+    ['strap', []],
+    ['observed', ['signalLost']],
+    ['pulseCheck', ['signalLost']],
+  ] as const)('after a %s sample, the alerts are %j', (source, expected) => {
     const lost = advanceSessionTo(createTestSession(), 40_000, [createSample('strap', 3)]);
 
-    const session = advanceSessionTo(lost, 41_000, [createSample('observed', 3, 41_000)]);
+    const session = advanceSessionTo(lost, 41_000, [createSample(source, 3, 41_000)]);
 
-    expect(getOpenTypes(session)).toEqual([]);
+    expect(getOpenTypes(session)).toEqual(expected);
+  });
+
+  test('is raised although a pulse check follows the last reading', () => {
+    const samples = [createSample('strap', 3), createSample('pulseCheck', 3, 10_000)];
+
+    expect(getOpenTypes(advanceSessionTo(createTestSession(), 31_000, samples))).toEqual([
+      'signalLost',
+    ]);
   });
 });
 
@@ -70,11 +80,57 @@ describe('sustainedMax', () => {
     expect(getOpenTypes(session)).toEqual([]);
   });
 
-  test('a zone change resets its timer', () => {
+  test('is raised across one halved reading', () => {
     const samples = [
       ...createStream(5, 0, 99_000),
-      createSample('strap', 4, 100_000),
-      ...createStream(5, 101_000, 200_000),
+      createSample('strap', 1, 100_000),
+      ...createStream(5, 101_000, 120_000),
+    ];
+
+    expect(getOpenTypes(advanceSessionTo(createTestSession(), 120_000, samples))).toEqual([
+      'sustainedMax',
+    ]);
+  });
+
+  test('is raised across 4 s in another zone', () => {
+    const samples = [
+      ...createStream(5, 0, 99_000),
+      ...createStream(4, 100_000, 103_000),
+      ...createStream(5, 104_000, 120_000),
+    ];
+
+    expect(getOpenTypes(advanceSessionTo(createTestSession(), 120_000, samples))).toEqual([
+      'sustainedMax',
+    ]);
+  });
+
+  test('is raised by readings 60 s apart while connections rotate', () => {
+    const samples = [0, 60_000].map(t => ({
+      ...createSample('strap', 5, t),
+      ...getRotationTimeouts(60),
+    }));
+
+    expect(getOpenTypes(advanceSessionTo(createTestSession(), 120_000, samples))).toEqual([
+      'sustainedMax',
+    ]);
+  });
+
+  test('its episode has the true duration', () => {
+    const samples = [...createStream(5, 0, 359_000), ...createStream(2, 360_000, 400_000)];
+
+    const [alert] = listOpenAlerts(
+      advanceSessionTo(createTestSession(), 400_000, samples),
+      alertsEnabled,
+    );
+
+    expect(getAlertEpisode(alert!)).toEqual({ startMs: 0, endMs: 360_000 });
+  });
+
+  test('5 s in another zone reset its timer', () => {
+    const samples = [
+      ...createStream(5, 0, 99_000),
+      ...createStream(4, 100_000, 104_000),
+      ...createStream(5, 105_000, 200_000),
     ];
 
     expect(getOpenTypes(advanceSessionTo(createTestSession(), 200_000, samples))).toEqual([]);
@@ -96,17 +152,25 @@ describe('sustainedMax', () => {
     expect(getOpenTypes(session)).toEqual(['sustainedMax']);
   });
 
-  test('is not raised again in an acknowledged episode', () => {
+  test('stays acknowledged for 119 s of the same episode', () => {
     const acknowledged = acknowledgeAll(createAlertedSession());
 
-    const session = advanceSessionTo(acknowledged, 400_000, createStream(5, 121_000, 400_000));
+    const session = advanceSessionTo(acknowledged, 239_000, createStream(5, 121_000, 239_000));
 
     expect(getOpenTypes(session)).toEqual([]);
   });
 
+  test('returns after a further 120 s in zone 5', () => {
+    const acknowledged = acknowledgeAll(createAlertedSession());
+
+    const session = advanceSessionTo(acknowledged, 240_000, createStream(5, 121_000, 240_000));
+
+    expect(getOpenTypes(session)).toEqual(['sustainedMax']);
+  });
+
   test('is raised again in a new episode', () => {
     const acknowledged = acknowledgeAll(createAlertedSession());
-    const samples = [createSample('strap', 4, 121_000), ...createStream(5, 122_000, 242_000)];
+    const samples = [createSample('observed', 4, 121_000), ...createStream(5, 122_000, 242_000)];
 
     expect(getOpenTypes(advanceSessionTo(acknowledged, 242_000, samples))).toEqual([
       'sustainedMax',
@@ -115,14 +179,15 @@ describe('sustainedMax', () => {
 
   test('is not raised while it is switched off', () => {
     const session = advanceSessionTo(createTestSession(), 120_000, createStream(5, 0, 120_000), {
-      alertsEnabled: { ...alertsEnabled, sustainedMax: false },
+      ...alertsEnabled,
+      sustainedMax: false,
     });
 
     expect(getOpenTypes(session)).toEqual([]);
   });
 
   test('closes when the student is marked absent', () => {
-    const absent = setAttendance(createAlertedSession(), STUDENT_ID, true);
+    const absent = setLiveAttendance(createAlertedSession(), STUDENT_ID, 'absent');
 
     expect(getOpenTypes(advanceSessionTo(absent, 200_000))).toEqual([]);
   });
@@ -148,6 +213,16 @@ describe('lowEffort', () => {
 
   test.each(['Rest', ' REST '])('is not raised during a segment named "%s"', name => {
     expect(getTypesInZone1({ [name]: 5 }, 290_000)).toEqual([]);
+  });
+
+  test('is not raised during a segment whose target includes zone 1', () => {
+    const session = createTestSession([
+      { id: 'a', name: 'Instructions', minutes: 5, target: { minZone: 1, maxZone: 2 } },
+    ]);
+
+    expect(getOpenTypes(advanceSessionTo(session, 290_000, createStream(1, 0, 290_000)))).toEqual(
+      [],
+    );
   });
 
   test('a Rest segment resets its timer', () => {

@@ -1,5 +1,5 @@
-import { createSchoolClass, type Segment } from '../../../src/domain/roster/schoolClass';
-import type { AlertOptions } from '../../../src/domain/session/alertRules';
+import type { Segment } from '../../../src/domain/plans/plan';
+import { createSchoolClass } from '../../../src/domain/roster/schoolClass';
 import {
   advanceSession,
   createLiveSession,
@@ -20,24 +20,21 @@ export function createTestSession(segments: Segment[] = []) {
     id: 'session-1',
     startedAt: STARTED_AT,
     board: 'teacher',
-    schoolClass: { ...schoolClass, segments },
+    schoolClass,
+    plan: { id: 'plan-1', name: 'Relay games', segments },
     students: [{ id: STUDENT_ID, classId: 'class-1', displayName: 'Ana Ruiz', initials: 'AR' }],
     settings: DEFAULT_SETTINGS,
   });
-  return createLiveSession(session, {});
+  return createLiveSession({ session, samples: {} });
 }
 
 export function advanceSessionTo(
   session: LiveSession,
   elapsedMs: number,
   samples: Sample[] = [],
-  options: Partial<AlertOptions> = {},
+  alertsEnabled = DEFAULT_SETTINGS.alertsEnabled,
 ) {
-  return advanceSession(session, { [STUDENT_ID]: samples }, elapsedMs, {
-    alertsEnabled: DEFAULT_SETTINGS.alertsEnabled,
-    isRotating: false,
-    ...options,
-  });
+  return advanceSession(session, { [STUDENT_ID]: samples }, elapsedMs, alertsEnabled);
 }
 
 export function createSample(source: SampleSource, zone: Zone, t = 0): Sample {

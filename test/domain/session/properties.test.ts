@@ -95,7 +95,10 @@ test('a resumed session equals an uninterrupted one with the same saved samples'
         [STUDENT_ID]: downsampleReadings(samples.filter(({ t }) => t < killMs)),
       });
 
-      const resumed = createLiveSession(savedSession, decodeSamples(savedSamples));
+      const resumed = createLiveSession({
+        session: savedSession,
+        samples: decodeSamples(savedSamples),
+      });
 
       expect(runUntil(resumed, endMs, samples)).toEqual(runUntil(running, endMs, samples));
     }),

@@ -1,6 +1,10 @@
 import { createSchoolClass } from '../../../src/domain/roster/schoolClass';
-import { createLiveSession, type LiveSession } from '../../../src/domain/session/liveSession';
-import { createSession, setAttendance } from '../../../src/domain/session/session';
+import {
+  createLiveSession,
+  setLiveAttendance,
+  type LiveSession,
+} from '../../../src/domain/session/liveSession';
+import { createSession } from '../../../src/domain/session/session';
 import { createWallBoardModel, getWallStudents } from '../../../src/domain/session/wallBoard';
 import { DEFAULT_SETTINGS } from '../../../src/domain/settings';
 
@@ -14,8 +18,8 @@ const STUDENTS = [
 ];
 
 /** Ana and Leo are in zone 4, Mia is in zone 2, and Élise is unknown. */
-const SESSION = createLiveSession(
-  createSession({
+const SESSION = createLiveSession({
+  session: createSession({
     id: 'session',
     startedAt: STARTED_AT,
     board: 'wall',
@@ -23,12 +27,12 @@ const SESSION = createLiveSession(
     students: STUDENTS,
     settings: DEFAULT_SETTINGS,
   }),
-  {
+  samples: {
     a: [{ t: 0, source: 'strap', zone: 4, bpm: 150 }],
     b: [{ t: 0, source: 'observed', zone: 4 }],
     c: [{ t: 0, source: 'pulseCheck', zone: 2, bpm: 112 }],
   },
-);
+});
 
 function createModel(session: LiveSession, hidesInitials = false) {
   return createWallBoardModel(session, getWallStudents(STUDENTS), {
@@ -60,13 +64,13 @@ test('lost and unknown students share one slice', () => {
 });
 
 test('an absent student has no tile', () => {
-  const { tiles } = createModel(setAttendance(SESSION, 'd', true));
+  const { tiles } = createModel(setLiveAttendance(SESSION, 'd', 'absent'));
 
   expect(tiles.map(tile => tile.initials)).toEqual(['AR', 'LP', 'MC']);
 });
 
 test('an absent student is in no slice', () => {
-  const { slices } = createModel(setAttendance(SESSION, 'd', true));
+  const { slices } = createModel(setLiveAttendance(SESSION, 'd', 'absent'));
 
   expect(slices.map(slice => slice.share)).toEqual([1 / 3, 2 / 3]);
 });

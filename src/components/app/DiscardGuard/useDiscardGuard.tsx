@@ -9,17 +9,12 @@ import { DiscardDialog } from '../../ui/DiscardDialog';
  */
 export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
   const navigation = useNavigation();
-  const { openDialog, closeDialog } = useDialog();
+  const { openDialog } = useDialog();
   const [isLeaving, setIsLeaving] = useState(false);
   const leaveScreen = (): void => setIsLeaving(true);
 
-  function handleDiscard(): void {
-    closeDialog();
-    leaveScreen();
-  }
-
   usePreventRemove(hasUnsavedInput && !isLeaving, () =>
-    openDialog(<DiscardDialog onKeep={closeDialog} onDiscard={handleDiscard} />),
+    openDialog(<DiscardDialog onDiscard={leaveScreen} />),
   );
 
   useEffect(() => {

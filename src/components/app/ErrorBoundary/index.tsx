@@ -1,8 +1,8 @@
 import { Component, type ReactNode } from 'react';
-import { ErrorState } from '../../ui/ErrorState';
-import { ScreenBackground } from '../../ui/ScreenBackground';
 
 interface ErrorBoundaryProps {
+  onError(error: unknown): void;
+  renderFallback(retry: () => void): ReactNode;
   children: ReactNode;
 }
 
@@ -10,7 +10,6 @@ interface ErrorBoundaryState {
   hasFailed: boolean;
 }
 
-/** Mounted below the stores, so a running session keeps recording after a rendering error. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   state: ErrorBoundaryState = { hasFailed: false };
 
@@ -18,18 +17,14 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
     return { hasFailed: true };
   }
 
+  componentDidCatch(error: unknown): void {
+    this.props.onError(error);
+  }
+
   render(): ReactNode {
-    if (!this.state.hasFailed) {
-      return this.props.children;
-    }
-    return (
-      <ScreenBackground>
-        <ErrorState
-          title="This screen stopped working"
-          message="Your classes and lessons are safe. A running lesson is still being recorded."
-          onRetry={() => this.setState({ hasFailed: false })}
-        />
-      </ScreenBackground>
-    );
+    const { children, renderFallback } = this.props;
+    return this.state.hasFailed
+      ? renderFallback(() => this.setState({ hasFailed: false }))
+      : children;
   }
 }

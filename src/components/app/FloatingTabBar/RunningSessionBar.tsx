@@ -3,10 +3,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLiveClass, useLiveSession } from '../../../hooks/useLiveSession';
+import { useLiveClass, useLiveSession, useRunningClassId } from '../../../hooks/useLiveSession';
 import { useOpenAlertCount } from '../../../hooks/useOpenAlerts';
 import { useSessionNavigation } from '../../../hooks/useSessionNavigation';
-import { useSessionStore } from '../../../hooks/useStores';
 import { SPACING, useTheme } from '../../../theme';
 import { formatCount, formatDuration } from '../../../utils/format';
 import { AppPressable } from '../../ui/AppPressable';
@@ -15,7 +14,7 @@ import { Card } from '../../ui/Card';
 
 /** Leads from the tabs back to the running session. Renders nothing without one. */
 export function RunningSessionBar(): JSX.Element | null {
-  const isRunning = useSessionStore(state => state.session !== null);
+  const isRunning = useRunningClassId() !== undefined;
   const isFocused = useIsFocused();
   return isRunning && isFocused ? <SessionLink /> : null;
 }

@@ -2,9 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import SaveOff from 'lucide-react-native/icons/save-off';
 import type { JSX, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useAction } from '../../../hooks/mutations/useAction';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
-import { useNoticeStore, useStores } from '../../../hooks/useStores';
+import { useNoticeStore } from '../../../hooks/useStores';
 import { useTabBarInset } from '../../../hooks/useTabBarInset';
+import { retrySave } from '../../../store/actions/diagnostics';
 import { SPACING } from '../../../theme';
 import { Banner } from '../../ui/Banner';
 import { ScreenBackground } from '../../ui/ScreenBackground';
@@ -18,7 +20,7 @@ interface ScreenFrameProps {
 
 /** The background, the "Couldn't save" banner and toasts. Every screen but the wall board has it. */
 export function ScreenFrame({ footer, children }: ScreenFrameProps): JSX.Element {
-  const { writeBuffer } = useStores();
+  const handleRetry = useAction(retrySave);
   const { screenMargin } = useBreakpoints();
   const hasSaveError = useNoticeStore(state => state.hasSaveError);
   const isFocused = useIsFocused();
@@ -34,7 +36,7 @@ export function ScreenFrame({ footer, children }: ScreenFrameProps): JSX.Element
             icon={SaveOff}
             title="Couldn't save"
             message="Keep Rallybeat open and it will keep trying. Check the free storage space."
-            action={{ label: 'Retry', onPress: () => writeBuffer.flush() }}
+            action={{ label: 'Retry', onPress: handleRetry }}
             style={[styles.banner, marginStyle]}
           />
         )}

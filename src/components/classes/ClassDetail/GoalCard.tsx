@@ -1,14 +1,14 @@
 import Target from 'lucide-react-native/icons/target';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  getSessionMinutes,
-  suggestGoalMinutes,
-  type SchoolClass,
-} from '../../../domain/roster/schoolClass';
+import { DEFAULT_SESSION_MS, getPlannedMinutes } from '../../../domain/plans/plan';
+import type { SchoolClass } from '../../../domain/roster/schoolClass';
+import { getClassTargetMinutes, sumTargets } from '../../../domain/roster/target';
+import { useClassPlan } from '../../../hooks/useClassPlan';
 import { useDialog } from '../../../hooks/useDialog';
 import { useRosterStore } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme';
+import { MINUTE_MS } from '../../../utils/time';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { describeGoal } from './describeClass';
@@ -21,13 +21,17 @@ interface GoalCardProps {
 }
 
 export function GoalCard({ schoolClass, studentCount }: GoalCardProps): JSX.Element {
-  const { id: classId, mvpaGoalMinutes, segments } = schoolClass;
+  const classId = schoolClass.id;
+  const segments = useClassPlan(schoolClass)?.segments ?? [];
   const { openDialog } = useDialog();
   const updateClass = useRosterStore(state => state.updateClass);
-  const sessionMinutes = getSessionMinutes(segments);
-  const suggestedMinutes = suggestGoalMinutes(studentCount, segments);
+  const sessionMinutes = getPlannedMinutes(segments) || DEFAULT_SESSION_MS / MINUTE_MS;
+  const suggestedMinutes = sumTargets([
+    studentCount * getClassTargetMinutes(schoolClass, segments),
+  ]);
+  const { mvpaGoalMinutes = suggestedMinutes } = schoolClass;
 
-  const saveGoal = (minutes: number): void => updateClass(classId, { mvpaGoalMinutes: minutes });
+  const saveGoal = (minutes?: number): void => updateClass(classId, { mvpaGoalMinutes: minutes });
 
   return (
     <EditableCard
@@ -47,7 +51,7 @@ export function GoalCard({ schoolClass, studentCount }: GoalCardProps): JSX.Elem
             label={`Use suggested ${suggestedMinutes} min`}
             icon={Target}
             variant="accent"
-            onPress={() => saveGoal(suggestedMinutes)}
+            onPress={() => saveGoal(undefined)}
           />
           <AppText variant="caption" color="textSecondary" align="center">
             {describeGoal(suggestedMinutes, studentCount, sessionMinutes)}

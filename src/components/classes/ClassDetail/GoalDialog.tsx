@@ -4,7 +4,7 @@ import type { JSX } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { createIntegerInputSchema } from '../../../domain/fieldSchemas';
-import { MAX_GOAL_MINUTES, schoolClassSchema } from '../../../domain/roster/schoolClass';
+import { goalFieldSchema, MAX_GOAL_MINUTES } from '../../../domain/roster/classForm';
 import { FormDialog } from '../../ui/FormDialog';
 import { FormField } from '../../ui/FormField';
 
@@ -14,7 +14,7 @@ interface GoalDialogProps {
 }
 
 const formSchema = z.object({
-  minutes: createIntegerInputSchema(schoolClassSchema.shape.mvpaGoalMinutes),
+  minutes: createIntegerInputSchema(goalFieldSchema),
 });
 
 export function GoalDialog({ goalMinutes, onSubmit }: GoalDialogProps): JSX.Element {

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getPlannedMinutes, type SchoolClass } from '../../../domain/roster/schoolClass';
+import { getPlannedMinutes } from '../../../domain/plans/plan';
+import type { SchoolClass } from '../../../domain/roster/schoolClass';
+import { useClassPlan } from '../../../hooks/useClassPlan';
 import { SPACING } from '../../../theme';
 import { AppText } from '../../ui/AppText';
 import { Divider } from '../../ui/Divider';
@@ -12,7 +14,8 @@ interface PlanCardProps {
 }
 
 export function PlanCard({ schoolClass }: PlanCardProps): JSX.Element {
-  const { id: classId, segments } = schoolClass;
+  const classId = schoolClass.id;
+  const segments = useClassPlan(schoolClass)?.segments ?? [];
   const navigation = useNavigation();
   const hasPlan = segments.length > 0;
 
@@ -30,7 +33,7 @@ export function PlanCard({ schoolClass }: PlanCardProps): JSX.Element {
               <View accessible style={styles.row}>
                 <AppText style={styles.name}>{segment.name}</AppText>
                 <AppText variant="caption" color="textSecondary">
-                  {segment.minutes} min
+                  {getPlannedMinutes([segment])} min
                 </AppText>
               </View>
             </Fragment>

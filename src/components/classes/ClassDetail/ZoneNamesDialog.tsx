@@ -4,14 +4,9 @@ import type { JSX } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
-import { createTextInputSchema } from '../../../domain/fieldSchemas';
-import {
-  DEFAULT_ZONE_NAMES,
-  schoolClassSchema,
-  zoneNameSchema,
-  type SchoolClass,
-} from '../../../domain/roster/schoolClass';
-import { mapZones, ZONES } from '../../../domain/zones';
+import { zoneNameFieldsSchema } from '../../../domain/roster/classForm';
+import { DEFAULT_ZONE_NAMES, type SchoolClass } from '../../../domain/roster/schoolClass';
+import { ZONES } from '../../../domain/zones';
 import { useRosterStore } from '../../../hooks/useStores';
 import { CONTROL_HEIGHT, RADII, SPACING, ZONE_COLORS } from '../../../theme';
 import { AppText } from '../../ui/AppText';
@@ -31,11 +26,7 @@ const FIELD_NAMES = {
   5: 'names.4',
 } as const;
 
-const formSchema = z.object({
-  names: z
-    .tuple(mapZones(() => createTextInputSchema(zoneNameSchema)))
-    .pipe(schoolClassSchema.shape.zoneNames),
-});
+const formSchema = z.object({ names: zoneNameFieldsSchema });
 
 export function ZoneNamesDialog({ schoolClass }: ZoneNamesDialogProps): JSX.Element {
   const updateClass = useRosterStore(state => state.updateClass);

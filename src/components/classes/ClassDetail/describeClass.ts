@@ -1,4 +1,4 @@
-import { MAX_GOAL_MINUTES } from '../../../domain/roster/schoolClass';
+import { MAX_GOAL_MINUTES } from '../../../domain/roster/classForm';
 import { formatCount } from '../../../utils/format';
 
 /** "30 students · 26 with straps · 4 observed" */

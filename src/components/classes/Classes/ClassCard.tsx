@@ -9,9 +9,9 @@ import type { SchoolClass } from '../../../domain/roster/schoolClass';
 import { useLastSessionTotals } from '../../../hooks/queries/useLastSessionTotals';
 import { useDialog } from '../../../hooks/useDialog';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useRunningClassId } from '../../../hooks/useLiveSession';
 import { useRoster } from '../../../hooks/useRoster';
 import { useSessionNavigation } from '../../../hooks/useSessionNavigation';
-import { useSessionStore } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme';
 import { formatCount } from '../../../utils/format';
 import { AppPressable } from '../../ui/AppPressable';
@@ -41,7 +41,7 @@ export function ClassCard({ schoolClass }: ClassCardProps): JSX.Element {
   const { startAndOpenSession } = useSessionNavigation();
   const { data: totals, status } = useLastSessionTotals(classId);
   const studentCount = useRoster(classId).length;
-  const isRunning = useSessionStore(state => state.session?.classId === classId);
+  const isRunning = useRunningClassId() === classId;
   const startLabel = isRunning ? 'Open lesson' : 'Start lesson';
 
   const openDetail = (): void => navigation.navigate('ClassDetail', { classId });

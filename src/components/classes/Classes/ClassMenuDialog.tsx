@@ -4,12 +4,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import type { JSX } from 'react';
 import type { SchoolClass } from '../../../domain/roster/schoolClass';
+import { useAction } from '../../../hooks/mutations/useAction';
 import { useDialog } from '../../../hooks/useDialog';
+import { useActiveClassId } from '../../../hooks/useLiveSession';
 import { useRoster } from '../../../hooks/useRoster';
 import { useSessionNavigation } from '../../../hooks/useSessionNavigation';
-import { useRosterStore, useSessionStore, useStores } from '../../../hooks/useStores';
-import { deleteClass } from '../../../store/deletions';
-import { selectActiveClassId } from '../../../store/SessionState';
+import { useRosterStore } from '../../../hooks/useStores';
+import { deleteClass } from '../../../store/actions/deletions';
 import { formatCount } from '../../../utils/format';
 import { MenuDialog } from '../../ui/MenuDialog';
 import { TypedConfirmDialog } from '../../ui/TypedConfirmDialog';
@@ -21,11 +22,11 @@ interface ClassMenuDialogProps {
 
 export function ClassMenuDialog({ schoolClass }: ClassMenuDialogProps): JSX.Element {
   const classId = schoolClass.id;
-  const stores = useStores();
+  const runDeletion = useAction(deleteClass);
   const { openDialog } = useDialog();
   const { startAndOpenSession } = useSessionNavigation();
   const updateClass = useRosterStore(state => state.updateClass);
-  const hasActiveSession = useSessionStore(selectActiveClassId) === classId;
+  const hasActiveSession = useActiveClassId() === classId;
   const studentCount = useRoster(classId).length;
 
   function handleRename(): void {
@@ -45,7 +46,7 @@ export function ClassMenuDialog({ schoolClass }: ClassMenuDialogProps): JSX.Elem
         expectedText="DELETE"
         confirmLabel="Delete class"
         failureMessage={`Couldn't delete ${schoolClass.name}. Try again.`}
-        onConfirm={() => deleteClass(stores, classId)}
+        onConfirm={() => runDeletion(classId)}
       />,
     );
   }

@@ -1,30 +1,26 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { JSX } from 'react';
-import {
-  getPlannedMinutes,
-  type SchoolClass,
-  type Segment,
-} from '../../../domain/roster/schoolClass';
+import { getPlannedMinutes, type Plan, type Segment } from '../../../domain/plans/plan';
 import { useDialog } from '../../../hooks/useDialog';
 import { formatCount } from '../../../utils/format';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { MenuDialog } from '../../ui/MenuDialog';
 
 interface CopyPlanDialogProps {
-  sourceClasses: SchoolClass[];
+  sourcePlans: Plan[];
   /** Asks for confirmation before `onCopy`. */
   replacesPlan: boolean;
   onCopy(segments: Segment[]): void;
 }
 
 export function CopyPlanDialog({
-  sourceClasses,
+  sourcePlans,
   replacesPlan,
   onCopy,
 }: CopyPlanDialogProps): JSX.Element {
   const { openDialog } = useDialog();
 
-  function handleSelect({ name, segments }: SchoolClass): void {
+  function handleSelect({ name, segments }: Plan): void {
     if (!replacesPlan) {
       onCopy(segments);
       return;
@@ -46,7 +42,7 @@ export function CopyPlanDialog({
       icon={Copy}
       title="Copy from a class"
       message="Later changes to one plan don't affect the other."
-      items={sourceClasses.map(schoolClass => ({
+      items={sourcePlans.map(schoolClass => ({
         label: describePlan(schoolClass),
         onPress: () => handleSelect(schoolClass),
       }))}
@@ -54,6 +50,6 @@ export function CopyPlanDialog({
   );
 }
 
-function describePlan({ name, segments }: SchoolClass): string {
+function describePlan({ name, segments }: Plan): string {
   return `${name} · ${formatCount(segments.length, 'segment')}, ${getPlannedMinutes(segments)} min`;
 }

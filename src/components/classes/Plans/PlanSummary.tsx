@@ -2,11 +2,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Timer from 'lucide-react-native/icons/timer';
 import type { JSX } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import {
-  getPlannedMinutes,
-  MAX_SEGMENT_COUNT,
-  type Segment,
-} from '../../../domain/roster/schoolClass';
+import { getPlannedMinutes, MAX_SEGMENT_COUNT, type Segment } from '../../../domain/plans/plan';
 import { SPACING, useTheme } from '../../../theme';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';

@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import Timer from 'lucide-react-native/icons/timer';
 import type { JSX } from 'react';
 import { useForm } from 'react-hook-form';
+import { getPlannedMinutes, type Segment } from '../../../domain/plans/plan';
 import { segmentFormSchema, type SegmentDraft } from '../../../domain/plans/planForm';
-import type { Segment } from '../../../domain/roster/schoolClass';
 import { FormDialog } from '../../ui/FormDialog';
 import { FormField } from '../../ui/FormField';
 
@@ -16,7 +16,10 @@ interface SegmentDialogProps {
 export function SegmentDialog({ segment, onSubmit }: SegmentDialogProps): JSX.Element {
   const form = useForm({
     resolver: zodResolver(segmentFormSchema),
-    defaultValues: { name: segment?.name ?? '', minutes: String(segment?.minutes ?? '') },
+    defaultValues: {
+      name: segment?.name ?? '',
+      minutes: String(segment ? getPlannedMinutes([segment]) : ''),
+    },
   });
 
   return (

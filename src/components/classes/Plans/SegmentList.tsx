@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { Fragment, type JSX } from 'react';
+import type { Segment } from '../../../domain/plans/plan';
 import { moveSegment, type SegmentDraft } from '../../../domain/plans/planForm';
-import type { Segment } from '../../../domain/roster/schoolClass';
 import { useDialog } from '../../../hooks/useDialog';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { Divider } from '../../ui/Divider';

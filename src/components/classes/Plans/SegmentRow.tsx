@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isRestSegment, type Segment } from '../../../domain/roster/schoolClass';
+import { getPlannedMinutes, isRestSegment, type Segment } from '../../../domain/plans/plan';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { SPACING, useTheme } from '../../../theme';
 import { AppPressable } from '../../ui/AppPressable';
@@ -29,7 +29,8 @@ export function SegmentRow({
   onMove,
   onDelete,
 }: SegmentRowProps): JSX.Element {
-  const { name, minutes } = segment;
+  const { name } = segment;
+  const minutes = getPlannedMinutes([segment]);
   const { colors } = useTheme();
   const { isNarrow } = useBreakpoints();
   const detail = isRestSegment(segment)

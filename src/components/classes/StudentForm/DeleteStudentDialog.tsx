@@ -1,35 +1,32 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { JSX } from 'react';
 import type { Student } from '../../../domain/roster/student';
+import { useAction } from '../../../hooks/mutations/useAction';
 import { useDialog } from '../../../hooks/useDialog';
-import { useStores } from '../../../hooks/useStores';
-import { deleteStudent } from '../../../store/deletions';
-import { Dialog } from '../../ui/Dialog';
+import { deleteStudent } from '../../../store/actions/deletions';
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
 
 interface DeleteStudentDialogProps {
   student: Student;
-  onCancel(): void;
 }
 
-export function DeleteStudentDialog({ student, onCancel }: DeleteStudentDialogProps): JSX.Element {
-  const stores = useStores();
-  const { closeDialog } = useDialog();
+export function DeleteStudentDialog({ student }: DeleteStudentDialogProps): JSX.Element {
+  const { closeAllDialogs } = useDialog();
+  const runDeletion = useAction(deleteStudent);
 
   function handleDelete(): void {
-    closeDialog();
-    deleteStudent(stores, student);
+    closeAllDialogs();
+    runDeletion(student);
   }
 
   return (
-    <Dialog
+    <ConfirmDialog
       icon={Trash}
       title={`Delete ${student.displayName}?`}
       message="This can't be undone. Past lessons keep their minutes, as “Removed student”."
-      onDismiss={onCancel}
-      actions={[
-        { label: 'Cancel', variant: 'secondary', onPress: onCancel },
-        { label: 'Delete student', variant: 'danger', onPress: handleDelete },
-      ]}
+      confirmLabel="Delete student"
+      isDestructive
+      onConfirm={handleDelete}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type JSX } from 'react';
+import type { JSX } from 'react';
 import { useForm } from 'react-hook-form';
 import type { Student } from '../../../domain/roster/student';
 import {
@@ -22,44 +22,37 @@ interface EditStudentDialogProps {
   student: Student;
 }
 
-/** Rendered in place of the form and not through `openDialog`, which would drop the typed text. */
-type Confirmation = { kind: 'delete' } | { kind: 'discard'; onDiscard(): void };
-
 export function EditStudentDialog({ student }: EditStudentDialogProps): JSX.Element {
   const navigation = useNavigation();
   const { openDialog, closeDialog } = useDialog();
   const classmates = useRoster(student.classId).filter(({ id }) => id !== student.id);
   const updateStudent = useRosterStore(state => state.updateStudent);
-  const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
   const form = useForm({
     resolver: zodResolver(studentFormSchema),
-    defaultValues: getStudentInput(student, classmates),
+    defaultValues: getStudentInput(student),
   });
   const { isDirty } = form.formState;
   const { classmateWithSameInitials } = getIdentityPreview(student, classmates);
 
-  const showForm = (): void => setConfirmation(null);
   const openStrapDialog = (): void => openDialog(<ChangeStrapDialog student={student} />);
 
   function openHistory(): void {
-    closeDialog();
     navigation.navigate('StudentHistory', { studentId: student.id });
   }
 
   function leaveForm(openDestination: () => void): void {
-    if (isDirty) {
-      setConfirmation({ kind: 'discard', onDiscard: openDestination });
-    } else {
+    function handleLeave(): void {
+      closeDialog();
       openDestination();
+    }
+
+    if (isDirty) {
+      openDialog(<DiscardDialog onDiscard={handleLeave} />);
+    } else {
+      handleLeave();
     }
   }
 
-  if (confirmation?.kind === 'delete') {
-    return <DeleteStudentDialog student={student} onCancel={showForm} />;
-  }
-  if (confirmation?.kind === 'discard') {
-    return <DiscardDialog onKeep={showForm} onDiscard={confirmation.onDiscard} />;
-  }
   return (
     <FormDialog
       form={form}
@@ -68,14 +61,14 @@ export function EditStudentDialog({ student }: EditStudentDialogProps): JSX.Elem
         classmateWithSameInitials &&
         `${classmateWithSameInitials.displayName} is also ${student.initials} on the wall board. Type other initials to tell them apart.`
       }
-      onSubmit={draft => updateStudent(student, draft)}
+      onSubmit={draft => updateStudent(student.id, draft)}
     >
       <StudentFields control={form.control} classmates={classmates} />
       <StudentActions
         classId={student.classId}
         onOpenHistory={() => leaveForm(openHistory)}
         onChangeStrap={() => leaveForm(openStrapDialog)}
-        onDelete={() => setConfirmation({ kind: 'delete' })}
+        onDelete={() => openDialog(<DeleteStudentDialog student={student} />)}
       />
     </FormDialog>
   );

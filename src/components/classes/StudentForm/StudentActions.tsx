@@ -3,8 +3,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Trash from 'lucide-react-native/icons/trash';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSessionStore } from '../../../hooks/useStores';
-import { selectActiveClassId } from '../../../store/SessionState';
+import { useActiveClassId } from '../../../hooks/useLiveSession';
 import { SPACING } from '../../../theme';
 import { AppText } from '../../ui/AppText';
 import { Button, type ButtonProps } from '../../ui/Button';
@@ -23,7 +22,7 @@ export function StudentActions({
   onChangeStrap,
   onDelete,
 }: StudentActionsProps): JSX.Element {
-  const hasActiveSession = useSessionStore(selectActiveClassId) === classId;
+  const hasActiveSession = useActiveClassId() === classId;
   const actions: ButtonProps[] = [
     {
       label: 'History',

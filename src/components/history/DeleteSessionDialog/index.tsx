@@ -1,10 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { JSX } from 'react';
 import type { SessionRef } from '../../../domain/session/session';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useAction } from '../../../hooks/mutations/useAction';
+import { useAsyncAction } from '../../../hooks/mutations/useAsyncAction';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useNoticeStore, useStores } from '../../../hooks/useStores';
-import { deleteSession } from '../../../store/deletions';
+import { deleteSession } from '../../../store/actions/deletions';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 
 interface DeleteSessionDialogProps {
@@ -20,13 +20,11 @@ export function DeleteSessionDialog({
   onConfirm,
 }: DeleteSessionDialogProps): JSX.Element {
   const { startedAt } = sessionRef;
-  const stores = useStores();
+  const runDeletion = useAction(deleteSession);
   const { formatDate, formatTime } = useFormatters();
-  const showToast = useNoticeStore(state => state.showToast);
   const deletion = useAsyncAction(async () => {
     onConfirm?.();
-    await deleteSession(stores, sessionRef);
-    showToast('Lesson deleted');
+    await runDeletion(sessionRef);
   }, "Couldn't delete the lesson. Try again.");
 
   return (

@@ -1,9 +1,10 @@
 import Crown from 'lucide-react-native/icons/crown';
 import FileText from 'lucide-react-native/icons/file-text';
 import Sheet from 'lucide-react-native/icons/sheet';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useAsyncAction } from '../../../hooks/mutations/useAsyncAction';
+import { useServices } from '../../../hooks/useAppStore';
 import { useDialog } from '../../../hooks/useDialog';
-import { useEntitlementStore, useServices } from '../../../hooks/useStores';
+import { useEntitlementStore } from '../../../hooks/useStores';
 import { getPageSize } from '../../../reports/htmlPage';
 import type { CsvFile, PdfFile } from '../../../services/reportExport/ReportExporter';
 import { PaywallDialog } from '../../settings/PaywallDialog';
@@ -35,8 +36,7 @@ export function useExportActions({ buildCsv, buildPdf }: FileBuilders): ButtonPr
     if (isPro) {
       pdfExport.runAction();
     } else {
-      // A purchase starts no export: iOS cannot present a share sheet over a closing modal.
-      openDialog(<PaywallDialog reason="pdf" />);
+      openDialog(<PaywallDialog reason="pdf" onUnlock={pdfExport.runAction} />);
     }
   }
 

@@ -3,11 +3,12 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SessionReport, StudentRow } from '../../../domain/results/sessionReport';
-import { setAttendance } from '../../../domain/session/session';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { correctAttendance } from '../../../domain/session/corrections';
+import { useAction } from '../../../hooks/mutations/useAction';
+import { useAsyncAction } from '../../../hooks/mutations/useAsyncAction';
 import { useDialog } from '../../../hooks/useDialog';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useStores } from '../../../hooks/useStores';
+import { correctSession } from '../../../store/actions/corrections';
 import { SPACING } from '../../../theme';
 import type { Formatters } from '../../../utils/formatters';
 import { getSum } from '../../../utils/math';
@@ -26,11 +27,11 @@ export function StudentResultDialog({ report, row }: StudentResultDialogProps): 
   const navigation = useNavigation();
   const formatters = useFormatters();
   const { closeDialog } = useDialog();
-  const { repository } = useStores();
+  const runCorrection = useAction(correctSession);
   const { runAction: toggleAttendance } = useAsyncAction(() => {
     closeDialog();
-    return repository.updateEndedSession(report.session, session =>
-      setAttendance(session, studentId, !isAbsent),
+    return runCorrection(report.session, recording =>
+      correctAttendance(recording, studentId, isAbsent ? 'present' : 'absent'),
     );
   }, "Couldn't change attendance. Try again.");
 

@@ -1,8 +1,8 @@
 import { useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createPeriod, type Period } from '../../../domain/results/period';
+import { useServices } from '../../../hooks/useAppStore';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useServices } from '../../../hooks/useStores';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { OptionGrid } from '../../ui/OptionGrid';
 

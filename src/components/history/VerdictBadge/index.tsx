@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { JSX } from 'react';
-import { VERDICT_LABELS, type Verdict } from '../../../domain/results/sessionTotals';
+import type { Verdict } from '../../../domain/results/sessionTotals';
+import { VERDICT_LABELS } from '../../../reports/verdictLabels';
 import { Badge } from '../../ui/Badge';
 
 interface VerdictBadgeProps {

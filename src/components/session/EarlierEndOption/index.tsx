@@ -1,6 +1,7 @@
 import type { JSX } from 'react';
-import type { EarlierEnd } from '../../../domain/session/endSession';
+import type { EarlierEnd } from '../../../domain/session/earlierEnd';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { formatDuration } from '../../../utils/format';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 
@@ -11,27 +12,34 @@ interface EarlierEndOptionProps {
   onEnd(endMs: number): void;
 }
 
-const TEXTS_BY_REASON = {
-  planned: { event: 'The plan ran out', label: 'End at the planned time' },
-  lastMeasurement: { event: 'Effort was last measured', label: 'End at the last measurement' },
-};
+const OPTIONS_BY_REASON = {
+  gap: { event: 'Measuring stopped', label: 'End at the last measurement', variant: 'accent' },
+  planned: { event: 'The plan ran out', label: 'End at the planned time', variant: 'secondary' },
+} as const;
 
-/** Offers to end a session that was left running at the time when it probably ended. */
+/** Offers to end a session that has overrun at an earlier time. */
 export function EarlierEndOption({
-  earlierEnd: { reason, endMs },
+  earlierEnd: { reason, endMs, omittedMs, omittedMeasuredMs },
   startedAt,
   isDisabled,
   onEnd,
 }: EarlierEndOptionProps): JSX.Element {
   const { formatTime } = useFormatters();
-  const { event, label } = TEXTS_BY_REASON[reason];
+  const { event, label, variant } = OPTIONS_BY_REASON[reason];
+  const measuredText = omittedMeasuredMs > 0 ? formatDuration(omittedMeasuredMs) : 'none';
+
   return (
     <>
       <AppText align="center">
-        {event} at {formatTime(Date.parse(startedAt) + endMs)}. Ending then leaves out everything
-        after it.
+        {event} at {formatTime(Date.parse(startedAt) + endMs)}. Ending then leaves out{' '}
+        {formatDuration(omittedMs)}, {measuredText} of it measured.
       </AppText>
-      <Button label={label} variant="accent" isDisabled={isDisabled} onPress={() => onEnd(endMs)} />
+      <Button
+        label={label}
+        variant={variant}
+        isDisabled={isDisabled}
+        onPress={() => onEnd(endMs)}
+      />
     </>
   );
 }

@@ -4,7 +4,7 @@ import type { Student } from '../../../domain/roster/student';
 import type { AlertType } from '../../../domain/session/alert';
 import type { ZoneValues } from '../../../domain/zones';
 import { useOpenAlertTypes } from '../../../hooks/useOpenAlerts';
-import { useStores } from '../../../hooks/useStores';
+import { useNoticeStore, useSessionStore } from '../../../hooks/useStores';
 import { MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '../../../theme';
 import { AppPressable } from '../../ui/AppPressable';
 import { ALERT_ICONS } from '../AlertIcons';
@@ -25,7 +25,8 @@ export const AlertChip = memo(function AlertChipView({
   isDense,
 }: AlertChipProps): JSX.Element | null {
   const { colors } = useTheme();
-  const { noticeStore, sessionStore } = useStores();
+  const acknowledgeAlerts = useSessionStore(state => state.acknowledgeAlerts);
+  const showToast = useNoticeStore(state => state.showToast);
   const [type] = useOpenAlertTypes(student.id);
   if (type === undefined) {
     return null;
@@ -37,9 +38,9 @@ export const AlertChip = memo(function AlertChipView({
     type === 'sustainedMax' ? [colors.accent, colors.panel] : [colors.panel, colors.accent];
 
   function acknowledgeAlert(alertType: AlertType): void {
-    sessionStore.getState().acknowledgeAlerts([{ studentId: student.id, type: alertType }]);
+    acknowledgeAlerts([{ studentId: student.id, type: alertType }]);
     if (isDense) {
-      noticeStore.getState().showToast(`${student.displayName}: ${description}`);
+      showToast(`${student.displayName}: ${description}`);
     }
   }
 

@@ -17,7 +17,7 @@ export function AttendanceDialog(): JSX.Element {
   const presentIds = useLiveSession(session =>
     getPresentParticipants(session).map(({ studentId }) => studentId),
   );
-  const setAbsent = useSessionStore(state => state.setAbsent);
+  const setAttendance = useSessionStore(state => state.setAttendance);
 
   const options = roster.map(({ id, displayName }): GridOption => {
     const isAbsent = !presentIds.includes(id);
@@ -26,7 +26,7 @@ export function AttendanceDialog(): JSX.Element {
       title: displayName,
       detail: isAbsent ? 'Absent' : 'Present',
       isSelected: isAbsent,
-      onPress: () => setAbsent(id, !isAbsent),
+      onPress: () => setAttendance(id, isAbsent ? 'present' : 'absent'),
     };
   });
 

@@ -5,29 +5,17 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
-import { useDialog } from '../../../hooks/useDialog';
 import { useSessionNavigation } from '../../../hooks/useSessionNavigation';
-import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme';
 import { Button, type ButtonProps } from '../../ui/Button';
+import { useEndPrompt } from '../EndSessionDialog/useEndPrompt';
 import { RateAllBar } from '../RateAllBar';
-import { EndSessionDialog } from './EndSessionDialog';
 
 export function SessionControls(): JSX.Element {
   const navigation = useNavigation();
-  const { sessionStore } = useStores();
-  const { openDialog } = useDialog();
+  const handleEnd = useEndPrompt();
   const { openBoard } = useSessionNavigation();
   const { isCompact, fitsOneRow } = useBreakpoints();
-
-  function handleEnd(): void {
-    // The session ends at this tap, however long the confirmation takes.
-    sessionStore.getState().flushSession();
-    const { session } = sessionStore.getState();
-    if (session) {
-      openDialog(<EndSessionDialog session={session} />);
-    }
-  }
 
   const actions: ButtonProps[] = [
     { label: 'Pulse Check', icon: Timer, onPress: () => navigation.navigate('PulseCheck') },

@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getClassMvpaMinutes } from '../../../domain/session/liveSession';
+import { getClassMvpaMinutes, getLiveGoalMinutes } from '../../../domain/session/goal';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { useLiveSession } from '../../../hooks/useLiveSession';
 import { SPACING } from '../../../theme';
@@ -13,7 +13,7 @@ export function SessionProgress(): JSX.Element {
   const { isNarrow, isCompact } = useBreakpoints();
   const elapsedSeconds = useLiveSession(session => Math.floor(session.elapsedMs / SECOND_MS));
   const mvpaMinutes = useLiveSession(getClassMvpaMinutes);
-  const goalMinutes = useLiveSession(session => session.mvpaGoalMinutes);
+  const goalMinutes = useLiveSession(getLiveGoalMinutes);
 
   return (
     <View style={styles.progress}>

@@ -37,19 +37,19 @@ export function StudentDialog({ student }: StudentDialogProps): JSX.Element {
   const strap = useAssignedStrap(student.id);
   const isBatteryLow = useRadioStore(state => strap && state.isBatteryLowByStrap[strap.id]);
   const rateStudents = useSessionStore(state => state.rateStudents);
-  const setAbsent = useSessionStore(state => state.setAbsent);
+  const setAttendance = useSessionStore(state => state.setAttendance);
   const strapTitle = strap && getStrapTitle(strap);
   const statusText = formatStatus(status, describeStatus(status, zoneNames, strapTitle));
   const isAbsent = status.kind === 'absent';
 
   function handleRate(zone: Zone): void {
     closeDialog();
-    rateStudents(zone, student.id);
+    rateStudents(zone, [student.id]);
   }
 
   function handleAttendance(): void {
     closeDialog();
-    setAbsent(student.id, !isAbsent);
+    setAttendance(student.id, isAbsent ? 'present' : 'absent');
   }
 
   return (

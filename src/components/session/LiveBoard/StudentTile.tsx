@@ -97,11 +97,13 @@ function getTileColors(
 ): { fill: string; text: string; border: string } {
   switch (status.kind) {
     case 'fresh':
+    case 'waiting':
     case 'held':
       return { ...ZONE_COLORS[status.zone], border: colors.tileBorder };
     case 'stale':
       return { fill: colors.stale, text: colors.onStale, border: colors.tileBorder };
     case 'absent':
+    case 'sittingOut':
       return { fill: colors.muted, text: colors.textSecondary, border: colors.muted };
     default:
       return { fill: colors.card, text: colors.onStale, border: colors.borderStrong };

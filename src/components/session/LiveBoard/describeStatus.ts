@@ -26,6 +26,7 @@ export function describeStatus(
   switch (status.kind) {
     case 'fresh':
       return { headline: getZoneValue(zoneNames, status.zone), detail: 'Live' };
+    case 'waiting':
     case 'stale':
       return {
         headline: getZoneValue(zoneNames, status.zone),
@@ -43,6 +44,8 @@ export function describeStatus(
         : { headline: 'No signal', detail: strapTitle, icon: BluetoothOff };
     case 'absent':
       return { headline: 'Absent', detail: 'Not counted', icon: UserX };
+    case 'sittingOut':
+      return { headline: 'Sitting out', detail: 'Minutes kept', icon: UserX };
     case 'unknown':
       return strapTitle === undefined
         ? UNRATED_DESCRIPTION

@@ -1,11 +1,12 @@
 import { useReducer, type Dispatch } from 'react';
 import type { Student } from '../../../domain/roster/student';
-import { findParticipant, type LiveSession } from '../../../domain/session/liveSession';
+import { isPresent } from '../../../domain/session/attendance';
+import type { LiveSession } from '../../../domain/session/liveSession';
 import { canObserve } from '../../../domain/session/observation';
 import type { PulseRow } from '../../../domain/session/pulseCheck';
-import { useLiveSession } from '../../../hooks/useLiveSession';
+import { findParticipant } from '../../../domain/session/session';
+import { useLiveSession, useSessionGetter } from '../../../hooks/useLiveSession';
 import { useRoster } from '../../../hooks/useRoster';
-import { useStores } from '../../../hooks/useStores';
 import {
   createPulseForm,
   reducePulseForm,
@@ -16,9 +17,9 @@ import {
 /** Has one row for each student who is present when the caller mounts. */
 export function usePulseForm(): [PulseForm, Dispatch<PulseFormAction>] {
   const roster = useRoster(useLiveSession(session => session.classId));
-  const { sessionStore } = useStores();
+  const getSession = useSessionGetter();
   return useReducer(reducePulseForm, null, () => {
-    const { session } = sessionStore.getState();
+    const session = getSession();
     return createPulseForm(session ? listPresentStudents(roster, session) : []);
   });
 }
@@ -26,7 +27,7 @@ export function usePulseForm(): [PulseForm, Dispatch<PulseFormAction>] {
 function listPresentStudents(roster: Student[], session: LiveSession): Omit<PulseRow, 'entry'>[] {
   return roster.flatMap(({ id: studentId, displayName }) => {
     const participant = findParticipant(session, studentId);
-    if (participant === undefined || participant.isAbsent) {
+    if (participant === undefined || !isPresent(participant)) {
       return [];
     }
     const hasStrapReading = !canObserve(participant, session.elapsedMs);

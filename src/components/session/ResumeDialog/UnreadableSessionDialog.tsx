@@ -1,12 +1,10 @@
-import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState, type JSX } from 'react';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useSessionStore } from '../../../hooks/useStores';
+import type { JSX } from 'react';
+import { useDialog } from '../../../hooks/useDialog';
 import { UnreadableValueError } from '../../../services/storage/storageErrors';
 import { describeStorageError } from '../../app/StorageError/describeStorageError';
 import { Dialog, type DialogProps } from '../../ui/Dialog';
-import { FieldError } from '../../ui/FieldError';
+import { DeleteInterruptedDialog } from './DeleteInterruptedDialog';
 
 interface UnreadableSessionDialogProps extends Pick<DialogProps, 'title' | 'isDismissible'> {
   error: unknown;
@@ -19,28 +17,8 @@ export function UnreadableSessionDialog({
   onRetry,
   ...dialogProps
 }: UnreadableSessionDialogProps): JSX.Element {
-  const [isConfirming, setIsConfirming] = useState(false);
-  const deleteSession = useSessionStore(state => state.deleteInterruptedSession);
-  const deletion = useAsyncAction(deleteSession);
-  const cancelDeletion = (): void => setIsConfirming(false);
+  const { openDialog } = useDialog();
 
-  if (isConfirming) {
-    return (
-      <Dialog
-        icon={Trash}
-        title="Delete the interrupted lesson?"
-        message="Everything it saved is deleted for good. Your other lessons are not affected."
-        onDismiss={cancelDeletion}
-        notice={
-          deletion.hasFailed && <FieldError>Couldn't delete the lesson. Try again.</FieldError>
-        }
-        actions={[
-          { label: 'Cancel', variant: 'secondary', onPress: cancelDeletion },
-          { label: 'Delete', variant: 'danger', onPress: deletion.runAction },
-        ]}
-      />
-    );
-  }
   return (
     <Dialog
       {...dialogProps}
@@ -51,7 +29,11 @@ export function UnreadableSessionDialog({
           : describeStorageError(error).message
       }
       actions={[
-        { label: 'Delete lesson', variant: 'dangerSoft', onPress: () => setIsConfirming(true) },
+        {
+          label: 'Delete lesson',
+          variant: 'dangerSoft',
+          onPress: () => openDialog(<DeleteInterruptedDialog />),
+        },
         { label: 'Try again', onPress: onRetry },
       ]}
     />

@@ -1,16 +1,14 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useMemo, useState, type JSX } from 'react';
-import { findEarlierEnd } from '../../../domain/session/endSession';
-import { createLiveSession } from '../../../domain/session/liveSession';
-import type { SessionRef } from '../../../domain/session/session';
+import { hasGap, listEarlierEnds } from '../../../domain/session/earlierEnd';
+import type { Session, SessionRef } from '../../../domain/session/session';
 import { canResume } from '../../../domain/session/sessionClock';
+import { useAsyncAction } from '../../../hooks/mutations/useAsyncAction';
 import { useRecording } from '../../../hooks/queries/useRecording';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSchoolClass } from '../../../hooks/useRoster';
 import { useSessionNavigation } from '../../../hooks/useSessionNavigation';
 import { useSessionStore } from '../../../hooks/useStores';
-import type { StoredRecording } from '../../../services/storage/SessionRepository';
 import { SECOND_MS } from '../../../utils/time';
 import { AppText } from '../../ui/AppText';
 import type { ButtonProps } from '../../ui/Button';
@@ -30,28 +28,23 @@ export function ResumeDialog({ sessionRef }: ResumeDialogProps): JSX.Element {
   const { openBoard, openSummary } = useSessionNavigation();
   const { name } = useSchoolClass(sessionRef.classId);
   const { data: recording, error, refetch } = useRecording(sessionRef, 'running');
-  const resumeInterruptedSession = useSessionStore(state => state.resumeInterruptedSession);
-  const endInterruptedSession = useSessionStore(state => state.endInterruptedSession);
+  const resumeSession = useSessionStore(state => state.resumeSession);
+  const endSession = useSessionStore(state => state.endSession);
   const [checkedAtMs, setCheckedAtMs] = useState(Date.now);
-  const earlierEnd = useMemo(
-    () => recording && findEarlierEnd(createLiveSession(recording.session, recording.samples)),
-    [recording],
-  );
+  const earlierEnds = useMemo(() => (recording ? listEarlierEnds(recording) : []), [recording]);
   const ending = useAsyncAction(async (endMs: number) => {
-    if (recording) {
-      await endInterruptedSession(recording, endMs);
-      openSummary(sessionRef);
-    }
+    await endSession(endMs);
+    openSummary(sessionRef);
   });
 
-  function handleResume(interrupted: StoredRecording): void {
+  const resuming = useAsyncAction(async (session: Session) => {
     // The time limit can pass while the dialog is open.
     setCheckedAtMs(Date.now());
-    if (canResume(interrupted.session, Date.now())) {
-      resumeInterruptedSession(interrupted);
-      openBoard(interrupted.session.board);
+    if (canResume(session, Date.now())) {
+      await resumeSession();
+      openBoard(session.board);
     }
-  }
+  });
 
   // No other session can start until the teacher has chosen.
   const dialogProps = { title: `The ${name} lesson was interrupted`, isDismissible: false };
@@ -70,14 +63,16 @@ export function ResumeDialog({ sessionRef }: ResumeDialogProps): JSX.Element {
   const isResumable = canResume(recording.session, checkedAtMs);
   const endAction: ButtonProps = {
     label: 'End lesson',
-    variant: isResumable || earlierEnd ? 'secondary' : 'primary',
+    variant: isResumable || hasGap(earlierEnds) ? 'secondary' : 'primary',
     isBusy: ending.isPending,
+    isDisabled: resuming.isPending,
     onPress: () => ending.runAction(elapsedMs),
   };
   const resumeAction: ButtonProps = {
     label: 'Resume',
     isDisabled: ending.isPending,
-    onPress: () => handleResume(recording),
+    isBusy: resuming.isPending,
+    onPress: () => resuming.runAction(recording.session),
   };
   return (
     <Dialog
@@ -87,18 +82,23 @@ export function ResumeDialog({ sessionRef }: ResumeDialogProps): JSX.Element {
         `It started on ${formatLongDate(startedAt)} at ${formatTime(startedAt)}, and ` +
         `${formatMinutes(elapsedMs / SECOND_MS)} minutes are saved. Ending it keeps them.`
       }
-      notice={ending.hasFailed && <FieldError>Couldn't end the lesson. Try again.</FieldError>}
+      notice={
+        (ending.hasFailed || resuming.hasFailed) && (
+          <FieldError>{`Couldn't ${ending.hasFailed ? 'end' : 'resume'} the lesson. Try again.`}</FieldError>
+        )
+      }
       actions={isResumable ? [endAction, resumeAction] : [endAction]}
     >
       {!isResumable && <AppText align="center">It stopped too long ago to resume.</AppText>}
-      {earlierEnd && (
+      {earlierEnds.map(earlierEnd => (
         <EarlierEndOption
+          key={earlierEnd.reason}
           earlierEnd={earlierEnd}
           startedAt={startedAt}
           isDisabled={ending.isPending}
           onEnd={ending.runAction}
         />
-      )}
+      ))}
       {recording.isIncomplete && (
         <AppText color="danger" align="center">
           Part of what it saved is damaged, so some time will count as not measured.

@@ -1,8 +1,9 @@
 import Crown from 'lucide-react-native/icons/crown';
-import { useState, type JSX } from 'react';
+import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useProProduct } from '../../../hooks/queries/useProProduct';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
+import { useDialog } from '../../../hooks/useDialog';
 import { useEntitlementStore } from '../../../hooks/useStores';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
@@ -10,7 +11,7 @@ import type { ButtonProps } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { TextButton } from '../../ui/TextButton';
 import { LegalDialog } from '../Legal/LegalDialog';
-import { RENEWAL_TERMS, type LegalPageName } from '../Legal/legalPages';
+import { RENEWAL_TERMS } from '../Legal/legalPages';
 import { PRICE_NOTICE } from './describeBillingResult';
 import { OfferCard } from './OfferCard';
 import { useBillingRequest } from './useBillingRequest';
@@ -18,10 +19,7 @@ import { usePaywallClose } from './usePaywallClose';
 
 interface PaywallDialogProps {
   reason: 'class' | 'pdf' | 'settings';
-  /**
-   * Called once if Pro becomes active while the paywall is open. The dialog is then closing, so
-   * this must not open a share sheet.
-   */
+  /** Called once the paywall has closed, if Pro became active while it was open. */
   onUnlock?(): void;
 }
 
@@ -42,7 +40,7 @@ export function PaywallDialog({ reason, onUnlock }: PaywallDialogProps): JSX.Ele
     startRequest,
     clearNotice,
   } = useBillingRequest();
-  const [legalPage, setLegalPage] = useState<LegalPageName | null>(null);
+  const { openDialog } = useDialog();
 
   function handlePriceRetry(): void {
     clearNotice();
@@ -54,11 +52,6 @@ export function PaywallDialog({ reason, onUnlock }: PaywallDialogProps): JSX.Ele
     if (activeRequest === null) {
       closePaywall();
     }
-  }
-
-  // Rendered in place of the offer, because `openDialog` would discard `onUnlock`.
-  if (legalPage !== null) {
-    return <LegalDialog page={legalPage} onBack={() => setLegalPage(null)} />;
   }
 
   const notice = requestNotice ?? (productQuery.isError ? PRICE_NOTICE : null);
@@ -86,8 +79,8 @@ export function PaywallDialog({ reason, onUnlock }: PaywallDialogProps): JSX.Ele
           {RENEWAL_TERMS}
         </AppText>
         <View style={styles.links}>
-          <TextButton label="Privacy" onPress={() => setLegalPage('privacy')} />
-          <TextButton label="Terms" onPress={() => setLegalPage('terms')} />
+          <TextButton label="Privacy" onPress={() => openDialog(<LegalDialog page="privacy" />)} />
+          <TextButton label="Terms" onPress={() => openDialog(<LegalDialog page="terms" />)} />
           <TextButton
             label={activeRequest === 'restore' ? 'Restoring…' : 'Restore purchases'}
             onPress={() => startRequest('restore')}

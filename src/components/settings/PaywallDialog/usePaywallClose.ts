@@ -16,9 +16,8 @@ export function usePaywallClose(onUnlock?: () => void): () => void {
   useEffect(() => {
     if (isPro && !isClosed.current) {
       isClosed.current = true;
-      closeDialog();
+      closeDialog(onUnlock);
       showToast('Pro is active');
-      onUnlock?.();
     }
   }, [closeDialog, isPro, onUnlock, showToast]);
 

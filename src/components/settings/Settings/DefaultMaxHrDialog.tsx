@@ -4,12 +4,12 @@ import type { JSX } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { createIntegerInputSchema } from '../../../domain/fieldSchemas';
-import { maxHrSchema } from '../../../domain/settings';
+import { maxHrFieldSchema } from '../../../domain/settings';
 import { useSettingsStore } from '../../../hooks/useStores';
 import { FormDialog } from '../../ui/FormDialog';
 import { FormField } from '../../ui/FormField';
 
-const formSchema = z.object({ defaultMaxHr: createIntegerInputSchema(maxHrSchema) });
+const formSchema = z.object({ defaultMaxHr: createIntegerInputSchema(maxHrFieldSchema) });
 
 export function DefaultMaxHrDialog(): JSX.Element {
   const defaultMaxHr = useSettingsStore(state => state.settings.defaultMaxHr);
@@ -31,7 +31,7 @@ export function DefaultMaxHrDialog(): JSX.Element {
         control={form.control}
         name="defaultMaxHr"
         label="Max HR in bpm"
-        hint={`From ${maxHrSchema.minValue} to ${maxHrSchema.maxValue}`}
+        hint={`From ${maxHrFieldSchema.minValue} to ${maxHrFieldSchema.maxValue}`}
         keyboardType="number-pad"
         autoFocus
         selectTextOnFocus

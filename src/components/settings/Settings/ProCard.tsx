@@ -1,9 +1,10 @@
 import Crown from 'lucide-react-native/icons/crown';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useAsyncAction } from '../../../hooks/mutations/useAsyncAction';
+import { useServices } from '../../../hooks/useAppStore';
 import { useDialog } from '../../../hooks/useDialog';
-import { useEntitlementStore, useNoticeStore, useServices } from '../../../hooks/useStores';
+import { useEntitlementStore, useNoticeStore } from '../../../hooks/useStores';
 import { STORE_NAME } from '../../../services/billing/storeName';
 import { SPACING, useTheme } from '../../../theme';
 import { AppText } from '../../ui/AppText';

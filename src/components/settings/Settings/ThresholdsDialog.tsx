@@ -4,7 +4,11 @@ import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 import { createIntegerInputSchema } from '../../../domain/fieldSchemas';
-import { DEFAULT_SETTINGS, thresholdSchema, thresholdsSchema } from '../../../domain/settings';
+import {
+  DEFAULT_SETTINGS,
+  thresholdFieldSchema,
+  thresholdFieldsSchema,
+} from '../../../domain/settings';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { useSettingsStore } from '../../../hooks/useStores';
 import { SPACING, useTheme } from '../../../theme';
@@ -15,8 +19,8 @@ import { TextField } from '../../ui/TextField';
 import { ZoneExample } from './ZoneExample';
 
 const thresholdsInputSchema = z
-  .array(createIntegerInputSchema(thresholdSchema))
-  .pipe(thresholdsSchema);
+  .array(createIntegerInputSchema(thresholdFieldSchema))
+  .pipe(thresholdFieldsSchema);
 const formSchema = z.object({ thresholds: thresholdsInputSchema });
 
 export function ThresholdsDialog(): JSX.Element {

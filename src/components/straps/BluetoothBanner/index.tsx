@@ -1,7 +1,8 @@
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import type { JSX } from 'react';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useRadioStore, useServices } from '../../../hooks/useStores';
+import { useAsyncAction } from '../../../hooks/mutations/useAsyncAction';
+import { useServices } from '../../../hooks/useAppStore';
+import { useRadioStore } from '../../../hooks/useStores';
 import type { SettingsPage } from '../../../services/bluetoothPermission/BluetoothPermission';
 import { selectBluetoothError, type BluetoothError } from '../../../store/radioStore';
 import { Banner } from '../../ui/Banner';

@@ -16,7 +16,7 @@ interface ChangeStrapDialogProps {
 
 /** Offers the known straps. Those that classmates wear come last. */
 export function ChangeStrapDialog({ student }: ChangeStrapDialogProps): JSX.Element {
-  const { closeDialog } = useDialog();
+  const { closeDialog, closeAllDialogs } = useDialog();
   const { isNarrow } = useBreakpoints();
   const { wearersByStrapId, setWearer } = useStrapWearers(student.classId);
   const currentStrap = useAssignedStrap(student.id);
@@ -38,7 +38,7 @@ export function ChangeStrapDialog({ student }: ChangeStrapDialogProps): JSX.Elem
       isSelected: strap === currentStrap,
       isSuggested: !wearer && !isBatteryLow,
       onPress() {
-        closeDialog();
+        closeAllDialogs();
         setWearer(strap, student);
       },
     };
@@ -50,7 +50,7 @@ export function ChangeStrapDialog({ student }: ChangeStrapDialogProps): JSX.Elem
     detail: 'Rate effort by observation',
     isSelected: currentStrap === undefined,
     onPress() {
-      closeDialog();
+      closeAllDialogs();
       unassignStudents([student.id]);
     },
   };

@@ -1,7 +1,8 @@
 import Info from 'lucide-react-native/icons/info';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRadioStore, useSessionStore } from '../../../hooks/useStores';
+import { useRunningClassId } from '../../../hooks/useLiveSession';
+import { useRadioStore } from '../../../hooks/useStores';
 import { selectBluetoothError } from '../../../store/radioStore';
 import { SPACING, useTheme } from '../../../theme';
 import { InlineNotice } from '../../ui/InlineNotice';
@@ -10,7 +11,7 @@ import { RotationNotice } from '../RotationNotice';
 /** Explains missing or slow readings, unless the Bluetooth banner already does. */
 export function ReadingNotices(): JSX.Element | null {
   const { colors } = useTheme();
-  const isSessionRunning = useSessionStore(state => state.session !== null);
+  const isSessionRunning = useRunningClassId() !== undefined;
   const isRotating = useRadioStore(state => state.rotationIntervalSeconds !== null);
   const hasBluetoothError = useRadioStore(selectBluetoothError) !== null;
   if (hasBluetoothError || !(isSessionRunning || isRotating)) {

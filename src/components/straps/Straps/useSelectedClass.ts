@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { SchoolClass } from '../../../domain/roster/schoolClass';
-import { useRosterStore, useSessionStore } from '../../../hooks/useStores';
-import { selectActiveClassId } from '../../../store/SessionState';
+import { useActiveClassId } from '../../../hooks/useLiveSession';
+import { useRosterStore } from '../../../hooks/useStores';
 
 interface ClassSelection {
   classes: SchoolClass[];
@@ -13,7 +13,7 @@ interface ClassSelection {
 /** The class that the teacher chose, else the class of the running session, else the first. */
 export function useSelectedClass(): ClassSelection {
   const classes = useRosterStore(state => state.classes);
-  const activeClassId = useSessionStore(selectActiveClassId);
+  const activeClassId = useActiveClassId();
   const [chosenClassId, selectClass] = useState<string>();
   const chosenClass = classes.find(({ id }) => id === chosenClassId);
   return { classes, classId: chosenClass?.id ?? activeClassId ?? classes[0]?.id, selectClass };

@@ -4,6 +4,7 @@ import { Dialog, type DialogProps } from '../Dialog';
 
 interface ConfirmDialogProps extends Omit<DialogProps, 'actions' | 'onDismiss'> {
   confirmLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   /** Called after the dialog has started to close. */
   onConfirm(): void;
@@ -11,6 +12,7 @@ interface ConfirmDialogProps extends Omit<DialogProps, 'actions' | 'onDismiss'> 
 
 export function ConfirmDialog({
   confirmLabel,
+  cancelLabel = 'Cancel',
   isDestructive = false,
   onConfirm,
   ...dialogProps
@@ -26,7 +28,7 @@ export function ConfirmDialog({
     <Dialog
       {...dialogProps}
       actions={[
-        { label: 'Cancel', variant: 'secondary', onPress: closeDialog },
+        { label: cancelLabel, variant: 'secondary', onPress: closeDialog },
         {
           label: confirmLabel,
           variant: isDestructive ? 'danger' : 'primary',

@@ -7,7 +7,7 @@ import { AppText } from '../AppText';
 import { Button, type ButtonProps } from '../Button';
 import { Card } from '../Card';
 import { IconBadge } from '../IconBadge';
-import { DismissHandlerContext } from './DialogProvider';
+import { DismissHandlerContext } from './DialogModal';
 
 export interface DialogProps {
   title: string;
@@ -41,7 +41,9 @@ export function Dialog({
   const dismissHandler = useContext(DismissHandlerContext);
 
   useEffect(() => {
-    dismissHandler.current = isDismissible ? (onDismiss ?? closeDialog) : null;
+    if (dismissHandler) {
+      dismissHandler.current = isDismissible ? (onDismiss ?? closeDialog) : null;
+    }
   }, [closeDialog, dismissHandler, isDismissible, onDismiss]);
 
   return (

@@ -1,24 +1,22 @@
 import PencilOff from 'lucide-react-native/icons/pencil-off';
 import type { JSX } from 'react';
-import { Dialog } from '../Dialog';
+import { ConfirmDialog } from '../ConfirmDialog';
 
 interface DiscardDialogProps {
-  onKeep(): void;
   onDiscard(): void;
 }
 
 /** Asks before typed text is lost. */
-export function DiscardDialog({ onKeep, onDiscard }: DiscardDialogProps): JSX.Element {
+export function DiscardDialog({ onDiscard }: DiscardDialogProps): JSX.Element {
   return (
-    <Dialog
+    <ConfirmDialog
       icon={PencilOff}
       title="Discard what you entered?"
       message="It hasn't been saved."
-      onDismiss={onKeep}
-      actions={[
-        { label: 'Keep editing', variant: 'secondary', onPress: onKeep },
-        { label: 'Discard', variant: 'danger', onPress: onDiscard },
-      ]}
+      cancelLabel="Keep editing"
+      confirmLabel="Discard"
+      isDestructive
+      onConfirm={onDiscard}
     />
   );
 }

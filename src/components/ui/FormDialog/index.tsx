@@ -1,4 +1,4 @@
-import { useRef, useState, type JSX } from 'react';
+import { useRef, type JSX } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useDialog } from '../../../hooks/useDialog';
 import { Dialog, type DialogProps } from '../Dialog';
@@ -27,11 +27,10 @@ export function FormDialog<Input extends FieldValues, Output>({
   onSubmit,
   ...dialogProps
 }: FormDialogProps<Input, Output>): JSX.Element {
-  const { closeDialog } = useDialog();
+  const { openDialog, closeDialog } = useDialog();
   const { isDirty } = useFormState({ control: form.control });
   // The form's own `isSubmitting` changes only with the next render, which a second tap can precede.
   const isSubmitting = useRef(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   const submitForm = form.handleSubmit(values => {
     if (!staysOpen) {
@@ -49,11 +48,9 @@ export function FormDialog<Input extends FieldValues, Output>({
     }
   }
 
-  const handleCancel = (): void => (isDirty ? setIsConfirmingDiscard(true) : closeDialog());
+  const handleCancel = (): void =>
+    isDirty ? openDialog(<DiscardDialog onDiscard={closeDialog} />) : closeDialog();
 
-  if (isConfirmingDiscard) {
-    return <DiscardDialog onKeep={() => setIsConfirmingDiscard(false)} onDiscard={closeDialog} />;
-  }
   return (
     <FormSubmitContext value={handleSubmit}>
       <Dialog

@@ -6,7 +6,7 @@ import { Button, type ButtonProps } from '../Button';
 import { Dialog, type DialogProps } from '../Dialog';
 
 interface MenuDialogProps extends Pick<DialogProps, 'title' | 'icon' | 'message'> {
-  /** Choosing an item closes the menu, unless the item opens another dialog. */
+  /** Choosing an item closes the menu. */
   items: ButtonProps[];
 }
 
@@ -19,7 +19,10 @@ export function MenuDialog({ items, ...dialogProps }: MenuDialogProps): JSX.Elem
   }
 
   return (
-    <Dialog {...dialogProps} actions={[{ label: 'Close', onPress: closeDialog }]}>
+    <Dialog
+      {...dialogProps}
+      actions={[{ label: 'Close', variant: 'secondary', onPress: closeDialog }]}
+    >
       <View style={styles.items}>
         {items.map((item, index) => (
           <Button key={index} variant="secondary" {...item} onPress={() => handleSelect(item)} />

@@ -35,7 +35,10 @@ export function TypedConfirmDialog({
 
   function handleConfirm(): void {
     setStatus('pending');
-    onConfirm().then(closeDialog, () => setStatus('failed'));
+    onConfirm().then(
+      () => closeDialog(),
+      () => setStatus('failed'),
+    );
   }
 
   return (

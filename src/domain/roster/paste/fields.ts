@@ -1,6 +1,6 @@
 import { getComparisonKey } from '../../../utils/text';
 import { createIntegerInputSchema } from '../../fieldSchemas';
-import { MAX_STUDENTS_PER_CLASS, studentSchema, type Student } from '../student';
+import { ageFieldSchema, MAX_STUDENTS_PER_CLASS, type Student } from '../student';
 import { quoteValue, type ParseFailure } from './failure';
 import { reorderName, validateName } from './name';
 
@@ -12,7 +12,7 @@ export interface RawFields {
 
 export type StudentFields = Pick<Student, 'displayName' | 'age'>;
 
-const ageInputSchema = createIntegerInputSchema(studentSchema.shape.age);
+const ageInputSchema = createIntegerInputSchema(ageFieldSchema);
 
 /** Captures the number in "age 12", "12 yrs", "12 years old" and a spreadsheet's "12.00". */
 const FORMATTED_AGE = /^(?:aged?:? ?)?(\d+)(?:[.,]0{1,2})? ?(?:years?|yrs?|y\/?o?)?(?: old)?\.?$/i;

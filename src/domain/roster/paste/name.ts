@@ -1,5 +1,5 @@
 import { isGenerationalSuffix } from '../displayName';
-import { studentSchema } from '../student';
+import { nameFieldSchema } from '../student';
 import { quoteValue, type ParseFailure } from './failure';
 
 const LETTER = /\p{L}/u;
@@ -10,7 +10,7 @@ const INVALID_CHARACTER = /[^\p{L}\p{M}\p{Nd}\p{Pd}\p{Cf} .'‘’´`"()·・‧
 export const HEADING_CAUSE = 'looks like a heading or a total, not a student.';
 const SENTENCE_CAUSE = 'looks like part of a message, not a student.';
 
-/** Text that passes `studentSchema` and is still no name. The first match gives the cause. */
+/** Text that passes `nameFieldSchema` and is still no name. The first match gives the cause. */
 const INVALID_NAME_RULES = [
   { pattern: /\S@\S/, cause: 'has an email address. Keep only the name.' },
   {
@@ -60,7 +60,7 @@ export function validateName(name: string): ParseFailure | undefined {
   if (!LETTER.test(name)) {
     return { error: `${quoteValue(name)} has no letters, so it can't be a name.` };
   }
-  const issue = studentSchema.shape.displayName.safeParse(name).error?.issues[0];
+  const issue = nameFieldSchema.safeParse(name).error?.issues[0];
   if (issue) {
     return { error: `${quoteValue(name)} is too long. ${issue.message}.` };
   }

@@ -1,0 +1,13 @@
+import type { AppStores } from '../AppStores';
+import { subscribeToStores } from '../subscribeToStores';
+
+/** Keeps the screen on during Get ready and a running session. */
+export function syncKeepAwake({ services, preparationStore, sessionStore }: AppStores): () => void {
+  return subscribeToStores(
+    [preparationStore, sessionStore],
+    () =>
+      sessionStore.getState().lifecycle.status === 'running' ||
+      preparationStore.getState().preparation !== null,
+    isNeeded => services.keepAwake.setEnabled(isNeeded),
+  );
+}

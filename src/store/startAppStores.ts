@@ -1,0 +1,27 @@
+import { clearExports } from './actions/deletions';
+import type { AppStores, StoreEffect } from './AppStores';
+import { followAppState } from './effects/followAppState';
+import { forwardRadioEvents } from './effects/forwardRadioEvents';
+import { syncKeepAwake } from './effects/syncKeepAwake';
+import { syncRadioTarget } from './effects/syncRadioTarget';
+
+const EFFECTS: StoreEffect[] = [followAppState, forwardRadioEvents, syncKeepAwake, syncRadioTarget];
+
+/** Starts the stores' effects. Returns a function that disposes the stores without saving. */
+export function startAppStores(stores: AppStores): () => void {
+  const stopCallbacks = EFFECTS.map(startEffect => startEffect(stores));
+  // Stores the rebuilt values, and finishes a removal that a kill interrupted.
+  stores.database.flush();
+  stores.entitlementStore.getState().refreshEntitlement();
+  clearExports(stores);
+
+  return () => {
+    stores.database.close();
+    stores.preparationStore.getState().clearPreparation();
+    stores.pulseCountdownStore.getState().clearCountdown();
+    stores.sessionStore.getState().interruptSession();
+    stores.noticeStore.getState().hideToast();
+    stores.queryClient.clear();
+    stopCallbacks.forEach(stopEffect => stopEffect());
+  };
+}
