@@ -7,6 +7,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   'lucide-react-native',
   'nanoid',
+  'p-timeout',
 ];
 
 module.exports = {

@@ -1,6 +1,11 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
 
 export { expect };
+
+const DOUBLE_TAP_MS = 400;
+const PAUSE_MARGIN_MS = 2_000;
+
+const tapCounts = new WeakMap<Page, number>();
 
 /** Every test fails if the page logs an error or throws. */
 export const test = baseTest.extend({
@@ -17,11 +22,40 @@ export const test = baseTest.extend({
 
 /** A dialog is rendered last, and its button can repeat the name of the one that opened it. */
 export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).last().click();
+  await tapControl(page.getByRole('button', { name, exact: true }).last());
+}
+
+/** One deliberate tap: it comes after the double-tap guard of the previous one has expired. */
+export async function tapControl(control: Locator) {
+  const page = control.page();
+  await page.clock.fastForward(DOUBLE_TAP_MS);
+  await control.click();
+  tapCounts.set(page, getTapCount(page) + 1);
+}
+
+/** The number of `tapControl` calls on `page` so far. */
+export function getTapCount(page: Page) {
+  return tapCounts.get(page) ?? 0;
+}
+
+/** Two taps on one point, with whatever the first one opens rendered between them. */
+export async function doubleTapControl(control: Locator, intervalMs = 150) {
+  const page = control.page();
+  await page.clock.fastForward(DOUBLE_TAP_MS);
+  await control.hover();
+  // The page's clock stands still, so that a busy machine cannot lengthen the interval.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_MARGIN_MS);
+  for (let index = 0; index < 2; index += 1) {
+    await page.mouse.down();
+    await page.mouse.up();
+    await page.clock.runFor(intervalMs);
+    await page.waitForTimeout(intervalMs);
+  }
+  await page.clock.resume();
 }
 
 export async function openTab(page: Page, name: string) {
-  await page.getByRole('tab', { name }).click();
+  await tapControl(page.getByRole('tab', { name }));
 }
 
 export async function loadSamples(page: Page) {

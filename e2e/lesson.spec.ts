@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { expect, openTab, openTeacherControls, pressButton, test } from './fixtures';
+import { expect, openTab, openTeacherControls, pressButton, tapControl, test } from './fixtures';
 
 /** Ana's strap sends 150 bpm, which is zone 4. Leo has no strap. */
 async function createClassWithStrap(page: Page) {
@@ -13,8 +13,8 @@ async function createClassWithStrap(page: Page) {
   await pressButton(page, 'Import 2 students');
   await pressButton(page, 'Back');
   await openTab(page, 'Straps');
-  await page.getByRole('main').getByText('HRM 40213').first().click();
-  await page.getByRole('radio', { name: /^Ana Ruiz/ }).click();
+  await tapControl(page.getByRole('main').getByText('HRM 40213').first());
+  await tapControl(page.getByRole('radio', { name: /^Ana Ruiz/ }));
   await openTab(page, 'Classes');
 }
 

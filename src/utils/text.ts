@@ -18,6 +18,17 @@ export function getComparisonKey(text: string): string {
   return normalizeText(text).normalize('NFKC').toLowerCase();
 }
 
+/** Keeps both ends, since long names often differ only at the end. `maxLength` counts code points. */
+export function truncateMiddle(text: string, maxLength: number): string {
+  const codePoints = Array.from(text);
+  if (codePoints.length <= maxLength) {
+    return text;
+  }
+  const tailLength = Math.floor((maxLength - 1) / 2);
+  const head = codePoints.slice(0, maxLength - 1 - tailLength).join('');
+  return `${head.trimEnd()}…${codePoints.slice(-tailLength).join('').trimStart()}`;
+}
+
 /** Alphabetical order, with "Blue 2" before "Blue 10". */
 export function compareText(left: string, right: string): number {
   return collator.compare(left, right);

@@ -105,19 +105,19 @@ describe.each([
     await advanceSeconds(seconds);
   }
 
-  function setSwitch(isOn: boolean) {
-    fireEvent(screen.getByRole('switch', { name: label }), 'valueChange', isOn);
+  function toggleSwitch() {
+    fireEvent.press(screen.getByRole('switch', { name: label }));
   }
 
   test('is not raised once switched off', async () => {
-    await meetAlertCondition(() => setSwitch(false));
+    await meetAlertCondition(() => toggleSwitch());
 
     expect(screen.queryByRole('button', { name: /^Acknowledge/ })).not.toBeOnTheScreen();
   });
 
   test('is raised once a tap on its row switches it on again', async () => {
     await meetAlertCondition(() => {
-      setSwitch(false);
+      toggleSwitch();
       fireEvent.press(screen.getByText(label));
     });
 

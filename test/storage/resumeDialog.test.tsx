@@ -36,8 +36,7 @@ test('after End lesson, the summary shows no results until it has read the ended
   await pressButton('End lesson');
   expect(screen.queryByText('50% guideline reached')).not.toBeOnTheScreen();
 
-  await advanceSeconds(1);
-  await advanceSeconds(1);
+  await advanceSeconds(3);
   expect(screen.getByText('50% guideline reached')).toBeOnTheScreen();
 });
 

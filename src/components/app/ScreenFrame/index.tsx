@@ -1,3 +1,4 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import SaveOff from 'lucide-react-native/icons/save-off';
 import type { JSX, ReactNode } from 'react';
@@ -15,15 +16,22 @@ import { Toast } from '../Toast';
 interface ScreenFrameProps {
   /** Controls on the bottom edge. They stay above the keyboard, and toasts appear above them. */
   footer?: ReactNode;
+  /** For a screen whose layout must not move, and which therefore shows the toast itself. */
+  hasOwnToast?: boolean;
   children: ReactNode;
 }
 
 /** The background, the "Couldn't save" banner and toasts. Every screen but the wall board has it. */
-export function ScreenFrame({ footer, children }: ScreenFrameProps): JSX.Element {
+export function ScreenFrame({
+  footer,
+  hasOwnToast = false,
+  children,
+}: ScreenFrameProps): JSX.Element {
   const handleRetry = useAction(retrySave);
   const { screenMargin } = useBreakpoints();
   const hasSaveError = useNoticeStore(state => state.hasSaveError);
   const isFocused = useIsFocused();
+  const showsToast = useNoticeStore(state => state.toast !== null && isFocused && !hasOwnToast);
   const tabBarInset = useTabBarInset();
   const marginStyle = { marginHorizontal: screenMargin };
 
@@ -40,10 +48,13 @@ export function ScreenFrame({ footer, children }: ScreenFrameProps): JSX.Element
             style={[styles.banner, marginStyle]}
           />
         )}
-        <View style={styles.fill}>
-          {children}
-          {isFocused && <Toast bottomInset={tabBarInset} />}
-        </View>
+        {/* The content ends above a toast, so the tab bar then covers none of it. */}
+        <BottomTabBarHeightContext value={showsToast ? 0 : tabBarInset}>
+          <View style={styles.fill}>{children}</View>
+        </BottomTabBarHeightContext>
+        {showsToast && (
+          <Toast style={[styles.toast, marginStyle, { marginBottom: tabBarInset + SPACING.sm }]} />
+        )}
         {footer && <View style={[styles.footer, marginStyle]}>{footer}</View>}
       </KeyboardAvoidingView>
     </ScreenBackground>
@@ -53,5 +64,6 @@ export function ScreenFrame({ footer, children }: ScreenFrameProps): JSX.Element
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   banner: { marginTop: SPACING.sm },
+  toast: { alignSelf: 'center', marginTop: SPACING.xs },
   footer: { marginBottom: SPACING.md },
 });

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
-import { SPACING } from '../../../theme';
+import { SPACING, TEXT_VARIANTS } from '../../../theme';
 import { AppText } from '../../ui/AppText';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
@@ -18,6 +18,8 @@ export interface TitleBarProps {
 
 export function TitleBar({ title, subtitle, onBack, actions = [] }: TitleBarProps): JSX.Element {
   const { isNarrow, isWide, isShort, isCompact, screenMargin } = useBreakpoints();
+  // A long title wraps instead of losing its end, which can be all that tells two classes apart.
+  const isLongTitle = title.length > (isCompact ? 24 : 36);
   const hasActionRow = isNarrow && actions.length > 1;
 
   return (
@@ -35,7 +37,7 @@ export function TitleBar({ title, subtitle, onBack, actions = [] }: TitleBarProp
           <AppText
             variant={isCompact || (!isWide && actions.length > 2) ? 'title' : 'display'}
             role="heading"
-            numberOfLines={1}
+            size={isLongTitle ? TEXT_VARIANTS[isCompact ? 'body' : 'heading'].fontSize : undefined}
           >
             {title}
           </AppText>

@@ -17,6 +17,9 @@ export interface AppTextProps extends TextProps {
   align?: TextStyle['textAlign'];
 }
 
+/** Android throws for a font size of 0 or less, which a container without a height would give. */
+const MIN_FONT_SIZE = 1;
+
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -26,15 +29,16 @@ export function AppText({
   ...textProps
 }: AppTextProps): JSX.Element {
   const { colors } = useTheme();
-  const lineHeight = Math.round(size * LINE_HEIGHT_RATIO);
+  const fontSize = size >= MIN_FONT_SIZE ? size : MIN_FONT_SIZE;
+  const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
   const textStyle: TextStyle = {
     color: colors[color],
     fontFamily: TEXT_VARIANTS[variant].fontFamily,
-    fontSize: size,
+    fontSize,
     textAlign: align,
     // A fixed line height does not shrink, so iOS could find no font size that fits.
     ...(textProps.adjustsFontSizeToFit
-      ? { paddingVertical: (lineHeight - size) / 2 }
+      ? { paddingVertical: (lineHeight - fontSize) / 2 }
       : { lineHeight }),
   };
   return <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[textStyle, style]} {...textProps} />;

@@ -1,6 +1,7 @@
 import type { JSX } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { CONTROL_HEIGHT, RADII, SPACING, useTheme } from '../../../theme';
+import { truncateMiddle } from '../../../utils/text';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
 
@@ -12,6 +13,8 @@ interface SegmentedControlProps<Value> {
   /** One scrolling row instead of wrapping rows, for a list of any length. */
   isScrollable?: boolean;
 }
+
+const MAX_LABEL_LENGTH = 26;
 
 /** A single choice. The selected option is filled. */
 export function SegmentedControl<Value>({
@@ -37,6 +40,7 @@ export function SegmentedControl<Value>({
           <AppPressable
             key={String(value)}
             role="radio"
+            aria-label={label}
             aria-checked={isSelected}
             onPress={() => onSelect(value)}
             style={[styles.option, isSelected ? selectedStyle : unselectedStyle]}
@@ -45,8 +49,9 @@ export function SegmentedControl<Value>({
               variant="bodyStrong"
               color={isSelected ? 'onPrimary' : 'text'}
               numberOfLines={1}
+              ellipsizeMode="middle"
             >
-              {label}
+              {truncateMiddle(label, MAX_LABEL_LENGTH)}
             </AppText>
           </AppPressable>
         );
@@ -72,7 +77,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.md,
     borderWidth: 1,
     justifyContent: 'center',
-    maxWidth: 260,
+    maxWidth: 300,
     minHeight: CONTROL_HEIGHT,
     minWidth: CONTROL_HEIGHT,
     paddingHorizontal: SPACING.md,

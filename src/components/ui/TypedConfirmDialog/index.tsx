@@ -65,6 +65,9 @@ export function TypedConfirmDialog({
         onChangeText={setText}
         autoCapitalize="characters"
         autoFocus
+        returnKeyType="done"
+        submitBehavior="submit"
+        onSubmitEditing={isMatch && !isPending ? handleConfirm : undefined}
       />
     </Dialog>
   );
