@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { getSum } from '../../utils/math';
 import { getComparisonKey } from '../../utils/text';
 import { MINUTE_MS, SECOND_MS } from '../../utils/time';
-import { zoneSchema } from '../zones';
+import { ZONES, zoneSchema, type Zone } from '../zones';
 
 export const MAX_SEGMENT_COUNT = 12;
 
@@ -38,6 +38,10 @@ export const planSchema = z.object({
   segments: z.array(segmentSchema),
 });
 export type Plan = z.infer<typeof planSchema>;
+
+export function listTargetZones({ minZone, maxZone }: ZoneTarget): Zone[] {
+  return ZONES.filter(zone => zone >= minZone && zone <= maxZone);
+}
 
 export function getRoundDurationMs({ goSeconds, recoverSeconds }: Intervals): number {
   return (goSeconds + recoverSeconds) * SECOND_MS;
