@@ -8,14 +8,19 @@ import { Button, type ButtonProps } from '../Button';
 import { Card } from '../Card';
 import { IconBadge } from '../IconBadge';
 import { DismissHandlerContext } from './DialogModal';
+import { DialogTitleBar } from './DialogTitleBar';
 
 export interface DialogProps {
   title: string;
   icon?: LucideIcon;
   message?: string;
   /** One row of equal buttons. It stays in view while `children` scroll. */
-  actions: ButtonProps[];
-  /** Handles Android Back and a tap on the backdrop. By default they close the dialog. */
+  actions?: ButtonProps[];
+  /** For a dialog that asks no question: a title bar with Close replaces the centred header. */
+  hasCloseButton?: boolean;
+  /** Shown before the title, in the title bar. */
+  avatar?: ReactNode;
+  /** Handles Close, Android Back and a tap on the backdrop. By default they close the dialog. */
   onDismiss?(): void;
   /** When false, Android Back and a tap on the backdrop have no effect. */
   isDismissible?: boolean;
@@ -30,7 +35,9 @@ export function Dialog({
   title,
   icon,
   message,
-  actions,
+  actions = [],
+  hasCloseButton = false,
+  avatar,
   onDismiss,
   isDismissible = true,
   isWide = false,
@@ -39,31 +46,40 @@ export function Dialog({
 }: DialogProps): JSX.Element {
   const { closeDialog } = useDialog();
   const dismissHandler = useContext(DismissHandlerContext);
+  const handleDismiss = onDismiss ?? closeDialog;
 
   useEffect(() => {
     if (dismissHandler) {
-      dismissHandler.current = isDismissible ? (onDismiss ?? closeDialog) : null;
+      dismissHandler.current = isDismissible ? handleDismiss : null;
     }
-  }, [closeDialog, dismissHandler, isDismissible, onDismiss]);
+  }, [dismissHandler, handleDismiss, isDismissible]);
 
   return (
     <Card style={[styles.card, isWide && styles.wideCard]}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-        <View style={styles.header}>
-          {icon && <IconBadge icon={icon} />}
-          <AppText variant="heading" role="heading" align="center" style={styles.headerText}>
-            {title}
-          </AppText>
-          {message !== undefined && (
-            <AppText color="textSecondary" align="center" style={styles.headerText}>
-              {message}
+      {hasCloseButton && (
+        <DialogTitleBar title={title} subtitle={message} avatar={avatar} onClose={handleDismiss} />
+      )}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.body, hasCloseButton && styles.bodyBelowBar]}
+      >
+        {!hasCloseButton && (
+          <View style={styles.header}>
+            {icon && <IconBadge icon={icon} />}
+            <AppText variant="heading" role="heading" align="center" style={styles.headerText}>
+              {title}
             </AppText>
-          )}
-        </View>
+            {message !== undefined && (
+              <AppText color="textSecondary" align="center" style={styles.headerText}>
+                {message}
+              </AppText>
+            )}
+          </View>
+        )}
         {children}
       </ScrollView>
       {notice && <View style={styles.notice}>{notice}</View>}
-      <View style={styles.actions}>
+      <View style={actions.length > 0 ? styles.actions : styles.bottomPadding}>
         {actions.map(action => (
           <Button key={action.label} style={styles.action} {...action} />
         ))}
@@ -76,9 +92,11 @@ const styles = StyleSheet.create({
   card: { flexShrink: 1, maxWidth: 420, padding: 0, width: '100%' },
   wideCard: { maxWidth: 620 },
   body: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.sm },
+  bodyBelowBar: { paddingTop: 0 },
   header: { alignItems: 'center', gap: SPACING.sm },
   headerText: { alignSelf: 'stretch' },
   notice: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   actions: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.md },
+  bottomPadding: { height: SPACING.md },
   action: { flex: 1, paddingHorizontal: SPACING.sm },
 });
