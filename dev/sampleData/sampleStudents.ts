@@ -16,10 +16,15 @@ const LONG_LAST_NAMES = [
 ];
 
 /** Invented students. The first 30 have short names and the next 30 long ones. */
-export function createSampleStudents(studentCount: number, age: number): StudentDraft[] {
+export function createSampleStudents(
+  studentCount: number,
+  age: number,
+  nameOffset = 0,
+): StudentDraft[] {
   return Array.from({ length: studentCount }, (_, index) => {
     const firstName = FIRST_NAMES[index % FIRST_NAMES.length];
-    const lastName = LAST_NAMES[index] ?? LONG_LAST_NAMES[index % LONG_LAST_NAMES.length];
+    const lastNames = index < LAST_NAMES.length ? LAST_NAMES : LONG_LAST_NAMES;
+    const lastName = lastNames[(index + nameOffset) % lastNames.length];
     return { displayName: `${firstName} ${lastName}`, age: index % 3 === 2 ? age + 1 : age };
   });
 }

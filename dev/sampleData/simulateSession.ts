@@ -1,4 +1,4 @@
-import { getPlannedMinutes, getSegmentDurationMs, type Segment } from '../../src/domain/plans/plan';
+import { getPlannedMs, getSegmentDurationMs, type Segment } from '../../src/domain/plans/plan';
 import { createEndedRecording } from '../../src/domain/session/endSession';
 import {
   createStrapSamples,
@@ -12,29 +12,25 @@ import {
 } from '../../src/domain/session/session';
 import { MINUTE_MS, SECOND_MS } from '../../src/utils/time';
 import { simulateBpm } from '../simulatedStraps';
+import { INTENSITY_BY_SEGMENT_ID } from './samplePlans';
 
-export const SAMPLE_SEGMENTS: Segment[] = [
-  { id: 'warm-up', name: 'Warm-up', minutes: 8 },
-  { id: 'relay', name: 'Relay races', minutes: 12 },
-  { id: 'rest', name: 'Rest', minutes: 3 },
-  { id: 'games', name: 'Small games', minutes: 12 },
-  { id: 'cool-down', name: 'Cool-down', minutes: 5 },
-];
-const SEGMENT_INTENSITIES = [0.27, 0.62, 0.1, 0.46, 0.08];
-
-const READING_INTERVAL_MS = 10_000;
-const READINGS_PER_OBSERVATION = 24;
+const READING_INTERVAL_MS = 15_000;
+const READINGS_PER_OBSERVATION = 12;
 
 /** The share of the way to a segment's intensity that the class covers between two readings. */
-const RESPONSE_RATE = 0.15;
+const RESPONSE_RATE = 0.22;
 
-/** Runs `session` to the end of its plan. `sessionIndex` varies effort, absence and dropouts. */
+/**
+ * Runs `session` to the end of its plan. `sessionIndex` varies effort, absence and dropouts.
+ * Without `hasRatings`, a student who has no strap is not measured.
+ */
 export function simulateSession(
   session: Session,
   strappedStudentIds: Set<string>,
   sessionIndex: number,
+  hasRatings = true,
 ): SessionRecording {
-  const intensities = getIntensities(0.92 + 0.22 * Math.sin(sessionIndex * 1.3));
+  const intensities = getIntensities(session.segments, 0.98 + 0.2 * Math.sin(sessionIndex * 1.3));
   const samples: SamplesByStudent = {};
   let sessionWithAttendance = session;
 
@@ -49,23 +45,23 @@ export function simulateSession(
       sessionWithAttendance = updateParticipant(sessionWithAttendance, studentId, () => ({
         isAbsent: true,
       }));
-    } else if (!strappedStudentIds.has(studentId)) {
+    } else if (strappedStudentIds.has(studentId)) {
+      samples[studentId] = scenario < 3 ? addDropout(strapSamples, 7 * scenario) : strapSamples;
+    } else if (hasRatings) {
       samples[studentId] = convertToObservations(strapSamples);
-    } else {
-      samples[studentId] = scenario < 3 ? addDropout(strapSamples) : strapSamples;
     }
   });
 
-  const elapsedMs = getPlannedMinutes(session.segments) * MINUTE_MS;
+  const elapsedMs = getPlannedMs(session.segments);
   return createEndedRecording({ session: sessionWithAttendance, samples }, elapsedMs);
 }
 
 /** The class's intensity at each reading. */
-function getIntensities(effortFactor: number): number[] {
+function getIntensities(segments: Segment[], effortFactor: number): number[] {
   let intensity = 0;
-  return SAMPLE_SEGMENTS.flatMap((segment, segmentIndex) =>
+  return segments.flatMap(segment =>
     Array.from({ length: getSegmentDurationMs(segment) / READING_INTERVAL_MS }, () => {
-      const target = (SEGMENT_INTENSITIES[segmentIndex] ?? 0) * effortFactor;
+      const target = (INTENSITY_BY_SEGMENT_ID[segment.id] ?? 0) * effortFactor;
       intensity += (target - intensity) * RESPONSE_RATE;
       return intensity;
     }),
@@ -78,6 +74,7 @@ function convertToObservations(strapSamples: Sample[]): Sample[] {
     .map(({ t, zone }) => ({ t, zone, source: 'observed' }));
 }
 
-function addDropout(strapSamples: Sample[]): Sample[] {
-  return strapSamples.filter(({ t }) => t < 14 * MINUTE_MS || t > 21 * MINUTE_MS);
+function addDropout(strapSamples: Sample[], dropoutMinutes: number): Sample[] {
+  const startMs = 14 * MINUTE_MS;
+  return strapSamples.filter(({ t }) => t < startMs || t > startMs + dropoutMinutes * MINUTE_MS);
 }

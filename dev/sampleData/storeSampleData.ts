@@ -1,67 +1,112 @@
 import { getRoster } from '../../src/domain/roster/roster';
+import type { SchoolClass } from '../../src/domain/roster/schoolClass';
+import type { Student } from '../../src/domain/roster/student';
 import { createSession } from '../../src/domain/session/session';
 import type { Services } from '../../src/services/Services';
-import { saveClassSegments } from '../../src/store/actions/plans';
 import type { AppStores } from '../../src/store/AppStores';
 import { loadAppStores } from '../../src/store/loadAppStores';
+import { DAYS_PER_WEEK, getDayStart } from '../../src/utils/calendar';
 import { createId } from '../../src/utils/createId';
+import { formatIsoDate } from '../../src/utils/format';
 import { getSimulatedStrap } from '../simulatedStraps';
+import { SAMPLE_CLASSES, SAMPLE_MOVE, type SampleClass } from './sampleClasses';
+import { SAMPLE_PLANS } from './samplePlans';
 import { createSampleStudents } from './sampleStudents';
-import { SAMPLE_SEGMENTS, simulateSession } from './simulateSession';
+import { simulateSession } from './simulateSession';
 
-export const SAMPLE_STRAP_COUNT = 60;
+export const SAMPLE_STRAP_COUNT = 20;
 
-const TERM_WEEK_COUNT = 12;
+const SAMPLE_STRAPS = Array.from({ length: SAMPLE_STRAP_COUNT }, (_, index) => ({
+  ...getSimulatedStrap(index),
+  label: `Blue ${String(index + 1).padStart(2, '0')}`,
+}));
 
-/** Stores two classes with straps and a term of sessions, through the app's own stores. */
+/** Stores a teacher's semester through the app's own stores. */
 export async function storeSampleData(services: Services): Promise<void> {
   const stores = await loadAppStores(services);
   await stores.entitlementStore.getState().sendRequest('purchase');
-  for (let index = 0; index < SAMPLE_STRAP_COUNT; index += 1) {
-    const label = `Blue ${String(index + 1).padStart(2, '0')}`;
-    stores.strapStore.getState().labelStrap(getSimulatedStrap(index), label);
+  stores.settingsStore.getState().updateSettings({ schoolName: 'Hillside Middle School' });
+  stores.strapStore.getState().labelStraps(SAMPLE_STRAPS);
+  SAMPLE_PLANS.forEach(plan => stores.planStore.getState().saveItem(plan));
+  stores.termStore.getState().saveItem({
+    id: createId(),
+    name: 'Semester 1',
+    firstDate: formatIsoDate(getDayStart(Date.now(), -16 * DAYS_PER_WEEK)),
+    lastDate: formatIsoDate(getDayStart(Date.now(), 2 * DAYS_PER_WEEK)),
+  });
+  const classes = SAMPLE_CLASSES.map((sample, classIndex) => ({
+    sample,
+    schoolClass: addSampleClass(stores, sample, classIndex),
+  }));
+  for (const [classIndex, { sample, schoolClass }] of classes.entries()) {
+    await addSampleSessions(stores, schoolClass, sample, classIndex);
   }
-  addSampleClass(stores, '7B', 30, 12);
-  addSampleClass(stores, 'Year 9 Fitness', 60, 14);
-  await addSampleTerm(stores);
   await stores.database.flush();
 }
 
-function addSampleClass(stores: AppStores, name: string, studentCount: number, age: number): void {
-  const { addClass, addStudents } = stores.rosterStore.getState();
-  const schoolClass = addClass(name);
-  const classId = schoolClass.id;
-  saveClassSegments(stores, schoolClass, SAMPLE_SEGMENTS);
-  const students = addStudents(classId, createSampleStudents(studentCount, age));
-  getRoster(students, classId).forEach((student, index) => {
-    const isObserved = index % 8 === 7;
-    if (!isObserved) {
-      stores.strapStore.getState().assignStrap(getSimulatedStrap(index), student);
-    }
+function addSampleClass(stores: AppStores, sample: SampleClass, classIndex: number): SchoolClass {
+  const { addClass, addStudents, updateClass } = stores.rosterStore.getState();
+  const schoolClass = addClass(sample.name);
+  const drafts = createSampleStudents(sample.studentCount, sample.age, sample.nameOffset).map(
+    (draft, index) => ({
+      ...draft,
+      externalId: String(4100 + classIndex * 100 + index).padStart(6, '0'),
+    }),
+  );
+  const roster = getRoster(addStudents(schoolClass.id, drafts), schoolClass.id);
+  if (sample.measurement !== 'ratings') {
+    const pairs = roster.flatMap((student, index) => {
+      const strap = SAMPLE_STRAPS[index];
+      return strap ? [{ strap, student }] : [];
+    });
+    stores.strapStore.getState().assignPairs(pairs);
+  }
+  updateClass(schoolClass.id, {
+    planId: sample.plan.id,
+    archivedAt: sample.isArchived ? new Date().toISOString() : undefined,
   });
+  return schoolClass;
 }
 
-async function addSampleTerm(stores: AppStores): Promise<void> {
-  const { classes, students } = stores.rosterStore.getState();
+async function addSampleSessions(
+  stores: AppStores,
+  schoolClass: SchoolClass,
+  { firstWeek, lastWeek = 0, measurement, plan }: SampleClass,
+  classIndex: number,
+): Promise<void> {
   const { assignments } = stores.strapStore.getState();
   const strappedStudentIds = new Set(assignments.map(({ studentId }) => studentId));
 
-  for (let weekIndex = 0; weekIndex < TERM_WEEK_COUNT; weekIndex += 1) {
-    for (const [classIndex, schoolClass] of classes.entries()) {
-      const startDate = new Date();
-      startDate.setDate(startDate.getDate() - 7 * weekIndex - classIndex - 1);
-      startDate.setHours(10 + classIndex, 5, 0, 0);
-      const session = createSession({
-        id: createId(),
-        startedAt: startDate.toISOString(),
-        board: 'teacher',
-        schoolClass,
-        students: getRoster(students, schoolClass.id),
-        settings: stores.settingsStore.getState().settings,
-      });
-      const sessionIndex = weekIndex * classes.length + classIndex + 1;
-      const recording = simulateSession(session, strappedStudentIds, sessionIndex);
-      await stores.repository.saveEndedSession(recording);
-    }
+  for (let week = lastWeek; week <= firstWeek; week += 1) {
+    const dayOffset = -DAYS_PER_WEEK * week - (classIndex % 4) - 1;
+    const startDate = new Date(getDayStart(Date.now(), dayOffset));
+    startDate.setHours(10 + (classIndex % 5), 5);
+    const session = createSession({
+      id: createId(),
+      startedAt: startDate.toISOString(),
+      board: 'teacher',
+      schoolClass,
+      plan: week % 2 === 0 ? plan : SAMPLE_PLANS[week % SAMPLE_PLANS.length],
+      students: getRoster(listStudentsInWeek(stores, week), schoolClass.id),
+      settings: stores.settingsStore.getState().settings,
+    });
+    const sessionIndex = week * 2 + classIndex + 1;
+    await stores.repository.saveEndedSession(
+      simulateSession(session, strappedStudentIds, sessionIndex, measurement !== 'straps'),
+    );
   }
+}
+
+/** The students, each in the class that they were in `week` weeks ago. */
+function listStudentsInWeek({ rosterStore }: AppStores, week: number): Student[] {
+  const { classes, students } = rosterStore.getState();
+  const currentClass = classes.find(({ name }) => name === SAMPLE_MOVE.className);
+  const previousClass = classes.find(({ name }) => name === SAMPLE_MOVE.previousClassName);
+  if (week <= SAMPLE_MOVE.week || !currentClass || !previousClass) {
+    return students;
+  }
+  const movedStudent = getRoster(students, currentClass.id).pop();
+  return students.map(student =>
+    student === movedStudent ? { ...student, classId: previousClass.id } : student,
+  );
 }
