@@ -1,6 +1,6 @@
 import type { Period } from '../domain/results/period';
 import { formatIsoDate, formatIsoTime } from '../utils/format';
-import { normalizeText } from '../utils/text';
+import { normalizeText, truncateMiddle } from '../utils/text';
 
 const UNSAFE_CHARACTERS = /[^\p{L}\p{M}\p{N}&()_-]|\uFE0F/gu;
 
@@ -20,6 +20,6 @@ export function createPeriodBaseName(subject: string, { firstDay, lastDay }: Per
 /** `subject` names a class or a report, and never a student. */
 function joinBaseName(subject: string, dateText: string): string {
   const safeSubject = normalizeText(subject.replace(UNSAFE_CHARACTERS, ' '));
-  const shortSubject = Array.from(safeSubject).slice(0, MAX_SUBJECT_LENGTH).join('');
+  const shortSubject = truncateMiddle(safeSubject, MAX_SUBJECT_LENGTH);
   return normalizeText(`Rallybeat ${shortSubject} ${dateText}`);
 }

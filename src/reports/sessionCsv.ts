@@ -1,18 +1,23 @@
 import type { SessionReport, StudentRow } from '../domain/results/sessionReport';
-import { formatMinutes } from '../utils/format';
-import { formatCsv, formatSourcesCell } from './csv';
+import { formatCsv, formatSourcesCell, type CsvCell } from './csv';
 
-/** One row per student. The decimal separator is a dot in every region. */
-export function formatSessionCsv({ rows, zoneNames }: SessionReport): string {
+/** One row per student. */
+export function formatSessionCsv(
+  { rows, zoneNames }: SessionReport,
+  decimalSeparator = '.',
+): string {
   const minuteHeaders = [...zoneNames, 'MVPA'].map(name => `${name} (min)`);
-  return formatCsv([['Name', ...minuteHeaders, 'Sources'], ...rows.map(getCells)]);
+  return formatCsv(
+    [['Name', ...minuteHeaders, 'Sources'], ...rows.map(getCells)],
+    decimalSeparator,
+  );
 }
 
-function getCells(row: StudentRow): string[] {
+function getCells(row: StudentRow): CsvCell[] {
   const times = [...row.secondsInZone, row.mvpaSeconds];
   return [
     row.displayName,
-    ...times.map(seconds => (row.isAbsent ? '' : formatMinutes(seconds))),
+    ...times.map(seconds => (row.isAbsent ? null : { seconds })),
     formatSourcesCell(row.sources, row.isAbsent),
   ];
 }

@@ -3,13 +3,14 @@ import {
   getCoverage,
   getMvpaShare,
   getVerdict,
+  type SessionTotals,
   type Verdict,
 } from '../domain/results/sessionTotals';
 import { MIN_OWN_TIME_COVERAGE } from '../domain/results/studentResult';
 import { getEndedGoalMinutes } from '../domain/session/goal';
 import type { MeasurementSource } from '../domain/session/sample';
 import type { Stat } from '../types/Stat';
-import { formatIsoDate, formatPercent } from '../utils/format';
+import { formatCount, formatIsoDate, formatPercent } from '../utils/format';
 import type { Formatters } from '../utils/formatters';
 import { MINUTE_MS, SECOND_MS } from '../utils/time';
 import type { ReportMethod } from './methodNote';
@@ -84,6 +85,11 @@ export function getSessionStats(
           : 'Enough data',
     },
   ];
+}
+
+/** "20 of 36 students measured" */
+export function describeMeasuredCount({ measuredCount, presentCount }: SessionTotals): string {
+  return `${measuredCount} of ${formatCount(presentCount, 'student')} measured`;
 }
 
 export function getSessionMethod({ session, rows }: SessionReport): ReportMethod {

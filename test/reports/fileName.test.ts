@@ -19,3 +19,11 @@ test('a subject of 60 four-byte letters fits a file name of 255 bytes', () => {
 
   expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);
 });
+
+test('a long subject keeps its end', () => {
+  const subject = 'Year 10 Physical Education and Personal Fitness, Thursday, Group B';
+
+  expect(createBaseName(subject, DATE)).toBe(
+    'Rallybeat Year 10 Physical Educati…itness Thursday Group B 2027-01-08 0905',
+  );
+});

@@ -31,6 +31,20 @@ describe('the method note', () => {
     ]);
   });
 
+  test('states the formula and the default maximum heart rate', () => {
+    const zoneSchemes: ZoneScheme[] = [{ ...SCHEME, hrFormula: 'fox', defaultMaxHr: 195 }];
+
+    expect(describeMethod({ zoneSchemes, sources: [] })).toContain(
+      'Maximum heart rate is 220 − age (195 without an age)',
+    );
+  });
+
+  test('says that a format 1 session has no recorded formula', () => {
+    expect(describeMethod({ zoneSchemes: [SCHEME], sources: [] })).toContain(
+      'The formula for maximum heart rate was not recorded.',
+    );
+  });
+
   test('lists only the sources used', () => {
     expect(describeMethod({ zoneSchemes: [SCHEME], sources: ['observed', 'observed'] })).toContain(
       'Sources: teacher observation (a rating counts for up to 5 min).',

@@ -37,7 +37,7 @@ export function SessionSummary({ title, recording, doneAction }: SessionSummaryP
   );
   const baseName = createBaseName(schoolClass.name, session.startedAt);
   const exportActions = useExportActions({
-    buildCsv: () => ({ baseName, csv: formatSessionCsv(report) }),
+    buildCsv: decimalSeparator => ({ baseName, csv: formatSessionCsv(report, decimalSeparator) }),
     buildPdf: () => ({ baseName, html: renderSessionHtml(report, formatters) }),
   });
 
