@@ -1,17 +1,14 @@
 import { AppState } from 'react-native';
-import startToneUrl from '../src/assets/tones/pulse_start.wav';
-import stopToneUrl from '../src/assets/tones/pulse_stop.wav';
 import type { Services } from '../src/services/Services';
 import { FakeBluetoothPermission } from '../test/fakes/FakeBluetoothPermission';
 import { FakeHeartRateSource } from '../test/fakes/FakeHeartRateSource';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserReportExporter } from './browserReportExporter';
 import { browserStorage } from './browserStorage';
+import { browserTonePlayer } from './browserTonePlayer';
 import { FakeBilling } from './FakeBilling';
 import { usePreviewStore, type PreviewState } from './previewStore';
 import { startStrapSimulation } from './startStrapSimulation';
-
-const TONE_URLS = { start: startToneUrl, stop: stopToneUrl };
 
 /** Stand-ins that follow the control bar. */
 export function createPreviewServices(): Services {
@@ -51,6 +48,6 @@ export function createPreviewServices(): Services {
     locale: { countryCode: 'GB', decimalSeparator: '.', uses24HourClock: true },
     reportExporter: browserReportExporter,
     storage: browserStorage,
-    tonePlayer: { playTone: tone => new Audio(TONE_URLS[tone]).play() },
+    tonePlayer: browserTonePlayer,
   };
 }

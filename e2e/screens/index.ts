@@ -1,5 +1,6 @@
 import { visitClasses } from './visitClasses';
 import { visitHistory } from './visitHistory';
+import { visitPlans } from './visitPlans';
 import { visitSession } from './visitSession';
 import { visitSettings } from './visitSettings';
 import { visitStraps } from './visitStraps';
@@ -7,6 +8,7 @@ import { visitStraps } from './visitStraps';
 /** Together these open every screen. Each starts on the Classes tab, with the samples loaded. */
 export const SCREEN_SEQUENCES = {
   visitClasses,
+  visitPlans,
   visitStraps,
   visitSession,
   visitHistory,

@@ -49,13 +49,7 @@ export function ClassDetailScreen({
     >
       <ClassPanes
         rosterPane={<RosterCard classId={classId} roster={roster} />}
-        setupPane={
-          <SessionSetup
-            schoolClass={schoolClass}
-            studentCount={roster.length}
-            isRunning={isRunning}
-          />
-        }
+        setupPane={<SessionSetup schoolClass={schoolClass} isRunning={isRunning} />}
       />
     </ScreenLayout>
   );

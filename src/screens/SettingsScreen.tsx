@@ -6,6 +6,7 @@ import { AlertSection } from '../components/settings/Settings/AlertSection';
 import { AppearanceSection } from '../components/settings/Settings/AppearanceSection';
 import { EraseDataButton } from '../components/settings/Settings/EraseDataButton';
 import { ProCard } from '../components/settings/Settings/ProCard';
+import { SoundSection } from '../components/settings/Settings/SoundSection';
 import { ZoneSection } from '../components/settings/Settings/ZoneSection';
 import { useBreakpoints } from '../hooks/useBreakpoints';
 import { SPACING } from '../theme';
@@ -18,6 +19,7 @@ export function SettingsScreen(): JSX.Element {
         <View style={[styles.stack, isWide && styles.mainColumn]}>
           <ZoneSection />
           <AlertSection />
+          <SoundSection />
         </View>
         <View style={[styles.stack, isWide && styles.sideColumn]}>
           <ProCard />

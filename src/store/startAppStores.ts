@@ -2,10 +2,17 @@ import { clearExports } from './actions/deletions';
 import type { AppStores, StoreEffect } from './AppStores';
 import { followAppState } from './effects/followAppState';
 import { forwardRadioEvents } from './effects/forwardRadioEvents';
+import { playSegmentTones } from './effects/playSegmentTones';
 import { syncKeepAwake } from './effects/syncKeepAwake';
 import { syncRadioTarget } from './effects/syncRadioTarget';
 
-const EFFECTS: StoreEffect[] = [followAppState, forwardRadioEvents, syncKeepAwake, syncRadioTarget];
+const EFFECTS: StoreEffect[] = [
+  followAppState,
+  forwardRadioEvents,
+  playSegmentTones,
+  syncKeepAwake,
+  syncRadioTarget,
+];
 
 /** Starts the stores' effects. Returns a function that disposes the stores without saving. */
 export function startAppStores(stores: AppStores): () => void {

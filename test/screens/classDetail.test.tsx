@@ -6,12 +6,11 @@ import {
   pressByRole,
   renderApp,
   renderLiveBoard,
-  restartApp,
   setWindowSize,
   typeText,
 } from '../support/app';
-import { createStudentSeeds, openClassDetail, renderClassDetail } from '../support/classDetail';
-import { createSegments, seedClass } from '../support/seed';
+import { openClassDetail, renderClassDetail } from '../support/classDetail';
+import { seedClass } from '../support/seed';
 
 describe('the roster', () => {
   test('a row has the name, initials, age and strap label', async () => {
@@ -109,65 +108,6 @@ describe('starting a lesson', () => {
     await pressButton('Start lesson');
 
     expect(screen.getByText('End the running lesson before you start another')).toBeOnTheScreen();
-  });
-});
-
-describe('the goal', () => {
-  async function enterGoal(text: string) {
-    await pressButton('Edit goal');
-    await typeText('Goal in minutes', text);
-    await pressButton('Save');
-  }
-
-  test('one tap sets it to students × planned minutes ÷ 2', async () => {
-    await renderClassDetail({
-      students: createStudentSeeds(3),
-      segments: createSegments({ Games: 50 }),
-      mvpaGoalMinutes: 30,
-    });
-
-    await pressButton('Use suggested 75 min');
-
-    expect(screen.getByText('75 min')).toBeOnTheScreen();
-  });
-
-  test('assumes 40 minutes without a plan', async () => {
-    await renderClassDetail({ students: createStudentSeeds(3) });
-
-    expect(screen.getByText('60 min')).toBeOnTheScreen();
-  });
-
-  test('can exceed 600 while it follows the roster', async () => {
-    await renderClassDetail({
-      students: createStudentSeeds(11),
-      segments: createSegments({ Run: 60, Swim: 60 }),
-    });
-
-    expect(screen.getByText('660 min')).toBeOnTheScreen();
-  });
-
-  test('there is no suggestion that equals the goal', async () => {
-    await renderClassDetail({ mvpaGoalMinutes: 40 });
-
-    expect(screen.queryByText(/Use suggested/)).not.toBeOnTheScreen();
-  });
-
-  test('a typed goal is kept after a restart', async () => {
-    const services = await renderClassDetail();
-
-    await enterGoal(' 250 ');
-    await restartApp(services);
-    await openClassDetail();
-
-    expect(screen.getByText('250 min')).toBeOnTheScreen();
-  });
-
-  test.each(['', '0', '601', '12.5'])('"%s" is rejected with the range', async text => {
-    await renderClassDetail();
-
-    await enterGoal(text);
-
-    expect(screen.getByText('The goal must be a whole number from 1 to 600')).toBeOnTheScreen();
   });
 });
 

@@ -41,15 +41,24 @@ test('sets the audio category before it loads a sound', () => {
   expect(mockSetCategory.mock.invocationCallOrder[0]).toBeLessThan(firstLoadIndex);
 });
 
-test('preloads both tones', () => {
+test('preloads every tone', () => {
   createNativeTonePlayer();
 
-  expect(mockLoad.mock.calls).toEqual([['/bundle/pulse_start.wav'], ['/bundle/pulse_stop.wav']]);
+  expect(mockLoad.mock.calls).toEqual([
+    ['/bundle/pulse_start.wav'],
+    ['/bundle/pulse_stop.wav'],
+    ['/bundle/segment_change.wav'],
+    ['/bundle/interval_go.wav'],
+    ['/bundle/interval_recover.wav'],
+  ]);
 });
 
 test.each([
   ['start', '/bundle/pulse_start.wav'],
   ['stop', '/bundle/pulse_stop.wav'],
+  ['segment', '/bundle/segment_change.wav'],
+  ['go', '/bundle/interval_go.wav'],
+  ['recover', '/bundle/interval_recover.wav'],
 ] as const)('plays the %s tone', (tone, expectedPath) => {
   createNativeTonePlayer().playTone(tone);
 

@@ -10,7 +10,7 @@ export const MAX_SEGMENT_COUNT = 12;
 export const DEFAULT_SESSION_MS = 40 * MINUTE_MS;
 
 /** Both zones are inclusive. */
-const zoneTargetSchema = z.object({ minZone: zoneSchema, maxZone: zoneSchema });
+export const zoneTargetSchema = z.object({ minZone: zoneSchema, maxZone: zoneSchema });
 export type ZoneTarget = z.infer<typeof zoneTargetSchema>;
 
 const intervalsSchema = z.object({
@@ -58,9 +58,9 @@ export function getPlannedMs(segments: Segment[]): number {
   return getSum(segments.map(getSegmentDurationMs));
 }
 
-/** Rounded to whole minutes, for display. */
+/** Rounded up to whole minutes, for display. */
 export function getPlannedMinutes(segments: Segment[]): number {
-  return Math.round(getPlannedMs(segments) / MINUTE_MS);
+  return Math.ceil(getPlannedMs(segments) / MINUTE_MS);
 }
 
 /** No `lowEffort` alert is raised during such a segment. */

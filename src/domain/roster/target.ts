@@ -1,5 +1,6 @@
 import { getSum } from '../../utils/math';
 import { MINUTE_MS } from '../../utils/time';
+import { createIntegerSchema } from '../fieldSchemas';
 import { DEFAULT_SESSION_MS, getPlannedMs, type Segment } from '../plans/plan';
 import type { SchoolClass } from './schoolClass';
 
@@ -7,6 +8,8 @@ import type { SchoolClass } from './schoolClass';
 export const MVPA_GUIDELINE_SHARE = 0.5;
 
 export const DEFAULT_GOAL_MINUTES = 30;
+
+export const targetFieldSchema = createIntegerSchema('The target', 1, 120).optional();
 
 /** The target of a student who has none of their own. */
 export function getClassTargetMinutes(

@@ -11,6 +11,9 @@ export function createNativeTonePlayer(): TonePlayer {
   const sounds: Record<Tone, Sound> = {
     start: new Sound('pulse_start.wav', Sound.MAIN_BUNDLE),
     stop: new Sound('pulse_stop.wav', Sound.MAIN_BUNDLE),
+    segment: new Sound('segment_change.wav', Sound.MAIN_BUNDLE),
+    go: new Sound('interval_go.wav', Sound.MAIN_BUNDLE),
+    recover: new Sound('interval_recover.wav', Sound.MAIN_BUNDLE),
   };
 
   return {

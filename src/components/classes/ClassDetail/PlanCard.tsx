@@ -15,7 +15,8 @@ interface PlanCardProps {
 
 export function PlanCard({ schoolClass }: PlanCardProps): JSX.Element {
   const classId = schoolClass.id;
-  const segments = useClassPlan(schoolClass)?.segments ?? [];
+  const plan = useClassPlan(schoolClass);
+  const segments = plan?.segments ?? [];
   const navigation = useNavigation();
   const hasPlan = segments.length > 0;
 
@@ -25,6 +26,11 @@ export function PlanCard({ schoolClass }: PlanCardProps): JSX.Element {
       editLabel="Edit lesson plan"
       onEdit={() => navigation.navigate('Plans', { classId })}
     >
+      {plan && (
+        <AppText variant="captionStrong" color="textSecondary">
+          {plan.name}
+        </AppText>
+      )}
       {hasPlan ? (
         <View style={styles.rows}>
           {segments.map((segment, index) => (

@@ -10,15 +10,10 @@ import { ZoneNamesCard } from './ZoneNamesCard';
 
 interface SessionSetupProps {
   schoolClass: SchoolClass;
-  studentCount: number;
   isRunning: boolean;
 }
 
-export function SessionSetup({
-  schoolClass,
-  studentCount,
-  isRunning,
-}: SessionSetupProps): JSX.Element {
+export function SessionSetup({ schoolClass, isRunning }: SessionSetupProps): JSX.Element {
   return (
     <ScrollView style={styles.scrollView} contentContainerStyle={styles.cards}>
       {isRunning && (
@@ -29,7 +24,7 @@ export function SessionSetup({
         />
       )}
       <PlanCard schoolClass={schoolClass} />
-      <GoalCard schoolClass={schoolClass} studentCount={studentCount} />
+      <GoalCard schoolClass={schoolClass} />
       <ZoneNamesCard schoolClass={schoolClass} />
     </ScrollView>
   );

@@ -1,4 +1,3 @@
-import { MAX_GOAL_MINUTES } from '../../../domain/roster/classForm';
 import { formatCount } from '../../../utils/format';
 
 /** "30 students · 26 with straps · 4 observed" */
@@ -16,25 +15,9 @@ export function describeRoster(studentCount: number, strapCount: number): string
     : `${students} · ${straps} · ${studentCount - strapCount} observed`;
 }
 
-/** What `goalMinutes` asks of one student: "20 minutes each: half of 40 minutes". */
-export function describeGoal(
-  goalMinutes: number,
-  studentCount: number,
-  sessionMinutes: number,
-): string {
-  if (studentCount === 0) {
-    return 'Active minutes of all students, added together';
-  }
-  const minutesEach = goalMinutes / studentCount;
-  if (minutesEach < 1) {
-    return 'Under a minute each';
-  }
-  const rounded = formatCount(Math.round(minutesEach), 'minute');
-  const perStudentText = Number.isInteger(minutesEach)
-    ? `${rounded} each`
-    : `About ${rounded} each`;
-  if (Math.round(minutesEach * 2) === sessionMinutes) {
-    return `${perStudentText}: half of ${formatCount(sessionMinutes, 'minute')}`;
-  }
-  return goalMinutes === MAX_GOAL_MINUTES ? `${perStudentText}: the highest goal` : perStudentText;
+export function describeGoal(targetMinutes: number, isFixed: boolean): string {
+  const minutes = formatCount(Math.round(targetMinutes * 10) / 10, 'minute');
+  return isFixed
+    ? `A fixed total. Each student aims for ${minutes}.`
+    : `${minutes} each. A lesson adds up the students who have a strap or a rating.`;
 }

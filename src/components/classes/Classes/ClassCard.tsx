@@ -22,6 +22,7 @@ import { IconBadge } from '../../ui/IconBadge';
 import { IconButton } from '../../ui/IconButton';
 import { ClassMenuDialog } from './ClassMenuDialog';
 import { LastSessionResult } from './LastSessionResult';
+import { PlanLink } from './PlanLink';
 
 interface ClassCardProps {
   schoolClass: SchoolClass;
@@ -70,6 +71,7 @@ export function ClassCard({ schoolClass }: ClassCardProps): JSX.Element {
         onPress={() => openDialog(<ClassMenuDialog schoolClass={schoolClass} />)}
         style={styles.menuButton}
       />
+      <PlanLink schoolClass={schoolClass} />
       {studentCount > 0 ? (
         <Button
           label={startLabel}
@@ -92,7 +94,7 @@ export function ClassCard({ schoolClass }: ClassCardProps): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: SPACING.md },
+  card: { flexGrow: 1, gap: SPACING.compact },
   summary: { flexGrow: 1, gap: SPACING.sm, justifyContent: 'space-between' },
   header: {
     alignItems: 'center',

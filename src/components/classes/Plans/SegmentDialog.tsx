@@ -1,34 +1,38 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Timer from 'lucide-react-native/icons/timer';
 import type { JSX } from 'react';
-import { useForm } from 'react-hook-form';
-import { getPlannedMinutes, type Segment } from '../../../domain/plans/plan';
-import { segmentFormSchema, type SegmentDraft } from '../../../domain/plans/planForm';
+import { useController, useForm } from 'react-hook-form';
+import type { Segment } from '../../../domain/plans/plan';
+import { timedFormSchema } from '../../../domain/plans/planForm';
+import type { ZoneValues } from '../../../domain/zones';
+import { createId } from '../../../utils/createId';
 import { FormDialog } from '../../ui/FormDialog';
 import { FormField } from '../../ui/FormField';
+import { TargetPicker } from './TargetPicker';
 
 interface SegmentDialogProps {
   /** The segment to edit. Without it, the dialog defines a new segment. */
-  segment?: Segment;
-  onSubmit(draft: SegmentDraft): void;
+  segment?: Extract<Segment, { minutes: number }>;
+  zoneNames: ZoneValues<string>;
+  onSubmit(segment: Segment): void;
 }
 
-export function SegmentDialog({ segment, onSubmit }: SegmentDialogProps): JSX.Element {
+export function SegmentDialog({ segment, zoneNames, onSubmit }: SegmentDialogProps): JSX.Element {
   const form = useForm({
-    resolver: zodResolver(segmentFormSchema),
+    resolver: zodResolver(timedFormSchema),
     defaultValues: {
       name: segment?.name ?? '',
-      minutes: String(segment ? getPlannedMinutes([segment]) : ''),
+      minutes: String(segment?.minutes ?? ''),
+      target: segment?.target ?? null,
     },
   });
+  const { field: targetField } = useController({ control: form.control, name: 'target' });
 
   return (
     <FormDialog
       form={form}
-      icon={Timer}
       title={segment ? 'Edit segment' : 'New segment'}
       submitLabel={segment ? 'Save' : 'Add segment'}
-      onSubmit={onSubmit}
+      onSubmit={fields => onSubmit({ id: segment?.id ?? createId(), ...fields })}
     >
       <FormField
         control={form.control}
@@ -45,6 +49,11 @@ export function SegmentDialog({ segment, onSubmit }: SegmentDialogProps): JSX.El
         label="Minutes"
         keyboardType="number-pad"
         selectTextOnFocus
+      />
+      <TargetPicker
+        target={targetField.value}
+        zoneNames={zoneNames}
+        onChange={targetField.onChange}
       />
     </FormDialog>
   );

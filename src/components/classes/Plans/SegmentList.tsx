@@ -1,28 +1,35 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { Fragment, type JSX } from 'react';
 import type { Segment } from '../../../domain/plans/plan';
-import { moveSegment, type SegmentDraft } from '../../../domain/plans/planForm';
+import { moveSegment } from '../../../domain/plans/planForm';
+import type { ZoneValues } from '../../../domain/zones';
 import { useDialog } from '../../../hooks/useDialog';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { Divider } from '../../ui/Divider';
+import { IntervalsDialog } from './IntervalsDialog';
 import { SegmentDialog } from './SegmentDialog';
 import { SegmentRow } from './SegmentRow';
 
 interface SegmentListProps {
   segments: Segment[];
+  zoneNames: ZoneValues<string>;
   onChange(segments: Segment[]): void;
 }
 
-export function SegmentList({ segments, onChange }: SegmentListProps): JSX.Element {
+export function SegmentList({ segments, zoneNames, onChange }: SegmentListProps): JSX.Element {
   const { openDialog } = useDialog();
 
-  function updateSegment(id: string, draft: SegmentDraft): void {
-    onChange(segments.map(segment => (segment.id === id ? { id, ...draft } : segment)));
+  function updateSegment(updated: Segment): void {
+    onChange(segments.map(segment => (segment.id === updated.id ? updated : segment)));
   }
 
   function handleEdit(segment: Segment): void {
     openDialog(
-      <SegmentDialog segment={segment} onSubmit={draft => updateSegment(segment.id, draft)} />,
+      'intervals' in segment ? (
+        <IntervalsDialog segment={segment} zoneNames={zoneNames} onSubmit={updateSegment} />
+      ) : (
+        <SegmentDialog segment={segment} zoneNames={zoneNames} onSubmit={updateSegment} />
+      ),
     );
   }
 
@@ -43,15 +50,16 @@ export function SegmentList({ segments, onChange }: SegmentListProps): JSX.Eleme
     <>
       {segments.map((segment, index) => (
         <Fragment key={segment.id}>
-          {index > 0 && <Divider />}
           <SegmentRow
             segment={segment}
+            zoneNames={zoneNames}
             index={index}
             isLast={index === segments.length - 1}
             onEdit={() => handleEdit(segment)}
             onMove={targetIndex => onChange(moveSegment(segments, segment, targetIndex))}
             onDelete={() => handleDelete(segment)}
           />
+          <Divider />
         </Fragment>
       ))}
     </>

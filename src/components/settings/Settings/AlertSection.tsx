@@ -23,7 +23,7 @@ const ALERT_LABELS: Record<AlertType, SettingsRowLabel> = {
   lowEffort: {
     icon: ALERT_ICONS.lowEffort,
     label: 'Low effort',
-    description: `${LOW_EFFORT_MS / MINUTE_MS} minutes in zone 1, except in a segment named Rest`,
+    description: `${LOW_EFFORT_MS / MINUTE_MS} minutes in zone 1, except in a rest segment`,
   },
 };
 
