@@ -28,6 +28,8 @@ export interface RosterState {
   addStudents(classId: string, drafts: StudentDraft[]): Student[];
   /** A field that `changes` lacks keeps its value. A new `classId` does not move assignments. */
   updateStudent(studentId: string, changes: StudentChanges): void;
+  /** `updateStudent` for each entry in order, in one write. */
+  updateStudents(changesByStudentId: Map<string, StudentChanges>): void;
   /** Does not cascade to assignments or sessions. Screens call `deletions.deleteClass`. */
   removeClass(classId: string): void;
   /** Does not cascade to assignments. Screens call `deletions.deleteStudent`. */
@@ -88,17 +90,20 @@ export async function loadRosterStore(database: Database): Promise<StoreApi<Rost
         return added.flatMap(({ id }) => findStudent(id) ?? []);
       },
 
-      updateStudent(studentId, changes) {
-        const { students } = get();
-        const student = findStudent(studentId);
-        if (student) {
-          const updated = changeStudent(student, changes, students);
-          const classIds = new Set([student.classId, updated.classId]);
-          saveStudents(
-            students.map(other => (other === student ? updated : other)),
-            [...classIds],
-          );
-        }
+      updateStudent: (studentId, changes) => get().updateStudents(new Map([[studentId, changes]])),
+
+      updateStudents(changesByStudentId) {
+        const students = [...get().students];
+        const classIds = new Set<string>();
+        changesByStudentId.forEach((changes, studentId) => {
+          const student = findStudent(studentId);
+          if (student) {
+            const updated = changeStudent(student, changes, students);
+            students[students.indexOf(student)] = updated;
+            classIds.add(student.classId).add(updated.classId);
+          }
+        });
+        saveStudents(students, [...classIds]);
       },
 
       removeClass(classId) {

@@ -1,5 +1,12 @@
-/** Control characters, zero-width spaces, direction marks and the BOM. Joiners are kept. */
-const INVISIBLE_CHARACTERS = /[\p{Cc}\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/gu;
+/** Control characters, zero-width spaces and direction marks. A joiner inside a word is kept. */
+const INVISIBLE_CHARACTERS =
+  /[\p{Cc}\u00AD\u061C\u180E\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069]|^\p{Cf}+$/gu;
+
+/** With the Hangul fillers and the blank Braille pattern, which are drawn as spaces. */
+const SPACES = /[\s\u115F\u1160\u2800\u3164\uFFA0]+/;
+
+const APOSTROPHES = /[‘’‛ʼʻ′´`]/g;
+const HYPHENS = /[\u2010-\u2015\u2212]/g;
 
 const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
 
@@ -7,15 +14,19 @@ const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'bas
 export function normalizeText(text: string): string {
   return text
     .normalize('NFC')
-    .split(/\s+/)
+    .split(SPACES)
     .map(word => word.replace(INVISIBLE_CHARACTERS, ''))
     .filter(word => word !== '')
     .join(' ');
 }
 
-/** Two texts that differ only in letter case, spacing or Unicode form have the same key. */
+/** Ignores letter case, spacing, Unicode form and the style of an apostrophe or a hyphen. */
 export function getComparisonKey(text: string): string {
-  return normalizeText(text).normalize('NFKC').toLowerCase();
+  return normalizeText(text)
+    .replace(APOSTROPHES, "'")
+    .replace(HYPHENS, '-')
+    .normalize('NFKC')
+    .toLowerCase();
 }
 
 /** Keeps both ends, since long names often differ only at the end. `maxLength` counts code points. */

@@ -145,3 +145,14 @@ describe('zone names', () => {
     expect(screen.getByText('Max')).toBeOnTheScreen();
   });
 });
+
+test('the error of a duplicate zone name clears when the other zone is renamed', async () => {
+  await renderClassDetail();
+  await pressButton(/zone names/i);
+  await typeText('Zone 1 name', 'Easy');
+  await pressButton('Save');
+
+  await typeText('Zone 1 name', 'Calm');
+
+  expect(screen.queryByText('Another zone has this name')).not.toBeOnTheScreen();
+});

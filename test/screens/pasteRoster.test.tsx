@@ -71,7 +71,7 @@ describe('importing', () => {
 
     expect(screen.getByText('2 students · no straps assigned')).toBeOnTheScreen();
     expect(screen.getByLabelText('Ana Ruiz, AR, Age 12, Observed')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Leo Park, LP, No age, Observed')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Leo Park, LP, Observed')).toBeOnTheScreen();
   });
 
   test('is disabled without a valid line', async () => {

@@ -145,7 +145,7 @@ describe('editing a student', () => {
 
     await saveField('Age', '');
 
-    expect(screen.getByLabelText('Ana Ruiz, AR, No age, Blue 07')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Ana Ruiz, AR, Blue 07')).toBeOnTheScreen();
   });
 
   test('a max HR of 170 makes 150 bpm zone 5 in the next lesson', async () => {

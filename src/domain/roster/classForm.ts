@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { getComparisonKey } from '../../utils/text';
 import { createIntegerSchema, createTextInputSchema, createTextSchema } from '../fieldSchemas';
 import { mapZones } from '../zones';
-import type { SchoolClass } from './schoolClass';
+import { isArchived, type SchoolClass } from './schoolClass';
 
 export const MAX_GOAL_MINUTES = 600;
 
@@ -21,9 +21,16 @@ export const zoneNameFieldsSchema = z
 
 /** Validates a typed class name. Filters and reports identify a class by name, so it is unique. */
 export function createClassNameSchema(otherClasses: SchoolClass[]): z.ZodType<string, string> {
-  const usedKeys = otherClasses.map(({ name }) => getComparisonKey(name));
-  return createTextInputSchema(createTextSchema('Class name', 60)).refine(
-    name => !usedKeys.includes(getComparisonKey(name)),
-    'Another class has this name',
-  );
+  return createTextInputSchema(createTextSchema('Class name', 60)).superRefine((name, context) => {
+    const other = otherClasses.find(
+      schoolClass => getComparisonKey(schoolClass.name) === getComparisonKey(name),
+    );
+    if (other) {
+      context.addIssue(
+        isArchived(other)
+          ? 'An archived class has this name. Rename that class, or choose another name.'
+          : 'Another class has this name',
+      );
+    }
+  });
 }

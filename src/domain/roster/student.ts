@@ -3,6 +3,8 @@ import { createIntegerSchema, createTextSchema } from '../fieldSchemas';
 
 export const MAX_STUDENTS_PER_CLASS = 60;
 export const MAX_DISPLAY_NAME_LENGTH = 40;
+export const MIN_AGE = 5;
+export const MAX_AGE = 19;
 
 export const studentSchema = z.object({
   id: z.string(),
@@ -36,5 +38,26 @@ export type StudentChanges = Partial<StudentDraft & Pick<Student, 'classId'>>;
 
 export const nameFieldSchema = createTextSchema('Name', MAX_DISPLAY_NAME_LENGTH);
 export const initialsFieldSchema = createTextSchema('Initials', 3);
-export const ageFieldSchema = createIntegerSchema('Age', 5, 19).optional();
+export const ageFieldSchema = createIntegerSchema('Age', MIN_AGE, MAX_AGE).optional();
 export const externalIdFieldSchema = createTextSchema('Student ID', 40);
+export const ownTargetFieldSchema = createIntegerSchema('Target', 1, 180).optional();
+
+/** An unknown age stays unknown, and `MAX_AGE` is not exceeded. */
+export function incrementAge(age: number | undefined): number | undefined {
+  return age === undefined ? undefined : Math.min(age + 1, MAX_AGE);
+}
+
+/** Ignores leading zeros, which a spreadsheet drops when it saves an export again. */
+export function getExternalIdKey(externalId: string): string {
+  return externalId.toLowerCase().replace(/^0+(?=.)/, '');
+}
+
+export function findByExternalId<Item extends Pick<Student, 'externalId'>>(
+  students: Item[],
+  externalId: string | undefined,
+): Item | undefined {
+  const key = externalId && getExternalIdKey(externalId);
+  return students.find(
+    student => student.externalId && getExternalIdKey(student.externalId) === key,
+  );
+}

@@ -3,23 +3,33 @@ import { normalizeText } from '../../utils/text';
 import { createIntegerInputSchema, createTextInputSchema } from '../fieldSchemas';
 import { maxHrFieldSchema } from '../settings';
 import { getUniqueName } from './displayName';
-import { deriveInitials } from './initials';
-import { ageFieldSchema, initialsFieldSchema, nameFieldSchema, type Student } from './student';
+import { deriveInitials, isWholeName } from './initials';
+import {
+  ageFieldSchema,
+  externalIdFieldSchema,
+  findByExternalId,
+  initialsFieldSchema,
+  nameFieldSchema,
+  ownTargetFieldSchema,
+  type Student,
+} from './student';
 
 /** Matches "Mia Chen, 12", which is the format of a pasted list. */
 const TRAILING_AGE = /, ?\d{1,2}$/;
 
-export const studentFormSchema = z.object({
+export const ageInputSchema = createIntegerInputSchema(ageFieldSchema);
+
+const studentFormSchema = z.object({
   displayName: createTextInputSchema(nameFieldSchema).refine(
     name => !TRAILING_AGE.test(name),
     'Put the age in the Age field',
   ),
-  initials: z
-    .string()
-    .transform(text => normalizeText(text) || undefined)
-    .pipe(initialsFieldSchema.optional()),
-  age: createIntegerInputSchema(ageFieldSchema),
+  initials: createOptionalInputSchema(initialsFieldSchema),
+  age: ageInputSchema,
   maxHrOverride: createIntegerInputSchema(maxHrFieldSchema.optional()),
+  externalId: createOptionalInputSchema(externalIdFieldSchema),
+  targetMinutes: createIntegerInputSchema(ownTargetFieldSchema),
+  isHiddenOnWall: z.boolean().transform(isHidden => isHidden || undefined),
 });
 export type StudentFormInput = z.input<typeof studentFormSchema>;
 export type StudentFormOutput = z.output<typeof studentFormSchema>;
@@ -29,7 +39,34 @@ export const BLANK_STUDENT_INPUT: StudentFormInput = {
   initials: '',
   age: '',
   maxHrOverride: '',
+  externalId: '',
+  targetMinutes: '',
+  isHiddenOnWall: false,
 };
+
+export function createStudentFormSchema(
+  classmates: Student[],
+): z.ZodType<StudentFormOutput, StudentFormInput> {
+  return studentFormSchema.superRefine(({ displayName, initials, externalId }, context) => {
+    if (initials !== undefined && isWholeName(initials, displayName)) {
+      const message = "Initials can't be the whole name";
+      context.addIssue({ code: 'custom', path: ['initials'], message });
+    }
+    const classmate = findByExternalId(classmates, externalId);
+    if (classmate) {
+      const message = `${classmate.displayName} has this ID`;
+      context.addIssue({ code: 'custom', path: ['externalId'], message });
+    }
+  });
+}
+
+/** Blank text is `undefined`. */
+function createOptionalInputSchema(schema: z.ZodString): z.ZodType<string | undefined, string> {
+  return z
+    .string()
+    .transform(text => normalizeText(text) || undefined)
+    .pipe(schema.optional());
+}
 
 /** What saving a form would derive from its typed name and initials. */
 export interface IdentityPreview {
@@ -47,6 +84,9 @@ export function getStudentInput(student: Student): StudentFormInput {
     initials: student.hasTypedInitials ? student.initials : '',
     age: String(student.age ?? ''),
     maxHrOverride: String(student.maxHrOverride ?? ''),
+    externalId: student.externalId ?? '',
+    targetMinutes: String(student.targetMinutes ?? ''),
+    isHiddenOnWall: student.isHiddenOnWall ?? false,
   };
 }
 

@@ -14,6 +14,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
 import { EmptyState } from '../../ui/EmptyState';
+import { NameOrderButton } from '../NameOrderButton';
 import { AddStudentDialog } from '../StudentForm/AddStudentDialog';
 import { EditStudentDialog } from '../StudentForm/EditStudentDialog';
 import { StudentRow } from './StudentRow';
@@ -73,15 +74,19 @@ export function RosterCard({ classId, roster }: RosterCardProps): JSX.Element {
     <Card style={styles.card}>
       <View style={styles.header}>
         {!isNarrow && (
-          <AppText variant="subheading" role="heading">
-            Roster
-          </AppText>
+          <View style={styles.title}>
+            <AppText variant="subheading" role="heading">
+              Roster
+            </AppText>
+            <NameOrderButton />
+          </View>
         )}
         {actions}
       </View>
       <FlatList
         data={roster}
         initialNumToRender={INITIAL_ROW_COUNT}
+        ListHeaderComponent={isNarrow ? NameOrderButton : undefined}
         ItemSeparatorComponent={Divider}
         contentContainerStyle={styles.rows}
         renderItem={({ item: student }) => (
@@ -107,6 +112,7 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     paddingBottom: SPACING.sm,
   },
+  title: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   fullWidth: { width: '100%' },
   grow: { flexGrow: 1 },

@@ -28,9 +28,17 @@ export function StudentRow({
   const { isWide } = useBreakpoints();
   const strap = useAssignedStrap(student.id);
   const sourceText = strap ? getStrapTitle(strap) : 'Observed';
-  const ageText = student.age === undefined ? 'No age' : `Age ${student.age}`;
+  const ageText = student.age === undefined ? undefined : `Age ${student.age}`;
   const warning = hasDuplicateInitials ? 'Shared initials: tap to edit' : undefined;
-  const labelParts = [student.displayName, student.initials, ageText, sourceText, warning];
+  const optionsText = describeStudentOptions(student);
+  const labelParts = [
+    student.displayName,
+    student.initials,
+    ageText,
+    sourceText,
+    optionsText,
+    warning,
+  ];
 
   return (
     <AppPressable
@@ -42,6 +50,11 @@ export function StudentRow({
       <View style={[styles.content, isWide && styles.columns]}>
         <View style={isWide && styles.nameColumn}>
           <AppText>{student.displayName}</AppText>
+          {optionsText !== '' && (
+            <AppText variant="caption" color="textSecondary">
+              {optionsText}
+            </AppText>
+          )}
           {warning !== undefined && (
             <AppText variant="captionStrong" color="danger">
               {warning}
@@ -49,9 +62,11 @@ export function StudentRow({
           )}
         </View>
         <View style={styles.columns}>
-          <AppText variant="caption" color="textSecondary" style={styles.ageColumn}>
-            {ageText}
-          </AppText>
+          {ageText !== undefined && (
+            <AppText variant="caption" color="textSecondary" style={styles.ageColumn}>
+              {ageText}
+            </AppText>
+          )}
           <View style={[styles.source, isWide && styles.sourceColumn]}>
             <Badge
               label={sourceText}
@@ -64,6 +79,15 @@ export function StudentRow({
       <ChevronRight color={colors.text} size={20} />
     </AppPressable>
   );
+}
+
+function describeStudentOptions({ targetMinutes, isHiddenOnWall }: Student): string {
+  return [
+    targetMinutes && `Own target ${targetMinutes} min`,
+    isHiddenOnWall && 'Not on the wall board',
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 const styles = StyleSheet.create({

@@ -1,20 +1,23 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Presentation from 'lucide-react-native/icons/presentation';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import type { JSX } from 'react';
-import type { SchoolClass } from '../../../domain/roster/schoolClass';
+import { isArchived, type SchoolClass } from '../../../domain/roster/schoolClass';
 import { useAction } from '../../../hooks/mutations/useAction';
 import { useDialog } from '../../../hooks/useDialog';
 import { useActiveClassId } from '../../../hooks/useLiveSession';
 import { useRoster } from '../../../hooks/useRoster';
 import { useSessionNavigation } from '../../../hooks/useSessionNavigation';
 import { useRosterStore } from '../../../hooks/useStores';
-import { deleteClass } from '../../../store/actions/deletions';
-import { formatCount } from '../../../utils/format';
+import { archiveClass } from '../../../store/actions/classes';
+import type { ButtonProps } from '../../ui/Button';
 import { MenuDialog } from '../../ui/MenuDialog';
-import { TypedConfirmDialog } from '../../ui/TypedConfirmDialog';
+import { MoveStudentsDialog } from '../MoveStudents/MoveStudentsDialog';
 import { ClassNameDialog } from './ClassNameDialog';
+import { DeleteClassDialog } from './DeleteClassDialog';
 
 interface ClassMenuDialogProps {
   schoolClass: SchoolClass;
@@ -22,58 +25,64 @@ interface ClassMenuDialogProps {
 
 export function ClassMenuDialog({ schoolClass }: ClassMenuDialogProps): JSX.Element {
   const classId = schoolClass.id;
-  const runDeletion = useAction(deleteClass);
+  const runArchive = useAction(archiveClass);
   const { openDialog } = useDialog();
   const { startAndOpenSession } = useSessionNavigation();
   const updateClass = useRosterStore(state => state.updateClass);
   const hasActiveSession = useActiveClassId() === classId;
-  const studentCount = useRoster(classId).length;
+  const isEmpty = useRoster(classId).length === 0;
 
-  function handleRename(): void {
-    openDialog(
-      <ClassNameDialog
-        schoolClass={schoolClass}
-        onSubmit={name => updateClass(classId, { name })}
-      />,
-    );
-  }
-
-  function handleDelete(): void {
-    openDialog(
-      <TypedConfirmDialog
-        title={`Delete ${schoolClass.name}?`}
-        message={`This deletes its ${formatCount(studentCount, 'student')}, their strap assignments and all of its lessons for good.`}
-        expectedText="DELETE"
-        confirmLabel="Delete class"
-        failureMessage={`Couldn't delete ${schoolClass.name}. Try again.`}
-        onConfirm={() => runDeletion(classId)}
-      />,
-    );
-  }
+  const startItem: ButtonProps = {
+    label: hasActiveSession ? 'Open wall board' : 'Start on wall board',
+    icon: Presentation,
+    isDisabled: isEmpty,
+    onPress: () => startAndOpenSession(classId, 'wall'),
+  };
+  const renameItem: ButtonProps = {
+    label: 'Rename',
+    icon: Pencil,
+    onPress: () =>
+      openDialog(
+        <ClassNameDialog
+          schoolClass={schoolClass}
+          onSubmit={name => updateClass(classId, { name })}
+        />,
+      ),
+  };
+  const moveItem: ButtonProps = {
+    label: 'Move students',
+    icon: ArrowRightLeft,
+    isDisabled: hasActiveSession || isEmpty,
+    onPress: () => openDialog(<MoveStudentsDialog classId={classId} />),
+  };
+  const archiveItem: ButtonProps = {
+    label: 'Archive',
+    icon: Archive,
+    isDisabled: hasActiveSession,
+    onPress: () => runArchive(schoolClass),
+  };
+  const deleteItem: ButtonProps = {
+    label: 'Delete',
+    icon: Trash,
+    variant: 'dangerSoft',
+    isDisabled: hasActiveSession,
+    onPress: () => openDialog(<DeleteClassDialog schoolClass={schoolClass} />),
+  };
 
   return (
     <MenuDialog
       icon={Users}
       title={schoolClass.name}
       message={
-        hasActiveSession ? 'End the running lesson before you delete this class.' : undefined
+        hasActiveSession
+          ? 'End the running lesson before you delete this class, archive it or move its students.'
+          : undefined
       }
-      items={[
-        {
-          label: hasActiveSession ? 'Open wall board' : 'Start on wall board',
-          icon: Presentation,
-          isDisabled: studentCount === 0,
-          onPress: () => startAndOpenSession(classId, 'wall'),
-        },
-        { label: 'Rename', icon: Pencil, onPress: handleRename },
-        {
-          label: 'Delete',
-          icon: Trash,
-          variant: 'dangerSoft',
-          isDisabled: hasActiveSession,
-          onPress: handleDelete,
-        },
-      ]}
+      items={
+        isArchived(schoolClass)
+          ? [renameItem, moveItem, deleteItem]
+          : [startItem, renameItem, moveItem, archiveItem, deleteItem]
+      }
     />
   );
 }

@@ -3,7 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type JSX } from 'react';
 import { useForm } from 'react-hook-form';
 import { MAX_STUDENTS_PER_CLASS, type StudentDraft } from '../../../domain/roster/student';
-import { BLANK_STUDENT_INPUT, studentFormSchema } from '../../../domain/roster/studentForm';
+import { BLANK_STUDENT_INPUT, createStudentFormSchema } from '../../../domain/roster/studentForm';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useDialog } from '../../../hooks/useDialog';
 import { useRoster } from '../../../hooks/useRoster';
@@ -26,9 +26,10 @@ export function AddStudentDialog({ classId }: AddStudentDialogProps): JSX.Elemen
   const [confirmation, setConfirmation] = useState<string>();
   useAnnouncement(confirmation);
   const form = useForm({
-    resolver: zodResolver(studentFormSchema),
+    resolver: zodResolver(createStudentFormSchema(roster)),
     defaultValues: BLANK_STUDENT_INPUT,
   });
+  const { isDirty } = form.formState;
 
   function handleAdd(draft: StudentDraft): void {
     const [student] = addStudents(classId, [draft]);
@@ -57,6 +58,8 @@ export function AddStudentDialog({ classId }: AddStudentDialogProps): JSX.Elemen
       submitLabel="Add student"
       cancelLabel={confirmation ? 'Done' : 'Cancel'}
       staysOpen
+      // The second tap of a double tap would submit the cleared form.
+      isSubmitDisabled={confirmation !== undefined && !isDirty}
       onSubmit={handleAdd}
     >
       <StudentFields control={form.control} classmates={roster} focusesName />

@@ -4,9 +4,9 @@ import type { JSX } from 'react';
 import { useForm } from 'react-hook-form';
 import type { Student } from '../../../domain/roster/student';
 import {
+  createStudentFormSchema,
   getIdentityPreview,
   getStudentInput,
-  studentFormSchema,
 } from '../../../domain/roster/studentForm';
 import { useDialog } from '../../../hooks/useDialog';
 import { useRoster } from '../../../hooks/useRoster';
@@ -14,6 +14,7 @@ import { useRosterStore } from '../../../hooks/useStores';
 import { ChangeStrapDialog } from '../../straps/ChangeStrapDialog';
 import { DiscardDialog } from '../../ui/DiscardDialog';
 import { FormDialog } from '../../ui/FormDialog';
+import { MoveStudentsDialog } from '../MoveStudents/MoveStudentsDialog';
 import { DeleteStudentDialog } from './DeleteStudentDialog';
 import { StudentActions } from './StudentActions';
 import { StudentFields } from './StudentFields';
@@ -28,13 +29,15 @@ export function EditStudentDialog({ student }: EditStudentDialogProps): JSX.Elem
   const classmates = useRoster(student.classId).filter(({ id }) => id !== student.id);
   const updateStudent = useRosterStore(state => state.updateStudent);
   const form = useForm({
-    resolver: zodResolver(studentFormSchema),
+    resolver: zodResolver(createStudentFormSchema(classmates)),
     defaultValues: getStudentInput(student),
   });
   const { isDirty } = form.formState;
   const { classmateWithSameInitials } = getIdentityPreview(student, classmates);
 
   const openStrapDialog = (): void => openDialog(<ChangeStrapDialog student={student} />);
+  const openMoveDialog = (): void =>
+    openDialog(<MoveStudentsDialog classId={student.classId} student={student} />);
 
   function openHistory(): void {
     navigation.navigate('StudentHistory', { studentId: student.id });
@@ -68,6 +71,7 @@ export function EditStudentDialog({ student }: EditStudentDialogProps): JSX.Elem
         classId={student.classId}
         onOpenHistory={() => leaveForm(openHistory)}
         onChangeStrap={() => leaveForm(openStrapDialog)}
+        onMove={() => leaveForm(openMoveDialog)}
         onDelete={() => openDialog(<DeleteStudentDialog student={student} />)}
       />
     </FormDialog>

@@ -1,3 +1,4 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Trash from 'lucide-react-native/icons/trash';
@@ -13,6 +14,7 @@ interface StudentActionsProps {
   classId: string;
   onOpenHistory(): void;
   onChangeStrap(): void;
+  onMove(): void;
   onDelete(): void;
 }
 
@@ -20,6 +22,7 @@ export function StudentActions({
   classId,
   onOpenHistory,
   onChangeStrap,
+  onMove,
   onDelete,
 }: StudentActionsProps): JSX.Element {
   const hasActiveSession = useActiveClassId() === classId;
@@ -31,6 +34,13 @@ export function StudentActions({
       onPress: onOpenHistory,
     },
     { label: 'Strap', accessibilityLabel: 'Change strap', icon: Bluetooth, onPress: onChangeStrap },
+    {
+      label: 'Move',
+      accessibilityLabel: 'Move to another class',
+      icon: ArrowRightLeft,
+      isDisabled: hasActiveSession,
+      onPress: onMove,
+    },
     {
       label: 'Delete',
       icon: Trash,
@@ -56,8 +66,8 @@ export function StudentActions({
       </View>
       {hasActiveSession && (
         <AppText variant="caption" color="textSecondary">
-          End the running lesson before you delete this student. A new age or max HR applies from
-          the next lesson.
+          End the running lesson before you delete this student or move them. A new age, max HR or
+          target applies from the next lesson.
         </AppText>
       )}
     </>
@@ -66,5 +76,5 @@ export function StudentActions({
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: { flexGrow: 1 },
+  action: { flexBasis: '40%', flexGrow: 1 },
 });

@@ -4,14 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { getMaxHr } from '../../../domain/heartRate';
 import type { Student } from '../../../domain/roster/student';
 import {
+  ageInputSchema,
   getIdentityPreview,
-  studentFormSchema,
   type StudentFormInput,
   type StudentFormOutput,
 } from '../../../domain/roster/studentForm';
 import { useSettingsStore } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme';
 import { FormField } from '../../ui/FormField';
+import { MoreStudentFields } from './MoreStudentFields';
 
 interface StudentFieldsProps {
   control: Control<StudentFormInput, unknown, StudentFormOutput>;
@@ -33,7 +34,7 @@ export function StudentFields({
     { displayName, initials },
     classmates,
   );
-  const age = studentFormSchema.shape.age.safeParse(ageText).data;
+  const age = ageInputSchema.safeParse(ageText).data;
 
   return (
     <>
@@ -73,6 +74,7 @@ export function StudentFields({
           containerStyle={styles.field}
         />
       </View>
+      <MoreStudentFields control={control} />
     </>
   );
 }

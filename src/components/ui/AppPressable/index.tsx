@@ -30,7 +30,11 @@ export function AppPressable({
   const controlId = useId();
 
   function handlePress(event: GestureResponderEvent): void {
-    const actionKey = [controlId, props['aria-label'], props['aria-checked']].join();
+    const actionKey = [
+      controlId,
+      props['aria-label'],
+      props['aria-checked'] ?? props['aria-expanded'],
+    ].join();
     // A press from a keyboard or a screen reader has no position.
     const { pageX, pageY } = event?.nativeEvent ?? {};
     // The event's own time excludes a slow render between the two taps.

@@ -14,6 +14,7 @@ interface FormDialogProps<Input extends FieldValues, Output> extends Omit<
   cancelLabel?: string;
   /** Keeps the dialog open after `onSubmit`, for entering several items in a row. */
   staysOpen?: boolean;
+  isSubmitDisabled?: boolean;
   /** Called with valid values only. */
   onSubmit(values: Output): void;
 }
@@ -24,6 +25,7 @@ export function FormDialog<Input extends FieldValues, Output>({
   submitLabel = 'Save',
   cancelLabel = 'Cancel',
   staysOpen = false,
+  isSubmitDisabled = false,
   onSubmit,
   ...dialogProps
 }: FormDialogProps<Input, Output>): JSX.Element {
@@ -40,7 +42,7 @@ export function FormDialog<Input extends FieldValues, Output>({
   });
 
   function handleSubmit(): void {
-    if (!isSubmitting.current) {
+    if (!isSubmitting.current && !isSubmitDisabled) {
       isSubmitting.current = true;
       submitForm().finally(() => {
         isSubmitting.current = false;
@@ -58,7 +60,7 @@ export function FormDialog<Input extends FieldValues, Output>({
         onDismiss={handleCancel}
         actions={[
           { label: cancelLabel, variant: 'secondary', onPress: handleCancel },
-          { label: submitLabel, onPress: handleSubmit },
+          { label: submitLabel, isDisabled: isSubmitDisabled, onPress: handleSubmit },
         ]}
       />
     </FormSubmitContext>

@@ -12,7 +12,7 @@ interface TextButtonProps {
 
 export function TextButton({ label, onPress, color }: TextButtonProps): JSX.Element {
   return (
-    <AppPressable onPress={() => onPress()} style={styles.button}>
+    <AppPressable aria-label={label} onPress={() => onPress()} style={styles.button}>
       <AppText variant="captionStrong" color={color} style={styles.label}>
         {label}
       </AppText>

@@ -1,0 +1,48 @@
+import type { JSX } from 'react';
+import { isArchived, type SchoolClass } from '../../../domain/roster/schoolClass';
+import type { Student } from '../../../domain/roster/student';
+import { useAction } from '../../../hooks/mutations/useAction';
+import { useFormerStudents } from '../../../hooks/queries/useFormerStudents';
+import { useRoster } from '../../../hooks/useRoster';
+import { deleteClass } from '../../../store/actions/deletions';
+import { formatCount } from '../../../utils/format';
+import { TypedConfirmDialog } from '../../ui/TypedConfirmDialog';
+
+interface DeleteClassDialogProps {
+  schoolClass: SchoolClass;
+}
+
+export function DeleteClassDialog({ schoolClass }: DeleteClassDialogProps): JSX.Element {
+  const { id: classId, name } = schoolClass;
+  const runDeletion = useAction(deleteClass);
+  const studentCount = useRoster(classId).length;
+  const formerStudents = useFormerStudents(classId);
+  const sentences = [
+    studentCount > 0
+      ? `This deletes its ${formatCount(studentCount, 'student')}, their strap assignments and all of its lessons for good.`
+      : 'This deletes all of its lessons for good.',
+    describeLostHistory(formerStudents),
+    !isArchived(schoolClass) && 'To keep the lessons, archive the class instead.',
+  ];
+
+  return (
+    <TypedConfirmDialog
+      title={`Delete ${name}?`}
+      message={sentences.filter(Boolean).join(' ')}
+      expectedText="DELETE"
+      confirmLabel="Delete class"
+      failureMessage={`Couldn't delete ${name}. Try again.`}
+      onConfirm={() => runDeletion(classId)}
+    />
+  );
+}
+
+function describeLostHistory(formerStudents: Student[] | undefined): string | undefined {
+  if (formerStudents === undefined) {
+    return 'Anyone who moved to another class loses those lessons too.';
+  }
+  const [student] = formerStudents;
+  return formerStudents.length > 1
+    ? `${formerStudents.length} students who moved to another class lose those lessons too.`
+    : student && `${student.displayName}, who moved to another class, loses those lessons too.`;
+}
