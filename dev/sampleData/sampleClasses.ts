@@ -84,5 +84,5 @@ export const SAMPLE_CLASSES: SampleClass[] = [
   },
 ];
 
-/** The last student on the roster of `className` was in `previousClassName` before `week`. */
-export const SAMPLE_MOVE = { className: '7B', previousClassName: '7A', week: 4 };
+/** The last student on the roster of `className` was in `formerClassName` before `week`. */
+export const SAMPLE_MOVE = { className: '7B', formerClassName: '7A', week: 4 };

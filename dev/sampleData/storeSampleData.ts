@@ -38,6 +38,7 @@ export async function storeSampleData(services: Services): Promise<void> {
     sample,
     schoolClass: addSampleClass(stores, sample, classIndex),
   }));
+  moveSampleStudent(stores);
   for (const [classIndex, { sample, schoolClass }] of classes.entries()) {
     await addSampleSessions(stores, schoolClass, sample, classIndex);
   }
@@ -97,16 +98,20 @@ async function addSampleSessions(
   }
 }
 
+function moveSampleStudent({ rosterStore }: AppStores): void {
+  const { classes, students, updateStudent } = rosterStore.getState();
+  const currentClass = classes.find(({ name }) => name === SAMPLE_MOVE.className);
+  const formerClass = classes.find(({ name }) => name === SAMPLE_MOVE.formerClassName);
+  const student = currentClass && getRoster(students, currentClass.id).pop();
+  if (student && formerClass) {
+    updateStudent(student.id, { formerClassIds: [formerClass.id] });
+  }
+}
+
 /** The students, each in the class that they were in `week` weeks ago. */
 function listStudentsInWeek({ rosterStore }: AppStores, week: number): Student[] {
-  const { classes, students } = rosterStore.getState();
-  const currentClass = classes.find(({ name }) => name === SAMPLE_MOVE.className);
-  const previousClass = classes.find(({ name }) => name === SAMPLE_MOVE.previousClassName);
-  if (week <= SAMPLE_MOVE.week || !currentClass || !previousClass) {
-    return students;
-  }
-  const movedStudent = getRoster(students, currentClass.id).pop();
-  return students.map(student =>
-    student === movedStudent ? { ...student, classId: previousClass.id } : student,
-  );
+  return rosterStore.getState().students.map(student => {
+    const [classId = student.classId] = student.formerClassIds ?? [];
+    return week > SAMPLE_MOVE.week ? { ...student, classId } : student;
+  });
 }

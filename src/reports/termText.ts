@@ -1,7 +1,7 @@
 import { formatPeriod } from '../domain/results/period';
-import type { SessionTotals } from '../domain/results/sessionTotals';
+import { listSources, type SessionTotals } from '../domain/results/sessionTotals';
 import { MIN_OWN_TIME_COVERAGE } from '../domain/results/studentResult';
-import { listSources, type TermReport } from '../domain/results/termReport';
+import type { TermReport } from '../domain/results/termReport';
 import { countVerdicts, getTermTotals, type TermTotals } from '../domain/results/termTotals';
 import { getZoneValue, mapZones, type ZoneValues } from '../domain/zones';
 import type { Stat } from '../types/Stat';

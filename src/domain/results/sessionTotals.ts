@@ -1,11 +1,13 @@
 import * as z from 'zod';
 import { getSum } from '../../utils/math';
 import { MVPA_GUIDELINE_SHARE } from '../roster/target';
+import { measurementSourceSchema, type MeasurementSource } from '../session/sample';
 import {
   getSessionRef,
   planRefSchema,
   secondsInZoneSchema,
   sessionRefSchema,
+  sessionSchema,
   type Session,
 } from '../session/session';
 import { getZoneValue, mapZones } from '../zones';
@@ -16,10 +18,11 @@ export const MIN_MEASURED_STUDENT_COUNT = 5;
 
 export type Verdict = 'reached' | 'below' | 'insufficientData';
 
-/** The class totals of an ended session, over its present students. History lists these. */
-export const sessionTotalsSchema = sessionRefSchema.extend({
-  plan: planRefSchema.optional(),
-  durationSeconds: z.number(),
+const groupTimeSchema = z.object({ measuredSeconds: z.number(), mvpaSeconds: z.number() });
+export type GroupTime = z.infer<typeof groupTimeSchema>;
+
+/** The sums of any list of student results: a class in one session, or a student in many. */
+const resultTotalsSchema = z.object({
   /** The students who took part at any time. */
   presentCount: z.number(),
   /** The sum of their own time. */
@@ -29,20 +32,49 @@ export const sessionTotalsSchema = sessionRefSchema.extend({
   /** The measured students, and their MVPA time. Every average of minutes divides these two. */
   measuredCount: z.number(),
   measuredMvpaSeconds: z.number(),
+  /** The time of the students on a strap, and of the others. */
+  strapped: groupTimeSchema.optional(),
+  rated: groupTimeSchema.optional(),
+});
+export type ResultTotals = z.infer<typeof resultTotalsSchema>;
+
+const zoneSettingsSchema = sessionSchema.pick({
+  thresholds: true,
+  mvpaFromZone: true,
+  hrFormula: true,
+  defaultMaxHr: true,
+});
+export type ZoneSettings = z.infer<typeof zoneSettingsSchema>;
+
+/**
+ * The index entry of an ended session. History and the term report read these instead of records.
+ * Only a format 1 session with an unreadable record lacks its groups, settings and sources.
+ */
+export const sessionTotalsSchema = sessionRefSchema.extend({
+  ...resultTotalsSchema.shape,
+  plan: planRefSchema.optional(),
+  durationSeconds: z.number(),
+  zoneSettings: zoneSettingsSchema.optional(),
+  sources: z.array(measurementSourceSchema).optional(),
 });
 export type SessionTotals = z.infer<typeof sessionTotalsSchema>;
 
 export function getSessionTotals(session: Session): SessionTotals {
-  return sumResults(session, listStudentResults(session));
-}
-
-/** The totals of a part of the class. */
-export function sumResults(session: Session, results: StudentResult[]): SessionTotals {
-  const measuredResults = results.filter(({ isMeasured }) => isMeasured);
+  const { plan, thresholds, mvpaFromZone, hrFormula, defaultMaxHr } = session;
+  const results = listStudentResults(session);
   return {
     ...getSessionRef(session),
-    plan: session.plan,
+    ...sumResults(results),
+    plan,
     durationSeconds: getDurationSeconds(session),
+    zoneSettings: { thresholds, mvpaFromZone, hrFormula, defaultMaxHr },
+    sources: listSources(results),
+  };
+}
+
+export function sumResults(results: StudentResult[]): ResultTotals {
+  const measuredResults = results.filter(({ isMeasured }) => isMeasured);
+  return {
     presentCount: results.filter(hasTakenPart).length,
     ownSeconds: getSum(results.map(({ ownSeconds }) => ownSeconds)),
     secondsInZone: mapZones(zone =>
@@ -51,6 +83,36 @@ export function sumResults(session: Session, results: StudentResult[]): SessionT
     mvpaSeconds: getSum(results.map(({ mvpaSeconds }) => mvpaSeconds)),
     measuredCount: measuredResults.length,
     measuredMvpaSeconds: getSum(measuredResults.map(({ mvpaSeconds }) => mvpaSeconds)),
+    strapped: sumGroupTimes(results.filter(({ isOnStrap }) => isOnStrap)),
+    rated: sumGroupTimes(results.filter(({ isOnStrap }) => !isOnStrap)),
+  };
+}
+
+export function sumGroupTimes(times: GroupTime[]): GroupTime {
+  return {
+    measuredSeconds: getSum(times.map(({ measuredSeconds }) => measuredSeconds)),
+    mvpaSeconds: getSum(times.map(({ mvpaSeconds }) => mvpaSeconds)),
+  };
+}
+
+/** The sources of any of `items`, each once. */
+export function listSources(items: { sources?: MeasurementSource[] }[]): MeasurementSource[] {
+  return measurementSourceSchema.options.filter(source =>
+    items.some(item => item.sources?.includes(source)),
+  );
+}
+
+/** The MVPA shares of the students on a strap and of the rated ones. Null unless there are both. */
+export function getGroupShares({
+  strapped,
+  rated,
+}: ResultTotals): { strapped: number; rated: number } | null {
+  if (!strapped?.measuredSeconds || !rated?.measuredSeconds) {
+    return null;
+  }
+  return {
+    strapped: strapped.mvpaSeconds / strapped.measuredSeconds,
+    rated: rated.mvpaSeconds / rated.measuredSeconds,
   };
 }
 

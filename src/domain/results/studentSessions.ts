@@ -1,7 +1,7 @@
 import type { MeasurementSource } from '../session/sample';
-import type { Session } from '../session/session';
+import { getSessionRef, type Session } from '../session/session';
 import { sumResults, type SessionTotals } from './sessionTotals';
-import { listStudentResults } from './studentResult';
+import { getDurationSeconds, listStudentResults } from './studentResult';
 
 /** One student's part of a session. An absent student has a `presentCount` of 0 and no time. */
 export interface StudentSession extends SessionTotals {
@@ -12,7 +12,9 @@ export interface StudentSession extends SessionTotals {
 
 export function listStudentSessions(session: Session): StudentSession[] {
   return listStudentResults(session).map(result => ({
-    ...sumResults(session, [result]),
+    ...getSessionRef(session),
+    ...sumResults([result]),
+    durationSeconds: getDurationSeconds(session),
     studentId: result.studentId,
     isAbsent: result.attendance === 'absent',
     sources: result.sources,

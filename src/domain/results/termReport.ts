@@ -2,11 +2,11 @@ import { groupItems } from '../../utils/collections';
 import { getRoster } from '../roster/roster';
 import type { SchoolClass } from '../roster/schoolClass';
 import type { Student } from '../roster/student';
-import { measurementSourceSchema, type MeasurementSource } from '../session/sample';
+import type { MeasurementSource } from '../session/sample';
 import type { Session } from '../session/session';
 import { createPeriod, type Period } from './period';
 import { REMOVED_STUDENT_NAME } from './sessionReport';
-import { type SessionTotals } from './sessionTotals';
+import { listSources, type SessionTotals } from './sessionTotals';
 import { listStudentSessions } from './studentSessions';
 import { getTermTotals, type TermTotals } from './termTotals';
 
@@ -90,12 +90,6 @@ function listTermStudents(records: Session[], roster: Student[]): TermStudent[] 
       };
     })
     .filter(student => student.sessionCount > 0);
-}
-
-export function listSources(items: { sources: MeasurementSource[] }[]): MeasurementSource[] {
-  return measurementSourceSchema.options.filter(source =>
-    items.some(item => item.sources.includes(source)),
-  );
 }
 
 function listSchemeUsages(records: Session[]): SchemeUsage[] {

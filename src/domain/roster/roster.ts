@@ -16,6 +16,11 @@ export function getRoster(
   return sortByName(classmates, nameOrder);
 }
 
+/** Every class that the student has been in. The current one is last. */
+export function listClassIds({ formerClassIds = [], classId }: Student): string[] {
+  return [...formerClassIds, classId];
+}
+
 export function sortByName<Item extends NamedStudent>(items: Item[], nameOrder: NameOrder): Item[] {
   const compareLastNames = (left: Item, right: Item): number =>
     nameOrder === 'lastName' ? compareText(splitName(left).lastName, splitName(right).lastName) : 0;
@@ -70,6 +75,9 @@ export function changeStudent(
   const draft = {
     ...student,
     ...(isRenamed && { firstName: undefined, lastName: undefined }),
+    ...(changes.classId && {
+      formerClassIds: listClassIds(student).filter(id => id !== changes.classId),
+    }),
     initials: student.hasTypedInitials ? student.initials : undefined,
     ...changes,
   };

@@ -9,6 +9,8 @@ export const MAX_AGE = 19;
 export const studentSchema = z.object({
   id: z.string(),
   classId: z.string(),
+  /** The classes that the student has left. Reports look for the student's sessions in these too. */
+  formerClassIds: z.array(z.string()).optional(),
   displayName: z.string(),
   initials: z.string(),
   /** Typed initials stay. Derived ones follow the names in the class. */
