@@ -56,7 +56,7 @@ export function StrapsScreen(): JSX.Element {
     <ScreenLayout
       title="Straps"
       subtitle={statusText}
-      actions={classId === undefined ? [] : [rosterOrderAction]}
+      actions={rosterOrderAction ? [rosterOrderAction] : []}
     >
       {!isShort && controls}
       <View style={styles.panes}>

@@ -1,35 +1,65 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand';
+import { getDayStart } from '../utils/calendar';
 import { createId } from '../utils/createId';
 import type { SessionPreparation } from './session/sessionSetup';
 
 export interface Preparation extends SessionPreparation {
-  classId: string;
+  /** The students who had a strap before the first Next group. */
+  previousGroupIds?: string[];
 }
 
-/** Get ready: the step before a session's clock starts. It is not stored. */
+/** The attendance and loans for each class's next session. They last for the day, in memory. */
 export interface PreparationState {
-  preparation: Preparation | null;
-  /** Keeps a preparation of the same class. */
-  startPreparation(classId: string): void;
-  updatePreparation(changes: Partial<SessionPreparation>): void;
-  clearPreparation(): void;
+  /** The class whose Get ready is on screen. */
+  openClassId: string | undefined;
+  preparationsByClass: Record<string, Preparation>;
+  openPreparation(classId: string): void;
+  /** Keeps the preparation for the class's next session. */
+  closePreparation(): void;
+  /** Creates the preparation if the class has none. */
+  updatePreparation(classId: string, changes: Partial<Preparation>): void;
+  removePreparation(classId: string): void;
+  /** Discards the preparations of another day. An open Get ready starts again. */
+  removeExpiredPreparations(): void;
 }
 
 export function createPreparationStore(): StoreApi<PreparationState> {
-  return createStore<PreparationState>((set, get) => ({
-    preparation: null,
+  let dayStartMs = getDayStart(Date.now());
 
-    startPreparation(classId) {
-      if (get().preparation?.classId !== classId) {
-        set({
-          preparation: { classId, sessionId: createId(), attendanceByStudent: {}, strapLoans: [] },
-        });
-      }
+  return createStore<PreparationState>((set, get) => ({
+    openClassId: undefined,
+    preparationsByClass: {},
+
+    openPreparation(classId) {
+      get().updatePreparation(classId, {});
+      set({ openClassId: classId });
     },
 
-    updatePreparation: changes =>
-      set(({ preparation }) => ({ preparation: preparation && { ...preparation, ...changes } })),
+    closePreparation: () => set({ openClassId: undefined }),
 
-    clearPreparation: () => set({ preparation: null }),
+    updatePreparation(classId, changes) {
+      get().removeExpiredPreparations();
+      const { preparationsByClass } = get();
+      const preparation = { ...(preparationsByClass[classId] ?? createPreparation()), ...changes };
+      set({ preparationsByClass: { ...preparationsByClass, [classId]: preparation } });
+    },
+
+    removePreparation(classId) {
+      const preparationsByClass = { ...get().preparationsByClass };
+      delete preparationsByClass[classId];
+      set({ openClassId: undefined, preparationsByClass });
+    },
+
+    removeExpiredPreparations() {
+      if (dayStartMs !== getDayStart(Date.now())) {
+        dayStartMs = getDayStart(Date.now());
+        const { openClassId } = get();
+        set({ preparationsByClass: openClassId ? { [openClassId]: createPreparation() } : {} });
+      }
+    },
   }));
+}
+
+function createPreparation(): Preparation {
+  return { sessionId: createId(), attendanceByStudent: {}, strapLoans: [] };
 }

@@ -1,16 +1,20 @@
 import { clearExports } from './actions/deletions';
 import type { AppStores, StoreEffect } from './AppStores';
+import { expirePreparations } from './effects/expirePreparations';
 import { followAppState } from './effects/followAppState';
 import { forwardRadioEvents } from './effects/forwardRadioEvents';
 import { playSegmentTones } from './effects/playSegmentTones';
 import { syncKeepAwake } from './effects/syncKeepAwake';
+import { syncPreparedLoans } from './effects/syncPreparedLoans';
 import { syncRadioTarget } from './effects/syncRadioTarget';
 
 const EFFECTS: StoreEffect[] = [
+  expirePreparations,
   followAppState,
   forwardRadioEvents,
   playSegmentTones,
   syncKeepAwake,
+  syncPreparedLoans,
   syncRadioTarget,
 ];
 
@@ -24,7 +28,7 @@ export function startAppStores(stores: AppStores): () => void {
 
   return () => {
     stores.database.close();
-    stores.preparationStore.getState().clearPreparation();
+    stores.preparationStore.getState().closePreparation();
     stores.pulseCountdownStore.getState().clearCountdown();
     stores.sessionStore.getState().interruptSession();
     stores.noticeStore.getState().hideToast();

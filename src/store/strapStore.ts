@@ -1,8 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Student } from '../domain/roster/student';
-import { addAssignment, type StrapPair } from '../domain/straps/assignments';
+import { addAssignment, createAssignment, type StrapPair } from '../domain/straps/assignments';
 import { applyDetections, type NearbyStrap } from '../domain/straps/detections';
-import type { Strap, StrapAssignment, StrapInventory } from '../domain/straps/strap';
+import { relinkAssignments, relinkStrap } from '../domain/straps/relink';
+import {
+  isUnused,
+  markSharedNames,
+  type Strap,
+  type StrapAssignment,
+  type StrapInventory,
+} from '../domain/straps/strap';
 import type { Database } from '../services/storage/Database';
 import { KEYS } from '../services/storage/storageKeys';
 import type { RosterState } from './rosterStore';
@@ -16,8 +23,12 @@ export interface StrapState extends StrapInventory {
   assignStrap(strap: Strap, student: Student): void;
   /** Stores all `pairs` in one write. */
   assignPairs(pairs: StrapPair[]): void;
-  /** Undoes `assignPairs`. An assignment that has changed since then stays. */
-  unassignPairs(pairs: StrapPair[]): void;
+  /** Gives the class its part of the earlier `assignments`, except for forgotten straps. */
+  restoreAssignments(classId: string, assignments: StrapAssignment[]): void;
+  /** Marks the student's assigned strap as their own, or as the school's. */
+  setOwnStrap(studentId: string, isOwn: boolean): void;
+  /** Has no effect unless `previousId` is a known strap. */
+  relinkStrap(previousId: string, replacement: Strap): void;
   unassignStudents(studentIds: string[]): void;
   /** Removes the strap and its assignments in every class. */
   forgetStrap(strapId: string): void;
@@ -37,7 +48,8 @@ export async function loadStrapStore(
 
   return createStore<StrapState>((_set, get, store) => {
     function saveInventory(changes: Partial<StrapInventory>): void {
-      const { straps, assignments } = { ...get(), ...changes };
+      const straps = changes.straps ? markSharedNames(changes.straps) : get().straps;
+      const assignments = changes.assignments ?? get().assignments;
       saveState(database, store, { straps, assignments }, transaction => {
         transaction.writeValue(KEYS.straps, straps);
         transaction.writeList(KEYS.assignments, assignments);
@@ -50,23 +62,25 @@ export async function loadStrapStore(
       const lastSeenAt = new Date().toISOString();
       const newStraps = includedStraps
         .filter(({ id }) => !straps.some(strap => strap.id === id))
-        .map(({ id, name }) => ({ id, name, lastSeenAt }));
+        .map(({ id, name, hasSharedName }) => ({ id, name, hasSharedName, lastSeenAt }));
       return [...straps, ...newStraps];
     }
 
-    function addPair(
-      assignments: StrapAssignment[],
-      { strap, student }: StrapPair,
-    ): StrapAssignment[] {
-      const classmateIds = rosterStore
-        .getState()
-        .students.filter(other => other.classId === student.classId)
-        .map(classmate => classmate.id);
-      return addAssignment(assignments, { strapId: strap.id, studentId: student.id }, classmateIds);
+    function getStudentIds(classId: string): string[] {
+      const { students } = rosterStore.getState();
+      return students.filter(student => student.classId === classId).map(student => student.id);
+    }
+
+    function addPair(assignments: StrapAssignment[], pair: StrapPair): StrapAssignment[] {
+      return addAssignment(
+        assignments,
+        createAssignment(pair),
+        getStudentIds(pair.student.classId),
+      );
     }
 
     return {
-      straps: storedStraps,
+      straps: markSharedNames(storedStraps),
       assignments: storedAssignments,
 
       labelStrap: (strap, label) => get().labelStraps([{ ...strap, label }]),
@@ -88,13 +102,29 @@ export async function loadStrapStore(
         });
       },
 
-      unassignPairs(pairs) {
-        const isRemoved = ({ strapId, studentId }: StrapAssignment): boolean =>
-          pairs.some(({ strap, student }) => strap.id === strapId && student.id === studentId);
+      restoreAssignments(classId, previousAssignments) {
+        const { straps, assignments } = get();
+        const studentIds = getStudentIds(classId);
+        const restored = relinkAssignments(previousAssignments, straps).filter(
+          ({ strapId, studentId }) =>
+            studentIds.includes(studentId) && straps.some(strap => strap.id === strapId),
+        );
+        const others = assignments.filter(({ studentId }) => !studentIds.includes(studentId));
+        saveInventory({ assignments: [...others, ...restored] });
+      },
+
+      setOwnStrap(studentId, isOwn) {
         saveInventory({
-          assignments: get().assignments.filter(assignment => !isRemoved(assignment)),
+          assignments: get().assignments.map(assignment =>
+            assignment.studentId === studentId ? { ...assignment, isOwn } : assignment,
+          ),
         });
-        get().forgetUnusedStraps(pairs.map(pair => pair.strap));
+      },
+
+      relinkStrap(previousId, replacement) {
+        if (get().straps.some(strap => strap.id === previousId)) {
+          saveInventory(relinkStrap(get(), previousId, replacement));
+        }
       },
 
       unassignStudents(studentIds) {
@@ -111,11 +141,9 @@ export async function loadStrapStore(
       },
 
       forgetUnusedStraps(candidates) {
-        const isUnused = ({ id, label }: Strap): boolean =>
-          label === undefined &&
-          candidates.some(candidate => candidate.id === id) &&
-          get().assignments.every(({ strapId }) => strapId !== id);
-        saveInventory({ straps: get().straps.filter(strap => !isUnused(strap)) });
+        const isForgotten = (strap: Strap): boolean =>
+          candidates.some(({ id }) => id === strap.id) && isUnused(strap, get().assignments);
+        saveInventory({ straps: get().straps.filter(strap => !isForgotten(strap)) });
       },
 
       recordDetections(nearbyStraps) {

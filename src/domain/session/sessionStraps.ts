@@ -18,24 +18,6 @@ export function assignSessionStraps(
   return { ...session, participants };
 }
 
-/** The loans that remain once the assignments change. A new assignment in the class ends a loan. */
-export function getRemainingLoans(
-  session: LiveSession,
-  previous: StrapAssignment[],
-  assignments: StrapAssignment[],
-): StrapAssignment[] {
-  const added = assignments.filter(
-    ({ studentId, strapId }) =>
-      findParticipant(session, studentId) &&
-      !previous.some(other => other.studentId === studentId && other.strapId === strapId),
-  );
-  return (session.strapLoans ?? []).filter(loan =>
-    added.every(
-      ({ studentId, strapId }) => studentId !== loan.studentId && strapId !== loan.strapId,
-    ),
-  );
-}
-
 /** The straps of the present students. */
 export function getPresentStrapIds(session: LiveSession): string[] {
   return getPresentParticipants(session).flatMap(({ strapId }) => strapId ?? []);

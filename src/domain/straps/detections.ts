@@ -1,4 +1,5 @@
 import { HOUR_MS } from '../../utils/time';
+import { relinkStrap } from './relink';
 import type { Strap, StrapInventory } from './strap';
 
 /** `lastSeenAt` is shown as a date, so it needs no more writes than this. */
@@ -25,12 +26,15 @@ export function applyDetections(
   const knownIds = new Set(inventory.straps.map(strap => strap.id));
   const relinked = nearbyStraps
     .filter(strap => !knownIds.has(strap.id))
-    .reduce((result, strap) => relinkStrap(result, strap, nearbyStraps), inventory);
+    .reduce((result, strap) => relinkBySerialNumber(result, strap, nearbyStraps), inventory);
   return refreshStraps(relinked, nearbyStraps, epochMs);
 }
 
-/** An identifier can change, for example with the battery. Only a unique serial number proves it. */
-function relinkStrap(
+/**
+ * An identifier can change with the battery, and iOS gives each tablet another one. Only a unique
+ * serial number proves that the strap is the same.
+ */
+function relinkBySerialNumber(
   inventory: StrapInventory,
   { id, name }: NearbyStrap,
   nearbyStraps: NearbyStrap[],
@@ -40,15 +44,10 @@ function relinkStrap(
   }
   const [previous, ...otherMatches] = inventory.straps.filter(strap => strap.name === name);
   const nearbyMatches = nearbyStraps.filter(strap => strap.name === name);
-  if (previous === undefined || otherMatches.length > 0 || nearbyMatches.length > 1) {
-    return inventory;
-  }
-  return {
-    straps: inventory.straps.map(strap => (strap === previous ? { ...strap, id } : strap)),
-    assignments: inventory.assignments.map(assignment =>
-      assignment.strapId === previous.id ? { ...assignment, strapId: id } : assignment,
-    ),
-  };
+  const isUnique = otherMatches.length === 0 && nearbyMatches.length === 1;
+  return previous && isUnique && !previous.hasSharedName
+    ? relinkStrap(inventory, previous.id, { id, name })
+    : inventory;
 }
 
 function refreshStraps(

@@ -2,6 +2,8 @@ import * as z from 'zod';
 import { compareText } from '../../utils/text';
 import { createTextSchema } from '../fieldSchemas';
 
+const ID_SUFFIX_LENGTH = 5;
+
 export const labelFieldSchema = createTextSchema('Label', 20);
 
 export const strapSchema = z.object({
@@ -9,7 +11,11 @@ export const strapSchema = z.object({
   id: z.string(),
   /** The advertised name. */
   name: z.string().optional(),
+  /** True once another strap has had the same `name`, which then identifies neither. */
+  hasSharedName: z.boolean().optional(),
   label: z.string().optional(),
+  /** The `id` before the latest re-link. */
+  previousId: z.string().optional(),
   lastSeenAt: z.iso.datetime().optional(),
 });
 export type Strap = z.infer<typeof strapSchema>;
@@ -28,8 +34,26 @@ export interface StrapInventory {
   assignments: StrapAssignment[];
 }
 
-export function getStrapTitle(strap: Strap): string {
-  return strap.label ?? strap.name ?? `Strap ${strap.id.slice(-5)}`;
+export function getStrapTitle({ id, name, hasSharedName, label }: Strap): string {
+  const idSuffix = id.slice(-ID_SUFFIX_LENGTH);
+  if (name === undefined) {
+    return label ?? `Strap ${idSuffix}`;
+  }
+  return label ?? (hasSharedName ? `${name} (${idSuffix})` : name);
+}
+
+/** Sets `hasSharedName` where two of `straps` have one name. Unchanged straps keep their identity. */
+export function markSharedNames(straps: Strap[]): Strap[] {
+  const isNameShared = ({ id, name }: Strap): boolean =>
+    name !== undefined && straps.some(other => other.id !== id && other.name === name);
+  return straps.map(strap =>
+    !strap.hasSharedName && isNameShared(strap) ? { ...strap, hasSharedName: true } : strap,
+  );
+}
+
+/** A strap is unused while it has neither a label nor an assignment in any class. */
+export function isUnused(strap: Strap, assignments: StrapAssignment[]): boolean {
+  return !hasLabel(strap) && assignments.every(({ strapId }) => strapId !== strap.id);
 }
 
 export function findAssignedStrap(inventory: StrapInventory, studentId: string): Strap | undefined {

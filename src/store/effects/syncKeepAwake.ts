@@ -7,7 +7,7 @@ export function syncKeepAwake({ services, preparationStore, sessionStore }: AppS
     [preparationStore, sessionStore],
     () =>
       sessionStore.getState().lifecycle.status === 'running' ||
-      preparationStore.getState().preparation !== null,
+      preparationStore.getState().openClassId !== undefined,
     isNeeded => services.keepAwake.setEnabled(isNeeded),
   );
 }

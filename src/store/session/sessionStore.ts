@@ -8,7 +8,7 @@ import {
   type SessionRef,
 } from '../../domain/session/session';
 import { canResume } from '../../domain/session/sessionClock';
-import { getRemainingLoans } from '../../domain/session/sessionStraps';
+import { getRemainingLoans } from '../../domain/straps/loans';
 import type { AppStateSource } from '../../services/appState/AppStateSource';
 import type { SessionRepository, StoredRecording } from '../../services/storage/SessionRepository';
 import { selectRotationSeconds, type RadioState } from '../radioStore';
@@ -100,11 +100,13 @@ export async function loadSessionStore(
       }
     });
 
-    strapStore.subscribe(({ assignments }, previous) => {
+    strapStore.subscribe((inventory, previous) => {
       const { lifecycle } = get();
-      if (lifecycle.status === 'running' && assignments !== previous.assignments) {
-        const loans = getRemainingLoans(lifecycle.session, previous.assignments, assignments);
-        updateStraps(lifecycle.runner, assignments, loans);
+      if (lifecycle.status === 'running' && inventory.assignments !== previous.assignments) {
+        const { participants, strapLoans = [] } = lifecycle.session;
+        const studentIds = participants.map(({ studentId }) => studentId);
+        const loans = getRemainingLoans(strapLoans, studentIds, previous.assignments, inventory);
+        updateStraps(lifecycle.runner, inventory.assignments, loans);
       }
     });
 

@@ -5,10 +5,11 @@ function getPairedIds(
   strapIds: string[],
   studentIds: string[],
   assignments: StrapAssignment[] = [],
+  nearbyStrapIds: string[] = [],
 ) {
   const straps = strapIds.map(id => ({ id }));
   const roster = studentIds.map(id => ({ id, classId: '7B', displayName: id, initials: 'X' }));
-  return pairInRosterOrder(straps, roster, assignments).map(pair => [
+  return pairInRosterOrder(straps, roster, assignments, nearbyStrapIds).map(pair => [
     pair.strap.id,
     pair.student.id,
   ]);
@@ -35,4 +36,17 @@ test('a strap that is assigned only in another class is free', () => {
   const assignments = [{ strapId: 's1', studentId: 'zoe' }];
 
   expect(getPairedIds(['s1'], ['ana'], assignments)).toEqual([['s1', 'ana']]);
+});
+
+test('straps in range are handed out before missing ones', () => {
+  expect(getPairedIds(['s1', 's2', 's3'], ['ana', 'leo'], [], ['s3'])).toEqual([
+    ['s3', 'ana'],
+    ['s1', 'leo'],
+  ]);
+});
+
+test('the own strap of a student in another class is not free', () => {
+  const assignments = [{ strapId: 's1', studentId: 'zoe', isOwn: true }];
+
+  expect(getPairedIds(['s1', 's2'], ['ana'], assignments)).toEqual([['s2', 'ana']]);
 });

@@ -1,0 +1,16 @@
+import type { ColorName } from '../../../theme';
+
+/** A student's tile is navy once their strap sends a pulse, on the tablet and on the wall. */
+export const STRAP_TILE_COLORS = {
+  ready: { fill: 'panel', border: 'panelBorder', title: 'onPanel', detail: 'accent' },
+  waiting: { fill: 'card', border: 'border', title: 'text', detail: 'text' },
+  inactive: { fill: 'muted', border: 'muted', title: 'text', detail: 'textSecondary' },
+} satisfies Record<string, Record<string, ColorName>>;
+
+/** The mean width of a bold character. */
+const CHARACTER_WIDTH_EM = 0.6;
+
+/** The font size, up to `maxFontSize`, at which `text` fits on one line of `width`. */
+export function getFittedFontSize(text: string, width: number, maxFontSize: number): number {
+  return Math.min(maxFontSize, width / (text.length * CHARACTER_WIDTH_EM));
+}

@@ -1,0 +1,8 @@
+import { useShallow } from 'zustand/react/shallow';
+import { useRadioStore } from '../../../hooks/useStores';
+import { selectStrapsInRange } from '../../../store/strapSelectors';
+
+/** Renders only when a strap comes into range or leaves it. */
+export function useNearbyStrapIds(): string[] {
+  return useRadioStore(useShallow(state => selectStrapsInRange(state).map(strap => strap.id)));
+}

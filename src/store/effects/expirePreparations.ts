@@ -1,0 +1,20 @@
+import { getDayStart } from '../../utils/calendar';
+import type { AppStores } from '../AppStores';
+
+/** Discards the preparations at midnight, or when the app returns on another day. */
+export function expirePreparations({ services, preparationStore }: AppStores): () => void {
+  const { removeExpiredPreparations } = preparationStore.getState();
+  let expiryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const subscription = services.appState.addEventListener('change', removeExpiredPreparations);
+  const unsubscribe = preparationStore.subscribe(() => {
+    clearTimeout(expiryTimer);
+    expiryTimer = setTimeout(removeExpiredPreparations, getDayStart(Date.now(), 1) - Date.now());
+  });
+
+  return () => {
+    subscription.remove();
+    unsubscribe();
+    clearTimeout(expiryTimer);
+  };
+}
