@@ -74,7 +74,7 @@ module.exports = {
           },
           { target: './src/domain', from: './src/theme', message: 'Rules have no presentation.' },
           {
-            target: ['./src', './App.tsx', './index.js'],
+            target: ['./src', './App.tsx', './ProjectorApp.tsx', './index.js'],
             from: ['./bench', './dev', './e2e', './test'],
             message: 'The phone app imports no development code.',
           },
@@ -94,7 +94,7 @@ module.exports = {
       },
     },
     {
-      files: ['App.tsx', 'src/**/*.{ts,tsx}'],
+      files: ['App.tsx', 'ProjectorApp.tsx', 'src/**/*.{ts,tsx}'],
       rules: {
         '@typescript-eslint/explicit-module-boundary-types': 'error',
         '@typescript-eslint/no-non-null-assertion': 'error',
@@ -119,7 +119,7 @@ module.exports = {
           { object: 'Intl', property: 'Segmenter', message },
         ],
         'react-native/no-color-literals': 'error',
-        'react-native/no-raw-text': ['error', { skip: ['AppText', 'FieldError', 'SvgText'] }],
+        'react-native/no-raw-text': ['error', { skip: ['AppText', 'FieldError', 'SvgText', 'WallText'] }],
         'react-native/no-unused-styles': 'error',
       },
     },

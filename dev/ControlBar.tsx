@@ -11,6 +11,7 @@ interface ControlBarProps {
 }
 
 const FLAG_LABELS = [
+  ['hasProjector', 'Projector'],
   ['isBluetoothOff', 'Bluetooth off'],
   ['isPermissionDenied', 'Deny permission'],
   ['isRotating', 'Rotate'],

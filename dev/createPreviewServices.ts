@@ -11,7 +11,7 @@ import { usePreviewStore, type PreviewState } from './previewStore';
 import { startStrapSimulation } from './startStrapSimulation';
 
 /** Stand-ins that follow the control bar. */
-export function createPreviewServices(): Services {
+export function createPreviewServices(externalDisplay: FakeExternalDisplay): Services {
   const billing = new FakeBilling(() => usePreviewStore.setState({ isSubscribed: true }));
   const bluetoothPermission = new FakeBluetoothPermission();
   const heartRateSource = new FakeHeartRateSource();
@@ -20,6 +20,7 @@ export function createPreviewServices(): Services {
     billing.outcome = state.billingOutcome;
     billing.isSubscribed = state.isSubscribed;
     bluetoothPermission.isDenied = state.isPermissionDenied;
+    externalDisplay.setConnected(state.hasProjector);
     const poweredState = state.isPermissionDenied ? 'unauthorized' : 'on';
     heartRateSource.setBluetoothState(state.isBluetoothOff ? 'off' : poweredState);
   }
@@ -42,6 +43,7 @@ export function createPreviewServices(): Services {
     billing,
     bluetoothPermission,
     DatePicker: BrowserDatePicker,
+    externalDisplay,
     heartRateSource,
     // The preview has no reason to keep a developer's screen on.
     keepAwake: { setEnabled() {} },

@@ -9,6 +9,7 @@
   </head>
   <body>
     <div id="root"></div>
+    <div id="projector-root"></div>
     <script type="module" src="./index.tsx"></script>
   </body>
 </html>

@@ -4,7 +4,12 @@ import { createAppStore } from '../src/store/appStore';
 import { ControlBar } from './ControlBar';
 import { createPreviewServices } from './createPreviewServices';
 
-const appStore = createAppStore(createPreviewServices());
+const display = new FakeExternalDisplay();
+const appStore = createAppStore(createPreviewServices(display));
+
+createRoot(document.getElementById('projector-root') as HTMLElement).render(
+  <ProjectorPreview appStore={appStore} display={display} />,
+);
 
 createRoot(document.getElementById('root') as HTMLElement).render(
   <>

@@ -72,6 +72,24 @@ body {
   width: 48px;
 }
 
+/* Below the app, so that it covers no control, and above the backdrop of the app's dialogs. */
+.projector {
+  background: #000;
+  border: 12px solid #24242b;
+  color: #fff;
+  display: flex;
+  flex-direction: column;
+  font-family: system-ui, sans-serif;
+  height: 540px;
+  margin: 0 auto;
+  overflow: hidden;
+  position: relative;
+  resize: both;
+  text-align: center;
+  width: 960px;
+  z-index: 10000;
+}
+
 .date-picker {
   font:
     18px system-ui,

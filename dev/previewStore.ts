@@ -8,6 +8,7 @@ export interface PreviewState {
   strapCount: number;
   /** By strap index. A strap without an entry follows the simulation. */
   strapOverrides: Record<number, number | 'stopped' | undefined>;
+  hasProjector: boolean;
   isBluetoothOff: boolean;
   isPermissionDenied: boolean;
   isRotating: boolean;
@@ -23,6 +24,7 @@ export const usePreviewStore = create<PreviewState>()(
       isCollapsed: false,
       strapCount: 6,
       strapOverrides: {},
+      hasProjector: false,
       isBluetoothOff: false,
       isPermissionDenied: false,
       isRotating: false,

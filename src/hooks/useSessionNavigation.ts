@@ -16,9 +16,11 @@ const BOARD_ROUTES = { teacher: 'LiveBoard', wall: 'WallBoard' } as const;
 
 export function useSessionNavigation(): SessionNavigation {
   const navigation = useNavigation();
-  const { noticeStore, sessionStore } = useStores();
+  const { displayStore, noticeStore, sessionStore } = useStores();
 
-  function startAndOpenSession(classId: string, board: Board): void {
+  function startAndOpenSession(classId: string, requestedBoard: Board): void {
+    // An external display shows the wall board, so the tablet does not have to.
+    const board = selectIsProjecting(displayStore.getState()) ? 'teacher' : requestedBoard;
     sessionStore.getState().startSession(classId, board);
     if (selectActiveClassId(sessionStore.getState()) === classId) {
       openBoard(board);

@@ -20,7 +20,6 @@ import type { TabParamList } from '../types/navigation';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function BottomTabs(): JSX.Element {
-  useResumePrompt();
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>

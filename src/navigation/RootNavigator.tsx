@@ -21,6 +21,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 // A transition would show names on the projector, and a swipe must not leave the wall board.
 const BOARD_OPTIONS = { animation: 'none', gestureEnabled: false } as const;
+const WALL_OPTIONS = { ...BOARD_OPTIONS, statusBarHidden: true } as const;
 
 export function RootNavigator(): JSX.Element {
   const { isDark } = useTheme();
@@ -28,14 +29,18 @@ export function RootNavigator(): JSX.Element {
   return (
     <NavigationContainer theme={isDark ? DarkTheme : DefaultTheme}>
       <DialogProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          layout={renderWithPrompts}
+          screenLayout={renderGatedScreen}
+          screenOptions={{ headerShown: false, statusBarStyle: isDark ? 'light' : 'dark' }}
+        >
           <Stack.Screen name="Tabs" component={BottomTabs} />
           <Stack.Screen name="ClassDetail" component={ClassDetailScreen} />
           <Stack.Screen name="PasteRoster" component={PasteRosterScreen} />
           <Stack.Screen name="Plans" component={PlansScreen} />
           <Stack.Group screenLayout={renderSessionScreen}>
             <Stack.Screen name="LiveBoard" component={LiveBoardScreen} options={BOARD_OPTIONS} />
-            <Stack.Screen name="WallBoard" component={WallBoardScreen} options={BOARD_OPTIONS} />
+            <Stack.Screen name="WallBoard" component={WallBoardScreen} options={WALL_OPTIONS} />
             <Stack.Screen name="PulseCheck" component={PulseCheckScreen} />
           </Stack.Group>
           <Stack.Screen name="SessionSummary" component={SessionSummaryScreen} />

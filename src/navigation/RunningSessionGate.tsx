@@ -12,6 +12,11 @@ function RunningSessionGate({ children }: RunningSessionGateProps): ReactNode {
   return isRunning ? children : <ScreenBackground>{null}</ScreenBackground>;
 }
 
-export function renderSessionScreen({ children }: RunningSessionGateProps): JSX.Element {
-  return <RunningSessionGate>{children}</RunningSessionGate>;
+/** A group's `screenLayout` replaces the navigator's, so this one repeats `NameGate`. */
+export function renderSessionScreen({ route, children }: NameGateProps): JSX.Element {
+  return (
+    <NameGate route={route}>
+      <RunningSessionGate>{children}</RunningSessionGate>
+    </NameGate>
+  );
 }

@@ -15,6 +15,7 @@ export interface Services {
   billing: Billing;
   bluetoothPermission: BluetoothPermission;
   DatePicker: DatePicker;
+  externalDisplay: ExternalDisplay;
   heartRateSource: HeartRateSource;
   keepAwake: KeepAwake;
   locale: Locale;

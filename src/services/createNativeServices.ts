@@ -16,6 +16,7 @@ export function createNativeServices(): Services {
     billing: createNativeBilling(),
     bluetoothPermission: createNativeBluetoothPermission(),
     DatePicker: createNativeDatePicker(),
+    externalDisplay: createNativeExternalDisplay(),
     heartRateSource: createNativeHeartRateSource(),
     keepAwake: createNativeKeepAwake(),
     locale: createNativeLocale(),

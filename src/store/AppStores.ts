@@ -25,6 +25,7 @@ export interface AppStores {
   formatters: Formatters;
   queryClient: QueryClient;
   repository: SessionRepository;
+  displayStore: StoreApi<DisplayState>;
   entitlementStore: StoreApi<EntitlementState>;
   noticeStore: StoreApi<NoticeState>;
   planStore: StoreApi<NamedListState<Plan>>;

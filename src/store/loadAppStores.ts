@@ -61,6 +61,8 @@ export async function loadAppStores(
     strapStore,
   };
 
+  const sessionStore = await loadSessionStore({ ...dependencies, appState: services.appState });
+
   return {
     ...dependencies,
     services,
@@ -68,11 +70,12 @@ export async function loadAppStores(
     errorLog,
     formatters: createFormatters(services.locale),
     queryClient,
+    displayStore: await loadDisplayStore(repository, selectInterruptedRef(sessionStore.getState())),
     entitlementStore,
     noticeStore,
     preparationStore: createPreparationStore(),
     pulseCountdownStore: createPulseCountdownStore(services.tonePlayer),
-    sessionStore: await loadSessionStore({ ...dependencies, appState: services.appState }),
+    sessionStore,
     termStore,
   };
 }

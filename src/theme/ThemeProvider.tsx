@@ -23,7 +23,6 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps): JSX
 
   return (
     <ThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {children}
     </ThemeContext>
   );

@@ -12,6 +12,7 @@ export interface FakeServices extends Services {
   appState: FakeAppState;
   billing: FakeBilling;
   bluetoothPermission: FakeBluetoothPermission;
+  externalDisplay: FakeExternalDisplay;
   heartRateSource: FakeHeartRateSource;
   keepAwake: KeepAwake & { isEnabled: boolean };
   reportExporter: FakeReportExporter;
@@ -25,6 +26,7 @@ export function createFakeServices(storage = new MemoryStorage()): FakeServices 
     billing: new FakeBilling(),
     bluetoothPermission: new FakeBluetoothPermission(),
     DatePicker: () => null,
+    externalDisplay: new FakeExternalDisplay(),
     heartRateSource: new FakeHeartRateSource(),
     keepAwake: {
       isEnabled: false,

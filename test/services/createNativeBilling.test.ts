@@ -1,9 +1,9 @@
 import { Linking, Platform } from 'react-native';
 import { BillingError } from '../../src/services/billing/Billing';
 import { createNativeBilling } from '../../src/services/billing/createNativeBilling';
-import StoreBilling from '../../src/services/billing/specs/NativeStoreBilling';
+import StoreBilling from '../../src/services/specs/NativeStoreBilling';
 
-jest.mock('../../src/services/billing/specs/NativeStoreBilling', () => ({
+jest.mock('../../src/services/specs/NativeStoreBilling', () => ({
   getProduct: jest.fn(),
   hasEntitlement: jest.fn(),
   purchaseProduct: jest.fn(),

@@ -27,19 +27,42 @@ export interface ZoneSlice {
   startShare: number;
 }
 
-/** Everything that a projector may show. It must never gain a student name, bpm or alert field. */
-export interface WallBoardModel {
+export interface WallGoal {
   mvpaMinutes: number;
   goalMinutes: number;
+}
+
+/** What the class should do now. The countdown is that of `phase`, or else of the segment. */
+export interface WallSegment extends Countdown {
+  target?: ZoneTarget;
+  phase?: IntervalPhase['kind'];
+  isPaused: boolean;
+}
+
+/**
+ * Everything that the wall board may show. It must never gain a student name, bpm or alert field,
+ * nor the name of a class, plan or segment, in which a teacher can type a student's name.
+ */
+export interface WallBoardModel extends WallGoal {
+  /** Null unless the current segment has a target or intervals. */
+  segment: WallSegment | null;
   zoneNames: ZoneValues<string>;
   slices: ZoneSlice[];
   /** Empty when the class hides initials. */
   tiles: WallTile[];
 }
 
-/** Drops every field but `id` and `initials`, and sorts by initials. */
+export function isGoalReached({ mvpaMinutes, goalMinutes }: WallGoal): boolean {
+  return mvpaMinutes >= goalMinutes;
+}
+
+/**
+ * Drops every field but `id` and `initials`, and sorts by initials. A hidden student is also left out
+ * of the donut, where a slice without a tile would reveal their zone.
+ */
 export function getWallStudents(roster: Student[]): WallStudent[] {
   return roster
+    .filter(({ isHiddenOnWall }) => !isHiddenOnWall)
     .map(({ id, initials }) => ({ id, initials }))
     .sort((left, right) => compareText(left.initials, right.initials));
 }
@@ -54,10 +77,22 @@ export function createWallBoardModel(
   return {
     mvpaMinutes: getClassMvpaMinutes(session),
     goalMinutes: getLiveGoalMinutes(session),
+    segment: createWallSegment(session),
     zoneNames,
     slices: createSlices(tiles),
     tiles: hidesInitials ? [] : tiles,
   };
+}
+
+function createWallSegment(session: LiveSession): WallSegment | null {
+  const target = getCurrentSegment(session)?.target;
+  const phase = getIntervalPhase(session);
+  const countdown = phase ?? getSegmentCountdown(session);
+  if (countdown === null || (target === undefined && phase === null)) {
+    return null;
+  }
+  const { durationMs, remainingMs } = countdown;
+  return { target, phase: phase?.kind, durationMs, remainingMs, isPaused: isTimerPaused(session) };
 }
 
 function createTiles(session: LiveSession, students: WallStudent[]): WallTile[] {

@@ -6,6 +6,11 @@ export function getWallZoneName(zone: WallZone, zoneNames: ZoneValues<string>): 
   return zone === null ? 'No zone' : getZoneValue(zoneNames, zone);
 }
 
+export function getWallTargetName({ minZone, maxZone }: ZoneTarget, zoneNames: ZoneValues<string>): string {
+  const minName = getZoneValue(zoneNames, minZone);
+  return minZone === maxZone ? minName : `${minName} to ${getZoneValue(zoneNames, maxZone)}`;
+}
+
 export function getWallZoneColors(
   zone: WallZone,
   colors: ThemeColors,

@@ -16,7 +16,8 @@ export function ScreenBackground({
   children,
 }: ScreenBackgroundProps): JSX.Element {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+  // On iPadOS 26 and later, the window controls cover a top corner of the plain safe area.
+  const insets = useSafeAreaInsets({ cornerAdaptation: 'vertical' });
   const gradientId = useId();
   const safeAreaStyle = {
     paddingBottom: ignoresBottomInset ? 0 : insets.bottom,

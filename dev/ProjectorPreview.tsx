@@ -1,0 +1,24 @@
+import { useSyncExternalStore, type JSX } from 'react';
+import { ProjectorApp } from '../ProjectorApp';
+
+interface ProjectorPreviewProps {
+  appStore: AppStore;
+  display: FakeExternalDisplay;
+}
+
+/** The simulated external display, in a frame that can be resized. */
+export function ProjectorPreview({ appStore, display }: ProjectorPreviewProps): JSX.Element | null {
+  const status = useSyncExternalStore(
+    listener => display.addListener(listener),
+    () => display.getStatus(),
+  );
+
+  if (status === 'disconnected') {
+    return null;
+  }
+  return (
+    <section aria-label="Projector display" className="projector">
+      {status === 'projecting' ? <ProjectorApp appStore={appStore} /> : <p>Mirrors the tablet</p>}
+    </section>
+  );
+}

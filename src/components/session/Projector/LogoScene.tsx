@@ -1,0 +1,14 @@
+const LOGO_SIZE = 340;
+
+export function LogoScene(): JSX.Element {
+  const scale = useWallScale();
+
+  return (
+    <SceneCard>
+      <Logo size={LOGO_SIZE * scale} />
+      <WallText size={84} color="onPanel">
+        Rallybeat
+      </WallText>
+    </SceneCard>
+  );
+}

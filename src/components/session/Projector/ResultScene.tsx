@@ -1,0 +1,28 @@
+const BAR_HEIGHT = 44;
+
+export function ResultScene(goal: WallGoal): JSX.Element {
+  const scale = useWallScale();
+  const isReached = isGoalReached(goal);
+
+  return (
+    <SceneCard>
+      <WallText role="heading" size={88} color="onPanel">
+        {isReached ? 'Goal reached' : 'Lesson finished'}
+      </WallText>
+      <WallText size={220} color="accent">
+        {goal.mvpaMinutes}
+      </WallText>
+      <View style={styles.bar}>
+        <ProgressBar accessibilityLabel="Class goal" value={goal.mvpaMinutes} max={goal.goalMinutes} height={BAR_HEIGHT * scale} />
+      </View>
+      <WallText size={52} color="onPanel">
+        {isReached ? `Our goal was ${formatCount(goal.goalMinutes, 'minute')}` : `of our ${goal.goalMinutes}-minute goal`}
+      </WallText>
+      {isReached && <Confetti />}
+    </SceneCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { width: '70%' },
+});

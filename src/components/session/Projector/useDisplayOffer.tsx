@@ -1,0 +1,15 @@
+/** Opens `DisplayOfferDialog` when a display is connected, until the teacher has answered once. */
+export function useDisplayOffer({ isPostponed }: { isPostponed: boolean }): void {
+  const { openDialog } = useDialog();
+  const isMirroring = useDisplayStore(state => state.status === 'mirroring');
+  const isUndecided = useSettingsStore(state => state.settings.displayMode === 'undecided');
+  // `ResumeDialog` closes every other dialog.
+  const isInterrupted = useSessionStore(selectInterruptedRef) !== undefined;
+  const isDue = isMirroring && isUndecided && !isInterrupted && !isPostponed;
+
+  useEffect(() => {
+    if (isDue) {
+      openDialog(<DisplayOfferDialog />);
+    }
+  }, [isDue, openDialog]);
+}

@@ -1,0 +1,12 @@
+import Cast from 'lucide-react-native/icons/cast';
+import Presentation from 'lucide-react-native/icons/presentation';
+
+/** The live board's button: it opens the wall board, or its options while a display shows it. */
+export function useWallBoardAction(): ButtonProps {
+  const { openDialog } = useDialog();
+  const { openBoard } = useSessionNavigation();
+
+  return useIsProjecting()
+    ? { label: 'Projecting', icon: Cast, onPress: () => openDialog(<WallOptionsDialog />) }
+    : { label: 'Wall board', icon: Presentation, onPress: () => openBoard('wall') };
+}

@@ -1,0 +1,62 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+
+/** Has its own Undo, because the wall board shows no toast. Renders nothing without a plan. */
+export function SegmentControlsCard(): JSX.Element | null {
+  const { isNarrow } = useBreakpoints();
+  const controls = useSegmentControls();
+  const remainingSeconds = useLiveSession(getSegmentRemainingSeconds);
+  const roster = useRoster(useRunningClassId());
+
+  if (controls.segmentCount === 0) {
+    return null;
+  }
+
+  const isExtraTime = controls.segment === undefined;
+  const hidesTitle = !isExtraTime && containsStudentName(controls.title, roster);
+  const timerActions: ButtonProps[] = [
+    {
+      label: 'Previous segment',
+      icon: SkipBack,
+      isDisabled: controls.previousSegment === undefined,
+      onPress: controls.repeatPreviousSegment,
+    },
+    {
+      label: controls.isPaused ? 'Resume' : 'Pause',
+      icon: controls.isPaused ? Play : Pause,
+      isDisabled: isExtraTime,
+      onPress: () => controls.setPaused(!controls.isPaused),
+    },
+    { label: '+1 minute', isDisabled: isExtraTime, onPress: controls.addMinute },
+  ];
+
+  return (
+    <Card variant="panel" style={styles.card}>
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          <AppText variant="bodyStrong" color="onPanel" numberOfLines={1}>
+            {hidesTitle ? `Segment ${controls.segmentNumber}` : controls.title}
+          </AppText>
+          {remainingSeconds !== null && (
+            <TimerText seconds={remainingSeconds} size={20} color="accent" />
+          )}
+        </View>
+        {controls.skippedSegment && <TextButton label="Undo" color="onPanel" onPress={controls.undoSkip} />}
+        <Button label="Skip" variant="panel" icon={SkipForward} isDisabled={isExtraTime} onPress={controls.skipSegment} />
+      </View>
+      <View style={styles.row}>
+        {timerActions.map(({ icon, ...action }, index) => (
+          <Button key={index} variant="panel" icon={isNarrow ? undefined : icon} isCompact style={styles.fill} {...action} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, paddingVertical: SPACING.compact },
+  row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
+
+/** The class total of `endedSession`. It follows corrections, and is null after a deletion. */
+export function useWallResult(endedSession: Session): WallGoal | null {
+  const { repository } = useStores();
+  const { data } = useQuery({
+    queryKey: [HISTORY_QUERY_KEY, 'wallResult', endedSession.id],
+    queryFn: async () => {
+      const [session] = await repository.readSessions([endedSession]);
+      return session ? createWallResult(session) : null;
+    },
+    initialData: () => createWallResult(endedSession),
+  });
+  return data;
+}

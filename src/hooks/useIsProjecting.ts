@@ -1,0 +1,4 @@
+/** True while an external display shows its own content, and so does not mirror the tablet. */
+export function useIsProjecting(): boolean {
+  return useDisplayStore(selectIsProjecting);
+}

@@ -1,0 +1,33 @@
+const RESULT_DURATION_MS = 3 * MINUTE_MS;
+
+/** Sets `resultSession` from the end of a session until the next class or `RESULT_DURATION_MS`. */
+export function showSessionResult({
+  displayStore,
+  preparationStore,
+  sessionStore,
+}: AppStores): () => void {
+  let clearTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function selectEndedSession(): Session | null {
+    const { lifecycle } = sessionStore.getState();
+    return lifecycle.status === 'idle' ? (lifecycle.endedSession ?? null) : null;
+  }
+
+  function setResultSession(resultSession: Session | null): void {
+    clearTimeout(clearTimer);
+    displayStore.setState({ resultSession });
+    if (resultSession) {
+      clearTimer = setTimeout(() => setResultSession(null), RESULT_DURATION_MS);
+    }
+  }
+
+  const unsubscribeCallbacks = [
+    subscribeToStores([sessionStore], selectEndedSession, setResultSession),
+    preparationStore.subscribe(({ preparation }) => preparation && setResultSession(null)),
+  ];
+
+  return () => {
+    clearTimeout(clearTimer);
+    unsubscribeCallbacks.forEach(unsubscribe => unsubscribe());
+  };
+}
