@@ -1,12 +1,15 @@
 source 'https://rubygems.org'
 
-ruby ">= 2.6.10"
+# The minimum of activesupport 7.2. The Ruby 2.6 that macOS includes is too old.
+ruby '>= 3.1'
 
 # Exclude problematic versions of cocoapods and activesupport that causes build failures.
 gem 'cocoapods', '>= 1.13', '!= 1.15.0', '!= 1.15.1'
 gem 'activesupport', '>= 6.1.7.5', '!= 7.1.0'
 gem 'xcodeproj', '< 1.26.0'
 gem 'concurrent-ruby', '< 1.3.4'
+# Before 8.1, activesupport passes `quirks_mode` to JSON.generate, which json 3 rejects.
+gem 'json', '< 3'
 
 # Ruby 3.4.0 has removed some libraries from the standard library.
 gem 'bigdecimal'

@@ -23,6 +23,7 @@ export function SettingsScreen(): JSX.Element {
         </View>
         <View style={[styles.stack, isWide && styles.sideColumn]}>
           <ProCard />
+          <ProjectorSection />
           <AppearanceSection />
           <AboutSection />
           <EraseDataButton />

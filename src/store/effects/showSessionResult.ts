@@ -1,9 +1,8 @@
 const RESULT_DURATION_MS = 3 * MINUTE_MS;
 
-/** Sets `resultSession` from the end of a session until the next class or `RESULT_DURATION_MS`. */
+/** Sets `resultSession` from the end of a session until the next one starts, or for `RESULT_DURATION_MS`. */
 export function showSessionResult({
   displayStore,
-  preparationStore,
   sessionStore,
 }: AppStores): () => void {
   let clearTimer: ReturnType<typeof setTimeout> | undefined;
@@ -21,13 +20,10 @@ export function showSessionResult({
     }
   }
 
-  const unsubscribeCallbacks = [
-    subscribeToStores([sessionStore], selectEndedSession, setResultSession),
-    preparationStore.subscribe(({ preparation }) => preparation && setResultSession(null)),
-  ];
+  const unsubscribe = subscribeToStores([sessionStore], selectEndedSession, setResultSession);
 
   return () => {
     clearTimeout(clearTimer);
-    unsubscribeCallbacks.forEach(unsubscribe => unsubscribe());
+    unsubscribe();
   };
 }

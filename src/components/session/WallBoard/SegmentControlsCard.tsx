@@ -8,14 +8,12 @@ export function SegmentControlsCard(): JSX.Element | null {
   const { isNarrow } = useBreakpoints();
   const controls = useSegmentControls();
   const remainingSeconds = useLiveSession(getSegmentRemainingSeconds);
-  const roster = useRoster(useRunningClassId());
 
   if (controls.segmentCount === 0) {
     return null;
   }
 
   const isExtraTime = controls.segment === undefined;
-  const hidesTitle = !isExtraTime && containsStudentName(controls.title, roster);
   const timerActions: ButtonProps[] = [
     {
       label: 'Previous segment',
@@ -37,7 +35,7 @@ export function SegmentControlsCard(): JSX.Element | null {
       <View style={styles.row}>
         <View style={styles.fill}>
           <AppText variant="bodyStrong" color="onPanel" numberOfLines={1}>
-            {hidesTitle ? `Segment ${controls.segmentNumber}` : controls.title}
+            {controls.title}
           </AppText>
           {remainingSeconds !== null && (
             <TimerText seconds={remainingSeconds} size={20} color="accent" />

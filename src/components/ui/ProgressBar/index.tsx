@@ -8,6 +8,7 @@ interface ProgressBarProps {
   value: number;
   max: number;
   height: number;
+  color?: ColorName;
 }
 
 /** A gold bar, for use on a navy panel. */
@@ -16,6 +17,7 @@ export function ProgressBar({
   value,
   max,
   height,
+  color = 'accent',
 }: ProgressBarProps): JSX.Element {
   const { colors } = useTheme();
   const clampedValue = Math.min(value, max);
@@ -32,7 +34,7 @@ export function ProgressBar({
       <View
         style={[
           styles.fill,
-          { backgroundColor: colors.accent, width: `${(clampedValue / max) * 100}%` },
+          { backgroundColor: colors[color], width: `${(clampedValue / max) * 100}%` },
         ]}
       />
     </View>
