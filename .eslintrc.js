@@ -119,7 +119,10 @@ module.exports = {
           { object: 'Intl', property: 'Segmenter', message },
         ],
         'react-native/no-color-literals': 'error',
-        'react-native/no-raw-text': ['error', { skip: ['AppText', 'FieldError', 'SvgText', 'WallText'] }],
+        'react-native/no-raw-text': [
+          'error',
+          { skip: ['AppText', 'FieldError', 'SvgText', 'WallText'] },
+        ],
         'react-native/no-unused-styles': 'error',
       },
     },

@@ -1,5 +1,7 @@
 import { useSyncExternalStore, type JSX } from 'react';
 import { ProjectorApp } from '../ProjectorApp';
+import type { AppStore } from '../src/store/appStore';
+import type { FakeExternalDisplay } from '../test/fakes/FakeExternalDisplay';
 
 interface ProjectorPreviewProps {
   appStore: AppStore;

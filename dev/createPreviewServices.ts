@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import type { Services } from '../src/services/Services';
 import { FakeBluetoothPermission } from '../test/fakes/FakeBluetoothPermission';
+import type { FakeExternalDisplay } from '../test/fakes/FakeExternalDisplay';
 import { FakeHeartRateSource } from '../test/fakes/FakeHeartRateSource';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserReportExporter } from './browserReportExporter';

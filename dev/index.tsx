@@ -1,8 +1,10 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import { createAppStore } from '../src/store/appStore';
+import { FakeExternalDisplay } from '../test/fakes/FakeExternalDisplay';
 import { ControlBar } from './ControlBar';
 import { createPreviewServices } from './createPreviewServices';
+import { ProjectorPreview } from './ProjectorPreview';
 
 const display = new FakeExternalDisplay();
 const appStore = createAppStore(createPreviewServices(display));

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getSessionRef, type Board, type SessionRef } from '../domain/session/session';
+import { selectIsProjecting } from '../store/displayStore';
 import { selectActiveClassId } from '../store/session/SessionLifecycle';
 import { useStores } from './useStores';
 

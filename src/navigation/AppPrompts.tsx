@@ -1,4 +1,8 @@
 import type { NavigationState } from '@react-navigation/native';
+import type { JSX, ReactNode } from 'react';
+import { useDisplayOffer } from '../components/session/Projector/useDisplayOffer';
+import { useResumePrompt } from '../components/session/ResumeDialog/useResumePrompt';
+import { isStudentRoute } from './studentRoutes';
 
 interface AppPromptsProps {
   state: NavigationState;

@@ -10,7 +10,6 @@ import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import type { JSX } from 'react';
 import { FloatingTabBar } from '../components/app/FloatingTabBar';
-import { useResumePrompt } from '../components/session/ResumeDialog/useResumePrompt';
 import { ClassesScreen } from '../screens/ClassesScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -20,7 +19,6 @@ import type { TabParamList } from '../types/navigation';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function BottomTabs(): JSX.Element {
-
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Classes" component={ClassesScreen} options={createOptions(Users)} />

@@ -1,3 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { JSX, ReactNode } from 'react';
+import { useDisplayStore } from '../hooks/useStores';
+import { NameWarningScreen } from '../screens/NameWarningScreen';
+import type { RootStackParamList } from '../types/navigation';
+import { isStudentRoute } from './studentRoutes';
+
 export interface NameGateProps {
   route: { name: keyof RootStackParamList };
   children: ReactNode;

@@ -14,7 +14,9 @@ import { TermReportScreen } from '../screens/TermReportScreen';
 import { WallBoardScreen } from '../screens/WallBoardScreen';
 import { useTheme } from '../theme';
 import type { RootStackParamList } from '../types/navigation';
+import { renderWithPrompts } from './AppPrompts';
 import { BottomTabs } from './BottomTabs';
+import { renderGatedScreen } from './NameGate';
 import { renderSessionScreen } from './RunningSessionGate';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();

@@ -1,6 +1,7 @@
 import type { JSX, ReactNode } from 'react';
 import { ScreenBackground } from '../components/ui/ScreenBackground';
 import { useRunningClassId } from '../hooks/useLiveSession';
+import { NameGate, type NameGateProps } from './NameGate';
 
 interface RunningSessionGateProps {
   children: ReactNode;

@@ -1,3 +1,5 @@
+import type { RootStackParamList } from '../types/navigation';
+
 const STUDENT_ROUTE_NAMES: (keyof RootStackParamList)[] = ['WallBoard'];
 
 /** True for a screen that is made for a mirrored projector: it has no name, bpm or alert. */

@@ -1,4 +1,16 @@
 import Eye from 'lucide-react-native/icons/eye';
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IdleScene } from '../components/session/Projector/IdleScene';
+import { RevealNamesRow } from '../components/session/WallBoard/RevealNamesRow';
+import { WallSurface } from '../components/session/WallBoard/WallSurface';
+import { Button } from '../components/ui/Button';
+import { Card } from '../components/ui/Card';
+import { ScreenBackground } from '../components/ui/ScreenBackground';
+import { useSessionNavigation } from '../hooks/useSessionNavigation';
+import { useSessionStore } from '../hooks/useStores';
+import { selectInterruptedRef } from '../store/session/SessionLifecycle';
+import { SPACING } from '../theme';
 
 interface NameWarningScreenProps {
   revealLabel: string;
@@ -19,7 +31,9 @@ export function NameWarningScreen({ revealLabel }: NameWarningScreenProps): JSX.
         {!isInterrupted && (
           <Card style={styles.card}>
             <RevealNamesRow label={revealLabel} icon={Eye} />
-            {status === 'running' && <Button label="Back to wall board" onPress={() => openBoard('wall')} />}
+            {status === 'running' && (
+              <Button label="Back to wall board" onPress={() => openBoard('wall')} />
+            )}
           </Card>
         )}
       </View>

@@ -1,3 +1,11 @@
+import type { JSX } from 'react';
+import { IdleScene } from '../components/session/Projector/IdleScene';
+import { PulseScene } from '../components/session/Projector/PulseScene';
+import { useWallBoardModel } from '../components/session/WallBoard/useWallBoardModel';
+import { WallBoard } from '../components/session/WallBoard/WallBoard';
+import { useRunningClassId } from '../hooks/useLiveSession';
+import { usePulseCountdownStore } from '../hooks/useStores';
+
 /** Selects what an external display shows. Each scene receives a model without names, bpm or alerts. */
 export function ProjectorScreen(): JSX.Element {
   const isRunning = useRunningClassId() !== undefined;

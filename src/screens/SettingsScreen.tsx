@@ -6,6 +6,7 @@ import { AlertSection } from '../components/settings/Settings/AlertSection';
 import { AppearanceSection } from '../components/settings/Settings/AppearanceSection';
 import { EraseDataButton } from '../components/settings/Settings/EraseDataButton';
 import { ProCard } from '../components/settings/Settings/ProCard';
+import { ProjectorSection } from '../components/settings/Settings/ProjectorSection';
 import { SoundSection } from '../components/settings/Settings/SoundSection';
 import { ZoneSection } from '../components/settings/Settings/ZoneSection';
 import { useBreakpoints } from '../hooks/useBreakpoints';

@@ -2,6 +2,7 @@ import type { AppStateSource } from './appState/AppStateSource';
 import type { Billing } from './billing/Billing';
 import type { BluetoothPermission } from './bluetoothPermission/BluetoothPermission';
 import type { DatePicker } from './datePicker/DatePicker';
+import type { ExternalDisplay } from './externalDisplay/ExternalDisplay';
 import type { HeartRateSource } from './heartRate/HeartRateSource';
 import type { KeepAwake } from './keepAwake/KeepAwake';
 import type { Locale } from './locale/Locale';

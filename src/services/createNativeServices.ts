@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 import { createNativeBilling } from './billing/createNativeBilling';
 import { createNativeBluetoothPermission } from './bluetoothPermission/createNativeBluetoothPermission';
 import { createNativeDatePicker } from './datePicker/createNativeDatePicker';
+import { createNativeExternalDisplay } from './externalDisplay/createNativeExternalDisplay';
 import { createNativeHeartRateSource } from './heartRate/createNativeHeartRateSource';
 import { createNativeKeepAwake } from './keepAwake/createNativeKeepAwake';
 import { createNativeLocale } from './locale/createNativeLocale';

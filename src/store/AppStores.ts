@@ -7,6 +7,7 @@ import type { Database } from '../services/storage/Database';
 import type { ErrorLog } from '../services/storage/ErrorLog';
 import type { SessionRepository } from '../services/storage/SessionRepository';
 import type { Formatters } from '../utils/formatters';
+import type { DisplayState } from './displayStore';
 import type { EntitlementState } from './entitlementStore';
 import type { NamedListState } from './namedListStore';
 import type { NoticeState } from './noticeStore';

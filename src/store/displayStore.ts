@@ -1,4 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
+import type { Session, SessionRef } from '../domain/session/session';
+import type { DisplayStatus } from '../services/externalDisplay/ExternalDisplay';
+import type { SessionRepository } from '../services/storage/SessionRepository';
 
 export interface DisplayState {
   status: DisplayStatus;

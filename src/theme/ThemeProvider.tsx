@@ -1,5 +1,5 @@
 import { createContext, useContext, type JSX, type ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from './colors';
 
 export interface Theme {
@@ -21,11 +21,7 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps): JSX
   const systemScheme = useColorScheme();
   const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
 
-  return (
-    <ThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
-      {children}
-    </ThemeContext>
-  );
+  return <ThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>{children}</ThemeContext>;
 }
 
 export function useTheme(): Theme {

@@ -1,4 +1,7 @@
-import type { DisplayStatus, ExternalDisplay } from '../../src/services/externalDisplay/ExternalDisplay';
+import type {
+  DisplayStatus,
+  ExternalDisplay,
+} from '../../src/services/externalDisplay/ExternalDisplay';
 
 export class FakeExternalDisplay implements ExternalDisplay {
   private isConnected = false;

@@ -4,6 +4,7 @@ import type { Services } from '../../src/services/Services';
 import type { Tone, TonePlayer } from '../../src/services/tones/TonePlayer';
 import { FakeAppState } from './bluetooth/FakeAppState';
 import { FakeBluetoothPermission } from './FakeBluetoothPermission';
+import { FakeExternalDisplay } from './FakeExternalDisplay';
 import { FakeHeartRateSource } from './FakeHeartRateSource';
 import { FakeReportExporter } from './FakeReportExporter';
 import { MemoryStorage } from './MemoryStorage';

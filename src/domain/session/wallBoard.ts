@@ -1,10 +1,19 @@
 import { compareText } from '../../utils/text';
+import type { ZoneTarget } from '../plans/plan';
 import type { SchoolClass } from '../roster/schoolClass';
 import type { Student } from '../roster/student';
 import { ZONES, type Zone, type ZoneValues } from '../zones';
 import { isPresent } from './attendance';
 import { getClassMvpaMinutes, getLiveGoalMinutes } from './goal';
 import type { LiveSession } from './liveSession';
+import {
+  getCurrentSegment,
+  getIntervalPhase,
+  getSegmentCountdown,
+  isTimerPaused,
+  type Countdown,
+  type IntervalPhase,
+} from './segments';
 import { findParticipant } from './session';
 import { getStudentStatus } from './studentStatus';
 

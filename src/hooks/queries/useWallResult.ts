@@ -1,4 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
+import { createWallResult } from '../../domain/results/wallResult';
+import type { Session } from '../../domain/session/session';
+import type { WallGoal } from '../../domain/session/wallBoard';
+import { HISTORY_QUERY_KEY } from '../../services/queryClient';
+import { useStores } from '../useStores';
 
 /** The class total of `endedSession`. It follows corrections, and is null after a deletion. */
 export function useWallResult(endedSession: Session): WallGoal | null {

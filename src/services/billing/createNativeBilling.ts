@@ -1,10 +1,10 @@
 import { Linking, Platform } from 'react-native';
 import * as z from 'zod';
 import type { Entitlement } from '../../domain/entitlement';
-import type { Billing, ProProduct } from './Billing';
-import { BILLING_ERROR_CODES, BillingError } from './Billing';
 import type { StoreProduct } from '../specs/NativeStoreBilling';
 import StoreBilling from '../specs/NativeStoreBilling';
+import type { Billing, ProProduct } from './Billing';
+import { BILLING_ERROR_CODES, BillingError } from './Billing';
 
 /** The subscription's identifier in both App Store Connect and Play Console. */
 const PRODUCT_ID = 'rallybeat_pro';

@@ -1,3 +1,7 @@
+import type { AppStores } from '../AppStores';
+import { selectLiveSession } from '../session/SessionLifecycle';
+import { subscribeToStores } from '../subscribeToStores';
+
 /** Sets `hidesNames` when a session starts, resumes or continues on the tablet's wall board. */
 export function hideNamesOnWall({ displayStore, sessionStore }: AppStores): () => void {
   return subscribeToStores(

@@ -1,4 +1,9 @@
 import Presentation from 'lucide-react-native/icons/presentation';
+import { useEffect, type JSX } from 'react';
+import type { Settings } from '../../../domain/settings';
+import { useDialog } from '../../../hooks/useDialog';
+import { useDisplayStore, useSettingsStore } from '../../../hooks/useStores';
+import { Dialog } from '../../ui/Dialog';
 
 /** Closes without an answer when the display is unplugged. */
 export function DisplayOfferDialog(): JSX.Element {

@@ -1,3 +1,9 @@
+import { useEffect, type JSX, type ReactNode } from 'react';
+import { useAction } from '../../../hooks/mutations/useAction';
+import { recordRenderError } from '../../../store/actions/diagnostics';
+import { ErrorBoundary } from '../../app/ErrorBoundary';
+import { LogoScene } from './LogoScene';
+
 interface ProjectorErrorBoundaryProps {
   children: ReactNode;
 }

@@ -1,3 +1,13 @@
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PULSE_CHECK_SECONDS } from '../../../domain/session/pulseCheck';
+import { useTheme } from '../../../theme';
+import { SECOND_MS } from '../../../utils/time';
+import { CountdownBar } from '../WallBoard/CountdownBar';
+import { useWallScale } from '../WallBoard/useWallSize';
+import { WallText } from '../WallBoard/WallText';
+import { SceneCard } from './SceneCard';
+
 interface PulseSceneProps {
   remainingSeconds: number;
 }
@@ -14,14 +24,20 @@ export function PulseScene({ remainingSeconds }: PulseSceneProps): JSX.Element {
   if (remainingSeconds === 0) {
     return (
       <SceneCard color="accent">
-        <WallText size={HEADLINE_SIZE} color="onAccent">Stop</WallText>
-        <WallText size={INSTRUCTION_SIZE} color="onAccent">Remember your number</WallText>
+        <WallText size={HEADLINE_SIZE} color="onAccent">
+          Stop
+        </WallText>
+        <WallText size={INSTRUCTION_SIZE} color="onAccent">
+          Remember your number
+        </WallText>
       </SceneCard>
     );
   }
   return (
     <SceneCard>
-      <WallText size={HEADLINE_SIZE} color="onPanel">Count</WallText>
+      <WallText size={HEADLINE_SIZE} color="onPanel">
+        Count
+      </WallText>
       <View style={styles.bar}>
         <CountdownBar
           durationMs={PULSE_CHECK_SECONDS * SECOND_MS}

@@ -1,3 +1,13 @@
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isGoalReached, type WallGoal } from '../../../domain/session/wallBoard';
+import { formatCount } from '../../../utils/format';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Confetti } from '../WallBoard/Confetti';
+import { useWallScale } from '../WallBoard/useWallSize';
+import { WallText } from '../WallBoard/WallText';
+import { SceneCard } from './SceneCard';
+
 const BAR_HEIGHT = 44;
 
 export function ResultScene(goal: WallGoal): JSX.Element {
@@ -13,10 +23,17 @@ export function ResultScene(goal: WallGoal): JSX.Element {
         {goal.mvpaMinutes}
       </WallText>
       <View style={styles.bar}>
-        <ProgressBar accessibilityLabel="Class goal" value={goal.mvpaMinutes} max={goal.goalMinutes} height={BAR_HEIGHT * scale} />
+        <ProgressBar
+          accessibilityLabel="Class goal"
+          value={goal.mvpaMinutes}
+          max={goal.goalMinutes}
+          height={BAR_HEIGHT * scale}
+        />
       </View>
       <WallText size={52} color="onPanel">
-        {isReached ? `Our goal was ${formatCount(goal.goalMinutes, 'minute')}` : `of our ${goal.goalMinutes}-minute goal`}
+        {isReached
+          ? `Our goal was ${formatCount(goal.goalMinutes, 'minute')}`
+          : `of our ${goal.goalMinutes}-minute goal`}
       </WallText>
       {isReached && <Confetti />}
     </SceneCard>

@@ -1,3 +1,8 @@
+import type { JSX, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADII, SPACING, useTheme, type ColorName } from '../../../theme';
+import { useWallScale } from '../WallBoard/useWallSize';
+
 interface SceneCardProps {
   color?: ColorName;
   children: ReactNode;

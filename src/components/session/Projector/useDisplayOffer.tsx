@@ -1,3 +1,9 @@
+import { useEffect } from 'react';
+import { useDialog } from '../../../hooks/useDialog';
+import { useDisplayStore, useSessionStore, useSettingsStore } from '../../../hooks/useStores';
+import { selectInterruptedRef } from '../../../store/session/SessionLifecycle';
+import { DisplayOfferDialog } from './DisplayOfferDialog';
+
 /** Opens `DisplayOfferDialog` when a display is connected, until the teacher has answered once. */
 export function useDisplayOffer({ isPostponed }: { isPostponed: boolean }): void {
   const { openDialog } = useDialog();

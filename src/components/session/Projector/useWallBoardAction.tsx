@@ -1,5 +1,10 @@
 import Cast from 'lucide-react-native/icons/cast';
 import Presentation from 'lucide-react-native/icons/presentation';
+import { useDialog } from '../../../hooks/useDialog';
+import { useIsProjecting } from '../../../hooks/useIsProjecting';
+import { useSessionNavigation } from '../../../hooks/useSessionNavigation';
+import type { ButtonProps } from '../../ui/Button';
+import { WallOptionsDialog } from './WallOptionsDialog';
 
 /** The live board's button: it opens the wall board, or its options while a display shows it. */
 export function useWallBoardAction(): ButtonProps {

@@ -1,4 +1,9 @@
+import { memo, type JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import { ZONES } from '../../../domain/zones';
+import { ZONE_COLORS } from '../../../theme';
+import { useWallScale } from './useWallSize';
 
 const PIECE_SIZE = 34;
 const PIECES_PER_ZONE = 14;

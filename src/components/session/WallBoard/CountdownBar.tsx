@@ -1,4 +1,8 @@
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import type { Countdown } from '../../../domain/session/segments';
+import { RADII } from '../../../theme';
 
 interface CountdownBarProps extends Countdown {
   isPaused?: boolean;
@@ -12,7 +16,13 @@ const drainKeyframes = css.keyframes({
 });
 
 /** Drains by a CSS animation, with no JavaScript on any frame. With Reduce Motion it moves in steps. */
-export function CountdownBar({ durationMs, remainingMs, isPaused = false, color, height }: CountdownBarProps): JSX.Element {
+export function CountdownBar({
+  durationMs,
+  remainingMs,
+  isPaused = false,
+  color,
+  height,
+}: CountdownBarProps): JSX.Element {
   const isAnimated = !useReducedMotion() && !isPaused;
   const elapsedMs = durationMs - remainingMs;
   const translateX = `${(-100 * elapsedMs) / durationMs}%` as const;
@@ -35,7 +45,11 @@ export function CountdownBar({ durationMs, remainingMs, isPaused = false, color,
 }
 
 const animationStyles = css.create({
-  drain: { animationFillMode: 'both', animationName: drainKeyframes, animationTimingFunction: 'linear' },
+  drain: {
+    animationFillMode: 'both',
+    animationName: drainKeyframes,
+    animationTimingFunction: 'linear',
+  },
 });
 
 const styles = StyleSheet.create({

@@ -1,3 +1,6 @@
+import { useState, type JSX } from 'react';
+import { Confetti } from './Confetti';
+
 interface GoalCelebrationProps {
   isReached: boolean;
 }

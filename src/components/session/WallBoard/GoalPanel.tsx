@@ -1,4 +1,12 @@
 import PartyPopper from 'lucide-react-native/icons/party-popper';
+import type { JSX } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { isGoalReached, type WallGoal } from '../../../domain/session/wallBoard';
+import { useTheme } from '../../../theme';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { useWallScale } from './useWallSize';
+import { PANEL_HEADLINE_SIZE, PANEL_TEXT_SIZE, WallPanel } from './WallPanel';
+import { WallText } from './WallText';
 
 interface GoalPanelProps extends WallGoal {
   style?: StyleProp<ViewStyle>;
@@ -27,7 +35,13 @@ export function GoalPanel({ style, ...goal }: GoalPanelProps): JSX.Element {
       )}
     >
       {isReached && <PartyPopper color={colors.panel} size={PANEL_TEXT_SIZE * scale} />}
-      <WallText role="heading" size={PANEL_TEXT_SIZE} color={textColor} adjustsFontSizeToFit style={styles.title}>
+      <WallText
+        role="heading"
+        size={PANEL_TEXT_SIZE}
+        color={textColor}
+        adjustsFontSizeToFit
+        style={styles.title}
+      >
         {isReached ? 'Goal reached' : 'Our active minutes'}
       </WallText>
       <WallText size={PANEL_HEADLINE_SIZE} color={highlightColor}>

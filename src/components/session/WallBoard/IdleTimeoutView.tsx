@@ -1,3 +1,6 @@
+import { useEffect, useState, type JSX, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 interface IdleTimeoutViewProps {
   timeoutMs: number;
   /** Must keep its identity between renders. */
@@ -6,7 +9,11 @@ interface IdleTimeoutViewProps {
 }
 
 /** Wraps a `Dialog`, and calls `onTimeout` after `timeoutMs` without a touch on it. */
-export function IdleTimeoutView({ timeoutMs, onTimeout, children }: IdleTimeoutViewProps): JSX.Element {
+export function IdleTimeoutView({
+  timeoutMs,
+  onTimeout,
+  children,
+}: IdleTimeoutViewProps): JSX.Element {
   const [touchCount, setTouchCount] = useState(0);
 
   useEffect(() => {

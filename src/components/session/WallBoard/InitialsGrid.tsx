@@ -4,7 +4,7 @@ import type { WallBoardModel } from '../../../domain/session/wallBoard';
 import { SPACING } from '../../../theme';
 import { TileGrid } from '../../ui/TileGrid';
 import { InitialsTile } from './InitialsTile';
-import { useWallScale } from './useWallScale';
+import { useWallScale } from './useWallSize';
 
 type InitialsGridProps = Pick<WallBoardModel, 'tiles' | 'zoneNames'>;
 

@@ -1,5 +1,10 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { JSX } from 'react';
+import { useDialog } from '../../../hooks/useDialog';
+import { useLiveClass } from '../../../hooks/useLiveSession';
+import { useRosterStore } from '../../../hooks/useStores';
+import { OptionRow } from './OptionRow';
 
 /** Hides or shows the running class's tiles, and closes its dialog. */
 export function InitialsOptionRow(): JSX.Element {

@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
-import { SPACING } from '../../../theme';
+import { RADII, SPACING, useTheme } from '../../../theme';
 import { AppText } from '../../ui/AppText';
 import { Button, type ButtonProps } from '../../ui/Button';
 
@@ -49,7 +49,16 @@ export function OptionRow({
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
   text: { flex: 1 },
-  dot: { borderRadius: RADII.pill, borderWidth: 2, height: 18, pointerEvents: 'none', position: 'absolute', right: -4, top: -4, width: 18 },
+  dot: {
+    borderRadius: RADII.pill,
+    borderWidth: 2,
+    height: 18,
+    pointerEvents: 'none',
+    position: 'absolute',
+    right: -4,
+    top: -4,
+    width: 18,
+  },
   button: { width: 230 },
   narrowButton: { width: 164 },
 });

@@ -1,3 +1,8 @@
+import type { JSX } from 'react';
+import { useIsProjecting } from '../../../hooks/useIsProjecting';
+import { useDisplayStore } from '../../../hooks/useStores';
+import { OptionRow, type OptionRowProps } from './OptionRow';
+
 interface RevealNamesRowProps extends Pick<OptionRowProps, 'label' | 'icon' | 'hasDot'> {
   onReveal?(): void;
 }
@@ -15,7 +20,11 @@ export function RevealNamesRow({ onReveal, ...rowProps }: RevealNamesRowProps): 
   return (
     <OptionRow
       {...rowProps}
-      description={isProjecting ? 'Names will appear on this tablet only.' : 'Names and heart rates will appear.'}
+      description={
+        isProjecting
+          ? 'Names will appear on this tablet only.'
+          : 'Names and heart rates will appear.'
+      }
       isWarning={!isProjecting}
       onPress={handlePress}
     />

@@ -2,6 +2,18 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getSegmentRemainingSeconds } from '../../../domain/session/segments';
+import { useBreakpoints } from '../../../hooks/useBreakpoints';
+import { useLiveSession } from '../../../hooks/useLiveSession';
+import { useSegmentControls } from '../../../hooks/useSegmentControls';
+import { SPACING } from '../../../theme';
+import { AppText } from '../../ui/AppText';
+import { Button, type ButtonProps } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { TextButton } from '../../ui/TextButton';
+import { TimerText } from '../../ui/TimerText';
 
 /** Has its own Undo, because the wall board shows no toast. Renders nothing without a plan. */
 export function SegmentControlsCard(): JSX.Element | null {
@@ -41,12 +53,27 @@ export function SegmentControlsCard(): JSX.Element | null {
             <TimerText seconds={remainingSeconds} size={20} color="accent" />
           )}
         </View>
-        {controls.skippedSegment && <TextButton label="Undo" color="onPanel" onPress={controls.undoSkip} />}
-        <Button label="Skip" variant="panel" icon={SkipForward} isDisabled={isExtraTime} onPress={controls.skipSegment} />
+        {controls.skippedSegment && (
+          <TextButton label="Undo" color="onPanel" onPress={controls.undoSkip} />
+        )}
+        <Button
+          label="Skip"
+          variant="panel"
+          icon={SkipForward}
+          isDisabled={isExtraTime}
+          onPress={controls.skipSegment}
+        />
       </View>
       <View style={styles.row}>
         {timerActions.map(({ icon, ...action }, index) => (
-          <Button key={index} variant="panel" icon={isNarrow ? undefined : icon} isCompact style={styles.fill} {...action} />
+          <Button
+            key={index}
+            variant="panel"
+            icon={isNarrow ? undefined : icon}
+            isCompact
+            style={styles.fill}
+            {...action}
+          />
         ))}
       </View>
     </Card>

@@ -1,3 +1,13 @@
+import type { JSX } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { WallSegment } from '../../../domain/session/wallBoard';
+import type { ZoneValues } from '../../../domain/zones';
+import { ZONE_COLORS } from '../../../theme';
+import { CountdownBar } from './CountdownBar';
+import { PANEL_TEXT_SIZE, WallPanel } from './WallPanel';
+import { WallText } from './WallText';
+import { getWallTargetName } from './wallZones';
+
 interface SegmentPanelProps extends WallSegment {
   zoneNames: ZoneValues<string>;
   style?: StyleProp<ViewStyle>;
@@ -12,7 +22,13 @@ const PHASE_SIZE = 56;
 const TARGET_SIZE_BESIDE_PHASE = 26;
 
 /** Tells the class what to aim for. It has no digits. */
-export function SegmentPanel({ target, phase, zoneNames, style, ...countdown }: SegmentPanelProps): JSX.Element {
+export function SegmentPanel({
+  target,
+  phase,
+  zoneNames,
+  style,
+  ...countdown
+}: SegmentPanelProps): JSX.Element {
   const { fill, text: color } = ZONE_COLORS[phase ? PHASES[phase].zone : (target?.minZone ?? 1)];
   const headline = countdown.isPaused ? 'Paused' : phase && PHASES[phase].label;
 

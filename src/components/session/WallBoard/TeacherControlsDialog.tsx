@@ -1,4 +1,19 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import type { JSX } from 'react';
+import { countUnratedStudents } from '../../../domain/session/observation';
+import { useBreakpoints } from '../../../hooks/useBreakpoints';
+import { useDialog } from '../../../hooks/useDialog';
+import { useLiveSession } from '../../../hooks/useLiveSession';
+import { useSessionNavigation } from '../../../hooks/useSessionNavigation';
+import { formatCount } from '../../../utils/format';
+import { Dialog } from '../../ui/Dialog';
+import { useEndPrompt } from '../EndSessionDialog/useEndPrompt';
+import { RateAllBar } from '../RateAllBar';
+import { IdleTimeoutView } from './IdleTimeoutView';
+import { InitialsOptionRow } from './InitialsOptionRow';
+import { RevealNamesRow } from './RevealNamesRow';
+import { SegmentControlsCard } from './SegmentControlsCard';
+import { useHasWaitingNotice } from './useHasWaitingNotice';
 
 const IDLE_TIMEOUT_MS = 20_000;
 

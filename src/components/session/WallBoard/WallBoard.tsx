@@ -1,7 +1,24 @@
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isGoalReached, type WallBoardModel } from '../../../domain/session/wallBoard';
+import { SPACING } from '../../../theme';
+import { GoalCelebration } from './GoalCelebration';
+import { GoalPanel } from './GoalPanel';
+import { InitialsGrid } from './InitialsGrid';
+import { SegmentPanel } from './SegmentPanel';
+import { useWallScale, useWallSize } from './useWallSize';
+import { ZoneMixCard } from './ZoneMixCard';
+
 const SIDE_LEGEND_FROM_ASPECT_RATIO = 2;
 
 /** The same on a mirrored tablet and on an external display. It needs a `WallSurface`. */
-export function WallBoard({ segment, zoneNames, slices, tiles, ...goal }: WallBoardModel): JSX.Element {
+export function WallBoard({
+  segment,
+  zoneNames,
+  slices,
+  tiles,
+  ...goal
+}: WallBoardModel): JSX.Element {
   const { width, height } = useWallSize();
   const gap = SPACING.md * useWallScale();
 
@@ -17,7 +34,11 @@ export function WallBoard({ segment, zoneNames, slices, tiles, ...goal }: WallBo
       <View style={[isLandscape && styles.row, { gap }]}>
         <GoalPanel {...goal} style={isLandscape && styles.goalPanel} />
         {segment && (
-          <SegmentPanel {...segment} zoneNames={zoneNames} style={isLandscape && styles.segmentPanel} />
+          <SegmentPanel
+            {...segment}
+            zoneNames={zoneNames}
+            style={isLandscape && styles.segmentPanel}
+          />
         )}
       </View>
       <View style={[styles.fill, isLandscape && styles.row, { gap }]}>

@@ -1,3 +1,8 @@
+import type { JSX, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { LINE_HEIGHT_RATIO, RADII, SPACING } from '../../../theme';
+import { useWallScale } from './useWallSize';
+
 interface WallPanelProps {
   backgroundColor: string;
   /** Returns the bar below `children`, with the given height. */
@@ -11,7 +16,12 @@ export const PANEL_TEXT_SIZE = 34;
 export const PANEL_HEADLINE_SIZE = 64;
 const BAR_HEIGHT = 32;
 
-export function WallPanel({ backgroundColor, renderBar, style, children }: WallPanelProps): JSX.Element {
+export function WallPanel({
+  backgroundColor,
+  renderBar,
+  style,
+  children,
+}: WallPanelProps): JSX.Element {
   const scale = useWallScale();
   const panelStyle = {
     backgroundColor,

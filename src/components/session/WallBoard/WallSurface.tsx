@@ -1,3 +1,8 @@
+import { useMemo, type JSX, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
+import { WallSizeContext } from './useWallSize';
+
 interface WallSurfaceProps {
   children: ReactNode;
 }

@@ -1,3 +1,7 @@
+import type { JSX } from 'react';
+import { AppText, type AppTextProps } from '../../ui/AppText';
+import { useWallScale } from './useWallSize';
+
 interface WallTextProps extends AppTextProps {
   /** The font size at a wall scale of 1. */
   size: number;

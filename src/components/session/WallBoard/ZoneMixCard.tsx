@@ -2,7 +2,7 @@ import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { WallBoardModel } from '../../../domain/session/wallBoard';
 import { Card } from '../../ui/Card';
-import { useWallScale } from './useWallScale';
+import { useWallScale } from './useWallSize';
 import { WallZoneLegend } from './WallZoneLegend';
 import { ZoneDonut } from './ZoneDonut';
 

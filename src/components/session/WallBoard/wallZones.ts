@@ -1,3 +1,4 @@
+import type { ZoneTarget } from '../../../domain/plans/plan';
 import type { WallZone } from '../../../domain/session/wallBoard';
 import { getZoneValue, type ZoneValues } from '../../../domain/zones';
 import { ZONE_COLORS, type ThemeColors } from '../../../theme';
@@ -6,7 +7,10 @@ export function getWallZoneName(zone: WallZone, zoneNames: ZoneValues<string>): 
   return zone === null ? 'No zone' : getZoneValue(zoneNames, zone);
 }
 
-export function getWallTargetName({ minZone, maxZone }: ZoneTarget, zoneNames: ZoneValues<string>): string {
+export function getWallTargetName(
+  { minZone, maxZone }: ZoneTarget,
+  zoneNames: ZoneValues<string>,
+): string {
   const minName = getZoneValue(zoneNames, minZone);
   return minZone === maxZone ? minName : `${minName} to ${getZoneValue(zoneNames, maxZone)}`;
 }

@@ -1,4 +1,8 @@
 import Presentation from 'lucide-react-native/icons/presentation';
+import type { JSX } from 'react';
+import { useSettingsStore } from '../../../hooks/useStores';
+import { SettingsSection } from './SettingsSection';
+import { SwitchRow } from './SwitchRow';
 
 export function ProjectorSection(): JSX.Element {
   const showsWall = useSettingsStore(state => state.settings.displayMode === 'wall');

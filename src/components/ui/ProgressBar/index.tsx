@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADII, useTheme } from '../../../theme';
+import { RADII, useTheme, type ColorName } from '../../../theme';
 
 interface ProgressBarProps {
   accessibilityLabel: string;
