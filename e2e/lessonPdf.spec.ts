@@ -1,12 +1,11 @@
 import { expect, test } from '@playwright/test';
-import type { Sample } from '../src/domain/session/sample';
-import { renderSessionHtml } from '../src/reports/sessionHtml';
 import {
-  buildSessionReport,
-  createObservation,
-  createReadings,
-  FORMATTERS,
-} from '../test/support/sessionReport';
+  correctEndTime,
+  correctSittingOutStart,
+  setCorrections,
+} from '../src/domain/session/corrections';
+import type { Sample } from '../src/domain/session/sample';
+import { buildSessionHtml, createObservation, createReadings } from '../test/support/sessionReport';
 import { testPageFit } from './pageFit';
 
 const SAMPLES: Sample[] = [
@@ -25,18 +24,31 @@ function createNames(count: number) {
 
 /** A report in which every other name and the number of segments are also at their limits. */
 function renderFullReport(names: string[]) {
-  const report = buildSessionReport({
+  return buildSessionHtml({
     name: 'Year 9 Wednesday Mixed Fitness and Wellbeing Group Main Hall',
     zoneNames: ['Warming down', 'Getting warm', 'Moving along', 'Working hard', 'Maximum push'],
-    segments: Array(12).fill({ id: 'games', name: 'Small-sided games and warm-ups', minutes: 3 }),
+    segments: Array(12).fill({
+      id: 'games',
+      name: 'Small-sided games and warm-ups',
+      minutes: 3,
+      target: { minZone: 3, maxZone: 4 },
+    }),
     seconds: 2400,
     students: names.map(displayName => ({ displayName, samples: SAMPLES })),
+    correctors: [
+      recording => correctEndTime(recording, 2_340_000),
+      recording => correctSittingOutStart(recording, 'student-3', 600_000),
+      recording =>
+        setCorrections(recording, [
+          { type: 'swap', studentIds: ['student-0', 'student-1'] },
+          { type: 'exclusion', studentIds: ['student-2'] },
+        ]),
+    ],
   });
-  return renderSessionHtml(report, FORMATTERS);
 }
 
 // The largest class for each of the three layouts.
-for (const studentCount of [18, 30, 60]) {
+for (const studentCount of [26, 40, 60]) {
   test.describe(`the report of ${studentCount} students with 40-character names`, () => {
     const names = createNames(studentCount);
 
@@ -55,6 +67,25 @@ for (const studentCount of [18, 30, 60]) {
     });
   });
 }
+
+test.describe('the report of 34 students for A4', () => {
+  test.use({ viewport: { width: 744, height: 1052 } });
+  test.beforeEach(({ page }) =>
+    page.setContent(
+      buildSessionHtml({ seconds: 2400, students: Array(34).fill({ samples: SAMPLES }) }, 'GB'),
+    ),
+  );
+
+  test("ends 16 pixels above the bottom of iOS's page", async ({ page }) => {
+    const { y, height } = (await page.locator('footer').boundingBox())!;
+
+    expect(Math.round(y + height)).toBe(1036);
+  });
+
+  test('has names in the size of body text', async ({ page }) => {
+    await expect(page.getByText('Student 34')).toHaveCSS('font-size', '11px');
+  });
+});
 
 test('a name with markup, quotes or emoji stays text', async ({ page }) => {
   const names = ['"Al", O\'Neil & co', '<b>x</b>', '=1+1', 'a/b', 'Zoë 🏃'];

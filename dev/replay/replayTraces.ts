@@ -32,5 +32,5 @@ export function replayTraces(traces: Trace[], settings: Settings): string {
   });
   const endMs = Math.max(...traces.map(({ readings }) => readings.at(-1)?.t ?? 0)) + SECOND_MS;
   const recording = createEndedRecording({ session, samples }, endMs);
-  return formatSessionCsv(createSessionReport(recording, schoolClass, students));
+  return formatSessionCsv(createSessionReport(recording.session, schoolClass, students));
 }

@@ -1,5 +1,6 @@
-import type { SessionReport, StudentRow } from '../domain/results/sessionReport';
-import { formatCsv, formatSourcesCell, type CsvCell } from './csv';
+import { hasMinutes, type SessionReport, type StudentRow } from '../domain/results/sessionReport';
+import { formatCsv, type CsvCell } from './csv';
+import { CORRECTION_LABELS, getSourceLabels } from './sessionText';
 
 /** One row per student. */
 export function formatSessionCsv(
@@ -17,7 +18,15 @@ function getCells(row: StudentRow): CsvCell[] {
   const times = [...row.secondsInZone, row.mvpaSeconds];
   return [
     row.displayName,
-    ...times.map(seconds => (row.isAbsent ? null : { seconds })),
-    formatSourcesCell(row.sources, row.isAbsent),
+    ...times.map(seconds => (hasMinutes(row) ? { seconds } : null)),
+    describeSources(row).toLowerCase(),
   ];
+}
+
+/** "Strap + Observed", "Strap (Readings swapped)" or "Absent". */
+function describeSources(row: StudentRow): string {
+  const correctionTexts = hasMinutes(row)
+    ? row.correctionTypes.map(type => `(${CORRECTION_LABELS[type]})`)
+    : [];
+  return [getSourceLabels(row).join(' + '), ...correctionTexts].join(' ');
 }

@@ -1,38 +1,58 @@
 import { LIGHT_COLORS as COLORS } from '../theme/colors';
+import type { PageSize } from './htmlPage';
 
-/** At the smaller row height, this many rows fit the page together with 12 segments. */
-export const MAX_ROWS_PER_TABLE = 30;
+/** At the smallest row height, this many rows fit the page together with 12 segments. */
+export const MAX_ROWS_PER_TABLE = 40;
+const MAX_SMALL_CLASS_SIZE = 26;
+/** WebKit's scale. Chromium prints at 0.75, and so has a higher page in CSS pixels. */
+const POINTS_PER_PIXEL = 0.8;
+const BOTTOM_MARGIN_PX = 16;
 
-const MAX_SMALL_CLASS_SIZE = 18;
-
-/** The CSS of a session's report. A small class leaves space for a taller chart and taller rows. */
-export function getSessionStyles(rowCount: number): string {
+/** The CSS of a session's report. The chart and the table's rows grow until the page is full. */
+export function getSessionStyles(rowCount: number, pageSize: PageSize): string {
+  const heightPx = Math.floor(pageSize.height / POINTS_PER_PIXEL) - BOTTOM_MARGIN_PX;
   const isSmallClass = rowCount <= MAX_SMALL_CLASS_SIZE;
   return `
+body, main, section + section, table, tbody, .zone-mix div { display: flex; flex-direction: column; }
+body { min-height: ${heightPx}px; }
+main, .zone-mix, .tables, tbody { flex-grow: 1; }
+section:nth-of-type(2) { flex-grow: 1; }
+section:nth-of-type(3) { flex-grow: 3; }
 .section-header p { font-size: 9px; text-align: right; }
 .section-header h2 { white-space: nowrap; }
-.totals { display: flex; }
-.totals p:first-child { font-weight: bold; white-space: nowrap; }
-.interval { overflow: hidden; }
-.zone-mix, .axis { display: flex; }
-.zone-mix .interval div { background: ${COLORS.muted}; border-radius: 2px; display: flex; flex-direction: column; justify-content: flex-end; height: ${isSmallClass ? 140 : 44}px; margin-right: 1px; overflow: hidden; }
-.axis .interval div { border-top: 1px solid ${COLORS.borderStrong}; font-size: 8px; margin: 3px 2px 0 0; }
-.segments { font-size: ${isSmallClass ? 9 : 8}px; }
-.segments li { display: inline-block; margin-right: 8px; }
-.students { font-size: 10px; }
-.students th, .students td { line-height: 1.06; padding-bottom: 0; padding-top: 0; }
-.students th { font-size: 8px; height: 13px; }
-.students td { height: ${isSmallClass ? 24 : 18}px; }
-.students .name { width: 220px; }
-.students .long-name { font-size: ${isSmallClass ? 10 : 8}px; }
-.students .minutes { width: 52px; }
-.students .mvpa { width: 40px; }
-.students .sources { font-size: 8px; padding-left: 14px; text-align: left; width: 80px; }
-.compact { font-size: 8px; }
-.compact th, .compact td { padding-left: 0; }
-.compact .minutes { width: 23px; }
-.compact .mvpa { width: 28px; }
-.compact .sources { padding-left: 5px; width: 24px; }
-.source-key { font-size: 8px; margin-top: 2px; text-align: right; }
+.zone-mix { display: flex; min-height: 32px; }
+.zone-mix div { background: ${COLORS.muted}; border-radius: 2px; justify-content: flex-end; margin-right: 1px; overflow: hidden; }
+.captions { display: flex; font-size: 9px; line-height: 1.15; }
+.captions div { flex: none; overflow: hidden; }
+.captions hr { border: 0; border-right: 2px solid ${COLORS.background}; background: ${COLORS.borderStrong}; height: 1px; margin: 3px 0 2px; }
+.captions p { padding-right: 3px; }
+.captions span { display: block; font-size: 8px; }
+.segments { font-size: 8px; line-height: 1.2; }
+.segments li { display: inline; margin-right: 8px; }
+.class-totals { display: flex; font-size: 9px; margin-bottom: 3px; }
+.class-totals strong { white-space: nowrap; }
+.tables { display: flex; }
+table { flex: 1; font-size: ${isSmallClass ? 12 : 11}px; line-height: 1.05; min-width: 0; }
+table + table { margin-left: 12px; }
+tr { align-items: center; border-bottom: 1px solid ${COLORS.divider}; display: flex; }
+thead tr { align-items: flex-end; border-color: ${COLORS.border}; font-size: 9px; }
+tbody tr { flex-grow: 1; max-height: 36px; }
+th, td { border: 0; flex: none; padding: 0 0 0 3px; }
+thead th { padding-bottom: 5px; }
+thead .minutes { padding-bottom: 0; }
+thead .swatch { display: block; height: 3px; margin-top: 2px; width: auto; }
+th:first-child, td:first-child { flex: 1; min-width: 0; }
+.totals, .totals th { color: inherit; font-weight: bold; }
+.long-name { font-size: 9px; }
+.bar { width: 64px; }
+.minutes, .mvpa { width: 43px; }
+.sources { font-size: 9px; padding-left: 10px; text-align: left; width: 134px; }
+.compact table { font-size: 10px; }
+.compact tbody tr { min-height: 18px; }
+.compact .long-name { font-size: 8px; }
+.compact .minutes { padding-left: 1px; white-space: nowrap; width: 24px; }
+.compact .mvpa { padding-left: 1px; white-space: nowrap; width: 29px; }
+.compact .sources { font-size: 8px; padding-left: 5px; width: 50px; }
+.footnotes { font-size: 8px; margin-top: 3px; }
 `;
 }

@@ -1,16 +1,18 @@
-import type { SessionReport, StudentRow } from '../domain/results/sessionReport';
+import { hasMinutes, type SessionReport, type StudentRow } from '../domain/results/sessionReport';
 import {
-  getCoverage,
+  getGroupShares,
+  getMeanMvpaSeconds,
   getMvpaShare,
+  getRequiredMeasuredCount,
   getVerdict,
   type SessionTotals,
   type Verdict,
 } from '../domain/results/sessionTotals';
-import { MIN_OWN_TIME_COVERAGE } from '../domain/results/studentResult';
 import { getEndedGoalMinutes } from '../domain/session/goal';
 import type { MeasurementSource } from '../domain/session/sample';
+import type { Correction, SessionRef } from '../domain/session/session';
 import type { Stat } from '../types/Stat';
-import { formatCount, formatIsoDate, formatPercent } from '../utils/format';
+import { formatCount, formatDuration, formatIsoDate, formatPercent } from '../utils/format';
 import type { Formatters } from '../utils/formatters';
 import { MINUTE_MS, SECOND_MS } from '../utils/time';
 import type { ReportMethod } from './methodNote';
@@ -21,6 +23,11 @@ export const SOURCE_LABELS: Record<MeasurementSource, string> = {
   pulseCheck: 'Pulse check',
 };
 
+export const CORRECTION_LABELS: Record<Correction['type'], string> = {
+  swap: 'Readings swapped',
+  exclusion: 'Readings set aside',
+};
+
 const VERDICT_TEXTS: Record<Verdict, string> = {
   reached: '50% guideline reached',
   below: 'Below the 50% guideline',
@@ -29,60 +36,47 @@ const VERDICT_TEXTS: Record<Verdict, string> = {
 
 const NO_BREAK_SPACE = '\u00A0';
 
-/** The date at session time `t`, in ms since the epoch. */
-function getDateMs({ session }: SessionReport, t: number): number {
-  return Date.parse(session.startedAt) + t;
+/** The time of day at session time `timeMs`: "10:45", or "04:10 on 9 Jan" on a later day. */
+export function formatSessionTime(
+  { startedAt }: SessionRef,
+  timeMs: number,
+  { formatShortDate, formatTime }: Formatters,
+): string {
+  const dateMs = Date.parse(startedAt) + timeMs;
+  const isSameDay = formatIsoDate(dateMs) === formatIsoDate(startedAt);
+  return isSameDay ? formatTime(dateMs) : `${formatTime(dateMs)} on ${formatShortDate(dateMs)}`;
 }
 
-/** "Friday 8 January · 10:05–10:45 · 29 present, 1 absent", where `dateText` is the first part. */
+/** "Friday 8 January · 10:05–10:45 · 29 present, 1 absent · Circuits". `dateText` is the first part. */
 export function describeSession(
   report: SessionReport,
   dateText: string,
-  { formatShortDate, formatTime }: Formatters,
+  formatters: Formatters,
 ): string {
-  const { session, rows, totals } = report;
-  const endDateMs = getDateMs(report, session.elapsedMs);
-  const isSameDay = formatIsoDate(endDateMs) === formatIsoDate(session.startedAt);
-  const endDayText = isSameDay ? '' : ` on ${formatShortDate(endDateMs)}`;
-  const absentCount = rows.length - totals.presentCount;
-  const attendanceText = `${totals.presentCount} present${absentCount > 0 ? `, ${absentCount} absent` : ''}`;
+  const { session } = report;
+  const endText = formatSessionTime(session, session.elapsedMs, formatters);
   return [
     dateText,
-    `${formatTime(session.startedAt)}–${formatTime(endDateMs)}${endDayText}`,
-    attendanceText.replace(/ /g, NO_BREAK_SPACE),
+    `${formatters.formatTime(session.startedAt)}–${endText}`,
+    describeAttendance(report).replace(/ /g, NO_BREAK_SPACE),
+    ...(session.plan ? [session.plan.name] : []),
   ].join(' · ');
 }
 
-export function getSessionStats(
-  { session, totals }: SessionReport,
-  { formatMinutes }: Formatters,
-): Stat[] {
-  const { mvpaSeconds, presentCount } = totals;
-  const verdict = getVerdict(totals);
-  const goalShare = (mvpaSeconds * SECOND_MS) / (getEndedGoalMinutes(session) * MINUTE_MS);
-  const goalText =
-    goalShare >= 1
-      ? `Goal of ${getEndedGoalMinutes(session)} reached`
-      : `${formatPercent(goalShare)} of the ${getEndedGoalMinutes(session)} min goal`;
+export function getSessionStats(report: SessionReport, formatters: Formatters): Stat[] {
+  const { totals } = report;
   return [
     {
       value: formatPercent(getMvpaShare(totals)),
       caption: 'of measured time in MVPA',
-      note: VERDICT_TEXTS[verdict],
+      note: VERDICT_TEXTS[getVerdict(totals)],
     },
-    { value: `${formatMinutes(mvpaSeconds)} min`, caption: 'class MVPA', note: goalText },
+    getGoalStat(report, formatters),
+    getMeanStat(report, formatters),
     {
-      value: presentCount > 0 ? `${formatMinutes(mvpaSeconds / presentCount)} min` : '–',
-      caption: 'MVPA per student',
-      note: `Out of ${formatMinutes(totals.durationSeconds)} min`,
-    },
-    {
-      value: formatPercent(getCoverage(totals)),
-      caption: 'of the lesson measured',
-      note:
-        verdict === 'insufficientData'
-          ? `A result needs ${formatPercent(MIN_OWN_TIME_COVERAGE)}`
-          : 'Enough data',
+      value: `${totals.measuredCount} of ${totals.presentCount}`,
+      caption: totals.presentCount === 1 ? 'student measured' : 'students measured',
+      note: describeEvidence(totals),
     },
   ];
 }
@@ -93,36 +87,66 @@ export function describeMeasuredCount({ measuredCount, presentCount }: SessionTo
 }
 
 export function getSessionMethod({ session, rows }: SessionReport): ReportMethod {
+  return { zoneSchemes: [session], sources: rows.flatMap(row => row.sources) };
+}
+
+/** The student's sources or, for a student without minutes, the reason. */
+export function getSourceLabels(row: StudentRow): string[] {
+  if (hasMinutes(row)) {
+    return row.sources.map(source => SOURCE_LABELS[source]);
+  }
+  if (row.attendance !== 'present') {
+    return [row.attendance === 'absent' ? 'Absent' : 'Sitting out'];
+  }
+  return [row.correctionTypes.includes('exclusion') ? CORRECTION_LABELS.exclusion : 'No data'];
+}
+
+/** A student who sat out only a part of the session is among the present ones. */
+function describeAttendance({ rows, totals }: SessionReport): string {
+  const absentCount = rows.filter(row => row.attendance === 'absent').length;
+  const sittingOutCount = rows.length - totals.presentCount - absentCount;
+  return [
+    `${totals.presentCount} present`,
+    ...(sittingOutCount > 0 ? [`${sittingOutCount} sitting out`] : []),
+    ...(absentCount > 0 ? [`${absentCount} absent`] : []),
+  ].join(', ');
+}
+
+function getGoalStat({ session, totals }: SessionReport, { formatMinutes }: Formatters): Stat {
+  const caption = 'class MVPA';
+  if (getMvpaShare(totals) === null) {
+    return { value: '–', caption, note: 'Nothing was measured' };
+  }
+  const goalMinutes = getEndedGoalMinutes(session);
+  const goalShare = (totals.mvpaSeconds * SECOND_MS) / (goalMinutes * MINUTE_MS);
+  const note =
+    goalShare >= 1
+      ? `Goal of ${goalMinutes} reached`
+      : `${formatPercent(goalShare)} of the ${goalMinutes} min goal`;
+  return { value: `${formatMinutes(totals.mvpaSeconds)} min`, caption, note };
+}
+
+function getMeanStat({ session, totals }: SessionReport, { formatMinutes }: Formatters): Stat {
+  const meanSeconds = getMeanMvpaSeconds(totals);
+  const lengthText =
+    session.elapsedMs < MINUTE_MS
+      ? formatDuration(session.elapsedMs)
+      : `${formatMinutes(totals.durationSeconds)} min`;
   return {
-    zoneSchemes: [session],
-    sources: rows.flatMap(row => (row.isAbsent ? [] : row.sources)),
+    value: meanSeconds === null ? '–' : `${formatMinutes(meanSeconds)} min`,
+    caption:
+      totals.measuredCount < totals.presentCount ? 'MVPA per measured student' : 'MVPA per student',
+    note: `Out of ${lengthText}`,
   };
 }
 
-/** Says what one bar of the zone mix covers, and why the chart is partial if it is. */
-export function describeTimeline(report: SessionReport, { formatTime }: Formatters): string {
-  const { binDurationMs, endMs, segments } = report.timeline;
-  const segmentText = segments.length > 0 ? ' and MVPA share per segment' : '';
-  const description = `Zone mix per ${formatBinDuration(binDurationMs)}${segmentText}`;
-  if (report.isIncomplete) {
-    return `${description}. Some readings are missing.`;
+/** What a verdict lacks or, when there are both, the shares of strapped and of rated students. */
+function describeEvidence(totals: SessionTotals): string {
+  if (getVerdict(totals) === 'insufficientData') {
+    return `A result needs ${getRequiredMeasuredCount(totals)}`;
   }
-  return endMs < report.session.elapsedMs
-    ? `${description}. Nothing was measured after ${formatTime(getDateMs(report, endMs))}.`
-    : description;
-}
-
-/** Never empty: a student without sources is "Absent" or has "No data". */
-export function getSourceLabels({ isAbsent, sources }: StudentRow): string[] {
-  if (isAbsent) {
-    return ['Absent'];
-  }
-  return sources.length > 0 ? sources.map(source => SOURCE_LABELS[source]) : ['No data'];
-}
-
-function formatBinDuration(durationMs: number): string {
-  if (durationMs < MINUTE_MS) {
-    return `${durationMs / SECOND_MS} seconds`;
-  }
-  return durationMs === MINUTE_MS ? 'minute' : `${durationMs / MINUTE_MS} minutes`;
+  const shares = getGroupShares(totals);
+  return shares
+    ? `MVPA: straps ${formatPercent(shares.strapped)}, rated ${formatPercent(shares.rated)}`
+    : 'Enough data';
 }

@@ -5,7 +5,7 @@ import { DeleteSessionButton } from '../components/history/SessionSummary/Delete
 import { SessionSummary } from '../components/history/SessionSummary/SessionSummary';
 import { ErrorState } from '../components/ui/ErrorState';
 import { Skeleton } from '../components/ui/Skeleton';
-import { useRecording } from '../hooks/queries/useRecording';
+import { useEndedSession } from '../hooks/queries/useSessionReport';
 import { useSchoolClass } from '../hooks/useRoster';
 import type { RootScreenProps } from '../types/navigation';
 
@@ -14,16 +14,16 @@ export function SessionSummaryScreen({
   route: { params: sessionRef },
 }: RootScreenProps<'SessionSummary'>): JSX.Element {
   const schoolClass = useSchoolClass(sessionRef.classId);
-  const { data: recording, status, refetch } = useRecording(sessionRef);
+  const { data: session, isPending, refetch } = useEndedSession(sessionRef);
   const title = `${schoolClass.name} lesson summary`;
   const doneAction = { label: 'Done', icon: Check, onPress: navigation.goBack };
 
-  if (status === 'success') {
-    return <SessionSummary title={title} recording={recording} doneAction={doneAction} />;
+  if (session) {
+    return <SessionSummary title={title} session={session} doneAction={doneAction} />;
   }
   return (
     <ScreenLayout title={title} actions={[doneAction]} isScrollable>
-      {status === 'pending' ? (
+      {isPending ? (
         <Skeleton rowCount={4} rowHeight={120} />
       ) : (
         <ErrorState

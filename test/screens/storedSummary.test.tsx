@@ -29,13 +29,13 @@ async function deleteSession() {
   await pressAndLoad('Delete lesson');
 }
 
-test('the CSV uses a decimal point in a region with a decimal comma', async () => {
+test('the CSV uses semicolons in a region with a decimal comma', async () => {
   services.locale.decimalSeparator = ',';
   await openSession();
 
   await pressButton('Export CSV');
 
-  expect(services.reportExporter.csvFiles[0]?.csv).toContain(',24.0,');
+  expect(services.reportExporter.csvFiles[0]?.csv).toContain(';24,0;');
 });
 
 describe("the link to a student's history", () => {
@@ -57,6 +57,27 @@ describe("the link to a student's history", () => {
 
     expect(screen.getByText('Lessons you finish appear here')).toBeOnTheScreen();
   });
+});
+
+test("last year's summary shows its year", async () => {
+  jest.setSystemTime(new Date('2028-01-08T10:00:00Z'));
+  await renderApp(services);
+  await openTab('History');
+
+  await pressAndLoad(/^7B.*7 Jan.*10:05/);
+
+  expect(screen.getByText(/^7 Jan 2027 · 10:05–10:45/)).toBeOnTheScreen();
+});
+
+test("an archived class's summary opens", async () => {
+  await runWithStores(services, ({ rosterStore }) => {
+    const { classes, updateClass } = rosterStore.getState();
+    updateClass(classes[0]!.id, { archivedAt: new Date().toISOString() });
+  });
+
+  await openSession();
+
+  expect(screen.getByRole('button', { name: /^Ana Ruiz, 24.0 MVPA/ })).toBeOnTheScreen();
 });
 
 describe('a deleted student', () => {

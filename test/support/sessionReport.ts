@@ -1,23 +1,32 @@
 import type { Segment } from '../../src/domain/plans/plan';
 import { createSessionReport } from '../../src/domain/results/sessionReport';
+import { getSessionTimeline } from '../../src/domain/results/sessionTimeline';
 import { createSchoolClass, type SchoolClass } from '../../src/domain/roster/schoolClass';
 import { createEndedRecording } from '../../src/domain/session/endSession';
 import { createStrapSamples, type Sample } from '../../src/domain/session/sample';
-import { createSession } from '../../src/domain/session/session';
-import { DEFAULT_SETTINGS } from '../../src/domain/settings';
+import { createSession, type Participant } from '../../src/domain/session/session';
+import { DEFAULT_SETTINGS, type NameOrder } from '../../src/domain/settings';
 import type { Zone } from '../../src/domain/zones';
+import { getPageSize } from '../../src/reports/htmlPage';
+import { renderSessionHtml } from '../../src/reports/sessionHtml';
+import type { SessionCorrector } from '../../src/store/actions/corrections';
 import { createFormatters } from '../../src/utils/formatters';
 
-export interface ReportStudent {
+export interface ReportStudent extends Partial<
+  Pick<Participant, 'isAbsent' | 'joinedAtMs' | 'excusedRanges'>
+> {
   displayName?: string;
   samples?: Sample[];
-  isAbsent?: boolean;
+  classId?: string;
   isRemoved?: boolean;
 }
 
-interface ReportSeed extends Partial<SchoolClass> {
+export interface ReportSeed extends Partial<SchoolClass> {
   seconds?: number;
   segments?: Segment[];
+  nameOrder?: NameOrder;
+  /** Applied to the ended session, in order. */
+  correctors?: SessionCorrector[];
   students: ReportStudent[];
 }
 
@@ -42,11 +51,40 @@ export function createReadings(bpmBySecond: Record<number, number>): Sample[] {
   return createStrapSamples(readings, 200, DEFAULT_SETTINGS.thresholds);
 }
 
-/** Ends a session of class 7B with the domain functions alone, and returns its report. */
-export function buildSessionReport({
+export function buildSessionReport(seed: ReportSeed) {
+  return buildEndedSession(seed).report;
+}
+
+export function buildSessionTimeline(seed: ReportSeed) {
+  return getSessionTimeline(buildEndedSession(seed).recording);
+}
+
+export function buildSessionHtml(seed: ReportSeed, countryCode = 'US') {
+  const { recording, report } = buildEndedSession(seed);
+  return renderSessionHtml(
+    report,
+    getSessionTimeline(recording),
+    FORMATTERS,
+    getPageSize(countryCode),
+  );
+}
+
+/** A reading every 10 s, from `startSecond` until before `endSecond`. */
+export function createSteadyReadings(bpm: number, endSecond: number, startSecond = 0) {
+  const seconds = Array.from(
+    { length: (endSecond - startSecond) / 10 },
+    (_, index) => startSecond + index * 10,
+  );
+  return createReadings(Object.fromEntries(seconds.map(second => [second, bpm])));
+}
+
+/** Ends a session of class 7B with the domain functions alone. Student ids are "student-0" onward. */
+function buildEndedSession({
   seconds = 120,
   students: seeds,
   segments,
+  nameOrder,
+  correctors = [],
   ...classFields
 }: ReportSeed) {
   const elapsedMs = seconds * 1000;
@@ -72,13 +110,17 @@ export function buildSessionReport({
     settings: DEFAULT_SETTINGS,
   });
   session.participants.forEach((participant, index) => {
-    participant.isAbsent = seeds[index]?.isAbsent ?? false;
+    const { isAbsent = false, joinedAtMs, excusedRanges } = seeds[index]!;
+    Object.assign(participant, { isAbsent, joinedAtMs, excusedRanges });
   });
   const samples = Object.fromEntries(students.map(student => [student.id, student.samples]));
   const roster = students.filter(student => !student.isRemoved);
-  return createSessionReport(
+  const recording = correctors.reduce(
+    (current, correct) => ({ ...current, session: correct(current) }),
     createEndedRecording({ session, samples }, elapsedMs),
-    schoolClass,
-    roster,
   );
+  return {
+    recording,
+    report: createSessionReport(recording.session, schoolClass, roster, nameOrder),
+  };
 }

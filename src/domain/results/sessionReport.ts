@@ -1,75 +1,77 @@
-import { compareText } from '../../utils/text';
+import { sortByName } from '../roster/roster';
 import type { SchoolClass } from '../roster/schoolClass';
 import type { Student } from '../roster/student';
-import { getEffectiveSamplesByStudent } from '../session/effectiveSamples';
-import type {
-  Participant,
-  Session,
-  SessionRecording,
-  StudentSessionResult,
-} from '../session/session';
-import { getMvpaTime, type ZoneValues } from '../zones';
-import { getSessionTimeline, type SessionTimeline } from './sessionTimeline';
+import type { Correction, Session } from '../session/session';
+import type { NameOrder } from '../settings';
+import type { ZoneValues } from '../zones';
 import { getSessionTotals, type SessionTotals } from './sessionTotals';
+import { listStudentResults, type StudentResult } from './studentResult';
 
-export interface StudentRow extends StudentSessionResult, Pick<Participant, 'isAbsent' | 'maxHr'> {
-  displayName: string;
+export interface StudentRow extends StudentResult, Pick<Student, 'displayName' | 'initials'> {
   isRemoved: boolean;
-  mvpaSeconds: number;
+  /** The types of the corrections that changed the student's strap readings. */
+  correctionTypes: Correction['type'][];
 }
 
-/** Everything that the summary, the CSV and the PDF of an ended session show. */
-export interface SessionReport extends SessionRecording {
+/** The figures of the summary, the CSV and the PDF of an ended session. They need no samples. */
+export interface SessionReport {
+  session: Session;
   className: string;
   zoneNames: ZoneValues<string>;
   totals: SessionTotals;
-  timeline: SessionTimeline;
-  /** True when some samples were unreadable. That affects `timeline`, but not `totals` or `rows`. */
-  isIncomplete: boolean;
   /** In alphabetical order, with removed students last. */
   rows: StudentRow[];
 }
 
 export const REMOVED_STUDENT_NAME = 'Removed student';
 
+/** `students` are those of every class, since a participant may have moved to another one. */
 export function createSessionReport(
-  recording: SessionRecording & { isIncomplete?: boolean },
+  session: Session,
   schoolClass: SchoolClass,
   students: Student[],
+  nameOrder: NameOrder = 'firstName',
 ): SessionReport {
-  const { session, isIncomplete = false } = recording;
-  const samples = getEffectiveSamplesByStudent(recording);
+  const results = listStudentResults(session);
+  const resultsById = new Map(results.map(result => [result.studentId, result]));
+  const roster = sortByName(
+    students.filter(({ id }) => resultsById.has(id)),
+    nameOrder,
+  );
+  const namedRows = roster.flatMap(student => {
+    const result = resultsById.get(student.id);
+    return result ? createStudentRow(session, result, student) : [];
+  });
+  const removedRows = results
+    .filter(({ studentId }) => !roster.some(({ id }) => id === studentId))
+    .map(result => createStudentRow(session, result));
   return {
     session,
-    samples,
-    isIncomplete,
     className: schoolClass.name,
     zoneNames: schoolClass.zoneNames,
     totals: getSessionTotals(session),
-    timeline: getSessionTimeline({ session, samples }),
-    rows: getStudentRows(session, students).sort(compareRows),
+    rows: [...namedRows, ...removedRows],
   };
 }
 
-function getStudentRows(session: Session, students: Student[]): StudentRow[] {
-  return session.participants.flatMap(({ studentId, isAbsent, maxHr }) => {
-    const student = students.find(({ id }) => id === studentId);
-    return session.results
-      .filter(result => result.studentId === studentId)
-      .map(result => ({
-        ...result,
-        isAbsent,
-        maxHr,
-        displayName: student?.displayName ?? REMOVED_STUDENT_NAME,
-        isRemoved: student === undefined,
-        mvpaSeconds: getMvpaTime(result.secondsInZone, session.mvpaFromZone),
-      }));
-  });
+export function findStudentRow({ rows }: SessionReport, studentId: string): StudentRow | undefined {
+  return rows.find(row => row.studentId === studentId);
 }
 
-function compareRows(left: StudentRow, right: StudentRow): number {
-  return (
-    Number(left.isRemoved) - Number(right.isRemoved) ||
-    compareText(left.displayName, right.displayName)
+/** False for a student whose minutes are blank in a report, because unmeasured time is not zero. */
+export function hasMinutes({ measuredSeconds }: StudentResult): boolean {
+  return measuredSeconds > 0;
+}
+
+function createStudentRow(session: Session, result: StudentResult, student?: Student): StudentRow {
+  const corrections = session.corrections.filter(({ studentIds }) =>
+    studentIds.includes(result.studentId),
   );
+  return {
+    ...result,
+    displayName: student?.displayName ?? REMOVED_STUDENT_NAME,
+    initials: student?.initials ?? '?',
+    isRemoved: student === undefined,
+    correctionTypes: [...new Set(corrections.map(({ type }) => type))],
+  };
 }

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { getSum } from '../../utils/math';
+import { clampNumber, getSum } from '../../utils/math';
 import { MVPA_GUIDELINE_SHARE } from '../roster/target';
 import { measurementSourceSchema, type MeasurementSource } from '../session/sample';
 import {
@@ -141,11 +141,15 @@ export function getMeanMvpaSeconds(
   return totals.measuredCount > 0 ? totals.measuredMvpaSeconds / totals.measuredCount : null;
 }
 
+/** The number of measured students that a verdict needs. */
+export function getRequiredMeasuredCount({ presentCount }: SessionTotals): number {
+  return clampNumber(Math.ceil(presentCount / 2), 1, MIN_MEASURED_STUDENT_COUNT);
+}
+
 /** Compares a session with the guideline. Each limit is inclusive. */
 export function getVerdict(totals: SessionTotals): Verdict {
   const mvpaShare = getMvpaShare(totals);
-  const requiredCount = Math.min(MIN_MEASURED_STUDENT_COUNT, totals.presentCount / 2);
-  if (mvpaShare === null || totals.measuredCount < requiredCount) {
+  if (mvpaShare === null || totals.measuredCount < getRequiredMeasuredCount(totals)) {
     return 'insufficientData';
   }
   return mvpaShare >= MVPA_GUIDELINE_SHARE ? 'reached' : 'below';

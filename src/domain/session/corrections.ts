@@ -1,6 +1,6 @@
 import { changeAttendance, type Attendance } from './attendance';
 import { getEffectiveSamples } from './effectiveSamples';
-import { computeResults } from './endSession';
+import { computeResults, setEndTime } from './endSession';
 import { getCreditedRanges } from './sample';
 import {
   updateParticipant,
@@ -10,12 +10,16 @@ import {
   type SessionRecording,
 } from './session';
 
-/** Returns the ended session with one student's attendance corrected. */
+/**
+ * Returns the ended session with one student's attendance corrected. Sitting out starts where the
+ * student's measured time ends, so they keep their minutes.
+ */
 export function correctAttendance(
-  recording: SessionRecording,
+  recording: SessionRecording & { isIncomplete?: boolean },
   studentId: string,
   attendance: Attendance,
 ): Session {
+  const { isIncomplete = false } = recording;
   const session = updateParticipant(recording.session, studentId, participant => {
     switch (attendance) {
       case 'absent':
@@ -23,10 +27,32 @@ export function correctAttendance(
       case 'present':
         return changeAttendance(participant, attendance, 0);
       case 'sittingOut':
-        return changeAttendance(participant, attendance, getLastMeasuredMs(recording, participant));
+        return changeAttendance(
+          participant,
+          attendance,
+          isIncomplete ? recording.session.elapsedMs : getLastMeasuredMs(recording, participant),
+        );
     }
   });
-  return computeResults({ ...recording, session });
+  // Results from a part of the samples would lose the minutes of the unreadable ones.
+  return isIncomplete ? session : computeResults({ ...recording, session });
+}
+
+/** Returns the ended session with one student sitting out from session time `startMs`. */
+export function correctSittingOutStart(
+  { session, samples }: SessionRecording,
+  studentId: string,
+  startMs: number,
+): Session {
+  const corrected = updateParticipant(session, studentId, ({ excusedRanges = [] }) => {
+    const earlierRanges = excusedRanges.flatMap(range =>
+      range.endMs !== undefined && range.startMs < startMs
+        ? { startMs: range.startMs, endMs: Math.min(range.endMs, startMs) }
+        : [],
+    );
+    return { excusedRanges: [...earlierRanges, { startMs }] };
+  });
+  return computeResults({ session: corrected, samples });
 }
 
 /** Returns the ended session with `corrections` instead of its own. */
@@ -35,6 +61,25 @@ export function setCorrections(
   corrections: Correction[],
 ): Session {
   return computeResults({ session: { ...session, corrections }, samples });
+}
+
+/** Returns the ended session with the length `endMs`, which is at most `getRecordedMs`. */
+export function correctEndTime({ session, samples }: SessionRecording, endMs: number): Session {
+  const recordedMs = getRecordedMs(session);
+  if (endMs > recordedMs) {
+    throw new RangeError(`endMs ${endMs} exceeds recordedMs ${recordedMs}`);
+  }
+  const originalEndMs = getOriginalEndMs(session);
+  return setEndTime({ session: { ...session, recordedMs, originalEndMs }, samples }, endMs);
+}
+
+/** An uncorrected format 1 session has neither `recordedMs` nor `originalEndMs`. */
+export function getRecordedMs({ recordedMs, elapsedMs }: Session): number {
+  return recordedMs ?? elapsedMs;
+}
+
+export function getOriginalEndMs({ originalEndMs, elapsedMs }: Session): number {
+  return originalEndMs ?? elapsedMs;
 }
 
 function getLastMeasuredMs(recording: SessionRecording, participant: Participant): number {

@@ -1,17 +1,33 @@
+import type { Attendance } from '../../domain/session/attendance';
+import { correctAttendance } from '../../domain/session/corrections';
 import type { Session, SessionRecording, SessionRef } from '../../domain/session/session';
 import type { AppStores } from '../AppStores';
 
-/** Applies a function of `domain/session/corrections.ts`, or `setEndTime`, to an ended session. */
+/** A function of `domain/session/corrections.ts`, with its other arguments bound. */
+export type SessionCorrector = (recording: SessionRecording) => Session;
+
+/** Rejects for a session with unreadable samples, whose recomputed results would lose minutes. */
 export function correctSession(
   { repository }: AppStores,
   ref: SessionRef,
-  correct: (recording: SessionRecording) => Session,
+  correct: SessionCorrector,
 ): Promise<void> {
   return repository.updateEndedSession(ref, recording => {
-    const corrected = correct(recording);
-    // Results from a part of the samples would lose the minutes of the unreadable ones.
-    return recording.isIncomplete
-      ? { ...corrected, results: recording.session.results }
-      : corrected;
+    if (recording.isIncomplete) {
+      throw new Error(`session "${ref.id}" has unreadable samples`);
+    }
+    return correct(recording);
   });
+}
+
+/** Also corrects a session with unreadable samples. */
+export function correctSessionAttendance(
+  { repository }: AppStores,
+  ref: SessionRef,
+  studentId: string,
+  attendance: Attendance,
+): Promise<void> {
+  return repository.updateEndedSession(ref, recording =>
+    correctAttendance(recording, studentId, attendance),
+  );
 }

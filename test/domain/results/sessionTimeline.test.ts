@@ -1,9 +1,19 @@
 import fc from 'fast-check';
-import { getWidthShare, getZoneShare } from '../../../src/domain/results/sessionTimeline';
+import type { Segment } from '../../../src/domain/plans/plan';
+import {
+  getOnTargetShare,
+  getWidthShare,
+  getZoneShare,
+} from '../../../src/domain/results/sessionTimeline';
 import { getCoverage, getMvpaShare } from '../../../src/domain/results/sessionTotals';
 import { getSum } from '../../../src/utils/math';
 import { createSegments } from '../../support/seed';
-import { buildSessionReport, createObservation, createReadings } from '../../support/sessionReport';
+import {
+  buildSessionReport,
+  buildSessionTimeline,
+  createObservation,
+  createReadings,
+} from '../../support/sessionReport';
 
 const OVERNIGHT_SECONDS = 15 * 3600;
 const OBSERVED_STUDENT = { samples: [createObservation(0, 3)] };
@@ -12,13 +22,13 @@ describe('the zone mix', () => {
   test('splits a hold at the minute boundary', () => {
     const samples = [createObservation(0, 1), createObservation(90, 4)];
 
-    const { bins } = buildSessionReport({ seconds: 300, students: [{ samples }] }).timeline;
+    const { bins } = buildSessionTimeline({ seconds: 300, students: [{ samples }] });
 
     expect(bins[1]?.totals.secondsInZone).toEqual([30, 0, 0, 30, 0]);
   });
 
   test('leaves the share of an unmeasured student empty', () => {
-    const { bins } = buildSessionReport({ students: [OBSERVED_STUDENT, {}] }).timeline;
+    const { bins } = buildSessionTimeline({ students: [OBSERVED_STUDENT, {}] });
 
     expect(getZoneShare(bins[0]!, 3)).toBe(0.5);
   });
@@ -26,13 +36,13 @@ describe('the zone mix', () => {
   test('excludes an absent student', () => {
     const students = [OBSERVED_STUDENT, { samples: [createObservation(0, 1)], isAbsent: true }];
 
-    const { bins } = buildSessionReport({ seconds: 300, students }).timeline;
+    const { bins } = buildSessionTimeline({ seconds: 300, students });
 
     expect(bins[0]?.totals.secondsInZone).toEqual([0, 0, 60, 0, 0]);
   });
 
   test('is empty when every student is absent', () => {
-    const { bins } = buildSessionReport({ students: [{ isAbsent: true }] }).timeline;
+    const { bins } = buildSessionTimeline({ students: [{ isAbsent: true }] });
 
     expect(getZoneShare(bins[0]!, 1)).toBe(0);
   });
@@ -44,15 +54,16 @@ describe('the zone mix', () => {
     [2401, 41],
     [OVERNIGHT_SECONDS, 90],
   ])('of a %i s lesson has %i bins', (seconds, expectedCount) => {
-    expect(buildSessionReport({ seconds, students: [{}] }).timeline.bins).toHaveLength(
-      expectedCount,
-    );
+    expect(buildSessionTimeline({ seconds, students: [{}] }).bins).toHaveLength(expectedCount);
   });
 
   test('of a lesson left running overnight ends with the last measurement', () => {
-    const report = buildSessionReport({ seconds: OVERNIGHT_SECONDS, students: [OBSERVED_STUDENT] });
+    const timeline = buildSessionTimeline({
+      seconds: OVERNIGHT_SECONDS,
+      students: [OBSERVED_STUDENT],
+    });
 
-    expect(report.timeline.endMs).toBe(300_000);
+    expect(timeline.endMs).toBe(300_000);
   });
 
   test('adds up to the MVPA time of the lesson', () => {
@@ -60,7 +71,9 @@ describe('the zone mix', () => {
     const property = fc.property(fc.array(reading, { maxLength: 300, size: 'max' }), readings => {
       const samples = createReadings(Object.fromEntries(readings));
 
-      const { timeline, totals } = buildSessionReport({ seconds: 3600, students: [{ samples }] });
+      const seed = { seconds: 3600, students: [{ samples }] };
+      const timeline = buildSessionTimeline(seed);
+      const { totals } = buildSessionReport(seed);
 
       expect(getSum(timeline.bins.map(bin => bin.totals.mvpaSeconds))).toBe(totals.mvpaSeconds);
     });
@@ -72,7 +85,7 @@ describe('segments', () => {
   const segments = createSegments({ 'Warm-up': 1, Relay: 2 });
 
   function getTimeline(seconds: number, samples = OBSERVED_STUDENT.samples) {
-    return buildSessionReport({ seconds, segments, students: [{ samples }] }).timeline;
+    return buildSessionTimeline({ seconds, segments, students: [{ samples }] });
   }
 
   test('each has its own MVPA share', () => {
@@ -102,6 +115,28 @@ describe('segments', () => {
   });
 
   test('a lesson without a plan has none', () => {
-    expect(buildSessionReport({ students: [OBSERVED_STUDENT] }).timeline.segments).toEqual([]);
+    expect(buildSessionTimeline({ students: [OBSERVED_STUDENT] }).segments).toEqual([]);
+  });
+});
+
+describe('the share of measured time on target', () => {
+  const segments: Segment[] = [
+    { id: 'warm-up', name: 'Warm-up', minutes: 1, target: { minZone: 2, maxZone: 2 } },
+    { id: 'relay', name: 'Relay', minutes: 2, target: { minZone: 3, maxZone: 4 } },
+    { id: 'game', name: 'Game', minutes: 1 },
+  ];
+  const samples = [createObservation(0, 2), createObservation(15, 4)];
+  const results = buildSessionTimeline({
+    seconds: 240,
+    segments,
+    students: [{ samples }, {}],
+  }).segments;
+
+  test('is given for each segment with a target, without unmeasured time', () => {
+    expect(results.map(result => getOnTargetShare([result]))).toEqual([0.25, 1, null]);
+  });
+
+  test('of the session weights its segments by measured time', () => {
+    expect(getOnTargetShare(results)).toBe(0.75);
   });
 });

@@ -6,7 +6,7 @@ import { useAsyncAction } from '../../../hooks/mutations/useAsyncAction';
 import { useServices } from '../../../hooks/useAppStore';
 import { useDialog } from '../../../hooks/useDialog';
 import { useEntitlementStore, useNoticeStore } from '../../../hooks/useStores';
-import { getPageSize } from '../../../reports/htmlPage';
+import { getPageSize, type PageSize } from '../../../reports/htmlPage';
 import type { CsvFile, PdfFile } from '../../../services/reportExport/ReportExporter';
 import { PaywallDialog } from '../../settings/PaywallDialog';
 import type { ButtonProps } from '../../ui/Button';
@@ -22,7 +22,7 @@ export interface CsvExport {
 
 export interface PdfExport {
   label: string;
-  buildPdf(): HtmlFile | Promise<HtmlFile>;
+  buildPdf(pageSize: PageSize): HtmlFile | Promise<HtmlFile>;
 }
 
 export type FileExport = CsvExport | PdfExport;
@@ -40,29 +40,25 @@ export function useFileExports(fileExports: FileExport[]): ButtonProps[] {
       await reportExporter.shareCsv(await fileExport.buildCsv(locale.decimalSeparator));
     } else {
       const pageSize = getPageSize(locale.countryCode);
-      await reportExporter.sharePdf({ ...(await fileExport.buildPdf()), pageSize });
+      await reportExporter.sharePdf({ ...(await fileExport.buildPdf(pageSize)), pageSize });
     }
   }
 
-  const { runAction, isPending } = useAsyncAction(async (fileExport: FileExport) => {
+  const { runAction, isPending } = useAsyncAction(async (fileExport: FileExport): Promise<void> => {
     setLastLabel(fileExport.label);
     try {
       await shareFile(fileExport);
     } catch (error) {
-      showToast('Export failed', { label: 'Try again', onPress: () => startExport(fileExport) });
+      showToast('Export failed', { label: 'Try again', onPress: () => runAction(fileExport) });
       throw error;
     }
   });
-
-  function startExport(fileExport: FileExport): void {
-    runAction(fileExport);
-  }
 
   return fileExports.map(fileExport => {
     const { label } = fileExport;
     const isLocked = 'buildPdf' in fileExport && !isPro;
     const fileIcon = 'buildPdf' in fileExport ? FileText : Sheet;
-    const start = (): void => startExport(fileExport);
+    const start = (): void => runAction(fileExport);
     return {
       label,
       variant: 'secondary',

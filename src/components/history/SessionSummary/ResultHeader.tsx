@@ -1,7 +1,8 @@
 import type { JSX } from 'react';
-import { View } from 'react-native';
-import type { ZoneValues } from '../../../domain/zones';
+import { StyleSheet, View } from 'react-native';
+import { getZoneValue, ZONES, type ZoneValues } from '../../../domain/zones';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
+import { RADII, ZONE_COLORS } from '../../../theme';
 import { AppText } from '../../ui/AppText';
 import { ResultColumns } from './ResultColumns';
 
@@ -21,15 +22,38 @@ export function ResultHeader({ zoneNames }: ResultHeaderProps): JSX.Element {
     );
   }
 
+  /** The colour identifies a zone whose name is truncated. */
+  function renderColumn(label: string, backgroundColor?: string): JSX.Element {
+    return (
+      <>
+        {renderLabel(label, isNarrow ? 'center' : 'right')}
+        <View style={[styles.swatch, isNarrow && styles.narrowSwatch, { backgroundColor }]} />
+      </>
+    );
+  }
+
   return (
     <View aria-hidden>
       <ResultColumns
-        name={!isNarrow && renderLabel('Minutes per zone', 'left')}
-        minutes={[...zoneNames, 'MVPA'].map(label =>
-          renderLabel(label, isNarrow ? 'center' : 'right'),
-        )}
-        sources={renderLabel('Source', 'left')}
+        name={renderLabel('Minutes per zone', 'left')}
+        minutes={[
+          ...ZONES.map(zone => renderColumn(getZoneValue(zoneNames, zone), ZONE_COLORS[zone].fill)),
+          renderColumn('MVPA'),
+        ]}
+        sources={!isNarrow && renderLabel('Source', 'left')}
       />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  swatch: {
+    alignSelf: 'flex-end',
+    borderRadius: RADII.pill,
+    height: 4,
+    marginBottom: -6,
+    marginTop: 2,
+    width: 28,
+  },
+  narrowSwatch: { alignSelf: 'center', marginBottom: 0 },
+});

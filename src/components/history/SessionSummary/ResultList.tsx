@@ -1,14 +1,16 @@
 import type { JSX, ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
-import type { SessionReport, StudentRow } from '../../../domain/results/sessionReport';
+import {
+  hasMinutes,
+  type SessionReport,
+  type StudentRow,
+} from '../../../domain/results/sessionReport';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
-import { useDialog } from '../../../hooks/useDialog';
-import { getSourceLabels } from '../../../reports/sessionText';
+import { describeMeasuredCount } from '../../../reports/sessionText';
 import { RADII, SPACING, useTheme } from '../../../theme';
-import { SECOND_MS } from '../../../utils/time';
 import { ResultHeader } from './ResultHeader';
 import { ResultRow } from './ResultRow';
-import { StudentResultDialog } from './StudentResultDialog';
+import { StudentResultRow } from './StudentResultRow';
 
 interface ResultListProps {
   report: SessionReport;
@@ -19,34 +21,21 @@ interface ResultListProps {
 
 /** The table of minutes per zone: the whole class, then each student. */
 export function ResultList({ report, header, footer }: ResultListProps): JSX.Element {
-  const { rows, timeline, totals, zoneNames } = report;
+  const { rows, totals, zoneNames } = report;
   const { colors } = useTheme();
   const { screenMargin } = useBreakpoints();
-  const { openDialog } = useDialog();
-  const barSeconds = timeline.endMs / SECOND_MS;
   // A virtualized list has no view around its items, so each item draws its part of the card.
   const itemStyle = [styles.item, { backgroundColor: colors.card, borderColor: colors.divider }];
-
-  function renderStudent(row: StudentRow): JSX.Element {
-    return (
-      <ResultRow
-        name={row.displayName}
-        times={row.isAbsent ? null : row}
-        availableSeconds={barSeconds}
-        sourceLabels={getSourceLabels(row)}
-        zoneNames={zoneNames}
-        onPress={() => openDialog(<StudentResultDialog report={report} row={row} />)}
-      />
-    );
-  }
 
   function renderClassTotals(): JSX.Element {
     return (
       <ResultRow
         name="Whole class"
-        times={totals}
-        availableSeconds={totals.presentCount * barSeconds}
-        sourceLabels={[]}
+        times={rows.some(hasMinutes) ? totals : null}
+        availableSeconds={totals.ownSeconds}
+        sourceLabels={
+          totals.measuredCount < totals.presentCount ? [describeMeasuredCount(totals)] : []
+        }
         zoneNames={zoneNames}
       />
     );
@@ -64,7 +53,11 @@ export function ResultList({ report, header, footer }: ResultListProps): JSX.Ele
       )}
       renderItem={({ item, index }) => (
         <View style={[itemStyle, index === rows.length && styles.lastItem]}>
-          {item === 'totals' ? renderClassTotals() : renderStudent(item)}
+          {item === 'totals' ? (
+            renderClassTotals()
+          ) : (
+            <StudentResultRow report={report} row={item} />
+          )}
         </View>
       )}
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}

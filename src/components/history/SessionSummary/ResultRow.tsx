@@ -15,7 +15,7 @@ type ZoneTimes = Pick<StudentRow, 'secondsInZone' | 'mvpaSeconds'>;
 
 interface ResultRowProps {
   name: string;
-  /** Null for an absent student. */
+  /** Null without measured time. */
   times: ZoneTimes | null;
   /** The time that fills the bar. */
   availableSeconds: number;

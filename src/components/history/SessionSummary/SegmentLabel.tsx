@@ -1,28 +1,27 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
-import {
-  getCoverage,
-  getMvpaShare,
-  type SessionTotals,
-} from '../../../domain/results/sessionTotals';
+import type { SegmentResult } from '../../../domain/results/sessionTimeline';
+import { getMvpaShare } from '../../../domain/results/sessionTotals';
+import { listSegmentDetails } from '../../../reports/timelineText';
 import { formatPercent } from '../../../utils/format';
 import { AppText } from '../../ui/AppText';
 
 interface SegmentLabelProps {
-  name: string;
-  totals: SessionTotals;
+  segment: SegmentResult;
 }
 
-export function SegmentLabel({ name, totals }: SegmentLabelProps): JSX.Element {
+export function SegmentLabel({ segment }: SegmentLabelProps): JSX.Element {
   return (
     <View accessible>
       <AppText variant="caption">
-        {name}&nbsp;·&nbsp;
-        <AppText variant="captionStrong">{formatPercent(getMvpaShare(totals))}</AppText>
+        {segment.name} ·&nbsp;
+        <AppText variant="captionStrong">{formatPercent(getMvpaShare(segment.totals))}</AppText>
       </AppText>
-      <AppText variant="caption" color="textSecondary" size={11}>
-        {formatPercent(getCoverage(totals))} measured
-      </AppText>
+      {listSegmentDetails(segment).map(text => (
+        <AppText key={text} variant="caption" color="textSecondary" size={11}>
+          {text}
+        </AppText>
+      ))}
     </View>
   );
 }

@@ -1,77 +1,44 @@
 import type { JSX } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import {
-  getWidthShare,
-  type SessionTimeline,
-  type SegmentResult,
-} from '../../../domain/results/sessionTimeline';
-import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
-import { SPACING, useTheme } from '../../../theme';
-import { clampNumber } from '../../../utils/math';
-import { AppText } from '../../ui/AppText';
+import type { SessionTimeline } from '../../../domain/results/sessionTimeline';
+import { layOutCaptions } from '../../../reports/segmentCaptions';
+import { MAX_FONT_SCALE, SPACING, useTheme } from '../../../theme';
 import { SegmentLabel } from './SegmentLabel';
 
 interface SegmentResultsProps {
   timeline: SessionTimeline;
+  chartWidth: number;
 }
 
-/** Widths in points, at the default text size. */
-const MIN_LABEL_WIDTH = 80;
-const MIN_NUMBER_WIDTH = 15;
-const MIN_COLUMN_WIDTH = 150;
+/** In points, at the default text size. */
+const MIN_CAPTION_WIDTH = 82;
 
-const MAX_COLUMN_COUNT = 5;
-
-/** Labels each segment below the chart. If one is too narrow, all are numbered and listed instead. */
-export function SegmentResults({ timeline }: SegmentResultsProps): JSX.Element {
-  const { segments } = timeline;
+/** A caption below each segment. One that would overlap its neighbour moves down a row. */
+export function SegmentResults({ timeline, chartWidth }: SegmentResultsProps): JSX.Element {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const { width, onLayout } = useMeasuredSize();
-  const scaledWidth = width / fontScale;
-  const getWidth = (segment: SegmentResult): number =>
-    getWidthShare(segment, timeline) * scaledWidth;
-  const isListed = segments.some(segment => getWidth(segment) < MIN_LABEL_WIDTH);
-  const columnCount = clampNumber(Math.floor(scaledWidth / MIN_COLUMN_WIDTH), 1, MAX_COLUMN_COUNT);
+  const minCaptionWidth = MIN_CAPTION_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
 
   return (
-    <View onLayout={onLayout} style={styles.container}>
-      <View aria-hidden={isListed} style={styles.axis}>
-        {segments.map(segment => (
-          <View
-            key={segment.segmentNumber}
-            style={{ width: `${getWidthShare(segment, timeline) * 100}%` }}
-          >
-            <View style={[styles.line, { backgroundColor: colors.border }]} />
-            {!isListed && <SegmentLabel name={segment.name} totals={segment.totals} />}
-            {isListed && getWidth(segment) >= MIN_NUMBER_WIDTH && (
-              <AppText variant="label" color="textSecondary">
-                {segment.segmentNumber}
-              </AppText>
-            )}
-          </View>
-        ))}
-      </View>
-      {isListed && (
-        <View style={styles.list}>
-          {segments.map(({ segmentNumber, name, totals }) => (
-            <View
-              key={segmentNumber}
-              style={[styles.item, { width: `${Math.floor(100 / columnCount)}%` }]}
-            >
-              <SegmentLabel name={`${segmentNumber}. ${name}`} totals={totals} />
+    <View style={styles.rows}>
+      {layOutCaptions(timeline, chartWidth, minCaptionWidth).map((captions, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {captions.map(({ segment, marginLeft, width, lineOffset, lineWidth }) => (
+            <View key={segment.startMs} style={{ marginLeft, width }}>
+              <View style={{ marginLeft: lineOffset, width: lineWidth }}>
+                <View style={[styles.line, { backgroundColor: colors.borderStrong }]} />
+              </View>
+              <SegmentLabel segment={segment} />
             </View>
           ))}
         </View>
-      )}
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.sm },
-  axis: { flexDirection: 'row' },
-  line: { height: 2, marginBottom: SPACING.xs, marginRight: 3 },
-  list: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-  item: { paddingRight: SPACING.sm },
+  rows: { gap: SPACING.sm },
+  row: { flexDirection: 'row' },
+  line: { height: 2, marginBottom: SPACING.xs, marginRight: 3, minWidth: 2 },
 });

@@ -2,38 +2,48 @@ import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { SessionReport, StudentRow } from '../../../domain/results/sessionReport';
-import { correctAttendance } from '../../../domain/session/corrections';
+import { findStudentRow, hasMinutes, type StudentRow } from '../../../domain/results/sessionReport';
+import { hasTakenPart } from '../../../domain/results/sessionTotals';
+import type { Attendance } from '../../../domain/session/attendance';
+import type { Session } from '../../../domain/session/session';
 import { useAction } from '../../../hooks/mutations/useAction';
 import { useAsyncAction } from '../../../hooks/mutations/useAsyncAction';
+import { useSessionReport } from '../../../hooks/queries/useSessionReport';
 import { useDialog } from '../../../hooks/useDialog';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { correctSession } from '../../../store/actions/corrections';
+import { correctSessionAttendance } from '../../../store/actions/corrections';
 import { SPACING } from '../../../theme';
 import type { Formatters } from '../../../utils/formatters';
-import { getSum } from '../../../utils/math';
-import { AttendanceButton } from '../../session/AttendanceButton';
+import { ATTENDANCE_LABELS, AttendanceControl } from '../../session/AttendanceControl';
+import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
+import { FieldError } from '../../ui/FieldError';
+import { StudentCorrections } from '../Corrections/StudentCorrections';
+import { useCanRecompute } from '../Corrections/useCanRecompute';
 import { StudentChart } from './StudentChart';
 
 interface StudentResultDialogProps {
-  report: SessionReport;
-  row: StudentRow;
+  initialSession: Session;
+  initialRow: StudentRow;
 }
 
-export function StudentResultDialog({ report, row }: StudentResultDialogProps): JSX.Element {
-  const { studentId, isAbsent } = row;
+/** Stays open after a correction, and shows its result. */
+export function StudentResultDialog({
+  initialSession,
+  initialRow,
+}: StudentResultDialogProps): JSX.Element {
+  const { studentId } = initialRow;
+  const report = useSessionReport(initialSession);
+  const row = findStudentRow(report, studentId) ?? initialRow;
   const navigation = useNavigation();
   const formatters = useFormatters();
   const { closeDialog } = useDialog();
-  const runCorrection = useAction(correctSession);
-  const { runAction: toggleAttendance } = useAsyncAction(() => {
-    closeDialog();
-    return runCorrection(report.session, recording =>
-      correctAttendance(recording, studentId, isAbsent ? 'present' : 'absent'),
-    );
-  }, "Couldn't change attendance. Try again.");
+  const canRecompute = useCanRecompute(report.session);
+  const runCorrection = useAction(correctSessionAttendance);
+  const attendanceChange = useAsyncAction((attendance: Attendance) =>
+    runCorrection(report.session, studentId, attendance),
+  );
 
   function openStudentHistory(): void {
     closeDialog();
@@ -44,12 +54,18 @@ export function StudentResultDialog({ report, row }: StudentResultDialogProps): 
     <Dialog
       title={row.displayName}
       message={describeResult(row, formatters)}
-      actions={[{ label: 'Close', onPress: closeDialog }]}
+      avatar={<Avatar initials={row.initials} />}
+      notice={
+        attendanceChange.hasFailed && (
+          <FieldError>Couldn't change attendance. Try again.</FieldError>
+        )
+      }
+      hasCloseButton
       isWide
     >
-      {row.sources.length > 0 && <StudentChart report={report} row={row} />}
+      <StudentChart session={report.session} zoneNames={report.zoneNames} studentId={studentId} />
       <View style={styles.options}>
-        <AttendanceButton isAbsent={isAbsent} onPress={toggleAttendance} style={styles.option} />
+        <AttendanceControl attendance={row.attendance} onChange={attendanceChange.runAction} />
         {!row.isRemoved && (
           <Button
             label="All lessons"
@@ -57,26 +73,30 @@ export function StudentResultDialog({ report, row }: StudentResultDialogProps): 
             variant="secondary"
             icon={ChartColumn}
             onPress={openStudentHistory}
-            style={styles.option}
           />
         )}
       </View>
+      {canRecompute && <StudentCorrections report={report} row={row} />}
     </Dialog>
   );
 }
 
 function describeResult(row: StudentRow, { formatMinutes }: Formatters): string {
-  if (row.isAbsent) {
-    return 'Absent, and left out of every total';
+  if (!hasTakenPart(row)) {
+    return `${ATTENDANCE_LABELS[row.attendance]}, and left out of every total`;
   }
-  if (row.sources.length === 0) {
+  if (!hasMinutes(row)) {
     return 'No effort was recorded in this lesson';
   }
-  const measuredMinutes = formatMinutes(getSum(row.secondsInZone));
-  return `${formatMinutes(row.mvpaSeconds)} min MVPA of ${measuredMinutes} min measured`;
+  const minutesText = `${formatMinutes(row.mvpaSeconds)} min MVPA of ${formatMinutes(row.measuredSeconds)} min measured`;
+  return row.isMeasured ? minutesText : `${minutesText}: too little to count in averages`;
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  option: { flexBasis: 160, flexGrow: 1 },
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    justifyContent: 'space-between',
+  },
 });
