@@ -1,4 +1,4 @@
-import type { AlertType } from '../domain/session/alert';
+import type { Alert } from '../domain/session/alert';
 import { getOpenAlerts, listOpenAlerts, type StudentAlert } from '../domain/session/openAlerts';
 import { useLiveSession } from './useLiveSession';
 import { useParticipant } from './useParticipant';
@@ -16,10 +16,13 @@ export function useOpenAlertCount(): number {
   return useLiveSession(session => listOpenAlerts(session, alertsEnabled).length);
 }
 
-/** Most urgent first. */
-export function useOpenAlertTypes(studentId: string): AlertType[] {
+/** Selects from the student's open alerts, of which the most urgent is first. */
+export function useStudentAlerts<Selection>(
+  studentId: string,
+  selector: (openAlerts: Alert[], nowMs: number) => Selection,
+): Selection {
   const alertsEnabled = useSettingsStore(state => state.settings.alertsEnabled);
-  return useParticipant(studentId, ({ alerts }) =>
-    getOpenAlerts(alerts, alertsEnabled).map(({ type }) => type),
+  return useParticipant(studentId, ({ alerts }, nowMs) =>
+    selector(getOpenAlerts(alerts, alertsEnabled), nowMs),
   );
 }

@@ -28,10 +28,11 @@ export function PulseCheckScreen(): JSX.Element {
   const { isSideBySide, isCompact, spacing } = usePulseLayout();
   const thresholds = useLiveSession(session => session.thresholds);
   const savePulseCheck = useSessionStore(state => state.savePulseCheck);
+  const setPulseEntries = useSessionStore(state => state.setPulseEntries);
   const showToast = useNoticeStore(state => state.showToast);
   const [form, dispatch] = usePulseForm();
   const hasEntries = !form.rows.every(isBlankRow);
-  const leaveScreen = useDiscardGuard(hasEntries);
+  const leaveScreen = useDiscardGuard(hasEntries, () => setPulseEntries(undefined));
   // A second tap on Save can arrive before the screen closes.
   const isSaved = useRef(false);
   const samples = createPulseSamples(form.rows, thresholds);
@@ -68,8 +69,9 @@ export function PulseCheckScreen(): JSX.Element {
     onPress: handleSave,
   };
   const progressText = `${samples.length} of ${form.rows.length} entered`;
+  const incompleteId = form.expectsDigit ? selectedRow.studentId : undefined;
   const lowCount = samples.filter(
-    sample => sample.studentId !== selectedRow.studentId && isImplausiblyLow(sample),
+    sample => sample.studentId !== incompleteId && isImplausiblyLow(sample),
   ).length;
   const gapStyle = { gap: spacing };
   return (
@@ -77,6 +79,7 @@ export function PulseCheckScreen(): JSX.Element {
       title="Pulse Check"
       subtitle={lowCount > 0 ? `${progressText} · ${lowCount} too low?` : progressText}
       actions={isCompact ? [saveAction] : []}
+      showsToast
       onBack={navigation.goBack}
     >
       <View style={[styles.fill, isSideBySide && styles.sideBySide, gapStyle]}>
@@ -85,7 +88,7 @@ export function PulseCheckScreen(): JSX.Element {
           <EntryList form={form} dispatch={dispatch} />
         </View>
         <View style={[isSideBySide && styles.sidePane, gapStyle]}>
-          <EntryPad row={selectedRow} dispatch={dispatch} />
+          <EntryPad form={form} dispatch={dispatch} />
           {!isCompact && <Button {...saveAction} />}
         </View>
       </View>

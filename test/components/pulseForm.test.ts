@@ -1,5 +1,6 @@
 import {
   createPulseForm,
+  getPulseEntries,
   reducePulseForm,
   type PulseFormAction,
 } from '../../src/components/session/PulseCheck/pulseForm';
@@ -46,6 +47,27 @@ describe('the selection', () => {
 
   test('advances after two digits', () => {
     expect(applyActions(typeDigits('60')).selectedIndex).toBe(1);
+  });
+
+  test.each([
+    ['09', 1],
+    ['10', 0],
+    ['22', 0],
+    ['23', 1],
+  ])('after "%s" is at index %i, since 10 to 22 can start a bpm', (digits, expectedIndex) => {
+    expect(applyActions(typeDigits(digits)).selectedIndex).toBe(expectedIndex);
+  });
+
+  test('skips a student with a strap reading on Next', () => {
+    const form = [...typeDigits('18'), NEXT].reduce(reducePulseForm, createBlankForm('Leo'));
+
+    expect(form.selectedIndex).toBe(2);
+  });
+
+  test('returns on Delete to the row just typed, past a student with a strap reading', () => {
+    const form = [...typeDigits('30'), DELETE].reduce(reducePulseForm, createBlankForm('Leo'));
+
+    expect(form.selectedIndex).toBe(0);
   });
 
   test('advances after a signalled zone', () => {
@@ -96,11 +118,18 @@ describe('an entry', () => {
     expect(entry).toEqual({ kind: 'count', digits: '28' });
   });
 
-  test('is replaced by typing after a rejection', () => {
-    expect(getFirstEntry(typeDigits('70'), typeDigits('3'))).toEqual({
-      kind: 'count',
-      digits: '3',
+  test('ignores digits after a rejection', () => {
+    expect(getFirstEntry(typeDigits('703'))).toEqual({ kind: 'count', digits: '70' });
+  });
+
+  test('takes all three digits of a bpm', () => {
+    expect(getPulseEntries(applyActions(typeDigits('140')).rows)).toEqual({
+      Ana: { kind: 'count', digits: '140' },
     });
+  });
+
+  test('is blank after a rejected count is deleted', () => {
+    expect(getFirstEntry(typeDigits('140'), DELETE)).toEqual({ kind: 'blank' });
   });
 
   test('is replaced by a signalled zone', () => {

@@ -97,3 +97,16 @@ test('a 45-minute lesson for 36 observed students takes 24 taps and is 99% measu
   expect(pressSpy).toHaveBeenCalledTimes(24);
   expect(screen.getByText('99%')).toBeOnTheScreen();
 });
+
+test('"Still the same" says how many students it could not renew', async () => {
+  await renderLiveBoard({ students: [LEO, MIA] });
+  await pressButton('Rate all: zone 3, Steady');
+  await fastForwardSeconds(240);
+  await pressButton(/^Mia Chen,/);
+  await pressButton('Rate Mia Chen: zone 2, Easy');
+  await fastForwardSeconds(250);
+
+  await pressButton('Still the same');
+
+  expect(screen.getByText("Renewed 1 rating. Couldn't renew 1: rate them now.")).toBeOnTheScreen();
+});

@@ -27,7 +27,7 @@ function getSelectedRow() {
 
 async function markLeoAbsent() {
   await pressButton(/^Leo Park/);
-  await pressButton(/absent/i);
+  await pressByRole('radio', 'Absent');
 }
 
 describe('entering', () => {
@@ -116,7 +116,7 @@ describe('saving', () => {
   test('a signalled zone stores no bpm', async () => {
     const services = await renderPulseCheck();
 
-    await pressButton('Signalled: zone 4, Push');
+    await pressButton('Signalled by Leo Park: zone 4, Push');
     await pressButton('Save');
 
     expect(await readStoredSamples(services)).toEqual([{ t: 0, source: 'pulseCheck', zone: 4 }]);
@@ -176,7 +176,7 @@ describe('a count above 60', () => {
   test('blocks Save from another row', async () => {
     const services = await renderPulseCheck();
     await typeDigits('70');
-    await pressButton('Next student');
+    await pressButton(/^Next student/);
     await typeDigits('30');
 
     await pressButton('Save');
@@ -187,7 +187,7 @@ describe('a count above 60', () => {
   test('is selected again by Save', async () => {
     await renderPulseCheck();
     await typeDigits('70');
-    await pressButton('Next student');
+    await pressButton(/^Next student/);
 
     await pressButton('Save');
 
@@ -199,6 +199,7 @@ describe('a count above 60', () => {
     await typeDigits('30');
     await typeDigits('70');
 
+    await pressButton('Delete for Mia Chen');
     await typeDigits('40');
     await pressButton('Save');
 
@@ -240,7 +241,7 @@ test('a count of 3 is marked as too low', async () => {
   await renderPulseCheck();
 
   await typeDigits('3');
-  await pressButton('Next student');
+  await pressButton(/^Next student/);
 
   expect(screen.getByRole('radio', { name: 'Leo Park, 12 bpm · Too low?' })).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import {
   advanceSeconds,
   openTab,
   pressButton,
+  pressByRole,
   renderApp,
   renderAppWithClass,
   renderLiveBoard,
@@ -150,7 +151,7 @@ describe("the radio's target", () => {
     const { heartRateSource } = await renderLiveBoard({ students });
 
     await pressButton(/^Ana Ruiz/);
-    await pressButton('Mark absent');
+    await pressByRole('radio', 'Absent');
 
     expect(heartRateSource.target).toMatchObject({ mode: 'lesson', strapIds: ['strap-2'] });
   });

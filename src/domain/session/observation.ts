@@ -20,10 +20,12 @@ export function canObserve(participant: LiveParticipant, nowMs: number): boolean
   return isPresent(participant) && (lastReading === null || nowMs > getExpiryMs(lastReading));
 }
 
-export function getObservableStudentIds(session: LiveSession): string[] {
+/** Those of `selectedIds`, or of the class, who can be observed. */
+export function getObservableStudentIds(session: LiveSession, selectedIds?: string[]): string[] {
   return session.participants
     .filter(participant => canObserve(participant, session.elapsedMs))
-    .map(participant => participant.studentId);
+    .map(participant => participant.studentId)
+    .filter(studentId => selectedIds?.includes(studentId) ?? true);
 }
 
 export function hasExpiringHold(session: LiveSession): boolean {

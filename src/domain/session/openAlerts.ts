@@ -1,7 +1,10 @@
+import { groupItems } from '../../utils/collections';
 import { alertTypeSchema, type Alert, type AlertType } from './alert';
 import type { AlertToggles } from './alertRules';
 import type { LiveSession } from './liveSession';
 import type { Session } from './session';
+
+const MIN_GROUP_SIZE = 5;
 
 /** A student has at most one alert of each type. */
 export interface AlertRef {
@@ -28,6 +31,13 @@ export function listOpenAlerts(session: Session, alertsEnabled: AlertToggles): S
     alerts.map(alert => ({ ...alert, studentId })),
   );
   return getOpenAlerts(studentAlerts, alertsEnabled);
+}
+
+/** Joins the alerts of a type that has `MIN_GROUP_SIZE` or more. Each other alert is its own group. */
+export function groupAlerts(alerts: StudentAlert[]): StudentAlert[][] {
+  return [...groupItems(alerts, alert => alert.type).values()].flatMap(group =>
+    group.length >= MIN_GROUP_SIZE ? [group] : group.map(alert => [alert]),
+  );
 }
 
 export function acknowledgeAlerts(session: LiveSession, refs: AlertRef[]): LiveSession {

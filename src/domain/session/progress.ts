@@ -9,6 +9,8 @@ export interface StudentProgress {
   lastReading: Sample | null;
   /** Time credited before `lastSample`. */
   closedMsInZone: ZoneValues<number>;
+  /** The highest bpm of a reading or a pulse count. It is 0 without either. */
+  peakBpm: number;
   zone1Streak: ZoneStreak | null;
   zone5Streak: ZoneStreak | null;
 }
@@ -17,6 +19,7 @@ export const INITIAL_PROGRESS: StudentProgress = {
   lastSample: null,
   lastReading: null,
   closedMsInZone: [0, 0, 0, 0, 0],
+  peakBpm: 0,
   zone1Streak: null,
   zone5Streak: null,
 };
@@ -26,6 +29,7 @@ export function applySample(progress: StudentProgress, sample: Sample): StudentP
     lastSample: sample,
     lastReading: getLastReading(progress, sample),
     closedMsInZone: getMsInZone(progress, sample.t),
+    peakBpm: Math.max(progress.peakBpm, sample.bpm ?? 0),
     zone1Streak: advanceStreak(progress.zone1Streak, 1, progress.lastSample, sample),
     zone5Streak: advanceStreak(progress.zone5Streak, 5, progress.lastSample, sample),
   };

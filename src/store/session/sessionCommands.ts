@@ -5,7 +5,11 @@ import {
   setLiveAttendance,
   type LiveSession,
 } from '../../domain/session/liveSession';
-import { createRenewals, getObservableStudentIds } from '../../domain/session/observation';
+import {
+  countUnratedStudents,
+  createRenewals,
+  getObservableStudentIds,
+} from '../../domain/session/observation';
 import { acknowledgeAlerts, type AlertRef } from '../../domain/session/openAlerts';
 import type { SampleDraft } from '../../domain/session/sample';
 import {
@@ -27,13 +31,19 @@ import type { SessionRunner } from './SessionRunner';
 /** Reverses one command. It has no effect once that command's session has stopped. */
 export type Undo = () => void;
 
+export interface RenewalResult {
+  renewedCount: number;
+  /** The present students who still earn no time: their rating is too old, or they have none. */
+  unratedCount: number;
+}
+
 /** What the teacher does during a session. Each has no effect unless a session is running. */
 export interface SessionCommands {
   /** Brings the session up to the current time and saves it. */
   flushSession(): void;
   /** Rates those of `studentIds`, or of the class, who can be observed. */
   rateStudents(zone: Zone, studentIds?: string[]): Undo;
-  renewHolds(): void;
+  renewHolds(): RenewalResult;
   /** Keeps the entries of an unsaved Pulse Check across a kill. */
   setPulseEntries(entries: Session['pulseEntries']): void;
   savePulseCheck(drafts: SampleDraft[]): void;
@@ -72,10 +82,10 @@ export function createSessionCommands(
     flushSession: () => updateSession(session => session),
     rateStudents: (zone, studentIds) =>
       runReversibleCommand(runner => rateStudents(runner, zone, studentIds)),
-    renewHolds: () =>
-      runCommand(runner =>
-        runner.updateSession(session => session, createRenewals(runner.advanceToNow())),
-      ),
+    renewHolds() {
+      const runner = getRunner();
+      return runner ? renewHolds(runner) : { renewedCount: 0, unratedCount: 0 };
+    },
     setPulseEntries: pulseEntries => updateSession(session => ({ ...session, pulseEntries })),
     savePulseCheck: drafts => runCommand(runner => savePulseCheck(runner, drafts)),
     setAttendance: (studentId, attendance) =>
@@ -103,9 +113,7 @@ export function updateStraps(
 }
 
 function rateStudents(runner: SessionRunner, zone: Zone, selectedIds?: string[]): Undo {
-  const studentIds = getObservableStudentIds(runner.advanceToNow()).filter(
-    studentId => selectedIds?.includes(studentId) ?? true,
-  );
+  const studentIds = getObservableStudentIds(runner.advanceToNow(), selectedIds);
   // The teacher has looked at a student whom she rates individually, but not at the whole class.
   const seenAlerts = (selectedIds ?? []).map((studentId): AlertRef => ({
     studentId,
@@ -135,6 +143,15 @@ function countRatings(runner: SessionRunner): Record<string, number> {
     runner.getRecording().samples,
     samples => samples.filter(({ source }) => source === 'observed' || source === 'undo').length,
   );
+}
+
+function renewHolds(runner: SessionRunner): RenewalResult {
+  const renewals = createRenewals(runner.advanceToNow());
+  runner.updateSession(session => session, renewals);
+  return {
+    renewedCount: renewals.length,
+    unratedCount: countUnratedStudents(runner.advanceToNow()),
+  };
 }
 
 function savePulseCheck(runner: SessionRunner, drafts: SampleDraft[]): void {

@@ -7,14 +7,19 @@ import { DiscardDialog } from '../../ui/DiscardDialog';
  * Asks before a screen closes while `hasUnsavedInput`. Returns a function that closes the screen
  * without the question, for use once the input is saved.
  */
-export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
+export function useDiscardGuard(hasUnsavedInput: boolean, onDiscard?: () => void): () => void {
   const navigation = useNavigation();
   const { openDialog } = useDialog();
   const [isLeaving, setIsLeaving] = useState(false);
   const leaveScreen = (): void => setIsLeaving(true);
 
+  function handleDiscard(): void {
+    onDiscard?.();
+    leaveScreen();
+  }
+
   usePreventRemove(hasUnsavedInput && !isLeaving, () =>
-    openDialog(<DiscardDialog onDiscard={leaveScreen} />),
+    openDialog(<DiscardDialog onDiscard={handleDiscard} />),
   );
 
   useEffect(() => {

@@ -6,6 +6,7 @@ import { SPACING, TEXT_VARIANTS } from '../../../theme';
 import { AppText } from '../../ui/AppText';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
+import { OverlayToast } from '../Toast/OverlayToast';
 
 export interface TitleBarProps {
   title: string;
@@ -14,9 +15,17 @@ export interface TitleBarProps {
   onBack?(): void;
   /** Beside the title. On a narrow screen, two or more move to a row of their own. */
   actions?: ButtonProps[];
+  /** Shows toasts over the title, for a screen whose controls must not move. */
+  showsToast?: boolean;
 }
 
-export function TitleBar({ title, subtitle, onBack, actions = [] }: TitleBarProps): JSX.Element {
+export function TitleBar({
+  title,
+  subtitle,
+  onBack,
+  actions = [],
+  showsToast,
+}: TitleBarProps): JSX.Element {
   const { isNarrow, isWide, isShort, isCompact, screenMargin } = useBreakpoints();
   // A long title wraps instead of losing its end, which can be all that tells two classes apart.
   const isLongTitle = title.length > (isCompact ? 24 : 36);
@@ -46,6 +55,7 @@ export function TitleBar({ title, subtitle, onBack, actions = [] }: TitleBarProp
               {subtitle}
             </AppText>
           )}
+          {showsToast && <OverlayToast />}
         </View>
       </View>
       {actions.length > 0 && (

@@ -23,7 +23,7 @@ export function ScreenLayout({
   const padding = { paddingBottom: tabBarInset + SPACING.md, paddingHorizontal: screenMargin };
 
   return (
-    <ScreenFrame>
+    <ScreenFrame hasOwnToast={titleBarProps.showsToast}>
       <TitleBar {...titleBarProps} />
       {isScrollable ? (
         <ScrollView

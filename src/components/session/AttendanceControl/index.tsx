@@ -1,5 +1,6 @@
 import type { JSX } from 'react';
 import type { Attendance } from '../../../domain/session/attendance';
+import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 
 interface AttendanceControlProps {
@@ -20,10 +21,13 @@ const OPTIONS = (['present', 'sittingOut', 'absent'] as const).map(value => ({
 }));
 
 export function AttendanceControl({ attendance, onChange }: AttendanceControlProps): JSX.Element {
+  const { isNarrow } = useBreakpoints();
+
   return (
     <SegmentedControl
       accessibilityLabel="Attendance"
       options={OPTIONS}
+      fillsRow={isNarrow}
       selectedValue={attendance}
       onSelect={value => value !== attendance && onChange(value)}
     />

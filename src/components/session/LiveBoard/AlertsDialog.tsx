@@ -1,22 +1,16 @@
-import Bell from 'lucide-react-native/icons/bell';
-import Check from 'lucide-react-native/icons/check';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { groupAlerts } from '../../../domain/session/openAlerts';
 import { useDialog } from '../../../hooks/useDialog';
-import { useLiveClass } from '../../../hooks/useLiveSession';
 import { useOpenAlerts } from '../../../hooks/useOpenAlerts';
-import { useRoster } from '../../../hooks/useRoster';
 import { useSessionStore } from '../../../hooks/useStores';
+import { SPACING } from '../../../theme';
 import { AppText } from '../../ui/AppText';
-import type { ButtonProps } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
-import { IconButton } from '../../ui/IconButton';
-import { describeAlert } from './describeAlert';
+import { AlertRow } from './AlertRow';
 
 export function AlertsDialog(): JSX.Element {
   const { closeDialog } = useDialog();
-  const { id: classId, zoneNames } = useLiveClass();
-  const roster = useRoster(classId);
   const alerts = useOpenAlerts();
   const acknowledgeAlerts = useSessionStore(state => state.acknowledgeAlerts);
   const hasAlerts = alerts.length > 0;
@@ -26,39 +20,25 @@ export function AlertsDialog(): JSX.Element {
     acknowledgeAlerts(alerts);
   }
 
-  const closeAction: ButtonProps = { label: 'Close', variant: 'secondary', onPress: closeDialog };
-  const acknowledgeAction = { label: 'Acknowledge all', onPress: handleAcknowledgeAll };
   return (
     <Dialog
-      icon={Bell}
       title="Alerts"
-      message={hasAlerts ? undefined : 'No one needs your attention right now.'}
-      actions={hasAlerts ? [closeAction, acknowledgeAction] : [closeAction]}
+      actions={hasAlerts ? [{ label: 'Acknowledge all', onPress: handleAcknowledgeAll }] : []}
+      hasCloseButton
+      isWide
     >
-      {alerts.map(alert => {
-        const name = roster.find(({ id }) => id === alert.studentId)?.displayName;
-        const description = describeAlert(alert.type, zoneNames);
-        return (
-          <View key={`${alert.studentId}/${alert.type}`} style={styles.row}>
-            <View style={styles.text}>
-              <AppText variant="bodyStrong">{name}</AppText>
-              <AppText variant="caption" color="textSecondary">
-                {description}
-              </AppText>
-            </View>
-            <IconButton
-              icon={Check}
-              accessibilityLabel={`Acknowledge ${description} for ${name}`}
-              onPress={() => acknowledgeAlerts([alert])}
-            />
-          </View>
-        );
-      })}
+      <View style={styles.rows}>
+        {groupAlerts(alerts).map(group => (
+          <AlertRow key={`${group[0]?.studentId}/${group[0]?.type}`} alerts={group} />
+        ))}
+        {!hasAlerts && (
+          <AppText color="textSecondary">No one needs your attention right now.</AppText>
+        )}
+      </View>
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row' },
-  text: { flex: 1 },
+  rows: { gap: SPACING.sm },
 });

@@ -15,10 +15,10 @@ interface StatusRingProps {
   color: string;
 }
 
-/** Pulses at the student's heart rate while the reading is fresh. */
+/** Pulses at the student's heart rate while the reading is fresh, or the strap waits for its turn. */
 export function StatusRing({ status, icon: Icon, size, color }: StatusRingProps): JSX.Element {
   const isMotionReduced = useReducedMotion();
-  const isFresh = status.kind === 'fresh';
+  const isCurrent = status.kind === 'fresh' || status.kind === 'waiting';
   // A stale tile is grey, so the disc keeps the last zone's colour.
   const disc = status.kind === 'stale' ? ZONE_COLORS[status.zone] : undefined;
   const ringStyle = {
@@ -26,12 +26,12 @@ export function StatusRing({ status, icon: Icon, size, color }: StatusRingProps)
     backgroundColor: disc?.fill,
     borderColor: disc?.fill ?? color,
     borderRadius: size / 2,
-    borderWidth: Math.max(Math.round(size / (isFresh ? 16 : 28)), 1),
+    borderWidth: Math.max(Math.round(size / (isCurrent ? 16 : 28)), 1),
   };
 
   return (
     <View style={[styles.container, { height: size, width: size }]}>
-      {isFresh && status.bpm !== undefined && !isMotionReduced ? (
+      {isCurrent && status.bpm !== undefined && !isMotionReduced ? (
         <PulsingView bpm={status.bpm} style={ringStyle} />
       ) : (
         <View style={ringStyle} />

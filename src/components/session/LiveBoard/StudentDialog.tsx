@@ -3,92 +3,97 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Student } from '../../../domain/roster/student';
+import { getAttendance, type Attendance } from '../../../domain/session/attendance';
 import { canObserve } from '../../../domain/session/observation';
-import { getStudentStatus } from '../../../domain/session/studentStatus';
 import { getStrapTitle } from '../../../domain/straps/strap';
 import type { Zone } from '../../../domain/zones';
-import { useAssignedStrap } from '../../../hooks/useAssignedStrap';
+import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { useDialog } from '../../../hooks/useDialog';
 import { useLiveClass } from '../../../hooks/useLiveSession';
-import { useOpenAlertTypes } from '../../../hooks/useOpenAlerts';
-import { useParticipant } from '../../../hooks/useParticipant';
-import { useRadioStore, useSessionStore } from '../../../hooks/useStores';
+import { useStudentAlerts } from '../../../hooks/useOpenAlerts';
+import { useParticipant, useWornStrap } from '../../../hooks/useParticipant';
+import { useNoticeStore, useRadioStore, useSessionStore } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme';
 import { ChangeStrapDialog } from '../../straps/ChangeStrapDialog';
-import { Badge } from '../../ui/Badge';
+import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
-import { ALERT_ICONS } from '../AlertIcons';
-import { AttendanceButton } from '../AttendanceButton';
+import { InlineNotice } from '../../ui/InlineNotice';
+import { ATTENDANCE_LABELS, AttendanceControl } from '../AttendanceControl';
 import { ZoneButtons } from '../ZoneButtons';
-import { describeAlert } from './describeAlert';
-import { describeStatus, formatStatus } from './describeStatus';
+import { AlertRow } from './AlertRow';
+import { LiveCurve } from './LiveCurve';
+import { StudentFigures } from './StudentFigures';
 
 interface StudentDialogProps {
   student: Student;
 }
 
 export function StudentDialog({ student }: StudentDialogProps): JSX.Element {
+  const { id: studentId, displayName } = student;
   const { openDialog, closeDialog } = useDialog();
+  const { isNarrow } = useBreakpoints();
   const { zoneNames } = useLiveClass();
-  const status = useParticipant(student.id, getStudentStatus);
-  const isObservable = useParticipant(student.id, canObserve);
-  const alertTypes = useOpenAlertTypes(student.id);
-  const strap = useAssignedStrap(student.id);
+  const { attendance, maxHr, isObservable, hasSamples } = useParticipant(
+    studentId,
+    (participant, nowMs) => ({
+      attendance: getAttendance(participant),
+      maxHr: participant.maxHr,
+      isObservable: canObserve(participant, nowMs),
+      hasSamples: participant.progress.lastSample !== null,
+    }),
+  );
+  const alerts = useStudentAlerts(studentId, openAlerts => openAlerts);
+  const strap = useWornStrap(studentId);
   const isBatteryLow = useRadioStore(state => strap && state.isBatteryLowByStrap[strap.id]);
   const rateStudents = useSessionStore(state => state.rateStudents);
   const setAttendance = useSessionStore(state => state.setAttendance);
-  const strapTitle = strap && getStrapTitle(strap);
-  const statusText = formatStatus(status, describeStatus(status, zoneNames, strapTitle));
-  const isAbsent = status.kind === 'absent';
+  const showToast = useNoticeStore(state => state.showToast);
 
   function handleRate(zone: Zone): void {
     closeDialog();
-    rateStudents(zone, [student.id]);
+    rateStudents(zone, [studentId]);
   }
 
-  function handleAttendance(): void {
+  function handleAttendance(newAttendance: Attendance): void {
     closeDialog();
-    setAttendance(student.id, isAbsent ? 'present' : 'absent');
+    const undoChange = setAttendance(studentId, newAttendance);
+    showToast(`${displayName} is ${ATTENDANCE_LABELS[newAttendance].toLowerCase()}`, {
+      label: 'Undo',
+      onPress: undoChange,
+    });
   }
 
   return (
     <Dialog
-      title={student.displayName}
-      message={status.kind === 'unknown' && !strap ? 'No rating right now' : statusText}
-      actions={[{ label: 'Close', onPress: closeDialog }]}
+      title={displayName}
+      message={`${strap ? getStrapTitle(strap) : 'No strap'} · max HR ${maxHr}`}
+      avatar={<Avatar initials={student.initials} />}
+      hasCloseButton
       isWide
     >
-      {(strap || alertTypes.length > 0) && (
-        <View style={styles.badges}>
-          {alertTypes.map(type => (
-            <Badge
-              key={type}
-              label={describeAlert(type, zoneNames)}
-              icon={ALERT_ICONS[type]}
-              tone="danger"
-            />
-          ))}
-          {strapTitle !== undefined && <Badge label={strapTitle} icon={Bluetooth} tone="accent" />}
-          {isBatteryLow && <Badge label="Low battery" icon={BatteryLow} tone="danger" />}
-        </View>
-      )}
+      {alerts.map(alert => (
+        <AlertRow key={alert.type} alerts={[{ ...alert, studentId }]} hidesName />
+      ))}
+      {isBatteryLow && <InlineNotice icon={BatteryLow} text="Low battery" />}
+      <StudentFigures studentId={studentId} />
       {isObservable && (
         <ZoneButtons
           zoneNames={zoneNames}
-          actionLabel={`Rate ${student.displayName}`}
+          actionLabel={`Rate ${displayName}`}
           onSelect={handleRate}
           style={styles.zoneButtons}
         />
       )}
+      {hasSamples && attendance !== 'absent' && <LiveCurve studentId={studentId} />}
       <View style={styles.options}>
-        <AttendanceButton isAbsent={isAbsent} onPress={handleAttendance} style={styles.option} />
+        <AttendanceControl attendance={attendance} onChange={handleAttendance} />
         <Button
           label={strap ? 'Change strap' : 'Give a strap'}
           variant="secondary"
           icon={Bluetooth}
           onPress={() => openDialog(<ChangeStrapDialog student={student} />)}
-          style={styles.option}
+          style={isNarrow && styles.fullWidth}
         />
       </View>
     </Dialog>
@@ -96,8 +101,12 @@ export function StudentDialog({ student }: StudentDialogProps): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, justifyContent: 'center' },
-  zoneButtons: { minHeight: 80 },
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  option: { flexBasis: 160, flexGrow: 1 },
+  zoneButtons: { minHeight: 64 },
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    justifyContent: 'space-between',
+  },
+  fullWidth: { width: '100%' },
 });

@@ -3,13 +3,18 @@ import type { JSX } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { useLiveClass } from '../../../hooks/useLiveSession';
-import { useRoster } from '../../../hooks/useRoster';
+import { useParticipantStudents } from '../../../hooks/useParticipant';
 import { SPACING } from '../../../theme';
 import { TileGrid } from '../../ui/TileGrid';
 import { StudentTile } from './StudentTile';
 import { TILE_GAP } from './tileMetrics';
+import type { TileSelection } from './useTileSelection';
 
-const CELL_ASPECT_RATIO = 1.6;
+interface StudentGridProps {
+  selection: TileSelection;
+}
+
+const CELL_ASPECT_RATIO = 1.4;
 const MAX_CELL_WIDTH = 340;
 const MIN_PHONE_CELL_WIDTH = 112;
 
@@ -17,26 +22,33 @@ const MIN_PHONE_CELL_WIDTH = 112;
 const ONE_ROW_CHROME_HEIGHT = 170;
 const TWO_ROW_CHROME_HEIGHT = 280;
 
-export function StudentGrid(): JSX.Element {
+export function StudentGrid({ selection }: StudentGridProps): JSX.Element {
   const { height } = useWindowDimensions();
   const { isCompact, fitsOneRow, screenMargin } = useBreakpoints();
-  const { id: classId, zoneNames } = useLiveClass();
-  const roster = useRoster(classId);
+  const { zoneNames } = useLiveClass();
+  const students = useParticipantStudents();
   // Pulse Check covers the board, whose rings would otherwise keep animating.
   const isFocused = useIsFocused();
 
   return (
     <View style={[styles.grid, { marginHorizontal: screenMargin - TILE_GAP / 2 }]}>
       <TileGrid
-        itemCount={roster.length}
+        itemCount={students.length}
         aspectRatio={CELL_ASPECT_RATIO}
         maxCellWidth={MAX_CELL_WIDTH}
         minCellWidth={isCompact ? MIN_PHONE_CELL_WIDTH : 0}
         nominalHeight={height - (fitsOneRow ? ONE_ROW_CHROME_HEIGHT : TWO_ROW_CHROME_HEIGHT)}
         renderCells={cellSize =>
           isFocused &&
-          roster.map(student => (
-            <StudentTile key={student.id} student={student} zoneNames={zoneNames} {...cellSize} />
+          students.map(student => (
+            <StudentTile
+              key={student.id}
+              student={student}
+              zoneNames={zoneNames}
+              isSelected={selection.selectedIds?.includes(student.id)}
+              onToggle={selection.toggleStudent}
+              {...cellSize}
+            />
           ))
         }
       />
@@ -45,5 +57,5 @@ export function StudentGrid(): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  grid: { flex: 1, marginBottom: SPACING.compact, marginTop: 4 },
+  grid: { flex: 1, marginVertical: SPACING.sm },
 });

@@ -1,19 +1,24 @@
-import { memo, type JSX } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useMemo, type JSX } from 'react';
+import { StyleSheet, View, type PressableProps } from 'react-native';
 import type { Student } from '../../../domain/roster/student';
+import { canObserve } from '../../../domain/session/observation';
 import { getStudentStatus, type StudentStatus } from '../../../domain/session/studentStatus';
 import { getStrapTitle } from '../../../domain/straps/strap';
 import type { ZoneValues } from '../../../domain/zones';
-import { useAssignedStrap } from '../../../hooks/useAssignedStrap';
 import { useDialog } from '../../../hooks/useDialog';
-import { useParticipant } from '../../../hooks/useParticipant';
-import { RADII, useTheme, ZONE_COLORS, type ThemeColors } from '../../../theme';
+import { useStudentAlerts } from '../../../hooks/useOpenAlerts';
+import { useParticipant, useTargetProgress, useWornStrap } from '../../../hooks/useParticipant';
+import { SPACING, useTheme, ZONE_COLORS, type ThemeColors } from '../../../theme';
+import { truncateMiddle } from '../../../utils/text';
 import { AppPressable } from '../../ui/AppPressable';
 import { AlertChip } from './AlertChip';
-import { describeStatus, formatStatus } from './describeStatus';
-import { StatusRing } from './StatusRing';
+import { describeAlert } from './describeAlert';
+import { describeStatus, formatStatus, formatTargetProgress } from './describeStatus';
+import { SelectionMark } from './SelectionMark';
 import { StudentDialog } from './StudentDialog';
+import { TargetBar } from './TargetBar';
 import { getTileMetrics, TILE_GAP } from './tileMetrics';
+import { TileStatus } from './TileStatus';
 import { TileText } from './TileText';
 
 interface StudentTileProps {
@@ -22,71 +27,86 @@ interface StudentTileProps {
   /** The size of the grid cell, which includes `TILE_GAP`. */
   width: number;
   height: number;
+  /** Undefined unless the teacher is selecting tiles. */
+  isSelected: boolean | undefined;
+  onToggle(studentId: string): void;
 }
 
-/** Subscribes to its own student, and renders only when their status changes. */
+/** Drawn in the gap around a tile that is selected or has an alert. */
+const OUTLINE_WIDTH = 3;
+
+/** Subscribes to its own student, and renders only when what it shows changes. */
 export const StudentTile = memo(function StudentTileView({
   student,
   zoneNames,
   width,
   height,
+  isSelected,
+  onToggle,
 }: StudentTileProps): JSX.Element {
   const { colors } = useTheme();
   const { openDialog } = useDialog();
   const status = useParticipant(student.id, getStudentStatus);
-  const strap = useAssignedStrap(student.id);
+  const isObservable = useParticipant(student.id, canObserve);
+  const progress = useTargetProgress(student.id);
+  const strap = useWornStrap(student.id);
+  const alert = useStudentAlerts(
+    student.id,
+    ([first], nowMs) =>
+      first && { type: first.type, description: describeAlert(first, nowMs, zoneNames) },
+  );
+  const metrics = useMemo(() => getTileMetrics(width, height), [width, height]);
   const description = describeStatus(status, zoneNames, strap && getStrapTitle(strap));
-  const metrics = getTileMetrics(width, height);
   const { fill, text: color, border } = getTileColors(status, colors);
-  const hasZone = status.zone !== undefined;
+  const isSelecting = isSelected !== undefined;
+  const isChecked = isSelecting && isSelected && isObservable;
+  const isAbsent = status.kind === 'absent';
+  const pressProps: Omit<PressableProps, 'style'> = isSelecting
+    ? {
+        role: 'checkbox',
+        'aria-checked': isChecked,
+        disabled: !isObservable,
+        onPress: () => onToggle(student.id),
+      }
+    : { onPress: () => openDialog(<StudentDialog student={student} />) };
 
   return (
     <View style={[styles.cell, { width, height }]}>
       <AppPressable
+        {...pressProps}
         aria-label={`${student.displayName}, ${formatStatus(status, description)}`}
-        onPress={() => openDialog(<StudentDialog student={student} />)}
+        accessibilityValue={{ text: isAbsent ? undefined : formatTargetProgress(progress) }}
         style={[
           styles.tile,
-          metrics.isDense && styles.denseTile,
-          !hasZone && styles.emptyTile,
-          { backgroundColor: fill, borderColor: border, padding: metrics.padding },
+          status.zone === undefined && styles.emptyTile,
+          (isSelecting ? isChecked : alert) && {
+            boxShadow: `0 0 0 ${OUTLINE_WIDTH}px ${colors.primary}`,
+          },
+          {
+            backgroundColor: fill,
+            borderColor: border,
+            borderRadius: metrics.radius,
+            paddingHorizontal: metrics.padding,
+            paddingTop: metrics.padding * 0.6,
+          },
         ]}
       >
         <TileText
-          text={student.displayName}
+          text={truncateMiddle(student.displayName, metrics.maxNameLength)}
           size={metrics.nameSize}
           color={color}
-          lineCount={metrics.nameLineCount}
         />
-        <View style={[styles.status, { gap: metrics.padding }]}>
-          {(hasZone || !metrics.isDense) && (
-            <StatusRing
-              status={status}
-              icon={description.icon}
-              size={metrics.ringSize}
-              color={color}
-            />
-          )}
-          <View style={styles.statusText}>
-            <TileText
-              text={description.headline}
-              size={hasZone ? metrics.headlineSize : metrics.detailSize}
-              color={color}
-              lineCount={hasZone || metrics.isDense ? 1 : 2}
-            />
-            <View style={styles.detail}>
-              {status.kind === 'fresh' && <View style={[styles.dot, { backgroundColor: color }]} />}
-              <TileText
-                text={description.detail}
-                variant="body"
-                size={metrics.detailSize}
-                color={color}
-              />
-            </View>
-          </View>
+        <TileStatus status={status} description={description} metrics={metrics} color={color} />
+        <View
+          style={[styles.footer, { height: alert ? metrics.chipHeight : metrics.footerHeight }]}
+        >
+          {!alert && !isAbsent && <TargetBar {...progress} metrics={metrics} color={color} />}
         </View>
       </AppPressable>
-      <AlertChip student={student} zoneNames={zoneNames} isDense={metrics.isDense} />
+      {alert && (
+        <AlertChip {...alert} student={student} metrics={metrics} isPressable={!isSelecting} />
+      )}
+      {isSelecting && isObservable && <SelectionMark isSelected={isChecked} />}
     </View>
   );
 });
@@ -111,13 +131,8 @@ function getTileColors(
 }
 
 const styles = StyleSheet.create({
-  // The gap is above the tile, so the alert chip overlaps the tile's edge from inside the cell.
-  cell: { paddingHorizontal: TILE_GAP / 2, paddingTop: TILE_GAP },
-  tile: { borderRadius: RADII.lg, borderWidth: 1, flex: 1, justifyContent: 'space-between' },
-  denseTile: { borderRadius: RADII.sm },
+  cell: { padding: TILE_GAP / 2 },
+  tile: { borderWidth: 1, flex: 1 },
   emptyTile: { borderStyle: 'dashed' },
-  status: { alignItems: 'center', flexDirection: 'row' },
-  statusText: { flex: 1 },
-  detail: { alignItems: 'center', flexDirection: 'row', gap: 4 },
-  dot: { borderRadius: 3, height: 6, width: 6 },
+  footer: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
 });

@@ -13,7 +13,7 @@ interface TileTextProps {
 
 /**
  * Scales with its tile instead of the system's text size. The student dialog repeats it at that
- * size. Memoized, because a new reading usually changes only one of a tile's four texts.
+ * size. Memoized, because a new reading usually changes only one of a tile's texts.
  */
 export const TileText = memo(function TileTextView({
   text,
@@ -27,6 +27,8 @@ export const TileText = memo(function TileTextView({
       variant={variant}
       size={size}
       numberOfLines={lineCount}
+      // Android supports "middle" for a single line only.
+      ellipsizeMode={lineCount === 1 ? 'middle' : 'tail'}
       allowFontScaling={false}
       style={[styles.text, { color }]}
     >
@@ -36,5 +38,5 @@ export const TileText = memo(function TileTextView({
 });
 
 const styles = StyleSheet.create({
-  text: { maxWidth: '100%' },
+  text: { flexShrink: 1, maxWidth: '100%' },
 });

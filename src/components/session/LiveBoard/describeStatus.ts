@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Armchair from 'lucide-react-native/icons/armchair';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import Eye from 'lucide-react-native/icons/eye';
@@ -6,11 +7,14 @@ import Pointer from 'lucide-react-native/icons/pointer';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { StudentStatus } from '../../../domain/session/studentStatus';
 import { getZoneValue, type ZoneValues } from '../../../domain/zones';
-import { formatTimer } from '../../../utils/format';
+import type { TargetProgress } from '../../../hooks/useParticipant';
+import { formatShortTimer } from './formatShortTimer';
 
 export interface StatusDescription {
   headline: string;
   detail: string;
+  /** A tile has room for one line, and shows this instead of `detail`. */
+  warning?: string;
   /** Shown in the ring when the status has no bpm. */
   icon?: LucideIcon;
 }
@@ -35,7 +39,8 @@ export function describeStatus(
     case 'held':
       return {
         headline: getZoneValue(zoneNames, status.zone),
-        detail: `${formatTimer(status.remainingSeconds).replace(/^0/, '')} left`,
+        detail: `${formatShortTimer(status.remainingSeconds)} left`,
+        warning: status.isStrapLost && strapTitle !== undefined ? 'No signal' : undefined,
         icon: Eye,
       };
     case 'lost':
@@ -45,7 +50,7 @@ export function describeStatus(
     case 'absent':
       return { headline: 'Absent', detail: 'Not counted', icon: UserX };
     case 'sittingOut':
-      return { headline: 'Sitting out', detail: 'Minutes kept', icon: UserX };
+      return { headline: 'Sitting out', detail: 'Minutes kept', icon: Armchair };
     case 'unknown':
       return strapTitle === undefined
         ? UNRATED_DESCRIPTION
@@ -53,8 +58,15 @@ export function describeStatus(
   }
 }
 
+/** "16 of 20 min" */
+export function formatTargetProgress({ mvpaMinutes, targetMinutes }: TargetProgress): string {
+  return `${mvpaMinutes} of ${targetMinutes} min`;
+}
+
 /** "150 bpm, Push, Live" */
 export function formatStatus({ bpm }: StudentStatus, description: StatusDescription): string {
-  const text = `${description.headline}, ${description.detail}`;
+  const text = [description.headline, description.detail, description.warning]
+    .filter(Boolean)
+    .join(', ');
   return bpm === undefined ? text : `${bpm} bpm, ${text}`;
 }

@@ -33,7 +33,7 @@ export function EntryList({ form, dispatch }: EntryListProps): JSX.Element {
     if (height > 0) {
       list.current?.scrollToOffset({ offset: Math.max(rowCenter - height / 2, 0) });
     }
-  }, [columnCount, form, height, rowHeight]);
+  }, [columnCount, form.rows, form.selectedIndex, height, rowHeight]);
 
   return (
     <Card role="radiogroup" aria-label="Students" onLayout={onLayout} style={styles.card}>
@@ -50,6 +50,7 @@ export function EntryList({ form, dispatch }: EntryListProps): JSX.Element {
             row={item}
             index={index}
             isSelected={index === form.selectedIndex}
+            expectsDigit={index === form.selectedIndex && form.expectsDigit}
             thresholds={thresholds}
             zoneNames={zoneNames}
             columnCount={columnCount}

@@ -5,7 +5,6 @@ import {
   isRejectedRow,
   MAX_BEAT_COUNT,
   PULSE_CHECK_SECONDS,
-  type PulseRow,
 } from '../../../domain/session/pulseCheck';
 import { useLiveClass, useLiveSession } from '../../../hooks/useLiveSession';
 import { SPACING } from '../../../theme';
@@ -13,23 +12,25 @@ import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { FieldError } from '../../ui/FieldError';
 import { ZoneButtons } from '../ZoneButtons';
+import { describePulseResult } from './describePulseResult';
 import { EntryBox } from './EntryBox';
-import { formatPulseResult } from './formatPulseResult';
 import { Keypad } from './Keypad';
-import type { PulseFormAction } from './pulseForm';
+import { getSelectedRow, isAwaitingNext, type PulseForm, type PulseFormAction } from './pulseForm';
 import { usePulseLayout } from './usePulseLayout';
 
 interface EntryPadProps {
-  row: PulseRow;
+  form: PulseForm;
   dispatch: Dispatch<PulseFormAction>;
 }
 
 /** The selected student, with the keypad for a count and the buttons for a signalled zone. */
-export function EntryPad({ row, dispatch }: EntryPadProps): JSX.Element {
+export function EntryPad({ form, dispatch }: EntryPadProps): JSX.Element {
+  const row = getSelectedRow(form);
   const { isCompact, spacing } = usePulseLayout();
   const { zoneNames } = useLiveClass();
   const thresholds = useLiveSession(session => session.thresholds);
   const result = getPulseResult(row, thresholds);
+  const description = result && describePulseResult(result, zoneNames, form.expectsDigit);
 
   return (
     <Card style={styles.card}>
@@ -40,7 +41,11 @@ export function EntryPad({ row, dispatch }: EntryPadProps): JSX.Element {
         <View accessible aria-live="polite" style={[styles.student, { gap: spacing }]}>
           <EntryBox row={row} result={result} size={isCompact ? 44 : 64} />
           <View style={styles.text}>
-            <AppText variant={isCompact ? 'bodyStrong' : 'heading'} numberOfLines={1}>
+            <AppText
+              variant={isCompact ? 'bodyStrong' : 'heading'}
+              numberOfLines={1}
+              ellipsizeMode="middle"
+            >
               {row.displayName}
             </AppText>
             {isRejectedRow(row) ? (
@@ -48,13 +53,20 @@ export function EntryPad({ row, dispatch }: EntryPadProps): JSX.Element {
                 {`Check count (max ${MAX_BEAT_COUNT} in ${PULSE_CHECK_SECONDS} s)`}
               </FieldError>
             ) : (
-              <AppText variant="caption" color="textSecondary">
-                {result ? formatPulseResult(result, zoneNames) : 'Type the count or tap a zone'}
+              <AppText
+                variant={description?.isWarning ? 'captionStrong' : 'caption'}
+                color={description?.isWarning ? 'danger' : 'textSecondary'}
+              >
+                {description?.text ?? 'Type the count or tap a zone'}
               </AppText>
             )}
           </View>
         </View>
-        <Keypad dispatch={dispatch} />
+        <Keypad
+          studentName={row.displayName}
+          expectedAction={getExpectedAction(form)}
+          dispatch={dispatch}
+        />
         {!isCompact && (
           <AppText variant="captionStrong" color="textSecondary">
             Or the zone shown with fingers
@@ -62,13 +74,20 @@ export function EntryPad({ row, dispatch }: EntryPadProps): JSX.Element {
         )}
         <ZoneButtons
           zoneNames={zoneNames}
-          actionLabel="Signalled"
+          actionLabel={`Signalled by ${row.displayName}`}
           showsNumbers
           onSelect={zone => dispatch({ type: 'signalZone', zone })}
         />
       </ScrollView>
     </Card>
   );
+}
+
+function getExpectedAction(form: PulseForm): PulseFormAction['type'] | undefined {
+  if (isRejectedRow(getSelectedRow(form))) {
+    return 'deleteDigit';
+  }
+  return isAwaitingNext(form) ? 'selectNextRow' : undefined;
 }
 
 const styles = StyleSheet.create({

@@ -1,23 +1,20 @@
 import { memo, type Dispatch, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  getPulseResult,
-  isImplausiblyLow,
-  isRejectedRow,
-  type PulseRow,
-} from '../../../domain/session/pulseCheck';
+import { getPulseResult, isRejectedRow, type PulseRow } from '../../../domain/session/pulseCheck';
 import type { Thresholds, ZoneValues } from '../../../domain/zones';
 import { RADII, SPACING, useTheme } from '../../../theme';
+import { truncateMiddle } from '../../../utils/text';
 import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
+import { describePulseResult } from './describePulseResult';
 import { EntryBox } from './EntryBox';
-import { formatPulseResult } from './formatPulseResult';
 import type { PulseFormAction } from './pulseForm';
 
 interface EntryRowProps {
   row: PulseRow;
   index: number;
   isSelected: boolean;
+  expectsDigit: boolean;
   thresholds: Thresholds;
   zoneNames: ZoneValues<string>;
   columnCount: number;
@@ -25,11 +22,14 @@ interface EntryRowProps {
   dispatch: Dispatch<PulseFormAction>;
 }
 
+const MAX_NAME_LENGTH = 28;
+
 /** Memoized: a key press renders only the edited row and the newly selected one. */
 export const EntryRow = memo(function EntryRowView({
   row,
   index,
   isSelected,
+  expectsDigit,
   thresholds,
   zoneNames,
   columnCount,
@@ -39,9 +39,8 @@ export const EntryRow = memo(function EntryRowView({
   const { colors } = useTheme();
   const result = getPulseResult(row, thresholds);
   const isRejected = isRejectedRow(row);
-  // The selected row's count can still gain a second digit.
-  const isLow = !isSelected && result !== null && isImplausiblyLow(result);
-  const hasWarning = isRejected || isLow;
+  const description = result && describePulseResult(result, zoneNames, expectsDigit);
+  const hasWarning = isRejected || description?.isWarning;
   const detail = describeEntry();
   const colorStyle = isSelected
     ? { backgroundColor: colors.accentSoft, borderColor: colors.primary }
@@ -51,10 +50,7 @@ export const EntryRow = memo(function EntryRowView({
     if (isRejected) {
       return 'Check count';
     }
-    if (result === null) {
-      return row.hasStrapReading ? 'On a strap' : null;
-    }
-    return isLow ? `${result.bpm} bpm · Too low?` : formatPulseResult(result, zoneNames);
+    return description?.text ?? (row.hasStrapReading ? 'On a strap' : null);
   }
 
   return (
@@ -67,8 +63,8 @@ export const EntryRow = memo(function EntryRowView({
     >
       <EntryBox row={row} result={result} size={40} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
-          {row.displayName}
+        <AppText variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+          {truncateMiddle(row.displayName, MAX_NAME_LENGTH)}
         </AppText>
         {detail !== null && (
           <AppText

@@ -10,19 +10,23 @@ import type { PulseFormAction } from './pulseForm';
 import { usePulseLayout } from './usePulseLayout';
 
 interface KeypadProps {
+  studentName: string;
+  /** Highlights the key that the form waits for. */
+  expectedAction?: PulseFormAction['type'];
   dispatch: Dispatch<PulseFormAction>;
 }
 
 interface Key {
+  /** A key with an `icon` appends the student's name, so that a double tap acts on one student. */
   label: string;
   /** Shown instead of `label`. */
   icon?: LucideIcon;
   action: PulseFormAction;
 }
 
-const DELETE_KEY: Key = { label: 'Delete', icon: Delete, action: { type: 'deleteDigit' } };
+const DELETE_KEY: Key = { label: 'Delete for', icon: Delete, action: { type: 'deleteDigit' } };
 const NEXT_KEY: Key = {
-  label: 'Next student',
+  label: 'Next student after',
   icon: ArrowRight,
   action: { type: 'selectNextRow' },
 };
@@ -42,7 +46,11 @@ const WIDE_KEY_ROWS = [
  * Replaces the system keyboard, which covers half of the list on an iPad and has no return key on
  * an iPhone's number pad.
  */
-export const Keypad = memo(function KeypadView({ dispatch }: KeypadProps): JSX.Element {
+export const Keypad = memo(function KeypadView({
+  studentName,
+  expectedAction,
+  dispatch,
+}: KeypadProps): JSX.Element {
   const { colors } = useTheme();
   const { isSideBySide, isCompact, spacing } = usePulseLayout();
   const keyRows = isSideBySide && !isCompact ? TALL_KEY_ROWS : WIDE_KEY_ROWS;
@@ -55,16 +63,19 @@ export const Keypad = memo(function KeypadView({ dispatch }: KeypadProps): JSX.E
           {keys.map(({ label, icon: Icon, action }) => (
             <AppPressable
               key={label}
-              aria-label={label}
+              aria-label={Icon ? `${label} ${studentName}` : label}
               onPress={() => dispatch(action)}
               style={[
                 styles.key,
                 !isSideBySide && !isCompact && styles.largeKey,
-                { backgroundColor: colors.muted },
+                { backgroundColor: action.type === expectedAction ? colors.accent : colors.muted },
               ]}
             >
               {Icon ? (
-                <Icon color={colors.text} size={isCompact ? 24 : 32} />
+                <Icon
+                  color={action.type === expectedAction ? colors.onAccent : colors.text}
+                  size={isCompact ? 24 : 32}
+                />
               ) : (
                 <AppText variant={isCompact ? 'title' : 'display'} allowFontScaling={false}>
                   {label}

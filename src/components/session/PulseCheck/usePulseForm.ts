@@ -1,4 +1,4 @@
-import { useReducer, type Dispatch } from 'react';
+import { useEffect, useReducer, type Dispatch } from 'react';
 import type { Student } from '../../../domain/roster/student';
 import { isPresent } from '../../../domain/session/attendance';
 import type { LiveSession } from '../../../domain/session/liveSession';
@@ -7,21 +7,47 @@ import type { PulseRow } from '../../../domain/session/pulseCheck';
 import { findParticipant } from '../../../domain/session/session';
 import { useLiveSession, useSessionGetter } from '../../../hooks/useLiveSession';
 import { useRoster } from '../../../hooks/useRoster';
+import { useSessionStore } from '../../../hooks/useStores';
 import {
   createPulseForm,
+  getPulseEntries,
   reducePulseForm,
   type PulseForm,
   type PulseFormAction,
 } from './pulseForm';
 
-/** Has one row for each student who is present when the caller mounts. */
+/** A single digit that stays this long is taken as the whole count. */
+const SECOND_DIGIT_TIMEOUT_MS = 1_000;
+
+/**
+ * Has one row for each student who is present when the caller mounts. The entries are stored with
+ * the session as they are typed, so that they survive a kill.
+ */
 export function usePulseForm(): [PulseForm, Dispatch<PulseFormAction>] {
   const roster = useRoster(useLiveSession(session => session.classId));
   const getSession = useSessionGetter();
-  return useReducer(reducePulseForm, null, () => {
+  const setPulseEntries = useSessionStore(state => state.setPulseEntries);
+  const [form, dispatch] = useReducer(reducePulseForm, null, () => {
     const session = getSession();
-    return createPulseForm(session ? listPresentStudents(roster, session) : []);
+    return createPulseForm(
+      session ? listPresentStudents(roster, session) : [],
+      session?.pulseEntries,
+    );
   });
+
+  useEffect(() => setPulseEntries(getPulseEntries(form.rows)), [form.rows, setPulseEntries]);
+
+  useEffect(() => {
+    if (form.expectsDigit) {
+      const timer = setTimeout(
+        () => dispatch({ type: 'stopExpectingDigit' }),
+        SECOND_DIGIT_TIMEOUT_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [form.expectsDigit]);
+
+  return [form, dispatch];
 }
 
 function listPresentStudents(roster: Student[], session: LiveSession): Omit<PulseRow, 'entry'>[] {

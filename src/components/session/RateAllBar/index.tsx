@@ -1,16 +1,20 @@
-import type { JSX } from 'react';
+import { useState, type JSX } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { getObservableStudentIds, hasExpiringHold } from '../../../domain/session/observation';
-import type { Zone } from '../../../domain/zones';
+import { getZoneValue, type Zone } from '../../../domain/zones';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { useLiveClass, useLiveSession } from '../../../hooks/useLiveSession';
-import { useSessionStore } from '../../../hooks/useStores';
+import { useNoticeStore, useSessionStore } from '../../../hooks/useStores';
+import type { RenewalResult } from '../../../store/session/sessionCommands';
 import { SPACING } from '../../../theme';
+import { formatCount } from '../../../utils/format';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ZoneButtons } from '../ZoneButtons';
 
 interface RateAllBarProps {
+  /** Limits the rating to these students. */
+  selectedIds?: string[];
   /** Puts the label above the zone buttons, where one row would make them too narrow to tap. */
   isStacked?: boolean;
   /** Called after a rating or a renewal is recorded. */
@@ -19,22 +23,36 @@ interface RateAllBarProps {
 }
 
 /** Rates every student without a recent strap reading in one tap. It shows no names. */
-export function RateAllBar({ isStacked = false, onRate, style }: RateAllBarProps): JSX.Element {
+export function RateAllBar({
+  selectedIds,
+  isStacked = false,
+  onRate,
+  style,
+}: RateAllBarProps): JSX.Element {
   const { isNarrow } = useBreakpoints();
   const { zoneNames } = useLiveClass();
-  const observableCount = useLiveSession(session => getObservableStudentIds(session).length);
-  const offersRenewal = useLiveSession(hasExpiringHold);
+  const studentCount = useLiveSession(
+    session => getObservableStudentIds(session, selectedIds).length,
+  );
+  const offersRenewal = useLiveSession(hasExpiringHold) && !selectedIds;
   const rateStudents = useSessionStore(state => state.rateStudents);
   const renewHolds = useSessionStore(state => state.renewHolds);
+  const showToast = useNoticeStore(state => state.showToast);
+  const [ratingCount, setRatingCount] = useState(0);
   const labelStyle = isNarrow ? styles.narrowLabel : styles.label;
 
   function handleRate(zone: Zone): void {
-    rateStudents(zone);
+    const undoRating = rateStudents(zone, selectedIds);
+    showToast(`Rated ${formatCount(studentCount, 'student')} ${getZoneValue(zoneNames, zone)}`, {
+      label: 'Undo',
+      onPress: undoRating,
+    });
+    setRatingCount(ratingCount + 1);
     onRate?.();
   }
 
   function handleRenew(): void {
-    renewHolds();
+    showToast(describeRenewal(renewHolds()));
     onRate?.();
   }
 
@@ -46,14 +64,16 @@ export function RateAllBar({ isStacked = false, onRate, style }: RateAllBarProps
           <Button label="Still the same" isCompact onPress={handleRenew} />
         ) : (
           <AppText variant="captionStrong" maxFontSizeMultiplier={1.1}>
-            {getLabel(observableCount)}
+            {selectedIds ? getSelectionLabel(studentCount) : getClassLabel(studentCount)}
           </AppText>
         )}
       </View>
       <ZoneButtons
+        // To the double-tap guard these are new controls. A second rating would take over the Undo.
+        key={ratingCount}
         zoneNames={zoneNames}
-        actionLabel="Rate all"
-        isDisabled={observableCount === 0}
+        actionLabel={selectedIds ? 'Rate selected' : 'Rate all'}
+        isDisabled={studentCount === 0}
         onSelect={handleRate}
         style={!isStacked && styles.zoneButtons}
       />
@@ -61,11 +81,20 @@ export function RateAllBar({ isStacked = false, onRate, style }: RateAllBarProps
   );
 }
 
-function getLabel(observableCount: number): string {
-  if (observableCount === 0) {
+function getClassLabel(studentCount: number): string {
+  if (studentCount === 0) {
     return 'No one to rate';
   }
-  return observableCount === 1 ? 'Rate 1 observed' : `Rate all ${observableCount} observed`;
+  return studentCount === 1 ? 'Rate 1 observed' : `Rate all ${studentCount} observed`;
+}
+
+function getSelectionLabel(studentCount: number): string {
+  return studentCount === 0 ? 'Tap tiles to select' : `Rate ${studentCount} selected`;
+}
+
+function describeRenewal({ renewedCount, unratedCount }: RenewalResult): string {
+  const text = `Renewed ${formatCount(renewedCount, 'rating')}`;
+  return unratedCount === 0 ? text : `${text}. Couldn't renew ${unratedCount}: rate them now.`;
 }
 
 const styles = StyleSheet.create({

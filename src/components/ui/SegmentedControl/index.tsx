@@ -12,6 +12,8 @@ interface SegmentedControlProps<Value> {
   onSelect(value: Value): void;
   /** One scrolling row instead of wrapping rows, for a list of any length. */
   isScrollable?: boolean;
+  /** The options share the full width, and need less padding. */
+  fillsRow?: boolean;
 }
 
 const MAX_LABEL_LENGTH = 26;
@@ -23,6 +25,7 @@ export function SegmentedControl<Value>({
   selectedValue,
   onSelect,
   isScrollable = false,
+  fillsRow = false,
 }: SegmentedControlProps<Value>): JSX.Element {
   const { colors } = useTheme();
   const selectedStyle = { backgroundColor: colors.primary, borderColor: colors.primary };
@@ -32,7 +35,7 @@ export function SegmentedControl<Value>({
     <View
       role="radiogroup"
       aria-label={accessibilityLabel}
-      style={[styles.group, !isScrollable && styles.wrapping]}
+      style={[styles.group, !isScrollable && styles.wrapping, fillsRow && styles.fullRow]}
     >
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
@@ -43,7 +46,11 @@ export function SegmentedControl<Value>({
             aria-label={label}
             aria-checked={isSelected}
             onPress={() => onSelect(value)}
-            style={[styles.option, isSelected ? selectedStyle : unselectedStyle]}
+            style={[
+              styles.option,
+              fillsRow && styles.growing,
+              isSelected ? selectedStyle : unselectedStyle,
+            ]}
           >
             <AppText
               variant="bodyStrong"
@@ -72,6 +79,8 @@ const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
   group: { flexDirection: 'row', gap: SPACING.sm },
   wrapping: { flexShrink: 1, flexWrap: 'wrap' },
+  fullRow: { width: '100%' },
+  growing: { flexGrow: 1, paddingHorizontal: SPACING.xs },
   option: {
     alignItems: 'center',
     borderRadius: RADII.md,

@@ -1,0 +1,54 @@
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useBreakpoints } from '../../../hooks/useBreakpoints';
+import { useLiveClass, useLiveSession } from '../../../hooks/useLiveSession';
+import { useSegmentControls } from '../../../hooks/useSegmentControls';
+import { SPACING } from '../../../theme';
+import { truncateMiddle } from '../../../utils/text';
+import { AppText } from '../../ui/AppText';
+import { formatRound } from './formatRound';
+import { TargetChips } from './TargetChips';
+
+const MAX_CLASS_NAME_LENGTH = 20;
+
+/** The position in the plan, the class, and the segment's name and target. */
+export function SegmentTitle(): JSX.Element {
+  const { isCompact } = useBreakpoints();
+  const { name: className, zoneNames } = useLiveClass();
+  const { segment, segmentNumber, segmentCount, title } = useSegmentControls();
+  const roundText = useLiveSession(formatRound);
+  const captionParts = [
+    segment && `${isCompact ? '' : 'Segment '}${segmentNumber} of ${segmentCount}`,
+    !isCompact && roundText,
+    truncateMiddle(className, MAX_CLASS_NAME_LENGTH),
+  ];
+
+  return (
+    <View style={styles.text}>
+      <AppText variant="caption" color="onPanelSecondary" numberOfLines={1} ellipsizeMode="middle">
+        {captionParts.filter(Boolean).join(' · ')}
+      </AppText>
+      <View style={styles.titleRow}>
+        <AppText
+          variant={isCompact ? 'bodyStrong' : 'title'}
+          role="heading"
+          color="onPanel"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        {!isCompact && segment?.target && (
+          <TargetChips target={segment.target} zoneNames={zoneNames} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+  titleRow: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
+  title: { flexShrink: 1 },
+});
