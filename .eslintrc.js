@@ -23,6 +23,7 @@ const nativeImportRestrictions = [
       '@react-native-async-storage/async-storage',
       '@react-native-community/datetimepicker',
       '@sayem314/react-native-keep-awake',
+      'react-native-background-actions',
       'react-native-ble-plx',
       'react-native-fs',
       'react-native-html-to-pdf',

@@ -14,7 +14,6 @@ const FLAG_LABELS = [
   ['hasProjector', 'Projector'],
   ['isBluetoothOff', 'Bluetooth off'],
   ['isPermissionDenied', 'Deny permission'],
-  ['isRotating', 'Rotate'],
   ['failsWrites', 'Fail writes'],
   ['failsExports', 'Fail exports'],
   ['isSubscribed', 'Subscribed'],

@@ -1,10 +1,15 @@
 import { useState, type JSX } from 'react';
+import { MAX_STUDENTS_PER_CLASS } from '../src/domain/roster/student';
 import { usePreviewStore, type PreviewState } from './previewStore';
+import { RADIO_LABELS, type RadioName } from './radio/PreviewRadio';
 import { getSimulatedStrap } from './simulatedStraps';
 
-/** Fixes the bpm of one simulated strap, or stops it. A blank bpm returns it to the simulation. */
+/**
+ * Selects the radio and the number of straps, and fixes the bpm of one strap or stops it. A blank
+ * bpm returns it to the simulation.
+ */
 export function StrapControls(): JSX.Element {
-  const { strapCount, strapOverrides } = usePreviewStore();
+  const { radioName, strapCount, strapOverrides } = usePreviewStore();
   const [strapIndex, setStrapIndex] = useState(0);
   const override = strapOverrides[strapIndex];
 
@@ -14,6 +19,28 @@ export function StrapControls(): JSX.Element {
 
   return (
     <>
+      <select
+        aria-label="Radio"
+        value={radioName}
+        onChange={event => usePreviewStore.setState({ radioName: event.target.value as RadioName })}
+      >
+        {Object.entries(RADIO_LABELS).map(([name, label]) => (
+          <option key={name} value={name}>
+            Radio: {label}
+          </option>
+        ))}
+      </select>
+      <select
+        aria-label="Number in range"
+        value={strapCount}
+        onChange={event => usePreviewStore.setState({ strapCount: Number(event.target.value) })}
+      >
+        {Array.from({ length: MAX_STUDENTS_PER_CLASS + 1 }, (_, count) => (
+          <option key={count} value={count}>
+            In range: {count}
+          </option>
+        ))}
+      </select>
       <select
         aria-label="Simulated strap"
         value={strapIndex}

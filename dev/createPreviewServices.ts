@@ -2,28 +2,25 @@ import { AppState } from 'react-native';
 import type { Services } from '../src/services/Services';
 import { FakeBluetoothPermission } from '../test/fakes/FakeBluetoothPermission';
 import type { FakeExternalDisplay } from '../test/fakes/FakeExternalDisplay';
-import { FakeHeartRateSource } from '../test/fakes/FakeHeartRateSource';
+import { FakeForegroundService } from '../test/fakes/FakeForegroundService';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserReportExporter } from './browserReportExporter';
 import { browserStorage } from './browserStorage';
 import { browserTonePlayer } from './browserTonePlayer';
 import { FakeBilling } from './FakeBilling';
 import { usePreviewStore, type PreviewState } from './previewStore';
-import { startStrapSimulation } from './startStrapSimulation';
+import { PreviewHeartRateSource } from './radio/PreviewHeartRateSource';
 
 /** Stand-ins that follow the control bar. */
 export function createPreviewServices(externalDisplay: FakeExternalDisplay): Services {
   const billing = new FakeBilling(() => usePreviewStore.setState({ isSubscribed: true }));
   const bluetoothPermission = new FakeBluetoothPermission();
-  const heartRateSource = new FakeHeartRateSource();
 
   function applyState(state: PreviewState): void {
     billing.outcome = state.billingOutcome;
     billing.isSubscribed = state.isSubscribed;
     bluetoothPermission.isDenied = state.isPermissionDenied;
     externalDisplay.setConnected(state.hasProjector);
-    const poweredState = state.isPermissionDenied ? 'unauthorized' : 'on';
-    heartRateSource.setBluetoothState(state.isBluetoothOff ? 'off' : poweredState);
   }
 
   applyState(usePreviewStore.getState());
@@ -37,7 +34,6 @@ export function createPreviewServices(externalDisplay: FakeExternalDisplay): Ser
       document.dispatchEvent(new Event('visibilitychange'));
     }
   });
-  startStrapSimulation(heartRateSource);
 
   return {
     appState: AppState,
@@ -45,7 +41,8 @@ export function createPreviewServices(externalDisplay: FakeExternalDisplay): Ser
     bluetoothPermission,
     DatePicker: BrowserDatePicker,
     externalDisplay,
-    heartRateSource,
+    foregroundService: new FakeForegroundService(),
+    heartRateSource: new PreviewHeartRateSource(),
     // The preview has no reason to keep a developer's screen on.
     keepAwake: { setEnabled() {} },
     locale: { countryCode: 'GB', decimalSeparator: '.', uses24HourClock: true },

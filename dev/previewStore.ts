@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import type { BillingOutcome } from './FakeBilling';
+import type { RadioName } from './radio/PreviewRadio';
 
 /** The simulated device and billing state. It persists across a reload of the app. */
 export interface PreviewState {
@@ -11,7 +12,7 @@ export interface PreviewState {
   hasProjector: boolean;
   isBluetoothOff: boolean;
   isPermissionDenied: boolean;
-  isRotating: boolean;
+  radioName: RadioName;
   failsWrites: boolean;
   failsExports: boolean;
   billingOutcome: BillingOutcome;
@@ -27,7 +28,7 @@ export const usePreviewStore = create<PreviewState>()(
       hasProjector: false,
       isBluetoothOff: false,
       isPermissionDenied: false,
-      isRotating: false,
+      radioName: 'scripted',
       failsWrites: false,
       failsExports: false,
       billingOutcome: 'success',

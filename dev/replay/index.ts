@@ -16,9 +16,9 @@ function readTraceFile(path: string): string {
 }
 
 try {
-  const { paths, settings } = parseOptions(process.argv.slice(2));
+  const { paths, ...options } = parseOptions(process.argv.slice(2));
   const traces = paths.map(path => parseTrace(path, readTraceFile(path)));
-  process.stdout.write(replayTraces(traces, settings));
+  process.stdout.write(replayTraces(traces, options));
 } catch (error) {
   console.error(`replay: ${(error as Error).message}`);
   process.exitCode = 1;

@@ -8,28 +8,49 @@ import {
 } from '../../src/domain/settings';
 import type { Thresholds } from '../../src/domain/zones';
 
-interface ReplayOptions {
-  paths: string[];
+export interface ReplayOptions {
   settings: Settings;
+  /** Undefined when each strap keeps its connection. */
+  rotationIntervalSeconds?: number;
+  printsAlerts: boolean;
 }
 
-const USAGE = 'npm run -s replay -- [--max-hr N] [--thresholds A,B,C,D] TRACE.csv...';
+const USAGE =
+  'npm run -s replay -- [--max-hr N] [--thresholds A,B,C,D] [--rotation-interval SECONDS] [--alerts] TRACE.csv...';
 
-export function parseOptions(args: string[]): ReplayOptions {
+export function parseOptions(args: string[]): ReplayOptions & { paths: string[] } {
   const { values, positionals: paths } = parseArgs({
     args,
     allowPositionals: true,
     options: {
       'max-hr': { type: 'string', default: String(DEFAULT_SETTINGS.defaultMaxHr) },
       thresholds: { type: 'string', default: DEFAULT_SETTINGS.thresholds.join(',') },
+      'rotation-interval': { type: 'string' },
+      alerts: { type: 'boolean', default: false },
     },
   });
   const defaultMaxHr = parseMaxHr(values['max-hr']);
   const thresholds = parseThresholds(values.thresholds);
+  const intervalText = values['rotation-interval'];
+  const rotationIntervalSeconds =
+    intervalText === undefined ? undefined : parseInterval(intervalText);
   if (paths.length === 0) {
     throw new Error(`no trace file was given. Usage: ${USAGE}`);
   }
-  return { paths, settings: { ...DEFAULT_SETTINGS, defaultMaxHr, thresholds } };
+  return {
+    paths,
+    settings: { ...DEFAULT_SETTINGS, defaultMaxHr, thresholds },
+    rotationIntervalSeconds,
+    printsAlerts: values.alerts,
+  };
+}
+
+function parseInterval(text: string): number {
+  const seconds = Number(text);
+  if (!Number.isFinite(seconds) || seconds <= 0) {
+    throw new Error(`--rotation-interval "${text}": expected a positive number of seconds`);
+  }
+  return seconds;
 }
 
 function parseMaxHr(text: string): number {

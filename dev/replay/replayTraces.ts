@@ -1,3 +1,4 @@
+import Papa from 'papaparse';
 import { createSessionReport } from '../../src/domain/results/sessionReport';
 import { createStudent } from '../../src/domain/roster/roster';
 import { createSchoolClass } from '../../src/domain/roster/schoolClass';
@@ -5,13 +6,26 @@ import type { Student } from '../../src/domain/roster/student';
 import { createEndedRecording } from '../../src/domain/session/endSession';
 import { createStrapSamples, type SamplesByStudent } from '../../src/domain/session/sample';
 import { createSession } from '../../src/domain/session/session';
-import type { Settings } from '../../src/domain/settings';
 import { formatSessionCsv } from '../../src/reports/sessionCsv';
 import { SECOND_MS } from '../../src/utils/time';
+import { applyRotation } from './applyRotation';
+import { listRaisedAlerts, type RaisedAlert } from './listRaisedAlerts';
+import type { ReplayOptions } from './parseOptions';
 import type { Trace } from './parseTrace';
 
-/** Returns the CSV export of a session with one student per trace. It ends 1 s after the last row. */
-export function replayTraces(traces: Trace[], settings: Settings): string {
+function formatAlertLine({ studentId, type, seconds }: RaisedAlert, students: Student[]): string {
+  const name = students.find(({ id }) => id === studentId)?.displayName;
+  return `${Papa.unparse([[name, type, seconds]], { escapeFormulae: true })}\n`;
+}
+
+/**
+ * Returns the CSV export, or the alerts, of a session with one student per trace. It ends 1 s after
+ * the last row.
+ */
+export function replayTraces(
+  traces: Trace[],
+  { settings, rotationIntervalSeconds, printsAlerts }: ReplayOptions,
+): string {
   const startedAt = new Date(0).toISOString();
   const schoolClass = createSchoolClass({ id: 'replay', name: 'Replay', createdAt: startedAt });
   const students: Student[] = [];
@@ -19,7 +33,11 @@ export function replayTraces(traces: Trace[], settings: Settings): string {
   traces.forEach(({ name, readings }, index) => {
     const id = `student-${index}`;
     students.push(createStudent({ id, classId: schoolClass.id }, { displayName: name }, students));
-    samples[id] = createStrapSamples(readings, settings.defaultMaxHr, settings.thresholds);
+    const receivedReadings =
+      rotationIntervalSeconds === undefined
+        ? readings
+        : applyRotation(readings, rotationIntervalSeconds);
+    samples[id] = createStrapSamples(receivedReadings, settings.defaultMaxHr, settings.thresholds);
   });
 
   const session = createSession({
@@ -31,6 +49,10 @@ export function replayTraces(traces: Trace[], settings: Settings): string {
     settings,
   });
   const endMs = Math.max(...traces.map(({ readings }) => readings.at(-1)?.t ?? 0)) + SECOND_MS;
+  if (printsAlerts) {
+    const alerts = listRaisedAlerts({ session, samples }, endMs, settings.alertsEnabled);
+    return alerts.map(alert => formatAlertLine(alert, students)).join('');
+  }
   const recording = createEndedRecording({ session, samples }, endMs);
   return formatSessionCsv(createSessionReport(recording.session, schoolClass, students));
 }

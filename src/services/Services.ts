@@ -3,6 +3,7 @@ import type { Billing } from './billing/Billing';
 import type { BluetoothPermission } from './bluetoothPermission/BluetoothPermission';
 import type { DatePicker } from './datePicker/DatePicker';
 import type { ExternalDisplay } from './externalDisplay/ExternalDisplay';
+import type { ForegroundService } from './foregroundService/ForegroundService';
 import type { HeartRateSource } from './heartRate/HeartRateSource';
 import type { KeepAwake } from './keepAwake/KeepAwake';
 import type { Locale } from './locale/Locale';
@@ -17,6 +18,7 @@ export interface Services {
   bluetoothPermission: BluetoothPermission;
   DatePicker: DatePicker;
   externalDisplay: ExternalDisplay;
+  foregroundService: ForegroundService;
   heartRateSource: HeartRateSource;
   keepAwake: KeepAwake;
   locale: Locale;

@@ -3,6 +3,7 @@ import { createNativeBilling } from './billing/createNativeBilling';
 import { createNativeBluetoothPermission } from './bluetoothPermission/createNativeBluetoothPermission';
 import { createNativeDatePicker } from './datePicker/createNativeDatePicker';
 import { createNativeExternalDisplay } from './externalDisplay/createNativeExternalDisplay';
+import { createNativeForegroundService } from './foregroundService/createNativeForegroundService';
 import { createNativeHeartRateSource } from './heartRate/createNativeHeartRateSource';
 import { createNativeKeepAwake } from './keepAwake/createNativeKeepAwake';
 import { createNativeLocale } from './locale/createNativeLocale';
@@ -18,6 +19,7 @@ export function createNativeServices(): Services {
     bluetoothPermission: createNativeBluetoothPermission(),
     DatePicker: createNativeDatePicker(),
     externalDisplay: createNativeExternalDisplay(),
+    foregroundService: createNativeForegroundService(),
     heartRateSource: createNativeHeartRateSource(),
     keepAwake: createNativeKeepAwake(),
     locale: createNativeLocale(),

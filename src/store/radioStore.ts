@@ -149,7 +149,12 @@ export function createRadioStore(
           case 'detection':
             return tracker.recordDetection(event.strapId, event.name, event.rssi, Date.now());
           case 'reading':
-            return tracker.recordReading(event.strapId, event.bpm, Date.now());
+            return tracker.recordReading(
+              event.strapId,
+              event.bpm,
+              Date.now(),
+              selectRotationSeconds(get(), event.strapId),
+            );
           case 'battery':
             return set({
               isBatteryLowByStrap: { ...get().isBatteryLowByStrap, [event.strapId]: event.isLow },

@@ -7,6 +7,7 @@ import { hideNamesOnWall } from './effects/hideNamesOnWall';
 import { playSegmentTones } from './effects/playSegmentTones';
 import { showSessionResult } from './effects/showSessionResult';
 import { syncExternalDisplay } from './effects/syncExternalDisplay';
+import { syncForegroundService } from './effects/syncForegroundService';
 import { syncKeepAwake } from './effects/syncKeepAwake';
 import { syncPreparedLoans } from './effects/syncPreparedLoans';
 import { syncRadioTarget } from './effects/syncRadioTarget';
@@ -19,6 +20,7 @@ const EFFECTS: StoreEffect[] = [
   playSegmentTones,
   showSessionResult,
   syncExternalDisplay,
+  syncForegroundService,
   syncKeepAwake,
   syncPreparedLoans,
   syncRadioTarget,

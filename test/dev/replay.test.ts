@@ -8,12 +8,65 @@ import { replayTraces } from '../../dev/replay/replayTraces';
 
 const HEADER = 'elapsed_seconds,bpm\n';
 
-/** Returns the student lines of the CSV. */
-function replayRows(rowsByPath: Record<string, string>, options: string[] = []) {
-  const { paths, settings } = parseOptions([...options, ...Object.keys(rowsByPath)]);
+function runReplay(rowsByPath: Record<string, string>, args: string[]) {
+  const { paths, ...options } = parseOptions([...args, ...Object.keys(rowsByPath)]);
   const traces = paths.map(path => parseTrace(path, HEADER + rowsByPath[path]));
-  return replayTraces(traces, settings).split('\r\n').slice(1, -1);
+  return replayTraces(traces, options);
 }
+
+/** Returns the student lines of the CSV. */
+function replayRows(rowsByPath: Record<string, string>, args: string[] = []) {
+  return runReplay(rowsByPath, args).split('\r\n').slice(1, -1);
+}
+
+/** One row every `periodSeconds`, from 0 to `endSeconds`. */
+function createRows(
+  endSeconds: number,
+  periodSeconds: number,
+  getBpm: (seconds: number) => number,
+) {
+  return Array.from({ length: endSeconds / periodSeconds + 1 }, (_, index) => index * periodSeconds)
+    .map(seconds => `${seconds},${getBpm(seconds)}`)
+    .join('\n');
+}
+
+describe('--rotation-interval', () => {
+  test('a reading is credited for two intervals', () => {
+    expect(replayRows({ 'ana.csv': '0,150\n600,0' }, ['--rotation-interval', '45'])).toEqual([
+      'ana,0.0,0.0,0.0,1.5,0.0,1.5,strap',
+    ]);
+  });
+
+  test('readings between two turns are not received', () => {
+    const rows = createRows(60, 1, seconds => (seconds % 60 === 0 ? 150 : 90));
+
+    expect(replayRows({ 'ana.csv': rows }, ['--rotation-interval', '60'])).toEqual([
+      'ana,0.0,0.0,0.0,1.0,0.0,1.0,strap',
+    ]);
+  });
+});
+
+describe('--alerts', () => {
+  test('prints one line per alert, in order of time', () => {
+    const traces = { 'ana.csv': createRows(200, 1, () => 190), 'leo.csv': '0,150' };
+
+    expect(runReplay(traces, ['--alerts'])).toBe('leo,signalLost,31\nana,sustainedMax,120\n');
+  });
+
+  test('zone 5 alerts when a strap is read once a minute', () => {
+    const traces = { 'ana.csv': createRows(180, 60, () => 190) };
+
+    expect(runReplay(traces, ['--alerts', '--rotation-interval', '60'])).toBe(
+      'ana,sustainedMax,120\n',
+    );
+  });
+
+  test('a rotating strap is reported lost 30 s after its two intervals', () => {
+    expect(
+      runReplay({ 'ana.csv': '0,150\n600,0' }, ['--alerts', '--rotation-interval', '45']),
+    ).toBe('ana,signalLost,121\n');
+  });
+});
 
 describe('zone time', () => {
   test('the lesson ends 1 s after the last row', () => {
@@ -23,7 +76,7 @@ describe('zone time', () => {
   });
 
   test('an all-zero trace earns no time', () => {
-    expect(replayRows({ 'ana.csv': '0,0\n60,0' })).toEqual(['ana,0.0,0.0,0.0,0.0,0.0,0.0,']);
+    expect(replayRows({ 'ana.csv': '0,0\n60,0' })).toEqual(['ana,,,,,,,no data']);
   });
 
   test.each([
@@ -72,6 +125,7 @@ test.each([
   [['--max-hr', '20'], '--max-hr "20": Max HR must be a whole number from 140 to 230'],
   [['--thresholds', '50,60,70'], 'expected four increasing integers from 1 to 99'],
   [['--thresholds', '60,50,70,85'], 'expected four increasing integers from 1 to 99'],
+  [['--rotation-interval', '0'], '--rotation-interval "0": expected a positive number of seconds'],
   [['--age', '12'], "Unknown option '--age'"],
 ])('rejects the arguments %j', (args, expectedMessage) => {
   expect(() => parseOptions(args)).toThrow(expectedMessage);

@@ -5,6 +5,7 @@ import type { Tone, TonePlayer } from '../../src/services/tones/TonePlayer';
 import { FakeAppState } from './bluetooth/FakeAppState';
 import { FakeBluetoothPermission } from './FakeBluetoothPermission';
 import { FakeExternalDisplay } from './FakeExternalDisplay';
+import { FakeForegroundService } from './FakeForegroundService';
 import { FakeHeartRateSource } from './FakeHeartRateSource';
 import { FakeReportExporter } from './FakeReportExporter';
 import { MemoryStorage } from './MemoryStorage';
@@ -14,6 +15,7 @@ export interface FakeServices extends Services {
   billing: FakeBilling;
   bluetoothPermission: FakeBluetoothPermission;
   externalDisplay: FakeExternalDisplay;
+  foregroundService: FakeForegroundService;
   heartRateSource: FakeHeartRateSource;
   keepAwake: KeepAwake & { isEnabled: boolean };
   reportExporter: FakeReportExporter;
@@ -28,6 +30,7 @@ export function createFakeServices(storage = new MemoryStorage()): FakeServices 
     bluetoothPermission: new FakeBluetoothPermission(),
     DatePicker: () => null,
     externalDisplay: new FakeExternalDisplay(),
+    foregroundService: new FakeForegroundService(),
     heartRateSource: new FakeHeartRateSource(),
     keepAwake: {
       isEnabled: false,

@@ -1,14 +1,14 @@
 import { clampNumber } from '../../utils/math';
 import { MINUTE_MS } from '../../utils/time';
 
-export const INITIAL_CONNECTION_LIMITS = { android: 6, ios: 12 };
 const MIN_CONNECTION_LIMIT = 3;
 const FAILURE_THRESHOLD = 3;
 const FAULTY_STRAP_TIMEOUT_MS = 5 * MINUTE_MS;
+const PROBE_PERIOD_MS = MINUTE_MS;
 
 export interface ConnectionAttempt {
   strapId: string;
-  /** The number of other connections that were open when the attempt started. */
+  /** The highest number of other established connections during the attempt. */
   openCount: number;
 }
 
@@ -21,6 +21,7 @@ export class ConnectionLimitEstimator {
   /** Has an entry while a strap's latest attempt is a failure. */
   private readonly failedOpenCountByStrapId = new Map<string, number>();
   private readonly faultyUntilByStrapId = new Map<string, number>();
+  private probeAt = Infinity;
 
   constructor(private readonly initialLimit: number) {}
 
@@ -31,6 +32,16 @@ export class ConnectionLimitEstimator {
       .sort((left, right) => left - right);
     const limit = openCounts[FAILURE_THRESHOLD - 1] ?? this.initialLimit;
     return clampNumber(limit, MIN_CONNECTION_LIMIT, this.initialLimit);
+  }
+
+  /** Lifts a lowered limit after `PROBE_PERIOD_MS`. If it was right, one failure restores it. */
+  probeLimit(now: number): void {
+    if (this.failures.length < FAILURE_THRESHOLD) {
+      this.probeAt = Infinity;
+    } else if (now >= this.probeAt) {
+      this.failures = this.failures.slice(-(FAILURE_THRESHOLD - 1));
+      this.probeAt = Infinity;
+    }
   }
 
   /** A success does not disprove failures that occurred with more connections open. */
@@ -49,6 +60,7 @@ export class ConnectionLimitEstimator {
       this.faultyUntilByStrapId.set(strapId, now + FAULTY_STRAP_TIMEOUT_MS);
     } else if (now >= (this.faultyUntilByStrapId.get(strapId) ?? 0)) {
       this.failures.push({ strapId, openCount });
+      this.probeAt = Math.min(this.probeAt, now + PROBE_PERIOD_MS);
     }
   }
 }

@@ -1,12 +1,12 @@
 import { isValidBpm } from '../heartRate';
-import { SIGNAL_TIMEOUT_MS } from '../session/freshness';
+import { getRotationTimeouts, SIGNAL_TIMEOUT_MS } from '../session/freshness';
 import type { NearbyStrap } from './detections';
 
 const DETECTION_TIMEOUT_MS = 10_000;
 
 interface TrackedStrap extends NearbyStrap {
   detectedAtMs: number;
-  readAtMs: number;
+  bpmExpiryMs: number;
 }
 
 /** Accumulates radio events into the list of straps in range. All times are on one clock. */
@@ -20,22 +20,29 @@ export class NearbyStrapTracker {
     strap.rssi = rssi ?? strap.rssi;
   }
 
-  recordReading(id: string, bpm: number, nowMs: number): void {
+  /** `rotationSeconds` is the time between the strap's turns, or null if it takes none. */
+  recordReading(
+    id: string,
+    bpm: number,
+    nowMs: number,
+    rotationSeconds: number | null = null,
+  ): void {
     const strap = this.markDetected(id, nowMs);
     if (isValidBpm(bpm)) {
       strap.bpm = bpm;
-      strap.readAtMs = nowMs;
+      const timeouts = rotationSeconds === null ? undefined : getRotationTimeouts(rotationSeconds);
+      strap.bpmExpiryMs = nowMs + (timeouts?.timeoutMs ?? SIGNAL_TIMEOUT_MS);
     }
   }
 
   listStraps(nowMs: number): NearbyStrap[] {
     return [...this.straps.values()]
       .filter(strap => nowMs - strap.detectedAtMs <= DETECTION_TIMEOUT_MS)
-      .map(({ id, name, rssi, bpm, readAtMs }) => ({
+      .map(({ id, name, rssi, bpm, bpmExpiryMs }) => ({
         id,
         name,
         rssi,
-        bpm: nowMs - readAtMs <= SIGNAL_TIMEOUT_MS ? bpm : undefined,
+        bpm: nowMs <= bpmExpiryMs ? bpm : undefined,
       }));
   }
 
@@ -44,7 +51,7 @@ export class NearbyStrapTracker {
   }
 
   private markDetected(id: string, nowMs: number): TrackedStrap {
-    const strap = this.straps.get(id) ?? { id, detectedAtMs: nowMs, readAtMs: nowMs };
+    const strap = this.straps.get(id) ?? { id, detectedAtMs: nowMs, bpmExpiryMs: nowMs };
     strap.detectedAtMs = nowMs;
     this.straps.set(id, strap);
     return strap;

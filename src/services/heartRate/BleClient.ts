@@ -17,6 +17,8 @@ export const UUIDS = {
   batteryService: expandUuid('180f'),
   batteryLevel: expandUuid('2a19'),
   polarService: expandUuid('feee'),
+  /** Mi Band and Amazfit devices advertise only this, whether or not they have 0x180D. */
+  huamiService: expandUuid('fee0'),
 };
 
 /** Values of `BleErrorCode`. Importing the enum would load the native module. */
@@ -54,6 +56,8 @@ export interface BleClient {
     listener: BleListener<Advertisement>,
   ): Promise<void>;
   stopDeviceScan(): Promise<void>;
+  /** On iOS this includes other apps' connections. On Android it has only this app's. */
+  connectedDevices(serviceUuids: string[]): Promise<Pick<Device, 'id' | 'name'>[]>;
   connectToDevice(deviceId: string, options: ConnectionOptions): Promise<unknown>;
   cancelDeviceConnection(deviceId: string): Promise<unknown>;
   onDeviceDisconnected(deviceId: string, listener: () => void): Subscription;

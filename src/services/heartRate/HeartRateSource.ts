@@ -1,3 +1,5 @@
+import type { ConnectionReport } from '../../domain/bluetooth/connection';
+
 export type BluetoothState = 'on' | 'off' | 'unauthorized' | 'unsupported' | 'locationOff';
 
 export type MonitoringTarget =
@@ -9,10 +11,11 @@ export type MonitoringTarget =
   | { mode: 'lesson'; sessionId: string; strapIds: string[] };
 
 export type HeartRateEvent =
-  /** A strap is in range: it advertises, or it is connected and notifies. */
+  /** A strap is in range: it advertises, it notifies, or another app on the tablet holds it. */
   | { type: 'detection'; strapId: string; name: string | null; rssi: number | null }
   | { type: 'reading'; strapId: string; bpm: number }
   | { type: 'battery'; strapId: string; isLow: boolean }
+  | { type: 'connection'; strapId: string; report: ConnectionReport }
   | { type: 'bluetoothState'; state: BluetoothState }
   /**
    * `intervalSeconds` is the typical time between a strap's readings, or null without rotation.

@@ -9,6 +9,7 @@ import {
 } from './BleClient';
 import type { BluetoothState } from './HeartRateSource';
 
+const FILTER_UUIDS = [UUIDS.heartRateService, UUIDS.polarService, UUIDS.huamiService];
 const LOW_LATENCY_SCAN_MODE: ScanMode.LowLatency = 2;
 /** Android silently downgrades a scan after 10 to 30 minutes. */
 const RESTART_PERIOD_MS = 4 * MINUTE_MS;
@@ -87,7 +88,7 @@ export class Scanner {
     };
     this.client
       .startDeviceScan(
-        type === 'filtered' ? [UUIDS.heartRateService, UUIDS.polarService] : null,
+        type === 'filtered' ? FILTER_UUIDS : null,
         { allowDuplicates: true, scanMode: LOW_LATENCY_SCAN_MODE },
         (error, advertisement) => {
           if (advertisement === null) {

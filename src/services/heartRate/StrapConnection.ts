@@ -1,14 +1,17 @@
 import { toByteArray } from 'base64-js';
 import type { Subscription } from 'react-native-ble-plx';
-import type { ConnectionStatus, FailureReason } from '../../domain/bluetooth/planConnections';
+import type {
+  ConnectionReport,
+  ConnectionStatus,
+  ConnectionTimings,
+  FailureReason,
+} from '../../domain/bluetooth/connection';
 import { SECOND_MS } from '../../utils/time';
 import { UUIDS, type BleClient, type CharacteristicValue } from './BleClient';
 import { connectWithRetries } from './connectWithRetries';
 import type { StrapTracker } from './StrapTracker';
 
-/** Measured from the subscription. Straps notify at 1 Hz. */
-const READING_TIMEOUT_MS = 3 * SECOND_MS;
-/** The longest wait for a native call to settle, or for the next notification. */
+/** The shortest timeout for a native call to settle, and for a link's next valid reading. */
 const INACTIVITY_TIMEOUT_MS = 15 * SECOND_MS;
 /** A connected strap stops advertising, so its RSSI is polled. */
 const NOTIFICATIONS_PER_RSSI_READ = 5;
@@ -16,78 +19,107 @@ const NOTIFICATIONS_PER_RSSI_READ = 5;
 export interface StrapConnectionOptions {
   client: BleClient;
   strap: StrapTracker;
+
   getTime(): number;
-  onAttemptEnd(isConnected: boolean): void;
-  /** Receives the time from the strap's previous reading to this connection's first. */
-  onReadingInterval(intervalMs: number): void;
+  onAttemptEnd(isConnected: boolean, openCount: number): void;
+  /** `intervalMs` is the time since the strap's previous reading, if it only waited for its turn. */
+  onFirstReading(turnMs: number, intervalMs: number | null): void;
   /** Called after a native event, never synchronously from one of the connection's methods. */
-  onActivity(): void;
+  onStatusChange(): void;
+  /** Called after a notification that leaves the status unchanged. */
+  onPacket(): void;
 }
 
 /** One connection to one strap, from the attempt to the disconnection. It is not reused. */
 export class StrapConnection {
   private status: ConnectionStatus | 'closed' = 'opening';
-  private statusChangedAt: number;
-  private readingDeadline = Infinity;
-  private lastNotificationAt = -Infinity;
+  private readonly openedAt: number;
+  /** The end of the last completed step, or the time of the last valid reading. */
+  private progressAt: number;
+  private attemptCount = 1;
+  private openCount = 0;
   private notificationCount = 0;
+  private readonly timings: ConnectionTimings = {};
   private readonly subscriptions: Subscription[] = [];
 
   constructor(private readonly options: StrapConnectionOptions) {
-    this.statusChangedAt = options.getTime();
+    this.openedAt = options.getTime();
+    this.progressAt = this.openedAt;
   }
 
   getStatus(): ConnectionStatus | 'closed' {
     return this.status;
   }
 
+  isEstablished(): boolean {
+    return this.status !== 'opening' && !this.isClosing();
+  }
+
+  /** Keeps the highest number of established connections during the attempt. */
+  recordOpenCount(openCount: number): void {
+    if (this.status === 'opening') {
+      this.openCount = Math.max(this.openCount, openCount);
+    }
+  }
+
   /** Never rejects: a failure is recorded on the strap and closes the connection. */
   async openConnection(): Promise<void> {
-    const { client, strap, getTime, onAttemptEnd, onActivity } = this.options;
-    const isConnected = await connectWithRetries(client, strap.strapId, () => this.isClosing());
+    const { client, strap, onAttemptEnd, onStatusChange } = this.options;
+    const result = await connectWithRetries(client, strap.strapId, () => this.isClosing());
     if (this.isClosing()) {
       return;
     }
-    if (isConnected) {
-      this.setStatus('reading');
+    this.attemptCount = result.attemptCount;
+    if (result.isConnected) {
+      this.status = 'awaitingReading';
+      this.timings.connectMs = this.recordProgress();
       this.subscribeToMeasurements().catch(() => this.closeConnection('dropped'));
     } else {
-      this.setStatus('closed');
-      strap.recordFailure('connectFailed', getTime());
+      this.status = 'closed';
+      this.recordFailure('connectFailed');
     }
-    onAttemptEnd(isConnected);
-    onActivity();
+    onAttemptEnd(result.isConnected, this.openCount);
+    onStatusChange();
   }
 
   closeConnection(failureReason?: FailureReason): void {
     if (this.isClosing()) {
       return;
     }
-    const { client, strap, getTime, onActivity } = this.options;
-    this.setStatus('closing');
+    const { client, strap, onStatusChange } = this.options;
+    this.status = 'closing';
+    this.recordProgress();
     if (failureReason !== undefined) {
-      strap.recordFailure(failureReason, getTime());
+      this.recordFailure(failureReason);
     }
     this.subscriptions.forEach(subscription => subscription.remove());
     const handleClosed = () => {
-      this.setStatus('closed');
-      onActivity();
+      this.status = 'closed';
+      onStatusChange();
     };
     // The call rejects when the strap is already disconnected.
     client.cancelDeviceConnection(strap.strapId).then(handleClosed, handleClosed);
   }
 
-  /** Replaces timers, which Android stops in the background. */
+  /** Replaces timers, which can stop in the background. */
   checkTimeouts(now: number): void {
-    const inactiveMs = now - Math.max(this.statusChangedAt, this.lastNotificationAt);
-    if (inactiveMs >= INACTIVITY_TIMEOUT_MS) {
+    const { timeoutEstimator } = this.options.strap.history;
+    const readingTimeoutMs = timeoutEstimator.getTimeoutMs(this.notificationCount > 0);
+    const isSubscribed = this.timings.discoveryMs !== undefined && !this.isClosing();
+    const inactiveMs = now - this.progressAt;
+    if (isSubscribed) {
+      if (inactiveMs >= Math.max(readingTimeoutMs, INACTIVITY_TIMEOUT_MS)) {
+        // Some straps report no contact for the whole of one connection, and work on the next.
+        this.closeConnection('noReading');
+      } else if (this.status === 'awaitingReading' && inactiveMs >= readingTimeoutMs) {
+        this.status = 'timedOut';
+      }
+    } else if (inactiveMs >= INACTIVITY_TIMEOUT_MS) {
       if (this.isClosing()) {
-        this.setStatus('closed');
+        this.status = 'closed';
       } else {
         this.closeConnection(this.status === 'opening' ? 'connectFailed' : 'dropped');
       }
-    } else if (this.status === 'reading' && now >= this.readingDeadline) {
-      this.setStatus('timedOut');
     }
   }
 
@@ -100,7 +132,7 @@ export class StrapConnection {
     if (this.isClosing()) {
       return;
     }
-    this.readingDeadline = getTime() + READING_TIMEOUT_MS;
+    this.timings.discoveryMs = this.recordProgress();
     this.subscriptions.push(
       client.monitorCharacteristicForDevice(
         strap.strapId,
@@ -121,22 +153,25 @@ export class StrapConnection {
   }
 
   private handleNotification(characteristic: CharacteristicValue): void {
-    const { strap, getTime, onReadingInterval, onActivity } = this.options;
+    const { strap, getTime, onFirstReading, onStatusChange, onPacket } = this.options;
     const now = getTime();
-    const previousReadAt = strap.getLastReadTime();
-    this.lastNotificationAt = now;
+    const intervalMs = strap.getTurnIntervalMs(now);
     this.notificationCount += 1;
     if (this.notificationCount % NOTIFICATIONS_PER_RSSI_READ === 0) {
       this.readRssi();
     }
     const isValid = strap.recordNotification(decodeValue(characteristic), now);
-    if (isValid && (this.status === 'reading' || this.status === 'timedOut')) {
-      this.setStatus('read');
-      if (previousReadAt !== null) {
-        onReadingInterval(now - previousReadAt);
-      }
+    const delayMs = isValid ? this.recordProgress() : null;
+    if (delayMs === null || this.status === 'streaming' || this.isClosing()) {
+      onPacket();
+      return;
     }
-    onActivity();
+    this.status = 'streaming';
+    this.timings.firstReadingMs = delayMs;
+    strap.history.timeoutEstimator.recordDelay(delayMs);
+    this.reportOutcome('streaming');
+    onFirstReading(now - this.openedAt, intervalMs);
+    onStatusChange();
   }
 
   /** Rotation never waits for this read. One that a disconnection interrupts stays due. */
@@ -160,9 +195,22 @@ export class StrapConnection {
     return this.status === 'closing' || this.status === 'closed';
   }
 
-  private setStatus(status: ConnectionStatus | 'closed'): void {
-    this.status = status;
-    this.statusChangedAt = this.options.getTime();
+  /** Returns the time since the previous progress. */
+  private recordProgress(): number {
+    const previousProgressAt = this.progressAt;
+    this.progressAt = this.options.getTime();
+    return this.progressAt - previousProgressAt;
+  }
+
+  private recordFailure(reason: FailureReason): void {
+    const { strap, getTime } = this.options;
+    strap.history.recordFailure({ reason, openedAt: this.openedAt, failedAt: getTime() });
+    this.reportOutcome(reason);
+  }
+
+  private reportOutcome(outcome: ConnectionReport['outcome']): void {
+    const { attemptCount, openCount, timings } = this;
+    this.options.strap.recordConnection({ outcome, attemptCount, openCount, ...timings });
   }
 }
 

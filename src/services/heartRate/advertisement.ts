@@ -31,6 +31,6 @@ export function isHeartRateDevice(advertisement: Advertisement): boolean {
   );
 }
 
-function hasService({ serviceUUIDs }: Advertisement, serviceUuid: string): boolean {
+export function hasService({ serviceUUIDs }: Advertisement, serviceUuid: string): boolean {
   return serviceUUIDs?.includes(serviceUuid) ?? false;
 }

@@ -5,25 +5,25 @@ const ATTEMPT_TIMEOUT_MS = 4 * SECOND_MS;
 const MAX_ATTEMPT_COUNT = 3;
 
 /**
- * Resolves to true when `strapId` is connected. An error such as Android's status 133 is often
- * transient and is retried at once. A timeout is not retried.
+ * Never rejects. An error such as Android's status 133 is often transient and is retried at once.
+ * A timeout is not retried.
  */
 export async function connectWithRetries(
   client: BleClient,
   strapId: string,
   isCancelled: () => boolean,
-): Promise<boolean> {
-  for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
+): Promise<{ isConnected: boolean; attemptCount: number }> {
+  for (let attemptCount = 1; attemptCount <= MAX_ATTEMPT_COUNT; attemptCount++) {
     try {
       await client.connectToDevice(strapId, { timeout: ATTEMPT_TIMEOUT_MS });
-      return true;
+      return { isConnected: true, attemptCount };
     } catch (error) {
       if (isTimeout(error) || isCancelled()) {
-        return false;
+        return { isConnected: false, attemptCount };
       }
     }
   }
-  return false;
+  return { isConnected: false, attemptCount: MAX_ATTEMPT_COUNT };
 }
 
 /** On Android, ble-plx disposes of a timed-out attempt first, which rejects it as cancelled. */

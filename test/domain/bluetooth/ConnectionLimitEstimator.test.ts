@@ -70,3 +70,23 @@ test.each([
     expect(estimator.getLimit()).toBe(expectedLimit);
   },
 );
+
+test.each([
+  { now: 59_999, expectedLimit: 4 },
+  { now: 60_000, expectedLimit: 6 },
+])('a probe $now ms after the failures gives limit $expectedLimit', ({ now, expectedLimit }) => {
+  recordFailures('a', [4, 4, 4]);
+
+  estimator.probeLimit(now);
+
+  expect(estimator.getLimit()).toBe(expectedLimit);
+});
+
+test('one failure after a probe lowers the limit again', () => {
+  recordFailures('a', [4, 4, 4]);
+  estimator.probeLimit(60_000);
+
+  recordFailures('b', [4], 64_000);
+
+  expect(estimator.getLimit()).toBe(4);
+});

@@ -1,5 +1,8 @@
 import fc from 'fast-check';
-import { parseHeartRateMeasurement } from '../../../src/domain/bluetooth/parseHeartRateMeasurement';
+import {
+  parseHeartRateMeasurement,
+  parseRrIntervals,
+} from '../../../src/domain/bluetooth/parseHeartRateMeasurement';
 
 fc.configureGlobal({ seed: 1, numRuns: 2_000 });
 
@@ -45,4 +48,13 @@ test('never throws for arbitrary bytes', () => {
       expect(() => parseHeartRateMeasurement(bytes)).not.toThrow();
     }),
   );
+});
+
+test.each([
+  { layout: 'no RR flag', bytes: [0x00, 150, 0x9a, 0x01], expected: [] },
+  { layout: 'two intervals', bytes: [0x10, 150, 0x9a, 0x01, 0x90, 0x01], expected: [410, 400] },
+  { layout: '16-bit bpm and energy', bytes: [0x19, 150, 0, 7, 0, 0x9a, 0x01], expected: [410] },
+  { layout: 'a truncated interval', bytes: [0x10, 150, 0x9a, 0x01, 0x90], expected: [410] },
+])('a packet with $layout has the RR intervals $expected', ({ bytes, expected }) => {
+  expect(parseRrIntervals(Uint8Array.from(bytes))).toEqual(expected);
 });

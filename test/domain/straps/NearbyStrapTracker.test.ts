@@ -32,3 +32,11 @@ test.each([
 
   expect(tracker.listStraps(nowMs)).toMatchObject([{ bpm: expectedBpm }]);
 });
+
+test('the bpm of a rotating strap lasts for two intervals', () => {
+  const tracker = new NearbyStrapTracker();
+  tracker.recordReading('strap', 90, 0, 40);
+  tracker.recordDetection('strap', null, null, 80_000);
+
+  expect(tracker.listStraps(80_000)).toMatchObject([{ bpm: 90 }]);
+});

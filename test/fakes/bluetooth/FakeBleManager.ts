@@ -1,21 +1,22 @@
-import type { ConnectionOptions, ScanOptions, Subscription } from 'react-native-ble-plx';
+import type { ConnectionOptions, Subscription } from 'react-native-ble-plx';
+import type { RadioPlatform } from '../../../src/domain/bluetooth/radioProfile';
 import type {
   AdapterState,
-  Advertisement,
   BleClient,
   BleListener,
   CharacteristicValue,
 } from '../../../src/services/heartRate/BleClient';
-import { FakeAppState } from './FakeAppState';
-import { FakeAttemptQueue } from './FakeAttemptQueue';
 import { FakeLink } from './FakeLink';
-import { createAdvertisement, encodeBytes, type FakeStrap } from './fakeStrap';
+import { FakeOperationQueue } from './FakeOperationQueue';
+import { FakeScanner } from './FakeScanner';
+import { encodeBytes, type FakeStrap } from './fakeStrap';
 import {
   createIntegerGenerator,
   FakeBleError,
+  LOSS_MODELS,
   RADIO_MODEL,
-  type BleErrorName,
   type DrawInteger,
+  type LossModel,
 } from './radioModel';
 
 /** Android's own timeout, for an attempt that sets none. */
@@ -23,48 +24,42 @@ const DEFAULT_ATTEMPT_TIMEOUT_MS = 30_000;
 
 export interface FakeBleManagerOptions {
   seed?: number;
+  platform?: RadioPlatform;
+  lossModel?: LossModel;
+  /** Replaces the platform's limit. */
   connectionLimit?: number;
-  connectFailurePercent?: number;
 }
 
-export interface FakeScan {
-  startedAt: number;
-  serviceUuids: string[] | null;
-  options: ScanOptions;
-  listener: BleListener<Advertisement>;
-  isRunning: boolean;
-}
-
-/** A `BleManager` that follows `RADIO_MODEL`. It needs fake `setTimeout` and `Date` globals. */
-export class FakeBleManager implements BleClient {
-  readonly appState = new FakeAppState();
-  /** Every call of `startDeviceScan`, including refused ones. */
-  readonly scans: FakeScan[] = [];
+/** A `BleManager` that follows `RADIO_MODEL`, on the `setTimeout` and `Date` globals. */
+export class FakeBleManager extends FakeScanner implements BleClient {
   /** Every call of `connectToDevice`. */
   readonly attempts: { strapId: string; startedAt: number }[] = [];
-  /** Makes each new scan fail, as Android does without permission or location services. */
-  scanErrorName: BleErrorName | null = null;
   connectionLimit: number;
 
-  private adapterState: AdapterState = 'PoweredOn';
   private readonly stateListeners = new Set<(state: AdapterState) => void>();
   private readonly links = new Map<string, FakeLink>();
-  private readonly attemptQueue: FakeAttemptQueue;
+  private readonly linkCountByStrap = new Map<FakeStrap, number>();
+  private readonly queue: FakeOperationQueue;
+  private readonly lossModel: LossModel;
   private readonly drawInteger: DrawInteger;
 
   constructor(straps: FakeStrap[], options: FakeBleManagerOptions = {}) {
-    this.connectionLimit = options.connectionLimit ?? 6;
+    super(options.platform ?? 'android');
+    this.connectionLimit = options.connectionLimit ?? RADIO_MODEL.connectionLimits[this.platform];
+    this.lossModel = options.lossModel ?? LOSS_MODELS.lossless;
     this.drawInteger = createIntegerGenerator(options.seed ?? 1);
-    this.attemptQueue = new FakeAttemptQueue({
+    this.queue = new FakeOperationQueue({
+      platform: this.platform,
       drawInteger: this.drawInteger,
-      failurePercent: options.connectFailurePercent ?? RADIO_MODEL.connectFailurePercent,
-      hasFreeSlot: () => this.links.size < this.connectionLimit,
-      onConnected: strap => this.links.set(strap.id, new FakeLink(strap)),
+      failurePercent: this.lossModel.connectFailurePercent,
+      getFreeSlotCount: () => this.connectionLimit - this.links.size,
+      onConnected: strap => this.addLink(strap),
     });
     straps.forEach(strap => this.addStrap(strap));
   }
 
   addStrap(strap: FakeStrap): void {
+    this.linkCountByStrap.set(strap, 0);
     const intervalMs = this.drawInteger(RADIO_MODEL.advertisingIntervalMs);
     const runAdvertisingEvent = () => {
       const jitterMs = this.drawInteger(RADIO_MODEL.advertisingJitterMs);
@@ -91,7 +86,7 @@ export class FakeBleManager implements BleClient {
       this.scans.forEach(scan => (scan.isRunning = false));
       this.getConnectedIds().forEach(strapId => this.dropLink(strapId));
       this.getPendingIds().forEach(strapId =>
-        this.attemptQueue.rejectAttempts(strapId, 'BluetoothPoweredOff'),
+        this.queue.rejectAttempts(strapId, 'BluetoothPoweredOff'),
       );
     }
     setTimeout(() => this.stateListeners.forEach(listener => listener(state)), 0);
@@ -102,11 +97,7 @@ export class FakeBleManager implements BleClient {
   }
 
   getPendingIds(): string[] {
-    return this.attemptQueue.getPendingIds();
-  }
-
-  getRunningScans(): FakeScan[] {
-    return this.scans.filter(scan => scan.isRunning);
+    return this.queue.getPendingIds();
   }
 
   onStateChange(listener: (state: AdapterState) => void, emitCurrentState: boolean): Subscription {
@@ -117,25 +108,13 @@ export class FakeBleManager implements BleClient {
     return { remove: () => this.stateListeners.delete(listener) };
   }
 
-  async startDeviceScan(
-    serviceUuids: string[] | null,
-    options: ScanOptions,
-    listener: BleListener<Advertisement>,
-  ): Promise<void> {
-    const errorName = this.getScanErrorName();
-    const isRunning = errorName === null;
-    this.scans.push({ startedAt: Date.now(), serviceUuids, options, listener, isRunning });
-    if (errorName !== null) {
-      setTimeout(() => listener(new FakeBleError(errorName), null), 0);
-    }
-  }
-
-  /** As in ble-plx, this stops only the latest scan, so an earlier one that was not stopped leaks. */
-  async stopDeviceScan(): Promise<void> {
-    const latestScan = this.scans[this.scans.length - 1];
-    if (latestScan !== undefined) {
-      latestScan.isRunning = false;
-    }
+  /** As in ble-plx, only iOS includes the connections of other apps. */
+  async connectedDevices(): Promise<FakeStrap[]> {
+    return [...this.linkCountByStrap.keys()].filter(
+      ({ id, isHeldByOtherApp, isInRange, hasHeartRateService }) =>
+        hasHeartRateService &&
+        (this.links.has(id) || (this.platform === 'ios' && isHeldByOtherApp && isInRange)),
+    );
   }
 
   async connectToDevice(strapId: string, { timeout }: ConnectionOptions): Promise<void> {
@@ -144,16 +123,20 @@ export class FakeBleManager implements BleClient {
       throw new FakeBleError('BluetoothPoweredOff');
     }
     this.dropLink(strapId);
-    await this.attemptQueue.runAttempt(strapId, timeout ?? DEFAULT_ATTEMPT_TIMEOUT_MS);
+    await this.queue.runAttempt(strapId, timeout ?? DEFAULT_ATTEMPT_TIMEOUT_MS);
   }
 
   async cancelDeviceConnection(strapId: string): Promise<void> {
     if (this.getPendingIds().includes(strapId)) {
-      this.attemptQueue.rejectAttempts(strapId, 'OperationCancelled');
+      this.queue.rejectAttempts(strapId, 'OperationCancelled');
       return;
     }
-    await this.getLink(strapId).runOperation(RADIO_MODEL.disconnectDurationMs);
-    this.dropLink(strapId);
+    const link = this.getLink(strapId);
+    const disconnection = this.queue.runDisconnection(() => this.dropLink(link.strap.id));
+    // On Android, ble-plx resolves as soon as it has queued the disconnection.
+    if (this.platform === 'ios') {
+      await disconnection;
+    }
   }
 
   onDeviceDisconnected(strapId: string, listener: () => void): Subscription {
@@ -161,7 +144,7 @@ export class FakeBleManager implements BleClient {
   }
 
   async discoverAllServicesAndCharacteristicsForDevice(strapId: string): Promise<void> {
-    await this.getLink(strapId).runOperation(this.drawInteger(RADIO_MODEL.discoveryDurationMs));
+    await this.getLink(strapId).runOperation(this.drawInteger(this.lossModel.discoveryDurationMs));
   }
 
   async readRSSIForDevice(strapId: string): Promise<{ rssi: number }> {
@@ -191,29 +174,21 @@ export class FakeBleManager implements BleClient {
     return this.getLink(strapId).monitorMeasurements(firstDelayMs, listener);
   }
 
-  private sendAdvertisement(strap: FakeStrap): void {
-    this.attemptQueue.handleAdvertisement(strap);
-    for (const { serviceUuids, listener } of this.getRunningScans()) {
-      const isReceived =
-        serviceUuids === null
-          ? this.appState.currentState !== 'background'
-          : serviceUuids.some(uuid => strap.serviceUuids.includes(uuid));
-      if (isReceived) {
-        listener(null, createAdvertisement(strap, Date.now()));
-      }
-    }
+  private addLink(strap: FakeStrap): void {
+    const linkCount = this.linkCountByStrap.get(strap) ?? 0;
+    this.linkCountByStrap.set(strap, linkCount + 1);
+    this.links.set(strap.id, new FakeLink(strap, linkCount));
   }
 
-  private getScanErrorName(): BleErrorName | null {
-    if (this.adapterState !== 'PoweredOn') {
-      return 'BluetoothPoweredOff';
+  /** A lost advertisement reaches neither a pending attempt nor a scan. */
+  private sendAdvertisement(strap: FakeStrap): void {
+    if (this.drawInteger({ min: 1, max: 100 }) <= this.lossModel.advertisementLossPercent) {
+      return;
     }
-    const recentScans = this.scans.filter(
-      ({ startedAt }) => Date.now() - startedAt < RADIO_MODEL.scanStartWindowMs,
-    );
-    return recentScans.length < RADIO_MODEL.maxScanStartCount
-      ? this.scanErrorName
-      : 'ScanStartFailed';
+    this.queue.handleAdvertisement(strap);
+    if (!strap.isHeldByOtherApp) {
+      this.reportAdvertisement(strap);
+    }
   }
 
   private getLink(strapId: string): FakeLink {

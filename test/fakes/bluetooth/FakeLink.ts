@@ -7,7 +7,11 @@ import { FakeBleError, RADIO_MODEL } from './radioModel';
 export class FakeLink {
   private readonly closeListeners = new Set<() => void>();
 
-  constructor(readonly strap: FakeStrap) {}
+  /** `linkIndex` is the number of earlier links to `strap`. */
+  constructor(
+    readonly strap: FakeStrap,
+    private readonly linkIndex: number,
+  ) {}
 
   addCloseListener(listener: () => void): Subscription {
     this.closeListeners.add(listener);
@@ -32,10 +36,15 @@ export class FakeLink {
     firstDelayMs: number,
     listener: BleListener<CharacteristicValue>,
   ): Subscription {
+    const subscribedAt = Date.now();
     const sendNotification = () => {
       timer = setTimeout(sendNotification, RADIO_MODEL.notificationPeriodMs);
-      if (this.strap.isInRange && this.strap.isNotifying) {
-        listener(null, { value: encodeMeasurement(this.strap) });
+      const link = { elapsedMs: Date.now() - subscribedAt, linkIndex: this.linkIndex };
+      const strap = { ...this.strap, ...this.strap.getLinkOverrides?.(link) };
+      if (!strap.hasHeartRateService) {
+        stopMonitoring(new FakeBleError('ServiceNotFound'));
+      } else if (strap.isInRange && strap.isNotifying) {
+        listener(null, { value: encodeMeasurement(strap, Date.now()) });
       }
     };
     const stopMonitoring = (error: FakeBleError) => {

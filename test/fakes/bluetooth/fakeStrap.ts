@@ -19,7 +19,14 @@ export interface FakeStrap {
   isConnectable: boolean;
   /** False suppresses notifications, although the link stays open. */
   isNotifying: boolean;
+  /** Such a strap does not advertise, but accepts a connection from this tablet. */
+  isHeldByOtherApp: boolean;
+  hasHeartRateService: boolean;
+  rrIntervals: 'varying' | 'constant' | 'none';
+  /** The advertised services. */
   serviceUuids: string[];
+  /** Replaces fields for one notification, `elapsedMs` after the subscription of link `linkIndex`. */
+  getLinkOverrides?(link: { elapsedMs: number; linkIndex: number }): StrapOverrides;
 }
 
 export type StrapOverrides = Partial<Omit<FakeStrap, 'id'>>;
@@ -42,6 +49,9 @@ export function createStrap(id: string, overrides: StrapOverrides = {}): FakeStr
     isInRange: true,
     isConnectable: true,
     isNotifying: true,
+    isHeldByOtherApp: false,
+    hasHeartRateService: true,
+    rrIntervals: 'varying',
     serviceUuids: [UUIDS.heartRateService],
     ...overrides,
   };
@@ -69,11 +79,17 @@ export function createAdvertisement(strap: FakeStrap, now: number): Advertisemen
   };
 }
 
-export function encodeMeasurement({ bpm, hasContact }: FakeStrap): string {
-  if (hasContact === null) {
-    return encodeBytes([0b000, bpm]);
+export function encodeMeasurement(
+  { bpm, hasContact, rrIntervals }: FakeStrap,
+  now: number,
+): string {
+  const contactFlags = (hasContact === null ? 0 : 0b100) + (hasContact ? 0b10 : 0);
+  if (rrIntervals === 'none' || bpm === 0) {
+    return encodeBytes([contactFlags, bpm]);
   }
-  return encodeBytes([hasContact ? 0b110 : 0b100, bpm]);
+  const variation = rrIntervals === 'varying' ? now % 17 : 0;
+  const interval = Math.round((60 * 1024) / bpm) + variation;
+  return encodeBytes([0b10000 + contactFlags, bpm, interval % 256, Math.floor(interval / 256)]);
 }
 
 export function encodeBytes(bytes: number[]): string {

@@ -14,19 +14,39 @@ export const RADIO_MODEL = {
   /** Drawn for each advertisement, so that straps do not stay in phase. */
   advertisingJitterMs: { min: 0, max: 10 },
   connectDurationMs: 150,
-  connectFailurePercent: 5,
   connectFailureDelayMs: 1_000,
-  discoveryDurationMs: { min: 800, max: 1_500 },
+  connectionLimits: { android: 6, ios: 14 },
   notificationPeriodMs: 1_000,
   readDurationMs: 100,
-  disconnectDurationMs: 200,
+  disconnectDurationMs: 100,
   maxScanStartCount: 5,
   scanStartWindowMs: 30_000,
 };
 
+export interface LossModel {
+  advertisementLossPercent: number;
+  connectFailurePercent: number;
+  discoveryDurationMs: IntegerRange;
+}
+
+export const LOSS_MODELS = {
+  lossless: {
+    advertisementLossPercent: 0,
+    connectFailurePercent: 5,
+    discoveryDurationMs: { min: 800, max: 1_500 },
+  },
+  /** A gym. */
+  lossy: {
+    advertisementLossPercent: 30,
+    connectFailurePercent: 15,
+    discoveryDurationMs: { min: 1_000, max: 4_000 },
+  },
+} satisfies Record<string, LossModel>;
+
 /** Values of ble-plx's `BleErrorCode`, kept apart from the app's so that tests check those. */
 const ERROR_CODES = {
   OperationCancelled: 2,
+  OperationTimedOut: 3,
   BluetoothUnauthorized: 101,
   BluetoothPoweredOff: 102,
   DeviceDisconnected: 201,

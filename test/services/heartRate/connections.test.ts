@@ -1,5 +1,5 @@
 import { createStrap, createStraps } from '../../fakes/bluetooth/fakeStrap';
-import { FakeBleError } from '../../fakes/bluetooth/radioModel';
+import { FakeBleError, LOSS_MODELS } from '../../fakes/bluetooth/radioModel';
 import { advanceTimersBySeconds } from '../../support/timers';
 import { getStrapIds, runSession } from './radioHarness';
 
@@ -85,7 +85,7 @@ test.each([{ hasContact: false }, { bpm: 0 }])('emits no reading for %j', async 
 
 test('reads a connected strap within 1 s of skin contact', async () => {
   const strap = createStrap('a', { hasContact: false });
-  const { collectReadIds } = await runSession([strap], 30);
+  const { collectReadIds } = await runSession([strap], 10);
 
   strap.hasContact = true;
 
@@ -132,4 +132,21 @@ describe('battery', () => {
 
     expect(getEvents('battery').map(({ isLow }) => isLow)).toEqual([true, false]);
   });
+});
+
+test('reports the timings of a connection with its first reading', async () => {
+  const lossModel = {
+    ...LOSS_MODELS.lossless,
+    connectFailurePercent: 0,
+    discoveryDurationMs: { min: 900, max: 900 },
+  };
+
+  const { getEvents } = await runSession([createStrap('a')], 5, { lossModel });
+
+  expect(getEvents('connection')).toMatchObject([
+    {
+      strapId: 'a',
+      report: { outcome: 'streaming', attemptCount: 1, openCount: 0, discoveryMs: 900 },
+    },
+  ]);
 });

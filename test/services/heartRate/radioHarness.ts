@@ -1,7 +1,8 @@
-import { BleHeartRateSource } from '../../../src/services/heartRate/BleHeartRateSource';
 import type { HeartRateEvent } from '../../../src/services/heartRate/HeartRateSource';
+import { createSimulatedSource } from '../../fakes/bluetooth/createSimulatedSource';
 import { FakeBleManager, type FakeBleManagerOptions } from '../../fakes/bluetooth/FakeBleManager';
 import type { FakeStrap } from '../../fakes/bluetooth/fakeStrap';
+import { LOSS_MODELS } from '../../fakes/bluetooth/radioModel';
 import { advanceTimersBySeconds } from '../../support/timers';
 
 type EventOfType<Type> = Extract<HeartRateEvent, { type: Type }>;
@@ -11,17 +12,13 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-/** An idle production source with an initial limit of 6, on a fake clock that starts at 0. */
+/** An idle production source, on a fake clock that starts at 0. The default radio never fails. */
 export function createRadio(straps: FakeStrap[], options: FakeBleManagerOptions = {}) {
   jest.useFakeTimers({ now: 0 });
-  const manager = new FakeBleManager(straps, { connectFailurePercent: 0, ...options });
+  const lossModel = { ...LOSS_MODELS.lossless, connectFailurePercent: 0 };
+  const manager = new FakeBleManager(straps, { lossModel, ...options });
   suspendIntervalsInBackground(manager);
-  const source = new BleHeartRateSource({
-    createClient: () => manager,
-    initialConnectionLimit: 6,
-    appState: manager.appState,
-    getTime: () => Date.now(),
-  });
+  const source = createSimulatedSource(manager);
   let events: HeartRateEvent[] = [];
   source.addListener(event => events.push(event));
 
@@ -64,7 +61,7 @@ export function getStrapIds(straps: FakeStrap[]): string[] {
   return straps.map(strap => strap.id).sort();
 }
 
-/** Android stops the app's timers in the background. The fake radio uses only `setTimeout`. */
+/** The app's timers can stop in the background. The fake radio uses only `setTimeout`. */
 function suspendIntervalsInBackground({ appState }: FakeBleManager): void {
   const setFakeInterval = setInterval;
   jest.spyOn(globalThis, 'setInterval').mockImplementation((callback, periodMs) =>

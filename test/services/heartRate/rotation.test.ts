@@ -1,4 +1,4 @@
-import { createStrap, createStraps } from '../../fakes/bluetooth/fakeStrap';
+import { createStrap, createStraps, POLAR_BROADCAST } from '../../fakes/bluetooth/fakeStrap';
 import { advanceTimersBySeconds } from '../../support/timers';
 import { getStrapIds, runSession } from './radioHarness';
 
@@ -18,7 +18,7 @@ test('reports no rotation while the straps fit', async () => {
 test('reports an interval within 2 s of the mean time between turns', async () => {
   const { manager, getEvents } = await runSession(createStraps('strap', 20), 60);
 
-  const meanIntervalSeconds = (60 * 20) / manager.attempts.length;
+  const meanIntervalSeconds = Math.ceil((60 * 20) / manager.attempts.length);
   const reportedSeconds = getEvents('rotation').pop()?.intervalSeconds ?? NaN;
 
   expect(Math.abs(reportedSeconds - meanIntervalSeconds)).toBeLessThanOrEqual(2);
@@ -105,4 +105,49 @@ describe('connection limit', () => {
 
     expect(manager.getConnectedIds()).toEqual(getStrapIds(workingStraps));
   });
+});
+
+test('a limit that three distant straps lowered is back within 2 minutes', async () => {
+  const distantStraps = createStraps('distant', 3, { isConnectable: false, isInRange: false });
+  const { manager, getEvents } = await runSession(
+    [...createStraps('near', 3), ...distantStraps],
+    5,
+  );
+  distantStraps.forEach(strap => (strap.isInRange = true));
+  await advanceTimersBySeconds(13);
+  expect(getEvents('rotation')).toHaveLength(1);
+
+  distantStraps.forEach(strap => (strap.isConnectable = true));
+  await advanceTimersBySeconds(120);
+
+  expect(manager.getConnectedIds()).toHaveLength(6);
+});
+
+test.each([
+  { platform: 'android', expectedCount: 1 },
+  { platform: 'ios', expectedCount: 4 },
+] as const)(
+  '$platform has $expectedCount pending attempts',
+  async ({ platform, expectedCount }) => {
+    const straps = createStraps('strap', 10, { isConnectable: false });
+
+    const { manager } = await runSession(straps, 2, { platform });
+
+    expect(manager.getPendingIds()).toHaveLength(expectedCount);
+  },
+);
+
+test('reports the interval of 60 straps before the first one has been read', async () => {
+  const { getEvents } = await runSession(createStraps('strap', 60), 1.2);
+
+  expect(getEvents('reading')).toEqual([]);
+  expect(getEvents('rotation').pop()?.intervalSeconds).toBeGreaterThanOrEqual(55);
+});
+
+test('exempts a broadcasting strap from the reported rotation', async () => {
+  const straps = [createStrap('polar', POLAR_BROADCAST), ...createStraps('strap', 8)];
+
+  const { getEvents } = await runSession(straps, 10);
+
+  expect(getEvents('rotation').pop()?.exemptStrapIds).toEqual(['polar']);
 });

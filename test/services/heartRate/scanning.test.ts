@@ -1,4 +1,5 @@
-import { createStrap } from '../../fakes/bluetooth/fakeStrap';
+import { UUIDS } from '../../../src/services/heartRate/BleClient';
+import { createStrap, POLAR_BROADCAST } from '../../fakes/bluetooth/fakeStrap';
 import { advanceTimersBySeconds } from '../../support/timers';
 import { createRadio, runSession } from './radioHarness';
 
@@ -68,4 +69,19 @@ test('retries a failed scan every 10 s', async () => {
   await advanceTimersBySeconds(25);
 
   expect(manager.scans.map(scan => scan.startedAt)).toEqual([0, 10_000, 20_000]);
+});
+
+test('filters the scan once every strap of the session has advertised 0x180D', async () => {
+  const { manager } = await runSession([createStrap('a')], 2);
+
+  expect(manager.getRunningScans()[0]?.serviceUuids).toContain(UUIDS.heartRateService);
+});
+
+test.each([
+  { type: 'a Polar', overrides: POLAR_BROADCAST },
+  { type: 'an absent', overrides: { isInRange: false } },
+])('does not filter the scan of a session with $type strap', async ({ overrides }) => {
+  const { manager } = await runSession([createStrap('a'), createStrap('b', overrides)], 5);
+
+  expect(manager.getRunningScans()).toMatchObject([{ serviceUuids: null }]);
 });
