@@ -1,9 +1,12 @@
 import { AppState } from 'react-native';
 import type { Services } from '../src/services/Services';
+import { MemoryBackupFiles } from '../test/fakes/backup/MemoryBackupFiles';
+import { zipCodec } from '../test/fakes/backup/zipCodec';
 import { FakeBluetoothPermission } from '../test/fakes/FakeBluetoothPermission';
 import type { FakeExternalDisplay } from '../test/fakes/FakeExternalDisplay';
 import { FakeForegroundService } from '../test/fakes/FakeForegroundService';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFileDialogs } from './browserFileDialogs';
 import { browserReportExporter } from './browserReportExporter';
 import { browserStorage } from './browserStorage';
 import { browserTonePlayer } from './browserTonePlayer';
@@ -37,6 +40,7 @@ export function createPreviewServices(externalDisplay: FakeExternalDisplay): Ser
 
   return {
     appState: AppState,
+    backupFiles: new MemoryBackupFiles(zipCodec, browserFileDialogs),
     billing,
     bluetoothPermission,
     DatePicker: BrowserDatePicker,
@@ -47,6 +51,7 @@ export function createPreviewServices(externalDisplay: FakeExternalDisplay): Ser
     keepAwake: { setEnabled() {} },
     locale: { countryCode: 'GB', decimalSeparator: '.', uses24HourClock: true },
     reportExporter: browserReportExporter,
+    secureRandom: { getRandomBytes: count => crypto.getRandomValues(new Uint8Array(count)) },
     storage: browserStorage,
     tonePlayer: browserTonePlayer,
   };

@@ -22,6 +22,7 @@ function createStoreHook<State>(
   };
 }
 
+export const useBackupStore = createStoreHook(stores => stores.backupStore);
 export const useDisplayStore = createStoreHook(stores => stores.displayStore);
 export const useEntitlementStore = createStoreHook(stores => stores.entitlementStore);
 export const useNoticeStore = createStoreHook(stores => stores.noticeStore);

@@ -6,6 +6,8 @@ import { ArchivedClasses } from '../components/classes/Classes/ArchivedClasses';
 import { ClassGrid } from '../components/classes/Classes/ClassGrid';
 import { useNewClassPrompt } from '../components/classes/Classes/useNewClassPrompt';
 import { Welcome } from '../components/classes/Classes/Welcome';
+import { BackupNotice } from '../components/settings/Backup/BackupNotice';
+import { RestoreButton } from '../components/settings/Backup/RestoreButton';
 import { Button } from '../components/ui/Button';
 import { useFormatters } from '../hooks/useFormatters';
 import { useActiveClasses } from '../hooks/useRoster';
@@ -29,9 +31,11 @@ export function ClassesScreen(): JSX.Element {
       actions={isFirstLaunch ? [] : [{ label: 'New class', icon: Plus, onPress: promptNewClass }]}
       isScrollable
     >
+      <BackupNotice />
       {isFirstLaunch && (
         <Welcome>
           <Button label="Create your first class" icon={Plus} onPress={promptNewClass} />
+          <RestoreButton />
         </Welcome>
       )}
       {!isFirstLaunch && <ClassGrid classes={activeClasses} />}

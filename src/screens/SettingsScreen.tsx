@@ -1,6 +1,7 @@
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScreenLayout } from '../components/app/ScreenLayout';
+import { BackupSection } from '../components/settings/Backup/BackupSection';
 import { AboutSection } from '../components/settings/Settings/AboutSection';
 import { AlertSection } from '../components/settings/Settings/AlertSection';
 import { AppearanceSection } from '../components/settings/Settings/AppearanceSection';
@@ -24,6 +25,7 @@ export function SettingsScreen(): JSX.Element {
         </View>
         <View style={[styles.stack, isWide && styles.sideColumn]}>
           <ProCard />
+          <BackupSection />
           <ProjectorSection />
           <AppearanceSection />
           <AboutSection />

@@ -4,6 +4,7 @@ import {
   describeStorageError,
   type CollectionReset,
 } from '../components/app/StorageError/describeStorageError';
+import { RestoreButton } from '../components/settings/Backup/RestoreButton';
 import { EraseDataDialog } from '../components/settings/EraseDataDialog';
 import { Button } from '../components/ui/Button';
 import { ErrorState } from '../components/ui/ErrorState';
@@ -52,7 +53,10 @@ export function StorageErrorScreen({ error }: StorageErrorScreenProps): JSX.Elem
             <Button label={reset.label} variant="secondary" onPress={() => handleReset(reset)} />
           )}
           {error instanceof UnreadableValueError && (
-            <TextButton label="Erase all data" color="danger" onPress={handleErase} />
+            <>
+              <RestoreButton />
+              <TextButton label="Erase all data" color="danger" onPress={handleErase} />
+            </>
           )}
         </ErrorState>
       </ScrollView>

@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import { createNativeBackupFiles } from './backup/createNativeBackupFiles';
 import { createNativeBilling } from './billing/createNativeBilling';
 import { createNativeBluetoothPermission } from './bluetoothPermission/createNativeBluetoothPermission';
 import { createNativeDatePicker } from './datePicker/createNativeDatePicker';
@@ -8,6 +9,7 @@ import { createNativeHeartRateSource } from './heartRate/createNativeHeartRateSo
 import { createNativeKeepAwake } from './keepAwake/createNativeKeepAwake';
 import { createNativeLocale } from './locale/createNativeLocale';
 import { createNativeReportExporter } from './reportExport/createNativeReportExporter';
+import { createNativeSecureRandom } from './secureRandom/createNativeSecureRandom';
 import type { Services } from './Services';
 import { createNativeStorage } from './storage/createNativeStorage';
 import { createNativeTonePlayer } from './tones/createNativeTonePlayer';
@@ -15,6 +17,7 @@ import { createNativeTonePlayer } from './tones/createNativeTonePlayer';
 export function createNativeServices(): Services {
   return {
     appState: AppState,
+    backupFiles: createNativeBackupFiles(),
     billing: createNativeBilling(),
     bluetoothPermission: createNativeBluetoothPermission(),
     DatePicker: createNativeDatePicker(),
@@ -24,6 +27,7 @@ export function createNativeServices(): Services {
     keepAwake: createNativeKeepAwake(),
     locale: createNativeLocale(),
     reportExporter: createNativeReportExporter(),
+    secureRandom: createNativeSecureRandom(),
     storage: createNativeStorage(),
     tonePlayer: createNativeTonePlayer(),
   };

@@ -7,6 +7,7 @@ import type { Database } from '../services/storage/Database';
 import type { ErrorLog } from '../services/storage/ErrorLog';
 import type { SessionRepository } from '../services/storage/SessionRepository';
 import type { Formatters } from '../utils/formatters';
+import type { BackupState } from './backupStore';
 import type { DisplayState } from './displayStore';
 import type { EntitlementState } from './entitlementStore';
 import type { NamedListState } from './namedListStore';
@@ -26,6 +27,7 @@ export interface AppStores {
   formatters: Formatters;
   queryClient: QueryClient;
   repository: SessionRepository;
+  backupStore: StoreApi<BackupState>;
   displayStore: StoreApi<DisplayState>;
   entitlementStore: StoreApi<EntitlementState>;
   noticeStore: StoreApi<NoticeState>;

@@ -14,6 +14,8 @@ export type Startup =
 
 export interface AppStoreState {
   services: Services;
+  /** The log of the latest start-up, whether or not that succeeded. */
+  errorLog: ErrorLog;
   startup: Startup;
   /** Discards every store, and starts again from storage. */
   reloadStores(): Promise<void>;
@@ -30,6 +32,7 @@ export function createAppStore(services: Services): AppStore {
 
   const appStore = createStore<AppStoreState>((set, get) => ({
     services,
+    errorLog: new ErrorLog(services.storage),
     startup: { status: 'loading' },
 
     async reloadStores() {
@@ -37,6 +40,11 @@ export function createAppStore(services: Services): AppStore {
       const ownGeneration = generation;
       const isCurrent = (): boolean => generation === ownGeneration;
       const errorLog = new ErrorLog(services.storage);
+      set({ errorLog });
+      // A kill during a backup or a restore leaves plaintext, whether or not the stores then load.
+      services.backupFiles
+        .deleteWorkspaces()
+        .catch(error => errorLog.recordError('deleteWorkspaces', error));
       try {
         const stores = await loadAppStores(services, {
           errorLog,
@@ -68,4 +76,9 @@ export function createAppStore(services: Services): AppStore {
 
   appStore.getState().reloadStores();
   return appStore;
+}
+
+export function getLoadedStores(appStore: AppStore): AppStores | undefined {
+  const { startup } = appStore.getState();
+  return startup.status === 'loaded' ? startup.stores : undefined;
 }

@@ -1,6 +1,7 @@
 import { createQueryClient, HISTORY_QUERY_KEY } from '../services/queryClient';
 import type { Services } from '../services/Services';
 import { Database } from '../services/storage/Database';
+import { openActiveDataset, removeInactiveDatasets } from '../services/storage/datasets';
 import { ErrorLog } from '../services/storage/ErrorLog';
 import type { ProgressListener } from '../services/storage/migrations/Migration';
 import { SessionIndex } from '../services/storage/SessionIndex';
@@ -8,6 +9,7 @@ import { SessionRepository } from '../services/storage/SessionRepository';
 import { KEYS } from '../services/storage/storageKeys';
 import { createFormatters } from '../utils/formatters';
 import type { AppStores } from './AppStores';
+import { loadBackupStore } from './backupStore';
 import { loadDisplayStore } from './displayStore';
 import { loadEntitlementStore } from './entitlementStore';
 import { loadNamedListStore } from './namedListStore';
@@ -26,7 +28,7 @@ interface LoadOptions {
   onMigrationProgress?: ProgressListener;
 }
 
-/** Only a migration writes. Rejects if a collection is unreadable, so that no store overwrites it. */
+/** Only a migration changes the data. Rejects if a collection is unreadable, so that no store overwrites it. */
 export async function loadAppStores(
   services: Services,
   { errorLog = new ErrorLog(services.storage), onMigrationProgress }: LoadOptions = {},
@@ -35,11 +37,12 @@ export async function loadAppStores(
     errorLog.recordError(operation, error),
   );
   const noticeStore = createNoticeStore();
-  const database = await Database.open(services.storage, {
+  const database = await Database.open(await openActiveDataset(services.storage), {
     errorLog,
     onFlush: isSaved => noticeStore.setState({ hasSaveError: !isSaved }),
     onMigrationProgress,
   });
+  await removeInactiveDatasets(services.storage, errorLog);
   const [index, rosterStore, settingsStore, planStore, termStore, entitlementStore] =
     await Promise.all([
       SessionIndex.open(database),
@@ -72,6 +75,7 @@ export async function loadAppStores(
     errorLog,
     formatters: createFormatters(services.locale),
     queryClient,
+    backupStore: await loadBackupStore(database, services.secureRandom),
     displayStore: await loadDisplayStore(repository, selectInterruptedRef(sessionStore.getState())),
     entitlementStore,
     noticeStore,

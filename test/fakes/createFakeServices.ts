@@ -2,6 +2,7 @@ import { FakeBilling } from '../../dev/FakeBilling';
 import type { KeepAwake } from '../../src/services/keepAwake/KeepAwake';
 import type { Services } from '../../src/services/Services';
 import type { Tone, TonePlayer } from '../../src/services/tones/TonePlayer';
+import { FakeBackupFiles } from './backup/FakeBackupFiles';
 import { FakeAppState } from './bluetooth/FakeAppState';
 import { FakeBluetoothPermission } from './FakeBluetoothPermission';
 import { FakeExternalDisplay } from './FakeExternalDisplay';
@@ -12,6 +13,7 @@ import { MemoryStorage } from './MemoryStorage';
 
 export interface FakeServices extends Services {
   appState: FakeAppState;
+  backupFiles: FakeBackupFiles;
   billing: FakeBilling;
   bluetoothPermission: FakeBluetoothPermission;
   externalDisplay: FakeExternalDisplay;
@@ -26,6 +28,7 @@ export interface FakeServices extends Services {
 export function createFakeServices(storage = new MemoryStorage()): FakeServices {
   return {
     appState: new FakeAppState(),
+    backupFiles: new FakeBackupFiles(),
     billing: new FakeBilling(),
     bluetoothPermission: new FakeBluetoothPermission(),
     DatePicker: () => null,
@@ -40,6 +43,7 @@ export function createFakeServices(storage = new MemoryStorage()): FakeServices 
     },
     locale: { countryCode: 'GB', decimalSeparator: '.', uses24HourClock: true },
     reportExporter: new FakeReportExporter(),
+    secureRandom: { getRandomBytes: count => new Uint8Array(count).map((_, index) => index) },
     storage,
     tonePlayer: {
       playedTones: [],

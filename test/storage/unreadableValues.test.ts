@@ -46,7 +46,7 @@ describe('start-up', () => {
     storage.values.set('schemaVersion', '3');
 
     await expect(loadAppStores(services)).rejects.toBeInstanceOf(NewerSchemaError);
-    expect(storage.readKeys).toEqual(['schemaVersion']);
+    expect(storage.readKeys).toEqual(['activeDataset', 'schemaVersion']);
   });
 
   test('rejects after a failed read, instead of starting empty', async () => {

@@ -87,6 +87,19 @@ export class Database {
       .filter(value => value !== undefined);
   }
 
+  /** Like `readValidValues`, but resolves to the JSON of each value, by key name. */
+  async readValidJson(keys: StorageKey<unknown>[]): Promise<Map<string, string>> {
+    const jsonValues = await this.buffer.getValues(keys.map(key => key.name));
+    const jsonByKeyName = new Map<string, string>();
+    keys.forEach((key, index) => {
+      const json = jsonValues[index];
+      if (json && this.parseOrLog(key, json) !== undefined) {
+        jsonByKeyName.set(key.name, json);
+      }
+    });
+    return jsonByKeyName;
+  }
+
   /** Concatenates the chunks of `key`, up to the first missing one. */
   async readList<Item>(key: ListKey<Item>): Promise<Item[]> {
     const chunks: Item[][] = [];

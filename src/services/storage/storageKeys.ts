@@ -47,6 +47,10 @@ export const KEYS = {
   /** The prefixes of an unfinished removal, so that the next start-up can finish it. */
   pendingRemovals: defineKey('pendingRemovals', z.array(z.string().regex(/^sessions\/[^/]+\//))),
   errorLog: defineKey('errorLog', z.array(errorEntrySchema)),
+  /** The id of the dataset that the last restore created. */
+  activeDataset: defineKey('activeDataset', z.string()),
+  /** Present from the start of a restore until the unused dataset is removed. */
+  hasInactiveDatasets: defineKey('hasInactiveDatasets', z.literal(true)),
 };
 
 export const INDEX_PAGE_PREFIX = 'sessionIndex/';

@@ -1,3 +1,4 @@
+import { openActiveDataset } from '../../services/storage/datasets';
 import { getCollection } from '../../services/storage/StorageKey';
 import type { AppStore } from '../appStore';
 
@@ -5,10 +6,9 @@ import type { AppStore } from '../appStore';
 
 export async function resetCollections(appStore: AppStore, collections: string[]): Promise<void> {
   const { services, reloadStores } = appStore.getState();
-  const keyNames = await services.storage.getAllKeys();
-  await services.storage.removeMany(
-    keyNames.filter(name => collections.includes(getCollection(name))),
-  );
+  const dataset = await openActiveDataset(services.storage);
+  const keyNames = await dataset.getAllKeys();
+  await dataset.removeMany(keyNames.filter(name => collections.includes(getCollection(name))));
   reloadStores();
 }
 

@@ -24,19 +24,27 @@ export const RENEWAL_TERMS = `You pay through ${STORE_NAME}. Pro renews automati
 const PRIVACY_SECTIONS: LegalSection[] = [
   {
     heading: 'What Rallybeat keeps',
-    text: "Your classes, straps and settings; each student's name, initials, and any age or max HR you enter; and each lesson's attendance, heart rates, ratings, pulse checks and alerts.",
+    text: "Your classes, straps, lesson plans, terms, settings and recovery code; each student's name and initials, and any age, max HR, target or student ID you choose to enter; and each lesson's attendance, heart rates, ratings, pulse checks and alerts.",
   },
   {
     heading: 'Where it stays',
-    text: 'On this device only. Rallybeat has no account, server, adverts or analytics. Its data is left out of device backups, so export the reports you need to keep. Anyone who can unlock the device can open Rallybeat, so set a passcode.',
+    text: "On this device, unless you back it up or export it. Rallybeat has no account, server, adverts or analytics, and its data is left out of the device's own backups. Anyone who can unlock the device can open Rallybeat and see your recovery code, so set a passcode.",
+  },
+  {
+    heading: 'Backups',
+    text: "A backup is one file with all of your data, including students' names, IDs and heart rates. It is encrypted with AES-256, opens only with your recovery code, and goes only where you save it. We never receive the file or the code. If you save it to a cloud drive, that service's terms apply too.",
   },
   {
     heading: 'Bluetooth',
     text: 'Rallybeat uses Bluetooth only to find and read heart-rate straps. Some older devices ask for location access before they scan. Rallybeat never reads your location.',
   },
   {
+    heading: 'The lesson notification',
+    text: 'On Android, a notification shows while a lesson is running, so that recording continues when you switch apps. It holds no student data.',
+  },
+  {
     heading: 'What you share',
-    text: "A report leaves the device only when you export it, and it can hold students' names and results. The wall board shows initials and zone colours, never full names, heart rates or alerts.",
+    text: "A report leaves the device only when you export it, and it can hold students' names, IDs and results. Unlike a backup, it is not encrypted. A student report names only that child, so check who receives each one. A Strap check export describes your device and straps, and has no student's name. The wall board shows initials and zone colours, never full names, heart rates or alerts.",
   },
   {
     heading: 'Purchases',
@@ -44,7 +52,7 @@ const PRIVACY_SECTIONS: LegalSection[] = [
   },
   {
     heading: 'Deleting data',
-    text: 'Data stays until you delete it. Deleting a student removes their details and leaves their past results without a name. Deleting a lesson or a class removes its results. Erase all data, in Settings, removes everything. Reports you have already shared are not affected.',
+    text: 'Data stays until you delete it. Deleting a student removes their details and leaves their past results without a name. Deleting a lesson or a class removes its results. Erase all data, in Settings, removes everything on this device. Backups you have saved and reports you have shared are not affected, so delete those too. Restoring a backup brings back whatever it holds.',
   },
 ];
 
@@ -59,11 +67,15 @@ const TERMS_SECTIONS: LegalSection[] = [
   },
   {
     heading: "Your students' data",
-    text: 'You are responsible for any permission your school needs to record and share it. The only copy is on this device, and it cannot be recovered if the device is lost or the app is removed.',
+    text: 'You are responsible for any permission your school needs to record and share it, including student IDs and the reports you send home.',
+  },
+  {
+    heading: 'Backups',
+    text: 'Rallybeat does not back up by itself. If the device is lost or the app is removed, your data can be recovered only from a backup you saved elsewhere, with its recovery code. Keep both safe, in a place your school allows. We cannot recover a lost code. Restoring a backup replaces the data on the device.',
   },
   {
     heading: 'Free and Pro',
-    text: 'The free plan has one class, every live feature and CSV export. Pro is a subscription that adds unlimited classes and PDF reports. Its price and period are shown before you subscribe.',
+    text: 'The free plan has one class, every live feature, backups and CSV export. Pro is a subscription that adds unlimited classes and PDF reports. Its price and period are shown before you subscribe.',
   },
   {
     heading: 'Renewal and cancellation',
@@ -71,7 +83,7 @@ const TERMS_SECTIONS: LegalSection[] = [
   },
   {
     heading: 'When Pro ends',
-    text: 'Your classes, lessons, history and CSV export keep working. You need Pro again only to add a class beyond the free one, or to export a PDF.',
+    text: 'Your classes, lessons, history, backups and CSV export keep working, and so do classes you restore. A backup does not carry your subscription. You need Pro again only to add a class beyond the free one, or to export a PDF.',
   },
 ];
 
