@@ -18,7 +18,7 @@ interface PlanListProps {
   onSelect(planId: string | undefined): void;
 }
 
-/** Every plan, then "No plan". On a narrow screen it is one scrolling row. */
+/** Every plan, then "No plan". On a narrow screen they are chips. */
 export function PlanList({ currentPlan, selectedPlan, onSelect }: PlanListProps): JSX.Element {
   const { colors } = useTheme();
   const { isNarrow, isWide } = useBreakpoints();
@@ -41,7 +41,6 @@ export function PlanList({ currentPlan, selectedPlan, onSelect }: PlanListProps)
         options={options}
         selectedValue={selectedPlan?.id}
         onSelect={onSelect}
-        isScrollable
       />
     );
   }
