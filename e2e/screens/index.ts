@@ -1,4 +1,5 @@
 import { visitClasses } from './visitClasses';
+import { visitGetReady } from './visitGetReady';
 import { visitHistory } from './visitHistory';
 import { visitPlans } from './visitPlans';
 import { visitSession } from './visitSession';
@@ -10,6 +11,7 @@ export const SCREEN_SEQUENCES = {
   visitClasses,
   visitPlans,
   visitStraps,
+  visitGetReady,
   visitSession,
   visitHistory,
   visitSettings,

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { getSessionRef, type Board, type SessionRef } from '../domain/session/session';
+import { startPreparedSession } from '../store/actions/preparation';
 import { selectIsProjecting } from '../store/displayStore';
 import { selectActiveClassId } from '../store/session/SessionLifecycle';
+import { useAction } from './mutations/useAction';
 import { useStores } from './useStores';
 
 interface SessionNavigation {
@@ -18,11 +20,12 @@ const BOARD_ROUTES = { teacher: 'LiveBoard', wall: 'WallBoard' } as const;
 export function useSessionNavigation(): SessionNavigation {
   const navigation = useNavigation();
   const { displayStore, noticeStore, sessionStore } = useStores();
+  const startSession = useAction(startPreparedSession);
 
   function startAndOpenSession(classId: string, requestedBoard: Board): void {
     // An external display shows the wall board, so the tablet does not have to.
     const board = selectIsProjecting(displayStore.getState()) ? 'teacher' : requestedBoard;
-    sessionStore.getState().startSession(classId, board);
+    startSession(classId, board);
     if (selectActiveClassId(sessionStore.getState()) === classId) {
       openBoard(board);
     } else {

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { getWallLabels } from '../domain/straps/wallLabels';
 import { createWallStrapListModel, type WallStrapListModel } from '../domain/straps/wallStrapList';
-import { selectReadyStrapIds } from '../store/strapSelectors';
+import { selectReadyStrapIds } from '../store/radioSelectors';
 import { usePreparationStore, useRadioStore, useRosterStore, useStrapStore } from './useStores';
 import { useStudentStraps } from './useStudentStraps';
 

@@ -2,6 +2,7 @@ import type { NavigationState } from '@react-navigation/native';
 import type { JSX, ReactNode } from 'react';
 import { useDisplayOffer } from '../components/session/Projector/useDisplayOffer';
 import { useResumePrompt } from '../components/session/ResumeDialog/useResumePrompt';
+import { useDisplayStore } from '../hooks/useStores';
 import { isStudentRoute } from './studentRoutes';
 
 interface AppPromptsProps {
@@ -11,8 +12,9 @@ interface AppPromptsProps {
 
 /** Opens the dialogs that belong to no screen. */
 function AppPrompts({ state, children }: AppPromptsProps): ReactNode {
+  const hidesNames = useDisplayStore(display => display.hidesNames);
   useResumePrompt();
-  useDisplayOffer({ isPostponed: isStudentRoute(state.routes[state.index]?.name) });
+  useDisplayOffer({ isPostponed: hidesNames && isStudentRoute(state.routes[state.index]?.name) });
   return children;
 }
 

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { JSX } from 'react';
 import { DialogProvider } from '../components/ui/Dialog/DialogProvider';
 import { ClassDetailScreen } from '../screens/ClassDetailScreen';
+import { GetReadyScreen } from '../screens/GetReadyScreen';
 import { LegalScreen } from '../screens/LegalScreen';
 import { LiveBoardScreen } from '../screens/LiveBoardScreen';
 import { PasteRosterScreen } from '../screens/PasteRosterScreen';
@@ -40,6 +41,7 @@ export function RootNavigator(): JSX.Element {
           <Stack.Screen name="ClassDetail" component={ClassDetailScreen} />
           <Stack.Screen name="PasteRoster" component={PasteRosterScreen} />
           <Stack.Screen name="Plans" component={PlansScreen} />
+          <Stack.Screen name="GetReady" component={GetReadyScreen} />
           <Stack.Group screenLayout={renderSessionScreen}>
             <Stack.Screen name="LiveBoard" component={LiveBoardScreen} options={BOARD_OPTIONS} />
             <Stack.Screen name="WallBoard" component={WallBoardScreen} options={WALL_OPTIONS} />

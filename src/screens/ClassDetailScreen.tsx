@@ -6,6 +6,7 @@ import { ClassPanes } from '../components/classes/ClassDetail/ClassPanes';
 import { describeRoster } from '../components/classes/ClassDetail/describeClass';
 import { RosterCard } from '../components/classes/ClassDetail/RosterCard';
 import { SessionSetup } from '../components/classes/ClassDetail/SessionSetup';
+import { useGetReadyAction } from '../components/straps/GetReadyButton/useGetReadyAction';
 import { findAssignedStrap } from '../domain/straps/strap';
 import { useRunningClassId } from '../hooks/useLiveSession';
 import { useRoster, useSchoolClass } from '../hooks/useRoster';
@@ -21,6 +22,7 @@ export function ClassDetailScreen({
   const { startAndOpenSession } = useSessionNavigation();
   const schoolClass = useSchoolClass(classId);
   const roster = useRoster(classId);
+  const getReadyAction = useGetReadyAction(classId);
   const isRunning = useRunningClassId() === classId;
   const strapCount = useStrapStore(
     state => roster.filter(student => findAssignedStrap(state, student.id)).length,
@@ -32,6 +34,7 @@ export function ClassDetailScreen({
       subtitle={describeRoster(roster.length, strapCount)}
       onBack={navigation.goBack}
       actions={[
+        ...(getReadyAction ? [getReadyAction] : []),
         {
           label: isRunning ? 'Open wall board' : 'Start on wall board',
           icon: Presentation,

@@ -12,7 +12,7 @@ import { SegmentedControl } from '../components/ui/SegmentedControl';
 import type { Strap } from '../domain/straps/strap';
 import { useBreakpoints } from '../hooks/useBreakpoints';
 import { useDialog } from '../hooks/useDialog';
-import { useStrapWearers } from '../hooks/useStrapWearers';
+import { useStudentStraps } from '../hooks/useStudentStraps';
 import { SPACING } from '../theme';
 
 export function StrapsScreen(): JSX.Element {
@@ -20,7 +20,7 @@ export function StrapsScreen(): JSX.Element {
   const { isShort, isCompact } = useBreakpoints();
   const { straps, statusText } = useStrapDiscovery();
   const { classes, classId, selectClass } = useSelectedClass();
-  const { wearersByStrapId } = useStrapWearers(classId);
+  const entries = useStudentStraps(classId);
   const rosterOrderAction = useRosterOrderAction(straps, classId);
   const [selectedStrapId, setSelectedStrapId] = useState<string>();
   const selectedStrap = straps.find(strap => strap.id === selectedStrapId);
@@ -62,7 +62,7 @@ export function StrapsScreen(): JSX.Element {
       <View style={styles.panes}>
         <StrapList
           straps={straps}
-          wearersByStrapId={wearersByStrapId}
+          entries={entries}
           selectedStrapId={selectedStrapId}
           onSelect={handleSelectStrap}
           header={isShort ? controls : undefined}

@@ -12,6 +12,7 @@ export interface DisplayState {
   hidesNames: boolean;
   /** The session that has just ended, for as long as the class is shown its result. */
   resultSession: Session | null;
+  hideNames(): void;
   revealNames(): void;
 }
 
@@ -28,6 +29,7 @@ export async function loadDisplayStore(
     status: 'disconnected',
     hidesNames: interruptedSessions.some(({ board }) => board === 'wall'),
     resultSession: null,
+    hideNames: () => set({ hidesNames: true }),
     revealNames: () => set({ hidesNames: false }),
   }));
 }

@@ -1,7 +1,6 @@
 import { getRoster } from '../domain/roster/roster';
 import { getAttendance, type Attendance } from '../domain/session/attendance';
 import type { LiveSession } from '../domain/session/liveSession';
-import type { NearbyStrap } from '../domain/straps/detections';
 import type { StrapAssignment } from '../domain/straps/strap';
 import {
   listStudentStraps,
@@ -10,7 +9,6 @@ import {
 } from '../domain/straps/studentStraps';
 import type { AppStores } from './AppStores';
 import type { Preparation, PreparationState } from './preparationStore';
-import { selectBluetoothError, type RadioState } from './radioStore';
 import { selectLiveSession } from './session/SessionLifecycle';
 import type { SessionState } from './session/sessionStore';
 
@@ -66,18 +64,4 @@ export function getStudentStraps(stores: AppStores, classId: string): StudentStr
     stores.strapStore.getState(),
     getSessionOverrides(stores, classId),
   );
-}
-
-export function selectIsScanning(state: RadioState): boolean {
-  return state.permission === 'granted' && selectBluetoothError(state) === null;
-}
-
-/** Empty as soon as the scan stops, although detections take some seconds to expire. */
-export function selectStrapsInRange(state: RadioState): NearbyStrap[] {
-  return selectIsScanning(state) ? state.nearbyStraps : [];
-}
-
-/** The straps that send a valid heart rate. */
-export function selectReadyStrapIds(state: RadioState): string[] {
-  return selectStrapsInRange(state).flatMap(({ id, bpm }) => (bpm === undefined ? [] : id));
 }

@@ -13,6 +13,7 @@ export type RootStackParamList = {
   ClassDetail: { classId: string };
   PasteRoster: { classId: string };
   Plans: { classId: string };
+  GetReady: { classId: string };
   LiveBoard: undefined;
   WallBoard: undefined;
   PulseCheck: undefined;

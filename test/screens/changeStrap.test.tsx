@@ -1,6 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { pressButton, renderApp } from '../support/app';
+import {
+  advanceSeconds,
+  pressButton,
+  pressByRole,
+  renderApp,
+  renderLiveBoard,
+} from '../support/app';
+import { HANDOUT_CLASS } from '../support/handout';
+import { getTile } from '../support/liveBoard';
 import { runWithStores, seedClass } from '../support/seed';
 import { getOption, pressOption } from '../support/straps';
 
@@ -52,6 +60,55 @@ test("taking a classmate's strap leaves the classmate observed", async () => {
   await pressOption('Blue 07');
 
   expect(getRosterRow('Ana Ruiz')).toHaveTextContent(/Observed/);
+});
+
+test('Undo gives a classmate their strap back', async () => {
+  await openDialogFor('Leo Park');
+  await pressOption('Blue 07');
+
+  await pressButton('Undo');
+
+  expect(getRosterRow('Ana Ruiz')).toHaveTextContent(/Blue 07/);
+});
+
+test('a strap that is only for today is on the roster', async () => {
+  await openDialogFor('Leo Park');
+  await pressByRole('checkbox', 'Only for today');
+
+  await pressOption('Red 01');
+
+  expect(getRosterRow('Leo Park')).toHaveTextContent(/Red 01/);
+});
+
+test('a strap that is only for today is not assigned', async () => {
+  const { storage } = await openDialogFor('Leo Park');
+  await pressByRole('checkbox', 'Only for today');
+
+  await pressOption('Red 01');
+
+  expect(storage.values.get('assignments')).not.toContain(SPARE_STRAP.id);
+});
+
+test('an own strap is offered to a classmate for today only', async () => {
+  await openDialogFor('Ana Ruiz');
+  await pressButton('Mark as own strap');
+
+  await pressButton(/^Leo Park,/);
+  await pressButton('Change strap');
+
+  expect(getOption('Blue 07')).toHaveAccessibleName('Blue 07, Today only · worn by Ana Ruiz');
+});
+
+test("two students who wore each other's straps are swapped from the live board", async () => {
+  await renderLiveBoard(HANDOUT_CLASS);
+  await advanceSeconds(2);
+  await pressButton(/^Ana Ruiz,/);
+  await pressButton('Change strap');
+  await pressButton("Wore each other's straps");
+
+  await pressOption('Ben Okafor');
+
+  expect(getTile('Ben Okafor')).toHaveAccessibleName(/150 bpm/);
 });
 
 test('"No strap" leaves the student observed', async () => {

@@ -124,6 +124,12 @@ describe('the class selector', () => {
     expect(getOption('Blue 07')).toHaveTextContent(/Mia Chen/);
   });
 
+  test('leaves out an archived class', async () => {
+    await renderStrapsTab([], { archivedAt: '2027-01-01T00:00:00.000Z' });
+
+    expect(screen.queryByRole('radio', { name: '7B' })).not.toBeOnTheScreen();
+  });
+
   test('starts on the class of the running lesson', async () => {
     await renderTwoClasses();
     await pressButton('Start lesson for 8A');

@@ -47,8 +47,24 @@ export function listWornStrapIds(entries: StudentStrap[]): string[] {
   );
 }
 
+export function findStudentStrap(
+  entries: StudentStrap[],
+  studentId: string,
+): StudentStrap | undefined {
+  return entries.find(({ student }) => student.id === studentId);
+}
+
 export function findWearer(entries: StudentStrap[], strapId: string): StudentStrap | undefined {
   return entries.find(({ strap }) => strap?.id === strapId);
+}
+
+/** The strap's wearer or, while that student wears a borrowed one, the student it is assigned to. */
+export function findHolder(entries: StudentStrap[], strapId: string): StudentStrap | undefined {
+  return findWearer(entries, strapId) ?? findAssignee(entries, strapId);
+}
+
+function findAssignee(entries: StudentStrap[], strapId: string): StudentStrap | undefined {
+  return entries.find(({ assignedStrap }) => assignedStrap?.id === strapId);
 }
 
 /** True if the student has borrowed a strap, or lent theirs. */
@@ -62,7 +78,7 @@ export function requiresLoan(
   entries: StudentStrap[],
   assignments: StrapAssignment[],
 ): boolean {
-  const assignee = entries.find(({ assignedStrap }) => assignedStrap?.id === strap.id);
+  const assignee = findAssignee(entries, strap.id);
   if (assignee?.student.id === student.id) {
     return false;
   }

@@ -12,6 +12,20 @@ import {
 } from '../strapSelectors';
 import { assignStraps } from './straps';
 
+/** Connects the class's straps, and publishes their status until the returned function is called. */
+export function openPreparation(
+  { preparationStore, radioStore }: AppStores,
+  classId: string,
+): () => void {
+  // Discovery is the inner step, because without a target it connects to every strap in range.
+  preparationStore.getState().openPreparation(classId);
+  const stopDiscovery = radioStore.getState().startDiscovery();
+  return () => {
+    stopDiscovery();
+    preparationStore.getState().closePreparation();
+  };
+}
+
 /** Starts a session with the attendance and loans that the class has for today, if it has any. */
 export function startPreparedSession(stores: AppStores, classId: string, board: Board): void {
   const { noticeStore, preparationStore, sessionStore } = stores;

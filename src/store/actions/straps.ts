@@ -2,7 +2,12 @@ import type { Student } from '../../domain/roster/student';
 import { createAssignment, type StrapPair } from '../../domain/straps/assignments';
 import { removeLoans } from '../../domain/straps/loans';
 import { getStrapTitle, type Strap } from '../../domain/straps/strap';
-import { findWearer, hasLoan, requiresLoan } from '../../domain/straps/studentStraps';
+import {
+  findStudentStrap,
+  findWearer,
+  hasLoan,
+  requiresLoan,
+} from '../../domain/straps/studentStraps';
 import type { AppStores } from '../AppStores';
 import { getStudentStraps, selectClassSession } from '../strapSelectors';
 import { changeStrapsWithUndo, updateLoans } from './strapUndo';
@@ -42,13 +47,17 @@ export function lendStrap(stores: AppStores, pair: StrapPair): void {
   );
 }
 
-/** Returns a borrowed strap. The borrower has their assigned strap again, if they have one. */
-export function endLoan(stores: AppStores, pair: StrapPair): void {
-  const { classId, displayName } = pair.student;
-  const toastText = `${displayName} gave ${getStrapTitle(pair.strap)} back.`;
-  changeStrapsWithUndo(stores, classId, toastText, () =>
-    updateLoans(stores, classId, loans => removeLoans(loans, [createAssignment(pair)])),
-  );
+/** Ends the loan of a borrowed strap, and removes the assignment of any other. */
+export function releaseStrap(stores: AppStores, pair: StrapPair): void {
+  const { id, classId, displayName } = pair.student;
+  const entry = findStudentStrap(getStudentStraps(stores, classId), id);
+  const toastText = `${displayName} no longer has ${getStrapTitle(pair.strap)}.`;
+  changeStrapsWithUndo(stores, classId, toastText, () => {
+    if (entry?.assignedStrap?.id === pair.strap.id) {
+      stores.strapStore.getState().unassignStudents([id]);
+    }
+    updateLoans(stores, classId, loans => loans.filter(({ strapId }) => strapId !== pair.strap.id));
+  });
 }
 
 /** Leaves the student without an assigned or a borrowed strap. */
@@ -64,11 +73,22 @@ export function unassignStrap(stores: AppStores, { id, classId, displayName }: S
   });
 }
 
-/** Swaps two classmates' straps for one session. In a running one, their readings so far move too. */
-export function swapStudentStraps(stores: AppStores, first: Student, second: Student): void {
-  const { classId } = first;
-  const studentIds: [string, string] = [first.id, second.id];
-  const names = `${first.displayName} and ${second.displayName}`;
+/**
+ * Swaps the straps of `student` and of the classmate who wears `strap` instead, for one session. In
+ * a running one, their readings so far move too. A repeated call has no effect.
+ */
+export function swapStudentStraps(
+  stores: AppStores,
+  { strap, student }: StrapPair,
+  wearer: Student,
+): void {
+  const { classId } = student;
+  const studentIds: [string, string] = [student.id, wearer.id];
+  const names = `${student.displayName} and ${wearer.displayName}`;
+  const otherStrap = findStudentStrap(getStudentStraps(stores, classId), wearer.id)?.strap;
+  if (otherStrap?.id === strap.id) {
+    return;
+  }
 
   if (selectClassSession(stores.sessionStore.getState(), classId)) {
     const swapInSession = (): void => stores.sessionStore.getState().swapStraps(studentIds);
@@ -80,14 +100,29 @@ export function swapStudentStraps(stores: AppStores, first: Student, second: Stu
     return;
   }
 
-  const swappedLoans = getStudentStraps(stores, classId).flatMap(({ student, strap }) =>
-    strap && studentIds.includes(student.id)
-      ? { strapId: strap.id, studentId: student.id === first.id ? second.id : first.id }
-      : [],
-  );
+  const swappedLoans = [
+    { strapId: strap.id, studentId: wearer.id },
+    ...(otherStrap ? [{ strapId: otherStrap.id, studentId: student.id }] : []),
+  ];
   changeStrapsWithUndo(stores, classId, `${names} swapped straps for today.`, () =>
     updateLoans(stores, classId, loans => [...loans, ...swappedLoans]),
   );
+}
+
+export function setOwnStrap(
+  stores: AppStores,
+  { strap, student }: StrapPair,
+  isOwn: boolean,
+): void {
+  const setIsOwn = (value: boolean): void =>
+    stores.strapStore.getState().setOwnStrap(student.id, value);
+  const toastText = isOwn
+    ? `${getStrapTitle(strap)} stays with ${student.displayName}.`
+    : `${getStrapTitle(strap)} can go to the next group.`;
+  setIsOwn(isOwn);
+  stores.noticeStore
+    .getState()
+    .showToast(toastText, { label: 'Undo', onPress: () => setIsOwn(!isOwn) });
 }
 
 /** Gives the label, assignments and loans of `missingStrap` to `newStrap`, which is in range. */

@@ -32,6 +32,12 @@ describe('re-linking', () => {
     },
   );
 
+  test('a name that another strap once had does not re-link', () => {
+    const inventory = { straps: [{ id: 'old', name: NAME, hasSharedName: true }], assignments: [] };
+
+    expect(applyDetections(inventory, [{ id: 'new', name: NAME }], NOW_MS)).toBe(inventory);
+  });
+
   test('a name that two nearby straps share does not re-link', () => {
     const inventory = createInventory(NAME);
     const nearbyStraps = [

@@ -14,6 +14,7 @@ import { useRoster } from '../../../hooks/useRoster';
 import { useSessionNavigation } from '../../../hooks/useSessionNavigation';
 import { SPACING } from '../../../theme';
 import { formatCount } from '../../../utils/format';
+import { GetReadyButton } from '../../straps/GetReadyButton';
 import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -73,13 +74,17 @@ export function ClassCard({ schoolClass }: ClassCardProps): JSX.Element {
       />
       <PlanLink schoolClass={schoolClass} />
       {studentCount > 0 ? (
-        <Button
-          label={startLabel}
-          accessibilityLabel={`${startLabel} for ${name}`}
-          variant="accent"
-          icon={Play}
-          onPress={() => startAndOpenSession(classId, 'teacher')}
-        />
+        <View style={styles.actions}>
+          <GetReadyButton schoolClass={schoolClass} style={styles.action} />
+          <Button
+            label={startLabel}
+            accessibilityLabel={`${startLabel} for ${name}`}
+            variant="accent"
+            icon={Play}
+            onPress={() => startAndOpenSession(classId, 'teacher')}
+            style={styles.action}
+          />
+        </View>
       ) : (
         <Button
           label="Add students"
@@ -103,5 +108,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xl,
   },
   title: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  action: { flexGrow: 1 },
   menuButton: { position: 'absolute', right: SPACING.sm, top: SPACING.md },
 });

@@ -15,7 +15,7 @@ import { RevealNamesRow } from './RevealNamesRow';
 import { SegmentControlsCard } from './SegmentControlsCard';
 import { useHasWaitingNotice } from './useHasWaitingNotice';
 
-const IDLE_TIMEOUT_MS = 20_000;
+export const IDLE_TIMEOUT_MS = 20_000;
 
 /** The projector mirrors this panel, so it shows no name, bpm or alert either. */
 export function TeacherControlsDialog(): JSX.Element {

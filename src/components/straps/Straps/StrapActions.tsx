@@ -2,13 +2,17 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getStrapTitle, type Strap } from '../../../domain/straps/strap';
+import { findHolder } from '../../../domain/straps/studentStraps';
+import { useAction } from '../../../hooks/mutations/useAction';
 import { useDialog } from '../../../hooks/useDialog';
 import { useStrapStore } from '../../../hooks/useStores';
-import { useStrapWearers } from '../../../hooks/useStrapWearers';
+import { useStudentStraps } from '../../../hooks/useStudentStraps';
+import { releaseStrap } from '../../../store/actions/straps';
 import { SPACING } from '../../../theme';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { LabelDialog } from './LabelDialog';
+import { useMatchAction } from './useMatchAction';
 
 interface StrapActionsProps {
   strap: Strap;
@@ -16,12 +20,21 @@ interface StrapActionsProps {
 }
 
 export function StrapActions({ strap, classId }: StrapActionsProps): JSX.Element {
-  const { openDialog } = useDialog();
-  const wearer = useStrapWearers(classId).wearersByStrapId.get(strap.id);
+  const { openDialog, closeAllDialogs } = useDialog();
+  const matchAction = useMatchAction(strap);
+  const holder = findHolder(useStudentStraps(classId), strap.id);
   const isKnown = useStrapStore(state => state.straps.some(({ id }) => id === strap.id));
-  const unassignStudents = useStrapStore(state => state.unassignStudents);
+  const takeStrap = useAction(releaseStrap);
   const forgetStrap = useStrapStore(state => state.forgetStrap);
   const title = getStrapTitle(strap);
+
+  function handleUnassign(): void {
+    // On a phone, this component is in a dialog that would cover the Undo.
+    closeAllDialogs();
+    if (holder) {
+      takeStrap({ strap, student: holder.student });
+    }
+  }
 
   function handleForget(): void {
     openDialog(
@@ -37,11 +50,12 @@ export function StrapActions({ strap, classId }: StrapActionsProps): JSX.Element
   }
 
   const actions: ButtonProps[] = [
+    ...(matchAction ? [matchAction] : []),
     { label: 'Label', onPress: () => openDialog(<LabelDialog strap={strap} />) },
     {
       label: 'Unassign',
-      isDisabled: !wearer,
-      onPress: () => wearer && unassignStudents([wearer.id]),
+      isDisabled: !holder,
+      onPress: handleUnassign,
     },
     { label: 'Forget', variant: 'dangerSoft', isDisabled: !isKnown, onPress: handleForget },
   ];

@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import type { Student } from '../../../domain/roster/student';
 import type { Strap } from '../../../domain/straps/strap';
+import { findHolder, type StudentStrap } from '../../../domain/straps/studentStraps';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { SPACING } from '../../../theme';
 import { Card } from '../../ui/Card';
@@ -13,7 +13,8 @@ import { StrapRow } from './StrapRow';
 
 interface StrapListProps {
   straps: Strap[];
-  wearersByStrapId: Map<string, Student>;
+  /** Those of the selected class. */
+  entries: StudentStrap[];
   selectedStrapId: string | undefined;
   /** Needs a stable identity, or every row renders with the list. */
   onSelect(strap: Strap): void;
@@ -23,7 +24,7 @@ interface StrapListProps {
 
 export function StrapList({
   straps,
-  wearersByStrapId,
+  entries,
   selectedStrapId,
   onSelect,
   header,
@@ -37,7 +38,7 @@ export function StrapList({
         renderItem={({ item: strap }) => (
           <StrapRow
             strap={strap}
-            wearerName={wearersByStrapId.get(strap.id)?.displayName}
+            wearerName={findHolder(entries, strap.id)?.student.displayName}
             isSelected={strap.id === selectedStrapId}
             onPress={onSelect}
           />

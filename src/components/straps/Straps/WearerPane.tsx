@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getStrapTitle, type Strap } from '../../../domain/straps/strap';
-import { useStrapWearers } from '../../../hooks/useStrapWearers';
+import { useStudentStraps } from '../../../hooks/useStudentStraps';
 import { SPACING, useTheme } from '../../../theme';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
@@ -15,17 +15,17 @@ interface WearerPaneProps {
 
 export function WearerPane({ strap, classId }: WearerPaneProps): JSX.Element {
   const { colors } = useTheme();
-  const { roster, wearersByStrapId } = useStrapWearers(classId);
+  const entries = useStudentStraps(classId);
 
   return (
     <Card style={styles.card}>
-      {roster.length > 0 && (
+      {entries.length > 0 && (
         <View style={styles.header}>
           <AppText variant="heading" role="heading" numberOfLines={1} ellipsizeMode="middle">
             {strap ? `Who wears ${getStrapTitle(strap)}?` : 'Tap a strap, then a student'}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {wearersByStrapId.size} of {roster.length} with a strap
+            {entries.filter(entry => entry.strap).length} of {entries.length} with a strap
           </AppText>
         </View>
       )}

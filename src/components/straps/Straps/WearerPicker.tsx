@@ -1,9 +1,13 @@
 import type { JSX } from 'react';
 import type { Student } from '../../../domain/roster/student';
-import { findAssignedStrap, getStrapTitle, type Strap } from '../../../domain/straps/strap';
-import { useNoticeStore, useStrapStore } from '../../../hooks/useStores';
-import { useStrapWearers } from '../../../hooks/useStrapWearers';
+import type { Strap } from '../../../domain/straps/strap';
+import type { StudentStrap } from '../../../domain/straps/studentStraps';
+import { useAction } from '../../../hooks/mutations/useAction';
+import { useNoticeStore } from '../../../hooks/useStores';
+import { useStudentStraps } from '../../../hooks/useStudentStraps';
+import { giveStrap } from '../../../store/actions/straps';
 import { OptionGrid, type GridOption } from '../../ui/OptionGrid';
+import { describeStudentStrap } from '../describeStudentStrap';
 import { NoStudentsState } from './NoStudentsState';
 
 interface WearerPickerProps {
@@ -15,35 +19,35 @@ interface WearerPickerProps {
 
 /** The students of a class with their straps. Those without one are highlighted. */
 export function WearerPicker({ strap, classId, onAssign }: WearerPickerProps): JSX.Element {
-  const { roster, setWearer } = useStrapWearers(classId);
-  const inventory = useStrapStore(state => state);
+  const entries = useStudentStraps(classId);
+  const setWearer = useAction(giveStrap);
   const showToast = useNoticeStore(state => state.showToast);
 
   function handleSelect(student: Student): void {
     if (strap) {
-      setWearer(strap, student);
+      setWearer({ strap, student });
       onAssign?.();
     } else {
       showToast(`Tap a strap first, then ${student.displayName}`);
     }
   }
 
-  function createOption(student: Student): GridOption {
-    const assignedStrap = findAssignedStrap(inventory, student.id);
+  function createOption(entry: StudentStrap): GridOption {
+    const { student } = entry;
     return {
       id: student.id,
       title: student.displayName,
-      detail: assignedStrap ? getStrapTitle(assignedStrap) : 'No strap',
-      isSelected: assignedStrap !== undefined && assignedStrap.id === strap?.id,
-      isSuggested: assignedStrap === undefined,
+      detail: describeStudentStrap(entry),
+      isSelected: strap !== undefined && entry.strap?.id === strap.id,
+      isSuggested: !entry.strap && !entry.assignedStrap,
       onPress: () => handleSelect(student),
     };
   }
 
-  if (roster.length === 0) {
+  if (entries.length === 0) {
     return <NoStudentsState classId={classId} />;
   }
   return (
-    <OptionGrid accessibilityLabel="Students" columnCount={2} options={roster.map(createOption)} />
+    <OptionGrid accessibilityLabel="Students" columnCount={2} options={entries.map(createOption)} />
   );
 }

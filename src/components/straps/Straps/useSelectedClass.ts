@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { SchoolClass } from '../../../domain/roster/schoolClass';
 import { useActiveClassId } from '../../../hooks/useLiveSession';
-import { useRosterStore } from '../../../hooks/useStores';
+import { useActiveClasses } from '../../../hooks/useRoster';
 
 interface ClassSelection {
   classes: SchoolClass[];
@@ -12,7 +12,7 @@ interface ClassSelection {
 
 /** The class that the teacher chose, else the class of the running session, else the first. */
 export function useSelectedClass(): ClassSelection {
-  const classes = useRosterStore(state => state.classes);
+  const classes = useActiveClasses();
   const activeClassId = useActiveClassId();
   const [chosenClassId, selectClass] = useState<string>();
   const chosenClass = classes.find(({ id }) => id === chosenClassId);

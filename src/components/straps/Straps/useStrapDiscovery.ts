@@ -1,8 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import type { Strap } from '../../../domain/straps/strap';
+import { markSharedNames, type Strap } from '../../../domain/straps/strap';
 import { useRadioStore } from '../../../hooks/useStores';
-import { selectBluetoothError, type RadioState } from '../../../store/radioStore';
+import { selectIsScanning } from '../../../store/radioSelectors';
+import type { RadioState } from '../../../store/radioStore';
 
 interface StrapDiscovery {
   /** Readings and signal changes leave this array unchanged. */
@@ -13,12 +15,14 @@ interface StrapDiscovery {
 /** Scans while the screen is focused. The first scan requests the Bluetooth permission. */
 export function useStrapDiscovery(): StrapDiscovery {
   useFocusEffect(useRadioStore(state => state.startDiscovery));
-  const straps = useRadioStore(useShallow(state => state.listedStraps));
+  const listedStraps = useRadioStore(useShallow(state => state.listedStraps));
+  const straps = useMemo(() => markSharedNames(listedStraps), [listedStraps]);
   const statusText = useRadioStore(describeScan);
   return { straps, statusText };
 }
 
 function describeScan(state: RadioState): string {
-  const isScanning = state.permission === 'granted' && selectBluetoothError(state) === null;
-  return isScanning ? `Scanning · ${state.nearbyStraps.length} nearby` : 'Not scanning';
+  return selectIsScanning(state)
+    ? `Scanning · ${state.nearbyStraps.length} nearby`
+    : 'Not scanning';
 }

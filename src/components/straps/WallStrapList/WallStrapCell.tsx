@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { WallStrapTile } from '../../../domain/straps/wallStrapList';
 import { useTheme } from '../../../theme';
 import { AppText } from '../../ui/AppText';
-import { getFittedFontSize, STRAP_TILE_COLORS } from '../StrapTile/tileStyle';
+import { FittedText } from '../StrapTile/FittedText';
+import { STRAP_TILE_COLORS } from '../StrapTile/tileColors';
 
 interface WallStrapCellProps extends Omit<WallStrapTile, 'id'> {
   /** The size of the grid cell, which includes `gap`. */
@@ -54,16 +55,12 @@ export const WallStrapCell = memo(function WallStrapCellView({
           </AppText>
           {isReady && <CircleCheck color={colors[detail]} size={fontSize} strokeWidth={2.5} />}
         </View>
-        <AppText
-          variant="display"
+        <FittedText
+          text={strapText}
           color={detail}
-          size={getFittedFontSize(strapText, width - gap - 2 * padding, fontSize)}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          allowFontScaling={false}
-        >
-          {strapText}
-        </AppText>
+          maxFontSize={fontSize}
+          width={width - gap - 2 * padding}
+        />
       </View>
     </View>
   );

@@ -6,11 +6,3 @@ export const STRAP_TILE_COLORS = {
   waiting: { fill: 'card', border: 'border', title: 'text', detail: 'text' },
   inactive: { fill: 'muted', border: 'muted', title: 'text', detail: 'textSecondary' },
 } satisfies Record<string, Record<string, ColorName>>;
-
-/** The mean width of a bold character. */
-const CHARACTER_WIDTH_EM = 0.6;
-
-/** The font size, up to `maxFontSize`, at which `text` fits on one line of `width`. */
-export function getFittedFontSize(text: string, width: number, maxFontSize: number): number {
-  return Math.min(maxFontSize, width / (text.length * CHARACTER_WIDTH_EM));
-}
