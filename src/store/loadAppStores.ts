@@ -14,7 +14,7 @@ import { loadDisplayStore } from './displayStore';
 import { loadEntitlementStore } from './entitlementStore';
 import { loadNamedListStore } from './namedListStore';
 import { createNoticeStore } from './noticeStore';
-import { createPreparationStore } from './preparationStore';
+import { loadPreparationStore } from './preparationStore';
 import { createPulseCountdownStore } from './pulseCountdownStore';
 import { createRadioStore } from './radioStore';
 import { loadRosterStore } from './rosterStore';
@@ -79,7 +79,7 @@ export async function loadAppStores(
     displayStore: await loadDisplayStore(repository, selectInterruptedRef(sessionStore.getState())),
     entitlementStore,
     noticeStore,
-    preparationStore: createPreparationStore(),
+    preparationStore: await loadPreparationStore(database),
     pulseCountdownStore: createPulseCountdownStore(services.tonePlayer),
     sessionStore,
     termStore,

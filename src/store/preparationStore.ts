@@ -1,65 +1,89 @@
-import { createStore, type StoreApi } from 'zustand';
-import { getDayStart } from '../utils/calendar';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Preparation, StoredPreparation } from '../domain/straps/preparation';
+import type { Database } from '../services/storage/Database';
+import { KEYS } from '../services/storage/storageKeys';
+import { mapValues } from '../utils/collections';
 import { createId } from '../utils/createId';
-import type { SessionPreparation } from './session/sessionSetup';
+import { formatIsoDate } from '../utils/format';
+import { saveState } from './saveState';
 
-export interface Preparation extends SessionPreparation {
-  /** The students who had a strap before the first Next group. */
-  previousGroupIds?: string[];
-}
+type PreparationsByClass = Record<string, Preparation>;
 
-/** The attendance and loans for each class's next session. They last for the day, in memory. */
+/** The attendance and loans for each class's next session. They last until the end of the day. */
 export interface PreparationState {
   /** The class whose Get ready is on screen. */
   openClassId: string | undefined;
-  preparationsByClass: Record<string, Preparation>;
+  preparationsByClass: PreparationsByClass;
   openPreparation(classId: string): void;
   /** Keeps the preparation for the class's next session. */
   closePreparation(): void;
   /** Creates the preparation if the class has none. */
-  updatePreparation(classId: string, changes: Partial<Preparation>): void;
+  updatePreparation(classId: string, changes: Partial<StoredPreparation>): void;
   removePreparation(classId: string): void;
   /** Discards the preparations of another day. An open Get ready starts again. */
   removeExpiredPreparations(): void;
 }
 
-export function createPreparationStore(): StoreApi<PreparationState> {
-  let dayStartMs = getDayStart(Date.now());
+export async function loadPreparationStore(
+  database: Database,
+): Promise<StoreApi<PreparationState>> {
+  const stored = (await database.readOrRebuild(KEYS.preparations, () => ({}))) ?? {};
 
-  return createStore<PreparationState>((set, get) => ({
-    openClassId: undefined,
-    preparationsByClass: {},
+  return createStore<PreparationState>((set, get, store) => {
+    function savePreparations(preparationsByClass: PreparationsByClass): void {
+      saveState(database, store, { preparationsByClass }, transaction =>
+        transaction.writeValue(KEYS.preparations, preparationsByClass),
+      );
+    }
 
-    openPreparation(classId) {
-      get().updatePreparation(classId, {});
-      set({ openClassId: classId });
-    },
+    return {
+      openClassId: undefined,
+      preparationsByClass: filterUnexpired(mapValues(stored, createPreparation)),
 
-    closePreparation: () => set({ openClassId: undefined }),
+      openPreparation(classId) {
+        const current = filterUnexpired(get().preparationsByClass);
+        set({
+          openClassId: classId,
+          preparationsByClass: { [classId]: createPreparation(), ...current },
+        });
+      },
 
-    updatePreparation(classId, changes) {
-      get().removeExpiredPreparations();
-      const { preparationsByClass } = get();
-      const preparation = { ...(preparationsByClass[classId] ?? createPreparation()), ...changes };
-      set({ preparationsByClass: { ...preparationsByClass, [classId]: preparation } });
-    },
+      closePreparation: () => set({ openClassId: undefined }),
 
-    removePreparation(classId) {
-      const preparationsByClass = { ...get().preparationsByClass };
-      delete preparationsByClass[classId];
-      set({ openClassId: undefined, preparationsByClass });
-    },
+      updatePreparation(classId, changes) {
+        const current = filterUnexpired(get().preparationsByClass);
+        savePreparations({
+          ...current,
+          [classId]: createPreparation({ ...current[classId], ...changes }),
+        });
+      },
 
-    removeExpiredPreparations() {
-      if (dayStartMs !== getDayStart(Date.now())) {
-        dayStartMs = getDayStart(Date.now());
-        const { openClassId } = get();
-        set({ preparationsByClass: openClassId ? { [openClassId]: createPreparation() } : {} });
-      }
-    },
-  }));
+      removePreparation(classId) {
+        const remaining = { ...get().preparationsByClass };
+        delete remaining[classId];
+        savePreparations(remaining);
+      },
+
+      removeExpiredPreparations() {
+        const { openClassId, openPreparation, preparationsByClass } = get();
+        if (openClassId === undefined) {
+          set({ preparationsByClass: filterUnexpired(preparationsByClass) });
+        } else {
+          openPreparation(openClassId);
+        }
+      },
+    };
+  });
 }
 
-function createPreparation(): Preparation {
-  return { sessionId: createId(), attendanceByStudent: {}, strapLoans: [] };
+function createPreparation(fields?: Partial<Preparation>): Preparation {
+  const date = formatIsoDate(Date.now());
+  return { sessionId: createId(), date, attendanceByStudent: {}, strapLoans: [], ...fields };
+}
+
+function filterUnexpired(preparationsByClass: PreparationsByClass): PreparationsByClass {
+  const today = formatIsoDate(Date.now());
+  return Object.fromEntries(
+    Object.entries(preparationsByClass).filter(([, { date }]) => date === today),
+  );
 }

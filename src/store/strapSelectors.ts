@@ -1,6 +1,7 @@
 import { getRoster } from '../domain/roster/roster';
 import { getAttendance, type Attendance } from '../domain/session/attendance';
 import type { LiveSession } from '../domain/session/liveSession';
+import type { Preparation } from '../domain/straps/preparation';
 import type { StrapAssignment } from '../domain/straps/strap';
 import {
   listStudentStraps,
@@ -8,7 +9,7 @@ import {
   type StudentStrap,
 } from '../domain/straps/studentStraps';
 import type { AppStores } from './AppStores';
-import type { Preparation, PreparationState } from './preparationStore';
+import type { PreparationState } from './preparationStore';
 import { selectLiveSession } from './session/SessionLifecycle';
 import type { SessionState } from './session/sessionStore';
 

@@ -42,6 +42,7 @@ test('the only registered keys that it omits describe the device or the backup i
     'schemaVersion',
     'backupStatus',
     'entitlement',
+    'preparations',
     'runningSession',
     'pendingRemovals',
     'errorLog',

@@ -3,7 +3,8 @@ import {
   openPreparation,
   setPreparedAttendance,
 } from '../../src/store/actions/preparation';
-import { endAndSaveSession, moveClock } from '../storage/storageSupport';
+import { getStudentStraps } from '../../src/store/strapSelectors';
+import { endAndSaveSession, launchStores, moveClock } from '../storage/storageSupport';
 import { launchHandoutClass } from '../support/handout';
 import { advanceTimersBySeconds } from '../support/timers';
 
@@ -61,6 +62,19 @@ describe('attendance', () => {
     startSession();
 
     expect(listAttendance()).toEqual(['present', 'absent', 'present', 'present']);
+  });
+
+  test.each([
+    ['is kept by a restart', 60, 'absent'],
+    ['is discarded by a restart on the next day', DAY_SECONDS, 'present'],
+  ])('%s', async (_title, downtimeSeconds, expected) => {
+    const { stores, services, classId } = await launchWithBenAbsent();
+    await stores.database.flush();
+    moveClock(downtimeSeconds);
+
+    const restarted = await launchStores(services);
+
+    expect(getStudentStraps(restarted.stores, classId)[1]!.attendance).toBe(expected);
   });
 
   test('applies to one session only', async () => {

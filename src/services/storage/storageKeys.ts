@@ -13,6 +13,7 @@ import {
   type SessionRef,
 } from '../../domain/session/session';
 import { settingsSchema } from '../../domain/settings';
+import { storedPreparationSchema } from '../../domain/straps/preparation';
 import { strapAssignmentSchema, strapSchema } from '../../domain/straps/strap';
 import { encodedSamplesSchema, type EncodedSamples } from './sampleCodec';
 import { defineKey, defineListKey, type StorageKey } from './StorageKey';
@@ -41,6 +42,8 @@ export const KEYS = {
   settings: defineKey('settings', settingsSchema),
   backupStatus: defineKey('backupStatus', backupStatusSchema),
   entitlement: defineKey('entitlement', entitlementSchema.nullable()),
+  /** By class id. */
+  preparations: defineKey('preparations', z.record(z.string(), storedPreparationSchema)),
   runningSession: defineKey('runningSession', sessionRefSchema.nullable()),
   /** Maps the month of each index page to the ids of the classes on that page. */
   sessionMonths: defineKey('sessionMonths', z.record(z.string(), z.array(z.string()))),

@@ -31,13 +31,16 @@ export function startPreparedSession(stores: AppStores, classId: string, board: 
   const { noticeStore, preparationStore, sessionStore } = stores;
   preparationStore.getState().removeExpiredPreparations();
   const preparation = selectPreparation(preparationStore.getState(), classId);
-  sessionStore.getState().startSession(classId, board, preparation);
-  if (preparation && selectClassSession(sessionStore.getState(), classId)) {
-    // Removing it any earlier would disconnect the straps.
-    preparationStore.getState().removePreparation(classId);
-    // An Undo from Get ready would act on the class's next session.
-    noticeStore.getState().hideToast();
-  }
+  stores.database.runTransaction(() => {
+    sessionStore.getState().startSession(classId, board, preparation);
+    if (preparation && selectClassSession(sessionStore.getState(), classId)) {
+      // Closing it any earlier would disconnect the straps.
+      preparationStore.getState().closePreparation();
+      preparationStore.getState().removePreparation(classId);
+      // An Undo from Get ready would act on the class's next session.
+      noticeStore.getState().hideToast();
+    }
+  });
 }
 
 export function setPreparedAttendance(

@@ -6,11 +6,16 @@ export function expirePreparations({ services, preparationStore }: AppStores): (
   const { removeExpiredPreparations } = preparationStore.getState();
   let expiryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const subscription = services.appState.addEventListener('change', removeExpiredPreparations);
-  const unsubscribe = preparationStore.subscribe(() => {
+  function scheduleExpiry(): void {
     clearTimeout(expiryTimer);
-    expiryTimer = setTimeout(removeExpiredPreparations, getDayStart(Date.now(), 1) - Date.now());
-  });
+    if (Object.keys(preparationStore.getState().preparationsByClass).length > 0) {
+      expiryTimer = setTimeout(removeExpiredPreparations, getDayStart(Date.now(), 1) - Date.now());
+    }
+  }
+
+  const subscription = services.appState.addEventListener('change', removeExpiredPreparations);
+  const unsubscribe = preparationStore.subscribe(scheduleExpiry);
+  scheduleExpiry();
 
   return () => {
     subscription.remove();

@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/shallow';
 import { getRoster } from '../../domain/roster/roster';
 import { getRemainingLoans } from '../../domain/straps/loans';
 import type { AppStores } from '../AppStores';
@@ -9,12 +10,14 @@ export function syncPreparedLoans({
   strapStore,
 }: AppStores): () => void {
   return strapStore.subscribe((inventory, previous) => {
+    preparationStore.getState().removeExpiredPreparations();
     const { preparationsByClass, updatePreparation } = preparationStore.getState();
     for (const [classId, { strapLoans }] of Object.entries(preparationsByClass)) {
       const studentIds = getRoster(rosterStore.getState().students, classId).map(({ id }) => id);
-      updatePreparation(classId, {
-        strapLoans: getRemainingLoans(strapLoans, studentIds, previous.assignments, inventory),
-      });
+      const remaining = getRemainingLoans(strapLoans, studentIds, previous.assignments, inventory);
+      if (!shallow(remaining, strapLoans)) {
+        updatePreparation(classId, { strapLoans: remaining });
+      }
     }
   });
 }

@@ -6,6 +6,7 @@ import { useAction } from '../../../hooks/mutations/useAction';
 import { useDialog } from '../../../hooks/useDialog';
 import { useRadioStore, useStrapStore } from '../../../hooks/useStores';
 import { giveStrap, lendStrap, unassignStrap } from '../../../store/actions/straps';
+import { truncateMiddle } from '../../../utils/text';
 import { ATTENDANCE_LABELS } from '../../session/AttendanceControl';
 import type { GridOption } from '../../ui/OptionGrid';
 
@@ -13,6 +14,8 @@ interface StrapOptions {
   options: GridOption[];
   hasFreeStrap: boolean;
 }
+
+const MAX_NAME_LENGTH = 24;
 
 /** "No strap", then every known strap. `entries` are those of the student's class. */
 export function useStrapOptions(
@@ -75,7 +78,7 @@ function describeAvailability({ availability, wearer }: StrapChoice): string {
   if (wearer === undefined) {
     return availability === 'owned' ? "Today only · a student's own" : 'Free';
   }
-  const { displayName } = wearer.student;
+  const displayName = truncateMiddle(wearer.student.displayName, MAX_NAME_LENGTH);
   switch (availability) {
     case 'lendable':
       return `Today only · ${displayName} is ${ATTENDANCE_LABELS[wearer.attendance].toLowerCase()}`;

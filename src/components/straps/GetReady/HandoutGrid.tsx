@@ -9,11 +9,11 @@ interface HandoutGridProps {
   entries: StudentStrap[];
 }
 
-const CELL_ASPECT_RATIO = 1.4;
+const CELL_ASPECT_RATIO = 1.45;
 const MAX_CELL_WIDTH = 260;
-const MIN_PHONE_CELL_WIDTH = 120;
-/** The approximate height of the title bar and the margins. */
-const CHROME_HEIGHT = 100;
+const MIN_PHONE_CELL_WIDTH = 140;
+/** The approximate height of the title bar, the notices and the margins. */
+const CHROME_HEIGHT = 130;
 
 export function HandoutGrid({ entries }: HandoutGridProps): JSX.Element {
   const { height, fontScale } = useWindowDimensions();

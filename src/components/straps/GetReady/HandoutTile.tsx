@@ -12,7 +12,7 @@ import { ATTENDANCE_LABELS } from '../../session/AttendanceControl';
 import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
 import { FittedText } from '../StrapTile/FittedText';
-import { STRAP_TILE_COLORS } from '../StrapTile/tileColors';
+import { useStrapTileColors } from '../StrapTile/useStrapTileColors';
 import { describeReadiness, describeUnwornStrap } from './describeHandout';
 import { HandoutStudentDialog } from './HandoutStudentDialog';
 import { useStrapReadiness } from './useStrapReadiness';
@@ -28,11 +28,12 @@ export const HANDOUT_TILE_GAP = SPACING.sm;
 
 // 1 em is the font size of the name.
 const CELL_WIDTH_EM = 10.5;
-const CELL_HEIGHT_EM = 7.2;
+const CELL_HEIGHT_EM = 7.5;
 const PADDING_EM = 0.7;
 const STRAP_FONT_EM = 1.5;
 const STATUS_FONT_EM = 0.9;
-const MAX_NAME_LENGTH = 16;
+const NAME_LINE_HEIGHT_EM = 1.1;
+const MAX_NAME_LENGTH = 21;
 
 export const HandoutTile = memo(function HandoutTileView({
   entry,
@@ -57,7 +58,7 @@ export const HandoutTile = memo(function HandoutTileView({
   const StatusIcon = readiness.hasPulse ? CircleCheck : Loader;
 
   const strapState = readiness.hasPulse ? 'ready' : 'waiting';
-  const { fill, border, title, detail } = STRAP_TILE_COLORS[wornStrap ? strapState : 'inactive'];
+  const { fill, border, title, detail } = useStrapTileColors(wornStrap ? strapState : 'inactive');
   const fontSize = Math.min(width / CELL_WIDTH_EM, height / CELL_HEIGHT_EM);
   const textWidth = width - HANDOUT_TILE_GAP - 2 * fontSize * PADDING_EM;
   const tileStyle = {
@@ -74,12 +75,16 @@ export const HandoutTile = memo(function HandoutTileView({
         onPress={() => openDialog(<HandoutStudentDialog entry={entry} />)}
         style={[styles.tile, tileStyle]}
       >
-        <FittedText
-          text={truncateMiddle(student.displayName, MAX_NAME_LENGTH)}
+        <AppText
+          variant="bodyStrong"
           color={title}
-          maxFontSize={fontSize}
-          width={textWidth}
-        />
+          size={fontSize}
+          numberOfLines={2}
+          allowFontScaling={false}
+          style={{ lineHeight: fontSize * NAME_LINE_HEIGHT_EM }}
+        >
+          {truncateMiddle(student.displayName, MAX_NAME_LENGTH)}
+        </AppText>
         {strapText !== undefined && (
           <FittedText
             text={strapText}

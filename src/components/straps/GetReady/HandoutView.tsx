@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
+import Pointer from 'lucide-react-native/icons/pointer';
 import Presentation from 'lucide-react-native/icons/presentation';
 import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { useIsProjecting } from '../../../hooks/useIsProjecting';
@@ -10,8 +12,10 @@ import { useSessionNavigation } from '../../../hooks/useSessionNavigation';
 import { useDisplayStore, useRadioStore } from '../../../hooks/useStores';
 import { useStudentStraps } from '../../../hooks/useStudentStraps';
 import { selectReadyStrapIds } from '../../../store/radioSelectors';
+import { SPACING } from '../../../theme';
 import { ScreenLayout } from '../../app/ScreenLayout';
 import type { ButtonProps } from '../../ui/Button';
+import { InlineNotice } from '../../ui/InlineNotice';
 import { BluetoothBanner } from '../BluetoothBanner';
 import { RotationNotice } from '../RotationNotice';
 import { describeReadyCount } from './describeHandout';
@@ -25,7 +29,7 @@ interface HandoutViewProps {
 /** The teacher's side of Get ready. */
 export function HandoutView({ classId }: HandoutViewProps): JSX.Element {
   const navigation = useNavigation();
-  const { isNarrow } = useBreakpoints();
+  const { isWide, isShort } = useBreakpoints();
   const { startAndOpenSession } = useSessionNavigation();
   const { name } = useSchoolClass(classId);
   const entries = useStudentStraps(classId);
@@ -51,12 +55,21 @@ export function HandoutView({ classId }: HandoutViewProps): JSX.Element {
       title={`${name}: get ready`}
       subtitle={`${describeReadyCount(entries, readyStrapIds)} · the clock has not started`}
       onBack={navigation.goBack}
-      actions={isNarrow ? actions.map(action => ({ ...action, icon: undefined })) : actions}
+      actions={isWide ? actions : actions.map(action => ({ ...action, icon: undefined }))}
       showsToast
     >
       <BluetoothBanner />
       <HandoutGrid entries={entries} />
-      <RotationNotice />
+      {!isShort && (
+        <View style={styles.notices}>
+          <InlineNotice icon={Pointer} text="Tap a student for attendance or their strap." />
+          <RotationNotice />
+        </View>
+      )}
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  notices: { columnGap: SPACING.lg, flexDirection: 'row', flexWrap: 'wrap' },
+});

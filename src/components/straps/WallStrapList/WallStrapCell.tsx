@@ -5,7 +5,7 @@ import type { WallStrapTile } from '../../../domain/straps/wallStrapList';
 import { useTheme } from '../../../theme';
 import { AppText } from '../../ui/AppText';
 import { FittedText } from '../StrapTile/FittedText';
-import { STRAP_TILE_COLORS } from '../StrapTile/tileColors';
+import { useStrapTileColors } from '../StrapTile/useStrapTileColors';
 
 interface WallStrapCellProps extends Omit<WallStrapTile, 'id'> {
   /** The size of the grid cell, which includes `gap`. */
@@ -30,7 +30,7 @@ export const WallStrapCell = memo(function WallStrapCellView({
   gap,
 }: WallStrapCellProps): JSX.Element {
   const { colors } = useTheme();
-  const { fill, border, title, detail } = STRAP_TILE_COLORS[isReady ? 'ready' : 'waiting'];
+  const { fill, border, title, detail } = useStrapTileColors(isReady ? 'ready' : 'waiting');
   const strapText = label ?? (isOwn ? 'Own strap' : 'Ask teacher');
   const fontSize = Math.min((width - gap) / TILE_WIDTH_EM, (height - gap) / TILE_HEIGHT_EM);
   const padding = fontSize * PADDING_EM;
