@@ -6,14 +6,19 @@ import {
   type ProProduct,
 } from '../src/services/billing/Billing';
 
-export const BILLING_OUTCOMES = ['success', ...BILLING_ERROR_CODES, 'timeout'] as const;
+export const BILLING_OUTCOMES = [
+  'success',
+  ...BILLING_ERROR_CODES,
+  'timeout',
+  'unanswered',
+] as const;
 export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
 
 const TIMEOUT_MS = 5_000;
 
 /**
- * `offline` and `timeout` apply to every request, `cancelled` and `refused` to a purchase or a
- * restore, and `pending` to a purchase.
+ * `offline`, `timeout` and `unanswered` apply to every request, `cancelled` and `refused` to a
+ * purchase or a restore, and `pending` to a purchase.
  */
 export class FakeBilling implements Billing {
   outcome: BillingOutcome = 'success';
@@ -61,6 +66,9 @@ export class FakeBilling implements Billing {
   }
 
   private async connectToStore(): Promise<void> {
+    if (this.outcome === 'unanswered') {
+      await new Promise(() => {});
+    }
     if (this.outcome === 'timeout') {
       await new Promise(resolve => setTimeout(resolve, TIMEOUT_MS));
       throw new BillingError('offline');

@@ -1,3 +1,4 @@
+import pTimeout from 'p-timeout';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Entitlement } from '../domain/entitlement';
 import { BillingError, type Billing, type BillingErrorCode } from '../services/billing/Billing';
@@ -6,15 +7,23 @@ import { KEYS } from '../services/storage/storageKeys';
 import { saveState } from './saveState';
 
 export type BillingRequest = 'purchase' | 'restore';
-export type BillingResult = 'subscribed' | 'notSubscribed' | BillingErrorCode;
+export type BillingResult = 'subscribed' | 'notSubscribed' | 'timeout' | BillingErrorCode;
+
+/** A purchase takes longer, because the user fills in the store's sheet meanwhile. */
+const TIMEOUT_MS_BY_REQUEST: Record<BillingRequest, number> = {
+  purchase: 120_000,
+  restore: 30_000,
+};
 
 export interface EntitlementState {
   isPro: boolean;
   activeRequest: BillingRequest | null;
+  /** True from the first purchase or restore since launch. */
+  hasSentRequest: boolean;
   /** Never rejects: the cached entitlement stands when the store is unreachable. */
   refreshEntitlement(): Promise<void>;
   /**
-   * Never rejects, and has no timeout, because the store's sheet may be open. A call during
+   * Never rejects. A response that arrives after `timeout` is still saved. A call during
    * `activeRequest` sends nothing and resolves to `cancelled`.
    */
   sendRequest(request: BillingRequest): Promise<BillingResult>;
@@ -50,9 +59,21 @@ export async function loadEntitlementStore(
       }
     }
 
+    async function completeRequest(request: BillingRequest): Promise<BillingResult> {
+      try {
+        const entitlement =
+          request === 'purchase' ? await billing.purchasePro() : await billing.restore();
+        saveEntitlement(entitlement, createSequenceNumber());
+        return entitlement.isPro ? 'subscribed' : 'notSubscribed';
+      } catch (error) {
+        return error instanceof BillingError ? error.code : 'refused';
+      }
+    }
+
     return {
       isPro: cached?.isPro ?? false,
       activeRequest: null,
+      hasSentRequest: false,
 
       async refreshEntitlement() {
         const sequenceNumber = createSequenceNumber();
@@ -66,17 +87,13 @@ export async function loadEntitlementStore(
         if (get().activeRequest !== null) {
           return 'cancelled';
         }
-        set({ activeRequest: request });
-        try {
-          const entitlement =
-            request === 'purchase' ? await billing.purchasePro() : await billing.restore();
-          saveEntitlement(entitlement, createSequenceNumber());
-          return entitlement.isPro ? 'subscribed' : 'notSubscribed';
-        } catch (error) {
-          return error instanceof BillingError ? error.code : 'refused';
-        } finally {
-          set({ activeRequest: null });
-        }
+        set({ activeRequest: request, hasSentRequest: true });
+        const result = await pTimeout(completeRequest(request), {
+          milliseconds: TIMEOUT_MS_BY_REQUEST[request],
+          fallback: (): BillingResult => 'timeout',
+        });
+        set({ activeRequest: null });
+        return result;
       },
     };
   });

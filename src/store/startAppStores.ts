@@ -1,5 +1,6 @@
 import { clearExports } from './actions/deletions';
 import type { AppStores, StoreEffect } from './AppStores';
+import { announceProStart } from './effects/announceProStart';
 import { expirePreparations } from './effects/expirePreparations';
 import { followAppState } from './effects/followAppState';
 import { forwardRadioEvents } from './effects/forwardRadioEvents';
@@ -13,6 +14,7 @@ import { syncPreparedLoans } from './effects/syncPreparedLoans';
 import { syncRadioTarget } from './effects/syncRadioTarget';
 
 const EFFECTS: StoreEffect[] = [
+  announceProStart,
   expirePreparations,
   followAppState,
   forwardRadioEvents,

@@ -48,6 +48,15 @@ describe('the confirmation', () => {
   });
 });
 
+test('the confirmation says that it ends a running lesson', async () => {
+  await renderLiveBoard();
+  await pressButton('Back to classes');
+
+  await openEraseDialog();
+
+  expect(screen.getByText(/^This ends the running lesson/)).toBeOnTheScreen();
+});
+
 describe('Erase all data', () => {
   test('removes every stored key', async () => {
     const services = createFakeServices();

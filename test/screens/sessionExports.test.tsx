@@ -100,13 +100,13 @@ test.each(['Export CSV', 'Export PDF'])('a failure of %s shows "Export failed"',
   expect(screen.getByText('Export failed')).toBeOnTheScreen();
 });
 
-test('a failed export can be repeated', async () => {
+test.each(['Export CSV', 'Try again'])('a failed export can be repeated with "%s"', async label => {
   const { reportExporter } = await renderSummary();
   reportExporter.failsExports = true;
   await pressButton('Export CSV');
   reportExporter.failsExports = false;
 
-  await pressButton('Export CSV');
+  await pressButton(label);
 
   expect(reportExporter.csvFiles).toHaveLength(1);
 });

@@ -61,10 +61,8 @@ describe("the link to a student's history", () => {
 
 test("last year's summary shows its year", async () => {
   jest.setSystemTime(new Date('2028-01-08T10:00:00Z'));
-  await renderApp(services);
-  await openTab('History');
 
-  await pressAndLoad(/^7B.*7 Jan.*10:05/);
+  await openSession();
 
   expect(screen.getByText(/^7 Jan 2027 · 10:05–10:45/)).toBeOnTheScreen();
 });

@@ -104,6 +104,24 @@ describe('sharePdf', () => {
     expect(Share.open).toHaveBeenCalledTimes(2);
   });
 
+  test('a conversion that never settles times out after 35 s', async () => {
+    jest.mocked(generatePDF).mockReturnValueOnce(new Promise(() => {}));
+    const errorName = exporter.sharePdf(PDF_FILE).catch((error: Error) => error.name);
+
+    await jest.advanceTimersByTimeAsync(35_000);
+
+    expect(await errorName).toBe('TimeoutError');
+  });
+
+  test('a conversion that timed out does not block the next', async () => {
+    jest.mocked(generatePDF).mockReturnValueOnce(new Promise(() => {}));
+    await Promise.allSettled([exporter.sharePdf(PDF_FILE), jest.advanceTimersByTimeAsync(35_000)]);
+
+    await exporter.sharePdf(PDF_FILE);
+
+    expect(Share.open).toHaveBeenCalledTimes(1);
+  });
+
   test('a failed conversion does not block the next', async () => {
     jest.mocked(generatePDF).mockRejectedValueOnce(new Error('PDF_WRITE_FAILED'));
     await expect(exporter.sharePdf(PDF_FILE)).rejects.toThrow('PDF_WRITE_FAILED');

@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { BillingError, type Billing, type ProProduct } from '../../services/billing/Billing';
+import pTimeout from 'p-timeout';
+import type { ProProduct } from '../../services/billing/Billing';
 import { useServices } from '../useAppStore';
 
 const PRODUCT_TIMEOUT_MS = 10_000;
@@ -9,18 +10,8 @@ export function useProProduct(): UseQueryResult<ProProduct> {
   const { billing } = useServices();
   return useQuery({
     queryKey: ['proProduct'],
-    queryFn: () => getProductWithTimeout(billing),
+    queryFn: () => pTimeout(billing.getProduct(), { milliseconds: PRODUCT_TIMEOUT_MS }),
     // The price depends on the store account, so each paywall requests it again.
     gcTime: 0,
-  });
-}
-
-function getProductWithTimeout(billing: Billing): Promise<ProProduct> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new BillingError('offline')), PRODUCT_TIMEOUT_MS);
-    billing
-      .getProduct()
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
   });
 }

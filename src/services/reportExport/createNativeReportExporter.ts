@@ -1,3 +1,4 @@
+import pTimeout from 'p-timeout';
 import * as fs from 'react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
@@ -14,6 +15,12 @@ const EXPORT_DIRECTORY = `${fs.CachesDirectoryPath}/exports`;
  * `generatePDF` logs its file name and appends random digits to it.
  */
 const TEMPORARY_FILE_PREFIX = 'rallybeat-export';
+
+/**
+ * On iOS, `generatePDF` never settles after a failed load, and its next call replaces that
+ * conversion. On Android it rejects new calls until its own timeout of 30 s, so this one is longer.
+ */
+const CONVERSION_TIMEOUT_MS = 35_000;
 
 /** Resolves to the path of a temporary file. */
 async function writeCsv(csv: string): Promise<string> {
@@ -72,7 +79,9 @@ export function createNativeReportExporter(): ReportExporter {
       await shareFile(await writeCsv(csv), `${baseName}.csv`, 'text/csv');
     },
     async sharePdf(file) {
-      const temporaryPath = await conversionQueue.runTask(() => writePdf(file));
+      const temporaryPath = await conversionQueue.runTask(() =>
+        pTimeout(writePdf(file), { milliseconds: CONVERSION_TIMEOUT_MS }),
+      );
       await shareFile(temporaryPath, `${file.baseName}.pdf`, 'application/pdf');
     },
     async clearCache() {

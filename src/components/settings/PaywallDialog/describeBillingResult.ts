@@ -17,6 +17,10 @@ export const PRICE_NOTICE: BillingNotice = {
   message: `Check that you're online and signed in to ${STORE_NAME}.`,
 };
 
+export function canRetry(result: BillingResult): boolean {
+  return result === 'offline' || result === 'timeout' || result === 'refused';
+}
+
 /** Returns null for a result that needs no explanation. */
 export function describeBillingResult(
   request: BillingRequest,
@@ -30,6 +34,12 @@ export function describeBillingResult(
       return {
         icon: WifiOff,
         title: `Couldn't reach ${STORE_NAME}`,
+        message: 'Check your internet connection.',
+      };
+    case 'timeout':
+      return {
+        icon: Clock,
+        title: `No answer from ${STORE_NAME}`,
         message: 'Check your internet connection.',
       };
     case 'pending':

@@ -34,12 +34,7 @@ export function PaywallDialog({ reason, onUnlock }: PaywallDialogProps): JSX.Ele
   const closePaywall = usePaywallClose(onUnlock);
   const productQuery = useProProduct();
   const activeRequest = useEntitlementStore(state => state.activeRequest);
-  const {
-    notice: requestNotice,
-    hasPurchaseFailed,
-    startRequest,
-    clearNotice,
-  } = useBillingRequest();
+  const { notice: requestNotice, failedRequest, startRequest, clearNotice } = useBillingRequest();
   const { openDialog } = useDialog();
 
   function handlePriceRetry(): void {
@@ -55,10 +50,14 @@ export function PaywallDialog({ reason, onUnlock }: PaywallDialogProps): JSX.Ele
   }
 
   const notice = requestNotice ?? (productQuery.isError ? PRICE_NOTICE : null);
+  const noticeAction =
+    failedRequest === 'restore'
+      ? { label: 'Try again', onPress: () => startRequest('restore') }
+      : undefined;
   const primaryAction: ButtonProps = productQuery.isError
     ? { label: 'Try again', onPress: handlePriceRetry }
     : {
-        label: hasPurchaseFailed ? 'Try again' : 'Subscribe',
+        label: failedRequest === 'purchase' ? 'Try again' : 'Subscribe',
         isBusy: activeRequest === 'purchase',
         isDisabled: productQuery.isPending || activeRequest === 'restore',
         onPress: () => startRequest('purchase'),
@@ -69,7 +68,7 @@ export function PaywallDialog({ reason, onUnlock }: PaywallDialogProps): JSX.Ele
       {...REASON_TEXTS[reason]}
       icon={isShort ? undefined : Crown}
       isWide
-      notice={notice && <Banner {...notice} />}
+      notice={notice && <Banner {...notice} action={noticeAction} />}
       actions={[{ label: 'Not now', variant: 'secondary', onPress: closePaywall }, primaryAction]}
       onDismiss={handleDismiss}
     >

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useEntitlementStore } from '../../../hooks/useStores';
 import type { BillingRequest, BillingResult } from '../../../store/entitlementStore';
-import { describeBillingResult, type BillingNotice } from './describeBillingResult';
+import { canRetry, describeBillingResult, type BillingNotice } from './describeBillingResult';
 
 interface BillingResponse {
   request: BillingRequest;
@@ -11,7 +11,8 @@ interface BillingResponse {
 interface BillingRequestState {
   /** Explains the last result, until the next request starts. */
   notice: BillingNotice | null;
-  hasPurchaseFailed: boolean;
+  /** The request that "Try again" repeats. */
+  failedRequest: BillingRequest | null;
   startRequest(request: BillingRequest): Promise<void>;
   clearNotice(): void;
 }
@@ -27,9 +28,7 @@ export function useBillingRequest(): BillingRequestState {
 
   return {
     notice: response && describeBillingResult(response.request, response.result),
-    hasPurchaseFailed:
-      response?.request === 'purchase' &&
-      (response.result === 'offline' || response.result === 'refused'),
+    failedRequest: response && canRetry(response.result) ? response.request : null,
     startRequest,
     clearNotice: () => setResponse(null),
   };

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useDialog } from '../../../hooks/useDialog';
-import { useEntitlementStore, useNoticeStore } from '../../../hooks/useStores';
+import { useEntitlementStore } from '../../../hooks/useStores';
 
 /**
  * Closes the paywall and calls `onUnlock` when Pro becomes active, whether by a purchase, a restore
@@ -8,7 +8,6 @@ import { useEntitlementStore, useNoticeStore } from '../../../hooks/useStores';
  */
 export function usePaywallClose(onUnlock?: () => void): () => void {
   const { closeDialog } = useDialog();
-  const showToast = useNoticeStore(state => state.showToast);
   const isPro = useEntitlementStore(state => state.isPro);
   // A closed dialog stays mounted while it fades out.
   const isClosed = useRef(false);
@@ -17,9 +16,8 @@ export function usePaywallClose(onUnlock?: () => void): () => void {
     if (isPro && !isClosed.current) {
       isClosed.current = true;
       closeDialog(onUnlock);
-      showToast('Pro is active');
     }
-  }, [closeDialog, isPro, onUnlock, showToast]);
+  }, [closeDialog, isPro, onUnlock]);
 
   return () => {
     isClosed.current = true;

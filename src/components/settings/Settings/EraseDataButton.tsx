@@ -2,19 +2,23 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { JSX } from 'react';
 import { useErasure } from '../../../hooks/mutations/useErasure';
 import { useDialog } from '../../../hooks/useDialog';
+import { useSessionStore } from '../../../hooks/useStores';
 import { Button } from '../../ui/Button';
 import { EraseDataDialog } from '../EraseDataDialog';
 
 export function EraseDataButton(): JSX.Element {
   const handleErase = useErasure();
   const { openDialog } = useDialog();
+  const hasActiveSession = useSessionStore(state => state.lifecycle.status !== 'idle');
 
   return (
     <Button
       label="Erase all data"
       icon={Trash}
       variant="dangerSoft"
-      onPress={() => openDialog(<EraseDataDialog onConfirm={handleErase} />)}
+      onPress={() =>
+        openDialog(<EraseDataDialog endsSession={hasActiveSession} onConfirm={handleErase} />)
+      }
     />
   );
 }

@@ -11,7 +11,7 @@ import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { PaywallDialog } from '../PaywallDialog';
-import { describeBillingResult } from '../PaywallDialog/describeBillingResult';
+import { canRetry, describeBillingResult } from '../PaywallDialog/describeBillingResult';
 
 export function ProCard(): JSX.Element {
   const { colors } = useTheme();
@@ -34,7 +34,8 @@ export function ProCard(): JSX.Element {
     if (result === 'subscribed') {
       showToast('Pro is restored');
     } else if (notice) {
-      showToast(`${notice.title}. ${notice.message}`);
+      const action = canRetry(result) ? { label: 'Try again', onPress: handleRestore } : undefined;
+      showToast(`${notice.title}. ${notice.message}`, action);
     }
   }
 
