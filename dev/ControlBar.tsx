@@ -3,6 +3,7 @@ import { useState, type JSX } from 'react';
 import type { AppStore } from '../src/store/appStore';
 import { BILLING_OUTCOMES, type BillingOutcome } from './FakeBilling';
 import { usePreviewStore } from './previewStore';
+import { RegionSelect } from './RegionSelect';
 import { SAMPLE_STRAP_COUNT, storeSampleData } from './sampleData/storeSampleData';
 import { StrapControls } from './StrapControls';
 
@@ -28,7 +29,7 @@ export function ControlBar({ appStore }: ControlBarProps): JSX.Element {
     const { services, disposeStores } = appStore.getState();
     setIsBusy(true);
     disposeStores();
-    setState(usePreviewStore.getInitialState());
+    setState({ ...usePreviewStore.getInitialState(), countryCode: state.countryCode });
     await clear();
     if (hasSampleData) {
       setState({ strapCount: SAMPLE_STRAP_COUNT });
@@ -79,6 +80,7 @@ export function ControlBar({ appStore }: ControlBarProps): JSX.Element {
           </option>
         ))}
       </select>
+      <RegionSelect />
     </aside>
   );
 }

@@ -11,6 +11,7 @@ import { browserReportExporter } from './browserReportExporter';
 import { browserStorage } from './browserStorage';
 import { browserTonePlayer } from './browserTonePlayer';
 import { FakeBilling } from './FakeBilling';
+import { PREVIEW_LOCALES } from './previewLocales';
 import { usePreviewStore, type PreviewState } from './previewStore';
 import { PreviewHeartRateSource } from './radio/PreviewHeartRateSource';
 
@@ -49,7 +50,7 @@ export function createPreviewServices(externalDisplay: FakeExternalDisplay): Ser
     heartRateSource: new PreviewHeartRateSource(),
     // The preview has no reason to keep a developer's screen on.
     keepAwake: { setEnabled() {} },
-    locale: { countryCode: 'GB', decimalSeparator: '.', uses24HourClock: true },
+    locale: PREVIEW_LOCALES[usePreviewStore.getState().countryCode],
     reportExporter: browserReportExporter,
     secureRandom: { getRandomBytes: count => crypto.getRandomValues(new Uint8Array(count)) },
     storage: browserStorage,

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import type { BillingOutcome } from './FakeBilling';
+import type { PreviewCountryCode } from './previewLocales';
 import type { RadioName } from './radio/PreviewRadio';
 
 /** The simulated device and billing state. It persists across a reload of the app. */
@@ -17,6 +18,7 @@ export interface PreviewState {
   failsExports: boolean;
   billingOutcome: BillingOutcome;
   isSubscribed: boolean;
+  countryCode: PreviewCountryCode;
 }
 
 export const usePreviewStore = create<PreviewState>()(
@@ -33,6 +35,7 @@ export const usePreviewStore = create<PreviewState>()(
       failsExports: false,
       billingOutcome: 'success',
       isSubscribed: false,
+      countryCode: 'GB',
     }),
     { name: 'rallybeat-preview' },
   ),

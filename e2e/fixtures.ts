@@ -39,10 +39,14 @@ export function getTapCount(page: Page) {
 }
 
 /** Two taps on one point, with whatever the first one opens rendered between them. */
-export async function doubleTapControl(control: Locator, intervalMs = 150) {
+export async function doubleTapControl(
+  control: Locator,
+  intervalMs = 150,
+  position?: { x: number; y: number },
+) {
   const page = control.page();
   await page.clock.fastForward(DOUBLE_TAP_MS);
-  await control.hover();
+  await control.hover({ position });
   // The page's clock stands still, so that a busy machine cannot lengthen the interval.
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_MARGIN_MS);
   for (let index = 0; index < 2; index += 1) {

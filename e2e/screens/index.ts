@@ -5,6 +5,7 @@ import { visitPlans } from './visitPlans';
 import { visitSession } from './visitSession';
 import { visitSettings } from './visitSettings';
 import { visitStraps } from './visitStraps';
+import { visitSummary } from './visitSummary';
 
 /** Together these open every screen. Each starts on the Classes tab, with the samples loaded. */
 export const SCREEN_SEQUENCES = {
@@ -14,5 +15,6 @@ export const SCREEN_SEQUENCES = {
   visitGetReady,
   visitSession,
   visitHistory,
+  visitSummary,
   visitSettings,
 };
