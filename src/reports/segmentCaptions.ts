@@ -4,45 +4,53 @@ import {
   type SessionTimeline,
 } from '../domain/results/sessionTimeline';
 
-/** A box below the chart, with a line that spans its segment. Lengths are in the chart's unit. */
+/** One cell of the row below the chart. Lengths are in the unit of `chartWidth`. */
 export interface SegmentCaption {
   segment: SegmentResult;
-  /** From the previous caption in the row, or from the chart's left edge. */
-  marginLeft: number;
   width: number;
-  /** From the caption's left edge. It is 0 unless the chart's right edge has displaced the caption. */
-  lineOffset: number;
-  lineWidth: number;
+  /** SVG path data: a line that spans the segment, and leads to the start of its caption. */
+  leaderPath: string;
 }
 
-interface CaptionRow {
-  captions: SegmentCaption[];
-  right: number;
+export const LEADER_HEIGHT = 9;
+
+/** Both are for the default text size. */
+const MIN_CAPTION_WIDTH = 60;
+const PREFERRED_CAPTION_WIDTH = 82;
+const NUMBER_WIDTH = 18;
+const LINE_GAP = 4;
+
+/** When false, the row holds only the segments' numbers, and a list explains them. */
+export function canFitCaptions(
+  { segments }: SessionTimeline,
+  chartWidth: number,
+  fontScale = 1,
+): boolean {
+  return segments.length * MIN_CAPTION_WIDTH * fontScale <= chartWidth;
 }
 
-const ROUNDING_TOLERANCE = 0.01;
-
-/** Puts each caption below its segment, in the first row where it overlaps no other caption. */
+/** Starts each caption at its segment, or as near to it as a narrow neighbour's caption allows. */
 export function layOutCaptions(
   timeline: SessionTimeline,
   chartWidth: number,
-  minCaptionWidth: number,
-): SegmentCaption[][] {
-  const rows: CaptionRow[] = [];
-  for (const segment of timeline.segments) {
-    const lineLeft = getWidthShare({ startMs: 0, endMs: segment.startMs }, timeline) * chartWidth;
-    const lineWidth = getWidthShare(segment, timeline) * chartWidth;
-    const width = Math.max(lineWidth, Math.min(minCaptionWidth, chartWidth));
-    const left = Math.min(lineLeft, chartWidth - width);
+  fontScale = 1,
+): SegmentCaption[] {
+  const { segments } = timeline;
+  const preferredWidth = canFitCaptions(timeline, chartWidth, fontScale)
+    ? PREFERRED_CAPTION_WIDTH
+    : NUMBER_WIDTH;
+  const minWidth = Math.min(preferredWidth * fontScale, chartWidth / segments.length);
+  const getX = (timeMs: number): number =>
+    getWidthShare({ startMs: 0, endMs: timeMs }, timeline) * chartWidth;
 
-    let row = rows.find(({ right }) => right <= left + ROUNDING_TOLERANCE);
-    if (row === undefined) {
-      row = { captions: [], right: 0 };
-      rows.push(row);
-    }
-    const marginLeft = left - row.right;
-    row.captions.push({ segment, marginLeft, width, lineOffset: lineLeft - left, lineWidth });
-    row.right = left + width;
-  }
-  return rows.map(row => row.captions);
+  let right = 0;
+  return segments.map((segment, index) => {
+    const left = right;
+    const reservedWidth = (segments.length - index - 1) * minWidth;
+    right = Math.min(Math.max(getX(segment.endMs), left + minWidth), chartWidth - reservedWidth);
+    const lineLeft = getX(segment.startMs);
+    const lineRight = Math.max(getX(segment.endMs) - LINE_GAP, lineLeft);
+    const leaderPath = `M${lineRight + 1} 1H${lineLeft + 1}L${left + 1} ${LEADER_HEIGHT}`;
+    return { segment, width: right - left, leaderPath };
+  });
 }

@@ -18,17 +18,17 @@ body { min-height: ${heightPx}px; }
 main, .zone-mix, .tables, tbody { flex-grow: 1; }
 section:nth-of-type(2) { flex-grow: 1; }
 section:nth-of-type(3) { flex-grow: 3; }
+section, footer { margin-top: ${isSmallClass ? 12 : 9}px; }
 .section-header p { font-size: 9px; text-align: right; }
 .section-header h2 { white-space: nowrap; }
 .zone-mix { display: flex; min-height: 32px; }
 .zone-mix div { background: ${COLORS.muted}; border-radius: 2px; justify-content: flex-end; margin-right: 1px; overflow: hidden; }
 .captions { display: flex; font-size: 9px; line-height: 1.15; }
-.captions div { flex: none; overflow: hidden; }
-.captions hr { border: 0; border-right: 2px solid ${COLORS.background}; background: ${COLORS.borderStrong}; height: 1px; margin: 3px 0 2px; }
-.captions p { padding-right: 3px; }
+.leaders { fill: none; margin: 2px 0; stroke: ${COLORS.borderStrong}; width: 100%; }
+.captions p { overflow-wrap: anywhere; padding-right: 3px; }
 .captions span { display: block; font-size: 8px; }
 .segments { font-size: 8px; line-height: 1.2; }
-.segments li { display: inline; margin-right: 8px; }
+.segments li { display: inline-block; margin-right: 8px; }
 .class-totals { display: flex; font-size: 9px; margin-bottom: 3px; }
 .class-totals strong { white-space: nowrap; }
 .tables { display: flex; }
@@ -42,17 +42,18 @@ thead th { padding-bottom: 5px; }
 thead .minutes { padding-bottom: 0; }
 thead .swatch { display: block; height: 3px; margin-top: 2px; width: auto; }
 th:first-child, td:first-child { flex: 1; min-width: 0; }
+.full td:first-child { line-height: 1.15; overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
 .totals, .totals th { color: inherit; font-weight: bold; }
 .long-name { font-size: 9px; }
 .bar { width: 64px; }
 .minutes, .mvpa { width: 43px; }
-.sources { font-size: 9px; padding-left: 10px; text-align: left; width: 134px; }
+.sources { font-size: 9px; padding-left: 10px; text-align: left; white-space: nowrap; width: 112px; }
 .compact table { font-size: 10px; }
-.compact tbody tr { min-height: 18px; }
-.compact .long-name { font-size: 8px; }
+.compact tbody tr { min-height: 17px; }
+.compact .long-name { font-size: 8px; line-height: 1; }
 .compact .minutes { padding-left: 1px; white-space: nowrap; width: 24px; }
 .compact .mvpa { padding-left: 1px; white-space: nowrap; width: 29px; }
-.compact .sources { font-size: 8px; padding-left: 5px; width: 50px; }
+.compact .sources { font-size: 8px; padding-left: 5px; width: 52px; }
 .footnotes { font-size: 8px; margin-top: 3px; }
 `;
 }

@@ -12,7 +12,7 @@ import { MAX_ROWS_PER_TABLE } from './sessionStyles';
 import { describeMeasuredCount, getSourceLabels } from './sessionText';
 
 /** A longer name gets a smaller font. */
-const MAX_SHORT_NAME_LENGTH = 24;
+const MAX_SHORT_NAME_LENGTHS = { full: 30, compact: 18 };
 
 export function renderStudentSection(report: SessionReport, formatters: Formatters): string {
   const { rows, totals } = report;
@@ -33,11 +33,10 @@ function renderFullTable(
 ): string {
   const tableRows = rows.map(row => {
     const bar = hasMinutes(row) ? renderZoneBar(row.secondsInZone, totals.durationSeconds) : '';
-    const sourceText = getSourceLabels(row).join(', ');
-    return `<tr>${renderNameCell(row)}<td class="bar">${bar}</td>${renderResultCells(row, sourceText, formatters)}</tr>`;
+    return `<tr>${renderNameCell(row, MAX_SHORT_NAME_LENGTHS.full)}<td class="bar">${bar}</td>${renderResultCells(row, describeSources(row, 2), formatters)}</tr>`;
   });
   const totalsBar = renderZoneBar(totals.secondsInZone, totals.ownSeconds);
-  return `<div class="tables"><table>
+  return `<div class="tables full"><table>
     <thead><tr><th>Student</th><th class="bar"></th>${renderResultHeaders(zoneNames)}</tr></thead>
     <tbody>
       <tr class="totals"><th>Whole class</th><td class="bar">${totalsBar}</td>${renderMinuteCells(totals, formatters)}<td class="sources"></td></tr>
@@ -55,11 +54,10 @@ function renderCompactTables(
     const minutes = formatters.formatMinutes(getZoneValue(totals.secondsInZone, zone));
     return `${zone} ${getZoneValue(zoneNames, zone)}: ${minutes}`;
   });
-  const tableRows = rows.map(row => {
-    const [firstLabel = '', secondLabel] = getSourceLabels(row);
-    const sourceText = secondLabel === undefined ? firstLabel : 'Mixed';
-    return `<tr>${renderNameCell(row)}${renderResultCells(row, sourceText, formatters)}</tr>`;
-  });
+  const tableRows = rows.map(
+    row =>
+      `<tr>${renderNameCell(row, MAX_SHORT_NAME_LENGTHS.compact)}${renderResultCells(row, describeSources(row, 1), formatters)}</tr>`,
+  );
   // With an equal number of rows, both tables have the same row height.
   const paddedRows = rows.length % 2 === 0 ? tableRows : [...tableRows, '<tr></tr>'];
   const tables = splitIntoChunks(paddedRows, paddedRows.length / 2).map(
@@ -80,8 +78,13 @@ function renderResultHeaders(zoneLabels: ZoneValues<string>): string {
   return `${zoneHeaders.join('')}<th class="mvpa">MVPA</th><th class="sources">Source</th>`;
 }
 
-function renderNameCell({ displayName }: StudentRow): string {
-  const cssClass = displayName.length > MAX_SHORT_NAME_LENGTH ? 'long-name' : '';
+function describeSources(row: StudentRow, maxLabelCount: number): string {
+  const labels = getSourceLabels(row);
+  return labels.length > maxLabelCount ? 'Mixed' : labels.join(', ');
+}
+
+function renderNameCell({ displayName }: StudentRow, maxShortLength: number): string {
+  const cssClass = displayName.length > maxShortLength ? 'long-name' : '';
   return `<td class="${cssClass}">${escapeHtml(displayName)}</td>`;
 }
 

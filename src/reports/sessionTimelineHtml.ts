@@ -11,13 +11,11 @@ import { getZoneValue, mapZones, ZONES } from '../domain/zones';
 import { formatPercent } from '../utils/format';
 import type { Formatters } from '../utils/formatters';
 import { renderSection } from './htmlPage';
-import { layOutCaptions, type SegmentCaption } from './segmentCaptions';
+import { canFitCaptions, layOutCaptions, LEADER_HEIGHT } from './segmentCaptions';
 import { describeOnTargetShare, describeTimeline, listSegmentDetails } from './timelineText';
 
-const MIN_CAPTION_WIDTH_SHARE = 0.1;
-/** With more, the captions would take the height that the students' table needs. */
-const MAX_CAPTION_ROW_COUNT = 2;
-const MAX_CAPTION_COUNT = 8;
+/** In CSS pixels, on the narrowest page. */
+const CHART_WIDTH = 680;
 
 export function renderTimelineSection(
   { session }: SessionReport,
@@ -47,47 +45,28 @@ function renderZoneMix(timeline: SessionTimeline): string {
 }
 
 function renderSegments(timeline: SessionTimeline): string {
-  const { segments } = timeline;
-  const rows = layOutCaptions(timeline, 1, MIN_CAPTION_WIDTH_SHARE);
-  if (rows.length <= MAX_CAPTION_ROW_COUNT && segments.length <= MAX_CAPTION_COUNT) {
-    return renderCaptions(rows, renderSegmentResult);
-  }
-  const numbersHtml = renderCaptions(
-    layOutCaptions(timeline, 1, 0),
-    segment => `${segment.segmentNumber}`,
+  const isListed = !canFitCaptions(timeline, CHART_WIDTH);
+  const captions = layOutCaptions(timeline, CHART_WIDTH);
+  const cells = captions.map(({ segment, width }) => {
+    const content = isListed ? segment.segmentNumber : renderSegmentResult(segment, timeline);
+    return `<p style="width: ${formatCssPercent(width / CHART_WIDTH)}">${content}</p>`;
+  });
+  const items = timeline.segments.map(
+    segment => `<li>${segment.segmentNumber}. ${renderSegmentResult(segment, timeline)}</li>`,
   );
-  const items = segments.map(
-    segment => `<li>${segment.segmentNumber}. ${renderSegmentResult(segment)}</li>`,
-  );
-  return `${numbersHtml}<ul class="segments">${items.join(' ')}</ul>`;
+  return `<svg class="leaders" height="${LEADER_HEIGHT}" viewBox="0 0 ${CHART_WIDTH} ${LEADER_HEIGHT}" preserveAspectRatio="none">
+      <path d="${captions.map(caption => caption.leaderPath).join('')}" />
+    </svg>
+    <div class="captions">${cells.join('')}</div>
+    ${isListed ? `<ul class="segments">${items.join(' ')}</ul>` : ''}`;
 }
 
-function renderCaptions(
-  rows: SegmentCaption[][],
-  renderContent: (segment: SegmentResult) => string,
-): string {
-  function renderCaption({
-    segment,
-    marginLeft,
-    width,
-    lineOffset,
-    lineWidth,
-  }: SegmentCaption): string {
-    const line =
-      width > 0 ? `<hr style="${formatExtent(lineOffset / width, lineWidth / width)}">` : '';
-    return `<div style="${formatExtent(marginLeft, width)}">${line}<p>${renderContent(segment)}</p></div>`;
-  }
-  return rows.map(row => `<div class="captions">${row.map(renderCaption).join('')}</div>`).join('');
-}
-
-function renderSegmentResult(segment: SegmentResult): string {
+function renderSegmentResult(segment: SegmentResult, timeline: SessionTimeline): string {
   const share = `<strong>${formatPercent(getMvpaShare(segment.totals))}</strong>`;
-  const details = listSegmentDetails(segment).map(text => `<span class="secondary">${text}</span>`);
+  const details = listSegmentDetails(segment, timeline).map(
+    text => `<span class="secondary">${text}</span>`,
+  );
   return `${escapeHtml(segment.name)}: ${share} ${details.join(' ')}`;
-}
-
-function formatExtent(marginShare: number, widthShare: number): string {
-  return `margin-left: ${formatCssPercent(marginShare)}; width: ${formatCssPercent(widthShare)}`;
 }
 
 function formatCssPercent(share: number): string {

@@ -10,8 +10,8 @@ import type { Formatters } from '../utils/formatters';
 import { MINUTE_MS, SECOND_MS } from '../utils/time';
 import { formatSessionTime } from './sessionText';
 
-/** A caption omits a coverage from this share upward. */
-const FULL_COVERAGE_SHARE = 0.9;
+/** A caption gives a segment's coverage when it is below this share of the best segment's. */
+const LOW_COVERAGE_RATIO = 0.85;
 
 /** Says what one bar of the zone mix covers, and why the chart is partial if it is. */
 export function describeTimeline(
@@ -36,12 +36,17 @@ export function describeOnTargetShare({ segments }: SessionTimeline): string | u
 }
 
 /** The lines below a segment's name and MVPA share: "72% on target", "55% measured". */
-export function listSegmentDetails(segment: SegmentResult): string[] {
+export function listSegmentDetails(
+  segment: SegmentResult,
+  { segments }: SessionTimeline,
+): string[] {
   const onTargetShare = getOnTargetShare([segment]);
   const coverage = getCoverage(segment.totals);
+  const bestCoverage = Math.max(...segments.map(({ totals }) => getCoverage(totals)));
+  const hasLowCoverage = coverage < bestCoverage * LOW_COVERAGE_RATIO;
   return [
     ...(onTargetShare === null ? [] : [`${formatPercent(onTargetShare)} on target`]),
-    ...(coverage < FULL_COVERAGE_SHARE ? [`${formatPercent(coverage)} measured`] : []),
+    ...(hasLowCoverage ? [`${formatPercent(coverage)} measured`] : []),
   ];
 }
 

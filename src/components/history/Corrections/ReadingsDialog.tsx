@@ -23,7 +23,7 @@ const OPTIONS_BY_TYPE = {
   swap: {
     studentCount: 2,
     title: 'Swap readings',
-    message: "Choose two students who wore each other's straps. Your ratings stay as they are.",
+    message: "Choose two students who wore each other's straps.",
     submitLabel: 'Swap',
   },
   exclusion: {
@@ -63,7 +63,6 @@ export function ReadingsDialog({
   function handleSubmit(): void {
     if (correction) {
       closeDialog();
-      // The list starts from the session that the dialog shows, so a second tap swaps nothing back.
       applyCorrection(recording => setCorrections(recording, [...session.corrections, correction]));
     }
   }

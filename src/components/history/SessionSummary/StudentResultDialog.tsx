@@ -9,6 +9,7 @@ import type { Session } from '../../../domain/session/session';
 import { useAction } from '../../../hooks/mutations/useAction';
 import { useAsyncAction } from '../../../hooks/mutations/useAsyncAction';
 import { useSessionReport } from '../../../hooks/queries/useSessionReport';
+import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { useDialog } from '../../../hooks/useDialog';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { correctSessionAttendance } from '../../../store/actions/corrections';
@@ -38,6 +39,7 @@ export function StudentResultDialog({
   const row = findStudentRow(report, studentId) ?? initialRow;
   const navigation = useNavigation();
   const formatters = useFormatters();
+  const { isNarrow } = useBreakpoints();
   const { closeDialog } = useDialog();
   const canRecompute = useCanRecompute(report.session);
   const runCorrection = useAction(correctSessionAttendance);
@@ -73,6 +75,7 @@ export function StudentResultDialog({
             variant="secondary"
             icon={ChartColumn}
             onPress={openStudentHistory}
+            style={isNarrow && styles.narrowButton}
           />
         )}
       </View>
@@ -99,4 +102,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     justifyContent: 'space-between',
   },
+  narrowButton: { flexGrow: 1 },
 });

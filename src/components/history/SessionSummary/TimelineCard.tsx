@@ -9,9 +9,9 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
 import { describeOnTargetShare, describeTimeline } from '../../../reports/timelineText';
 import { SPACING } from '../../../theme';
+import { Badge } from '../../ui/Badge';
 import { Banner } from '../../ui/Banner';
 import { ChartCard } from '../../ui/ChartCard';
-import { InlineNotice } from '../../ui/InlineNotice';
 import { ZoneLegend } from '../ZoneLegend';
 import { ChartPlaceholder } from './ChartPlaceholder';
 import { SegmentResults } from './SegmentResults';
@@ -54,7 +54,9 @@ export function TimelineCard({ report }: TimelineCardProps): JSX.Element {
         )}
       </View>
       {onTargetText !== undefined && (
-        <InlineNotice icon={Target} text={`${onTargetText}, in the segments that have one`} />
+        <View style={styles.badgeRow}>
+          <Badge icon={Target} label={onTargetText} tone="accent" />
+        </View>
       )}
       {timeline?.isIncomplete && (
         <Banner
@@ -68,5 +70,6 @@ export function TimelineCard({ report }: TimelineCardProps): JSX.Element {
 }
 
 const styles = StyleSheet.create({
+  badgeRow: { flexDirection: 'row' },
   content: { gap: SPACING.sm, minHeight: MIN_CONTENT_HEIGHT },
 });
