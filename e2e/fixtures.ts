@@ -44,9 +44,13 @@ export async function doubleTapControl(
   intervalMs = 150,
   position?: { x: number; y: number },
 ) {
-  const page = control.page();
-  await page.clock.fastForward(DOUBLE_TAP_MS);
   await control.hover({ position });
+  await doubleTapAtPointer(control.page(), intervalMs);
+}
+
+/** With `secondControl`, the second tap is on that control instead of the same point. */
+export async function doubleTapAtPointer(page: Page, intervalMs = 150, secondControl?: Locator) {
+  await page.clock.fastForward(DOUBLE_TAP_MS);
   // The page's clock stands still, so that a busy machine cannot lengthen the interval.
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_MARGIN_MS);
   for (let index = 0; index < 2; index += 1) {
@@ -54,6 +58,7 @@ export async function doubleTapControl(
     await page.mouse.up();
     await page.clock.runFor(intervalMs);
     await page.waitForTimeout(intervalMs);
+    await secondControl?.hover();
   }
   await page.clock.resume();
 }

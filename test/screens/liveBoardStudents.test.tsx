@@ -1,4 +1,5 @@
 import { act, screen, within } from '@testing-library/react-native';
+import { PulsingView } from '../../src/components/session/LiveBoard/PulsingView';
 import {
   advanceSeconds,
   fastForwardSeconds,
@@ -21,7 +22,7 @@ describe('a tile', () => {
     expect(within(getTile('Leo Park')).getByText('2 min')).toBeOnTheScreen();
   });
 
-  test('keeps its zone colour while its strap waits for its turn', async () => {
+  test('keeps its zone colour and its pulse while its strap waits for its turn', async () => {
     const { heartRateSource } = await renderLiveBoard();
     act(() => heartRateSource.emitEvent({ type: 'rotation', intervalSeconds: 20 }));
     await advanceSeconds(1);
@@ -30,14 +31,15 @@ describe('a tile', () => {
     await advanceSeconds(10);
 
     expect(getTile('Ana Ruiz')).toHaveStyle({ backgroundColor: '#FFA033' });
+    expect(screen.UNSAFE_getByType(PulsingView).props.bpm).toBe(150);
   });
 
-  test('keeps the end of a long name', async () => {
+  test('abbreviates a name that does not fit', async () => {
     await renderLiveBoard({
       students: [{ displayName: 'Maria Fernanda de los Santos Gutierrez' }],
     });
 
-    expect(screen.getByText(/^Maria.*….*ierrez$/)).toBeOnTheScreen();
+    expect(screen.getByText('Maria F.S.G.')).toBeOnTheScreen();
   });
 });
 

@@ -41,7 +41,14 @@ export const AlertChip = memo(function AlertChipView({
       style={[styles.touchTarget, !isPressable && styles.inert, { height: metrics.chipHeight }]}
     >
       <View
-        style={[styles.chip, { backgroundColor: fill, borderRadius: metrics.radius - CHIP_INSET }]}
+        style={[
+          styles.chip,
+          {
+            backgroundColor: fill,
+            borderColor: colors.tileBorder,
+            borderRadius: metrics.radius - CHIP_INSET,
+          },
+        ]}
       >
         {!metrics.isDense && <Icon color={color} size={metrics.chipTextSize + 2} />}
         <TileText text={description} variant="label" size={metrics.chipTextSize} color={color} />
@@ -62,6 +69,7 @@ const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
   chip: {
     alignItems: 'center',
+    borderWidth: 1,
     flex: 1,
     flexDirection: 'row',
     gap: SPACING.xs,

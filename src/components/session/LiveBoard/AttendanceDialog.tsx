@@ -1,4 +1,5 @@
 import { useRef, type JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { getAttendance } from '../../../domain/session/attendance';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { useDialog } from '../../../hooks/useDialog';
@@ -6,11 +7,11 @@ import { useLiveSession } from '../../../hooks/useLiveSession';
 import { useRoster } from '../../../hooks/useRoster';
 import { useNoticeStore, useSessionStore } from '../../../hooks/useStores';
 import type { Undo } from '../../../store/session/sessionCommands';
+import { SPACING } from '../../../theme';
 import { formatCount } from '../../../utils/format';
 import { AddStudentDialog } from '../../classes/StudentForm/AddStudentDialog';
 import { Dialog } from '../../ui/Dialog';
-import { OptionGrid, type GridOption } from '../../ui/OptionGrid';
-import { ATTENDANCE_LABELS } from '../AttendanceControl';
+import { AttendanceCheckbox } from './AttendanceCheckbox';
 
 export function AttendanceDialog(): JSX.Element {
   const { openDialog, closeDialog } = useDialog();
@@ -49,17 +50,7 @@ export function AttendanceDialog(): JSX.Element {
     }
   }
 
-  const options = roster.map(({ id, displayName }): GridOption => {
-    const attendance = attendanceByStudent[id] ?? 'present';
-    return {
-      id,
-      title: displayName,
-      detail: ATTENDANCE_LABELS[attendance],
-      isSelected: attendance === 'present',
-      onPress: () => toggleAttendance(id),
-    };
-  });
-  const presentCount = options.filter(option => option.isSelected).length;
+  const presentCount = roster.filter(({ id }) => attendanceByStudent[id] === 'present').length;
 
   return (
     <Dialog
@@ -76,12 +67,23 @@ export function AttendanceDialog(): JSX.Element {
       onDismiss={handleClose}
       isWide
     >
-      <OptionGrid
-        accessibilityLabel="Present students"
-        optionRole="checkbox"
-        columnCount={isNarrow ? 2 : 3}
-        options={options}
-      />
+      <View role="group" aria-label="Present students" style={styles.grid}>
+        {roster.map(({ id, displayName }) => (
+          <View key={id} style={[styles.cell, isNarrow && styles.narrowCell]}>
+            <AttendanceCheckbox
+              name={displayName}
+              attendance={attendanceByStudent[id] ?? 'present'}
+              onPress={() => toggleAttendance(id)}
+            />
+          </View>
+        ))}
+      </View>
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  cell: { padding: SPACING.xs, width: '33.33%' },
+  narrowCell: { width: '50%' },
+});

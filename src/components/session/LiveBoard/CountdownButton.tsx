@@ -7,7 +7,6 @@ import {
   isTimerPaused,
   type Timeline,
 } from '../../../domain/session/segments';
-import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { useDialog } from '../../../hooks/useDialog';
 import { useLiveSession } from '../../../hooks/useLiveSession';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, useTheme } from '../../../theme';
@@ -18,17 +17,18 @@ import { AppText } from '../../ui/AppText';
 import { TimerText } from '../../ui/TimerText';
 import { formatShortTimer } from './formatShortTimer';
 import { TimerMenuDialog } from './TimerMenuDialog';
+import { useIsCrowded } from './useIsCrowded';
 
 const PHASE_LABELS = { go: 'Go', recover: 'Recover' } as const;
 
 /** The segment's countdown, which opens its menu. In extra time only the menu is left. */
 export function CountdownButton(): JSX.Element {
   const { colors } = useTheme();
-  const { isCompact } = useBreakpoints();
+  const isCrowded = useIsCrowded();
   const { openDialog } = useDialog();
   const remainingSeconds = useLiveSession(getSegmentRemainingSeconds);
   const stateText = useLiveSession(formatTimerState);
-  const timerSize = isCompact || stateText !== null ? 26 : 40;
+  const timerSize = isCrowded || stateText !== null ? 26 : 40;
 
   return (
     <AppPressable
@@ -40,7 +40,7 @@ export function CountdownButton(): JSX.Element {
       style={styles.button}
     >
       {remainingSeconds !== null && (
-        <View style={styles.timer}>
+        <View style={stateText !== null && styles.timer}>
           <TimerText seconds={remainingSeconds} size={timerSize} color="accent" />
           {stateText !== null && (
             <AppText

@@ -1,4 +1,5 @@
 import { memo, startTransition, useEffect, useState, type JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { getStudentCurve } from '../../../domain/results/studentCurve';
 import { getEffectiveSamples } from '../../../domain/session/effectiveSamples';
 import type { Sample } from '../../../domain/session/sample';
@@ -6,7 +7,7 @@ import { findParticipant } from '../../../domain/session/session';
 import { useLiveSession } from '../../../hooks/useLiveSession';
 import { useParticipant } from '../../../hooks/useParticipant';
 import { useSessionStore } from '../../../hooks/useStores';
-import { CurvePlot } from '../../history/SessionSummary/CurvePlot';
+import { CurvePlot, Y_AXIS_WIDTH } from '../../history/SessionSummary/CurvePlot';
 
 interface LiveCurveProps {
   studentId: string;
@@ -39,10 +40,16 @@ export const LiveCurve = memo(function LiveCurveView({ studentId }: LiveCurvePro
   }, [getRecording, refreshCount, studentId]);
 
   return (
-    <CurvePlot
-      curve={getStudentCurve(samples, maxHr, { thresholds, elapsedMs })}
-      endMs={elapsedMs}
-      hasBpmAxis={hasBpm}
-    />
+    <View style={!hasBpm && styles.withoutAxis}>
+      <CurvePlot
+        curve={getStudentCurve(samples, maxHr, { thresholds, elapsedMs })}
+        endMs={elapsedMs}
+        hasBpmAxis={hasBpm}
+      />
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  withoutAxis: { marginLeft: -Y_AXIS_WIDTH },
 });

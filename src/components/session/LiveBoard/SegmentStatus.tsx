@@ -2,7 +2,6 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getSkippedSegment } from '../../../domain/session/segmentTimer';
-import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { useSessionGetter } from '../../../hooks/useLiveSession';
 import { useSegmentControls } from '../../../hooks/useSegmentControls';
 import { useNoticeStore } from '../../../hooks/useStores';
@@ -10,9 +9,10 @@ import { SPACING } from '../../../theme';
 import { Button } from '../../ui/Button';
 import { CountdownButton } from './CountdownButton';
 import { SegmentTitle } from './SegmentTitle';
+import { useIsCrowded } from './useIsCrowded';
 
 export function SegmentStatus(): JSX.Element {
-  const { isCompact } = useBreakpoints();
+  const isCrowded = useIsCrowded();
   const { segment, segmentCount, skipSegment, undoSkip } = useSegmentControls();
   const getSession = useSessionGetter();
   const showToast = useNoticeStore(state => state.showToast);
@@ -44,7 +44,7 @@ export function SegmentStatus(): JSX.Element {
         <Button
           label="Skip"
           variant="panel"
-          icon={isCompact ? undefined : SkipForward}
+          icon={isCrowded ? undefined : SkipForward}
           onPress={handleSkip}
         />
       )}

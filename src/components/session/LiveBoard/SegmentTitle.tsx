@@ -8,18 +8,20 @@ import { truncateMiddle } from '../../../utils/text';
 import { AppText } from '../../ui/AppText';
 import { formatRound } from './formatRound';
 import { TargetChips } from './TargetChips';
+import { useIsCrowded } from './useIsCrowded';
 
 const MAX_CLASS_NAME_LENGTH = 20;
 
 /** The position in the plan, the class, and the segment's name and target. */
 export function SegmentTitle(): JSX.Element {
-  const { isCompact } = useBreakpoints();
+  const { isNarrow } = useBreakpoints();
+  const isCrowded = useIsCrowded();
   const { name: className, zoneNames } = useLiveClass();
   const { segment, segmentNumber, segmentCount, title } = useSegmentControls();
   const roundText = useLiveSession(formatRound);
   const captionParts = [
-    segment && `${isCompact ? '' : 'Segment '}${segmentNumber} of ${segmentCount}`,
-    !isCompact && roundText,
+    segment && `${isCrowded ? '' : 'Segment '}${segmentNumber} of ${segmentCount}`,
+    !isNarrow && roundText,
     truncateMiddle(className, MAX_CLASS_NAME_LENGTH),
   ];
 
@@ -30,7 +32,7 @@ export function SegmentTitle(): JSX.Element {
       </AppText>
       <View style={styles.titleRow}>
         <AppText
-          variant={isCompact ? 'bodyStrong' : 'title'}
+          variant={isCrowded ? 'bodyStrong' : 'title'}
           role="heading"
           color="onPanel"
           numberOfLines={1}
@@ -39,7 +41,7 @@ export function SegmentTitle(): JSX.Element {
         >
           {title}
         </AppText>
-        {!isCompact && segment?.target && (
+        {!isNarrow && segment?.target && (
           <TargetChips target={segment.target} zoneNames={zoneNames} />
         )}
       </View>

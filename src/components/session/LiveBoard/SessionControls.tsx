@@ -13,6 +13,7 @@ import { Button, type ButtonProps } from '../../ui/Button';
 import { useEndPrompt } from '../EndSessionDialog/useEndPrompt';
 import { useWallBoardAction } from '../Projector/useWallBoardAction';
 import { RateAllBar } from '../RateAllBar';
+import { useIsCrowded } from './useIsCrowded';
 import type { TileSelection } from './useTileSelection';
 
 interface SessionControlsProps {
@@ -24,7 +25,8 @@ export function SessionControls({ selection }: SessionControlsProps): JSX.Elemen
   const navigation = useNavigation();
   const handleEnd = useEndPrompt();
   const wallBoardAction = useWallBoardAction();
-  const { isCompact, fitsOneRow } = useBreakpoints();
+  const { fitsOneRow } = useBreakpoints();
+  const isCrowded = useIsCrowded();
 
   const canRate = useLiveSession(session => getObservableStudentIds(session).length > 0);
   const actions: ButtonProps[] = [
@@ -43,13 +45,13 @@ export function SessionControls({ selection }: SessionControlsProps): JSX.Elemen
         onRate={endSelection}
         style={fitsOneRow && styles.rateAll}
       />
-      <View style={[styles.actions, isCompact && styles.compactActions]}>
+      <View style={[styles.actions, isCrowded && styles.compactActions]}>
         {actions.map(({ icon, ...action }) => (
           <Button
             key={action.label}
             variant="secondary"
-            icon={isCompact ? undefined : icon}
-            isCompact={isCompact}
+            icon={isCrowded ? undefined : icon}
+            isCompact={isCrowded}
             style={!fitsOneRow && styles.action}
             {...action}
           />

@@ -18,7 +18,7 @@ import { SessionProgress } from './SessionProgress';
 export function SessionHeader(): JSX.Element {
   const navigation = useNavigation();
   const { openDialog } = useDialog();
-  const { isCompact, fitsOneRow } = useBreakpoints();
+  const { isNarrow, fitsOneRow } = useBreakpoints();
 
   return (
     <Card variant="panel" style={styles.panel}>
@@ -47,7 +47,7 @@ export function SessionHeader(): JSX.Element {
           <AlertCountButton />
         </View>
       </View>
-      {isCompact && <SegmentDetailRow />}
+      {isNarrow && <SegmentDetailRow />}
     </Card>
   );
 }

@@ -8,9 +8,11 @@ import { SECOND_MS } from '../../../utils/time';
 import { AppText } from '../../ui/AppText';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { TimerText } from '../../ui/TimerText';
+import { useIsCrowded } from './useIsCrowded';
 
 export function SessionProgress(): JSX.Element {
-  const { isNarrow, isCompact } = useBreakpoints();
+  const { isCompact } = useBreakpoints();
+  const isCrowded = useIsCrowded();
   const elapsedSeconds = useLiveSession(session => Math.floor(session.elapsedMs / SECOND_MS));
   const mvpaMinutes = useLiveSession(getClassMvpaMinutes);
   const goalMinutes = useLiveSession(getLiveGoalMinutes);
@@ -31,13 +33,13 @@ export function SessionProgress(): JSX.Element {
             numberOfLines={1}
             style={styles.label}
           >
-            {isCompact ? 'MVPA' : 'Class MVPA'}
+            {isCrowded ? 'MVPA' : 'Class MVPA'}
           </AppText>
           <AppText
-            variant={isNarrow ? 'captionStrong' : 'bodyStrong'}
+            variant={isCompact ? 'captionStrong' : 'bodyStrong'}
             color={mvpaMinutes >= goalMinutes ? 'accent' : 'onPanel'}
           >
-            {isNarrow ? `${mvpaMinutes}/${goalMinutes}` : `${mvpaMinutes} / ${goalMinutes} min`}
+            {isCompact ? `${mvpaMinutes}/${goalMinutes}` : `${mvpaMinutes} / ${goalMinutes} min`}
           </AppText>
         </View>
         <ProgressBar

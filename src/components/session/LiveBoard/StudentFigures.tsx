@@ -41,7 +41,7 @@ export function StudentFigures({ studentId }: StudentFiguresProps): JSX.Element 
           accessible
           style={[
             styles.figure,
-            isCompact && styles.compactFigure,
+            isCompact ? styles.compactFigure : styles.wideFigure,
             { backgroundColor: index === 0 ? colors.panel : colors.accentSoft },
             { borderColor: index === 0 ? colors.panelBorder : colors.accentSoft },
           ]}
@@ -87,10 +87,10 @@ function getStatusStat(
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', gap: SPACING.sm },
-  figure: {
+  figure: { borderWidth: 1, flexGrow: 1, flexShrink: 1 },
+  wideFigure: {
     borderRadius: RADII.lg,
-    borderWidth: 1,
-    flex: 1,
+    flexBasis: 0,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.compact,
   },

@@ -2,11 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import type { JSX } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
-import { useLiveClass } from '../../../hooks/useLiveSession';
-import { useParticipantStudents } from '../../../hooks/useParticipant';
+import { useLiveSession } from '../../../hooks/useLiveSession';
 import { SPACING } from '../../../theme';
 import { TileGrid } from '../../ui/TileGrid';
-import { StudentTile } from './StudentTile';
+import { StudentTiles } from './StudentTiles';
 import { TILE_GAP } from './tileMetrics';
 import type { TileSelection } from './useTileSelection';
 
@@ -25,32 +24,19 @@ const TWO_ROW_CHROME_HEIGHT = 280;
 export function StudentGrid({ selection }: StudentGridProps): JSX.Element {
   const { height } = useWindowDimensions();
   const { isCompact, fitsOneRow, screenMargin } = useBreakpoints();
-  const { zoneNames } = useLiveClass();
-  const students = useParticipantStudents();
+  const studentCount = useLiveSession(session => session.participants.length);
   // Pulse Check covers the board, whose rings would otherwise keep animating.
   const isFocused = useIsFocused();
 
   return (
     <View style={[styles.grid, { marginHorizontal: screenMargin - TILE_GAP / 2 }]}>
       <TileGrid
-        itemCount={students.length}
+        itemCount={studentCount}
         aspectRatio={CELL_ASPECT_RATIO}
         maxCellWidth={MAX_CELL_WIDTH}
         minCellWidth={isCompact ? MIN_PHONE_CELL_WIDTH : 0}
         nominalHeight={height - (fitsOneRow ? ONE_ROW_CHROME_HEIGHT : TWO_ROW_CHROME_HEIGHT)}
-        renderCells={cellSize =>
-          isFocused &&
-          students.map(student => (
-            <StudentTile
-              key={student.id}
-              student={student}
-              zoneNames={zoneNames}
-              isSelected={selection.selectedIds?.includes(student.id)}
-              onToggle={selection.toggleStudent}
-              {...cellSize}
-            />
-          ))
-        }
+        renderCells={cellSize => isFocused && <StudentTiles selection={selection} {...cellSize} />}
       />
     </View>
   );

@@ -1,4 +1,4 @@
-import { memo, useMemo, type JSX } from 'react';
+import { memo, type JSX } from 'react';
 import { StyleSheet, View, type PressableProps } from 'react-native';
 import type { Student } from '../../../domain/roster/student';
 import { canObserve } from '../../../domain/session/observation';
@@ -9,7 +9,6 @@ import { useDialog } from '../../../hooks/useDialog';
 import { useStudentAlerts } from '../../../hooks/useOpenAlerts';
 import { useParticipant, useTargetProgress, useWornStrap } from '../../../hooks/useParticipant';
 import { SPACING, useTheme, ZONE_COLORS, type ThemeColors } from '../../../theme';
-import { truncateMiddle } from '../../../utils/text';
 import { AppPressable } from '../../ui/AppPressable';
 import { AlertChip } from './AlertChip';
 import { describeAlert } from './describeAlert';
@@ -17,16 +16,15 @@ import { describeStatus, formatStatus, formatTargetProgress } from './describeSt
 import { SelectionMark } from './SelectionMark';
 import { StudentDialog } from './StudentDialog';
 import { TargetBar } from './TargetBar';
-import { getTileMetrics, TILE_GAP } from './tileMetrics';
+import { TILE_GAP, type TileMetrics } from './tileMetrics';
 import { TileStatus } from './TileStatus';
 import { TileText } from './TileText';
 
 interface StudentTileProps {
   student: Student;
   zoneNames: ZoneValues<string>;
-  /** The size of the grid cell, which includes `TILE_GAP`. */
-  width: number;
-  height: number;
+  shortName: string;
+  metrics: TileMetrics;
   /** Undefined unless the teacher is selecting tiles. */
   isSelected: boolean | undefined;
   onToggle(studentId: string): void;
@@ -39,8 +37,8 @@ const OUTLINE_WIDTH = 3;
 export const StudentTile = memo(function StudentTileView({
   student,
   zoneNames,
-  width,
-  height,
+  shortName,
+  metrics,
   isSelected,
   onToggle,
 }: StudentTileProps): JSX.Element {
@@ -55,7 +53,6 @@ export const StudentTile = memo(function StudentTileView({
     ([first], nowMs) =>
       first && { type: first.type, description: describeAlert(first, nowMs, zoneNames) },
   );
-  const metrics = useMemo(() => getTileMetrics(width, height), [width, height]);
   const description = describeStatus(status, zoneNames, strap && getStrapTitle(strap));
   const { fill, text: color, border } = getTileColors(status, colors);
   const isSelecting = isSelected !== undefined;
@@ -71,14 +68,14 @@ export const StudentTile = memo(function StudentTileView({
     : { onPress: () => openDialog(<StudentDialog student={student} />) };
 
   return (
-    <View style={[styles.cell, { width, height }]}>
+    <View style={[styles.cell, metrics.cellSize]}>
       <AppPressable
         {...pressProps}
         aria-label={`${student.displayName}, ${formatStatus(status, description)}`}
         accessibilityValue={{ text: isAbsent ? undefined : formatTargetProgress(progress) }}
         style={[
           styles.tile,
-          status.zone === undefined && styles.emptyTile,
+          status.zone === undefined && !alert && styles.emptyTile,
           (isSelecting ? isChecked : alert) && {
             boxShadow: `0 0 0 ${OUTLINE_WIDTH}px ${colors.primary}`,
           },
@@ -91,11 +88,7 @@ export const StudentTile = memo(function StudentTileView({
           },
         ]}
       >
-        <TileText
-          text={truncateMiddle(student.displayName, metrics.maxNameLength)}
-          size={metrics.nameSize}
-          color={color}
-        />
+        <TileText text={shortName} size={metrics.nameSize} color={color} />
         <TileStatus status={status} description={description} metrics={metrics} color={color} />
         <View
           style={[styles.footer, { height: alert ? metrics.chipHeight : metrics.footerHeight }]}

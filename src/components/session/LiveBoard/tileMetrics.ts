@@ -10,6 +10,8 @@ const DENSE_BELOW_SCALE = 0.78;
 const CHARACTER_WIDTH_EM = 0.56;
 
 export interface TileMetrics {
+  /** Includes `TILE_GAP`. */
+  cellSize: { width: number; height: number };
   /** A dense tile drops its minutes and decoration, so that its text stays legible. */
   isDense: boolean;
   padding: number;
@@ -36,6 +38,7 @@ export function getTileMetrics(cellWidth: number, cellHeight: number): TileMetri
   const nameSize = scaleSize(isDense ? 19 : 16, 11);
 
   return {
+    cellSize: { width: cellWidth, height: cellHeight },
     isDense,
     padding,
     radius: isDense ? RADII.sm : RADII.lg,

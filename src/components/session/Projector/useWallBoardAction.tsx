@@ -12,6 +12,11 @@ export function useWallBoardAction(): ButtonProps {
   const { openBoard } = useSessionNavigation();
 
   return useIsProjecting()
-    ? { label: 'Projecting', icon: Cast, onPress: () => openDialog(<WallOptionsDialog />) }
+    ? {
+        label: 'Projecting',
+        icon: Cast,
+        variant: 'accent',
+        onPress: () => openDialog(<WallOptionsDialog />),
+      }
     : { label: 'Wall board', icon: Presentation, onPress: () => openBoard('wall') };
 }
