@@ -90,7 +90,7 @@ export const sessionSchema = sessionRefSchema.extend({
   clockCorrectionMs: z.number(),
   plan: planRefSchema.optional(),
   segments: z.array(segmentSchema),
-  segmentRuns: z.tuple([segmentRunSchema], segmentRunSchema),
+  segmentRuns: z.tuple([segmentRunSchema]).rest(segmentRunSchema),
   /** The fixed class goal. Without it, the goal is the sum of the students' targets. */
   mvpaGoalMinutes: z.number().optional(),
   thresholds: settingsSchema.shape.thresholds,
