@@ -4,6 +4,7 @@ import { generatePDF } from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
 import { createId } from '../../utils/createId';
 import { TaskQueue } from '../../utils/TaskQueue';
+import { deleteIfExists, getFileUrl } from '../nativeFiles';
 import type { PdfFile, ReportExporter } from './ReportExporter';
 
 /** On Android, the cache directory is the only private one that the share FileProvider serves. */
@@ -41,16 +42,6 @@ async function writePdf({ html, pageSize }: PdfFile): Promise<string> {
     padding: 0,
   });
   return filePath;
-}
-
-async function deleteIfExists(path: string): Promise<void> {
-  if (await fs.exists(path)) {
-    await fs.unlink(path);
-  }
-}
-
-function getFileUrl(path: string): string {
-  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 }
 
 /** Keeps the file afterwards: on Android, the receiving app reads it after the sheet closes. */
