@@ -1,3 +1,4 @@
+import { visitBackup } from './visitBackup';
 import { visitClasses } from './visitClasses';
 import { visitGetReady } from './visitGetReady';
 import { visitHistory } from './visitHistory';
@@ -17,4 +18,5 @@ export const SCREEN_SEQUENCES = {
   visitHistory,
   visitSummary,
   visitSettings,
+  visitBackup,
 };
