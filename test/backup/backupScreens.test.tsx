@@ -67,7 +67,7 @@ test('the second backup needs no confirmation', async () => {
   await pressButton(/^Back up/);
 
   expect(
-    screen.getByText(/^It holds 1 class, 2 students, 1 lesson and 1 strap\./),
+    screen.getByLabelText('8 Jan 2027, 10:05: 1 class, 2 students, 1 lesson and 1 strap'),
   ).toBeOnTheScreen();
 });
 

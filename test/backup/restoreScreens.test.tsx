@@ -42,8 +42,9 @@ describe('on a fresh install', () => {
 
     await enterCode('k7m4 9xht c3pw ra6d ye4n j7fk');
 
-    expect(screen.getByText('8 Jan 2027, 10:05')).toBeOnTheScreen();
-    expect(screen.getByText('2 classes, 4 students, 1 lesson and 1 strap')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('8 Jan 2027, 10:05: 2 classes, 4 students, 1 lesson and 1 strap'),
+    ).toBeOnTheScreen();
   });
 
   test('a second restored class can start a lesson on Free', async () => {

@@ -1,4 +1,4 @@
-import Archive from 'lucide-react-native/icons/archive';
+import FileLock from 'lucide-react-native/icons/file-lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { JSX } from 'react';
 import { useBackup } from '../../../hooks/mutations/useBackup';
@@ -7,7 +7,8 @@ import { useBackupStore } from '../../../hooks/useStores';
 import type { ButtonProps } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { FieldError } from '../../ui/FieldError';
-import { describeBackupError, describeCounts } from './backupText';
+import { BackupSummary } from './BackupSummary';
+import { describeBackupError } from './backupText';
 import { OmissionsBanner } from './OmissionsBanner';
 import { RecoveryCodeDialog } from './RecoveryCodeDialog';
 import { TaskProgressDialog } from './TaskProgressDialog';
@@ -36,9 +37,9 @@ function BackupSteps(): JSX.Element {
     // The save dialog opens on a tap, above this one: iOS presents none while a modal is animating.
     return (
       <Dialog
-        icon={Archive}
+        icon={FileLock}
         title="Save your backup"
-        message={`It holds ${describeCounts(backup.manifest.counts)}. Save it somewhere other than this device, such as your school's drive.`}
+        message="Choose a place outside this device, such as your school's drive."
         isDismissible={false}
         notice={
           error !== null && (
@@ -50,6 +51,7 @@ function BackupSteps(): JSX.Element {
           { label: 'Save file', isBusy: isPending, onPress: () => saveFile(closeDialog) },
         ]}
       >
+        <BackupSummary manifest={backup.manifest} />
         {backup.omissions.length > 0 && <OmissionsBanner omissions={backup.omissions} />}
       </Dialog>
     );
@@ -65,6 +67,11 @@ function BackupSteps(): JSX.Element {
     );
   }
   return (
-    <TaskProgressDialog icon={Archive} title="Backing up" percent={percent} onCancel={cancelTask} />
+    <TaskProgressDialog
+      icon={FileLock}
+      title="Backing up"
+      percent={percent}
+      onCancel={cancelTask}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
-import Archive from 'lucide-react-native/icons/archive';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileLock from 'lucide-react-native/icons/file-lock';
 import X from 'lucide-react-native/icons/x';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -32,7 +32,7 @@ export function BackupNotice(): JSX.Element | null {
       <NoticeCard
         icon={CircleCheck}
         title="Backup restored"
-        message="On a new device, wake your straps and open Straps. Match any that aren't recognised there."
+        message="On a new device, wake your straps and open Straps. Use Match on any that isn't recognised."
         action={{
           label: 'Open Straps',
           onPress: () => navigation.navigate('Tabs', { screen: 'Straps' }),
@@ -51,7 +51,7 @@ export function BackupNotice(): JSX.Element | null {
   }
   return isDue ? (
     <NoticeCard
-      icon={Archive}
+      icon={FileLock}
       title="Time for a backup"
       message={`${describeLastBackup(lastBackupAt, formatters)}. A backup keeps your lessons if this device is lost or wiped.`}
       action={{ label: 'Back up now', onPress: openBackup }}

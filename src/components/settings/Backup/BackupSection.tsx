@@ -1,5 +1,5 @@
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import DatabaseBackup from 'lucide-react-native/icons/database-backup';
+import FileLock from 'lucide-react-native/icons/file-lock';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { JSX } from 'react';
 import { useDialog } from '../../../hooks/useDialog';
@@ -29,7 +29,7 @@ export function BackupSection(): JSX.Element {
       note="One locked file with everything, for a new or wiped device."
     >
       <LinkRow
-        icon={Archive}
+        icon={FileLock}
         label="Back up"
         description={describeLastBackup(lastBackupAt, formatters)}
         onPress={openBackup}
@@ -41,7 +41,7 @@ export function BackupSection(): JSX.Element {
         onPress={handleShowCode}
       />
       <LinkRow
-        icon={ArchiveRestore}
+        icon={DatabaseBackup}
         label="Restore from a backup"
         description="Replaces what is on this device"
         onPress={openRestore}

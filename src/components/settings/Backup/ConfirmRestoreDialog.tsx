@@ -1,18 +1,14 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import { useMemo, useState, type JSX } from 'react';
-import { StyleSheet } from 'react-native';
+import DatabaseBackup from 'lucide-react-native/icons/database-backup';
+import { useState, type JSX } from 'react';
 import type { Manifest } from '../../../domain/backup/archiveFormat';
-import { useServices } from '../../../hooks/useAppStore';
 import { useDialog } from '../../../hooks/useDialog';
 import type { ReplacedData } from '../../../store/actions/restore';
-import { SPACING } from '../../../theme';
-import { createFormatters } from '../../../utils/formatters';
 import { getComparisonKey } from '../../../utils/text';
 import { AppText } from '../../ui/AppText';
-import { Card } from '../../ui/Card';
 import { Dialog } from '../../ui/Dialog';
 import { TextField } from '../../ui/TextField';
-import { describeCounts, describeReplacedData } from './backupText';
+import { BackupSummary } from './BackupSummary';
+import { describeReplacedData } from './backupText';
 
 interface ConfirmRestoreDialogProps {
   manifest: Manifest;
@@ -28,16 +24,13 @@ export function ConfirmRestoreDialog({
   onConfirm,
 }: ConfirmRestoreDialogProps): JSX.Element {
   const { closeDialog } = useDialog();
-  const { locale } = useServices();
-  // `useFormatters` needs the stores, which a failed start-up lacks.
-  const { formatDate, formatTime } = useMemo(() => createFormatters(locale), [locale]);
   const [text, setText] = useState('');
   const isDestructive = replacedData.status !== 'empty';
   const isConfirmed = !isDestructive || getComparisonKey(text) === getComparisonKey(EXPECTED_TEXT);
 
   return (
     <Dialog
-      icon={ArchiveRestore}
+      icon={DatabaseBackup}
       title="Restore this backup?"
       isDismissible={false}
       actions={[
@@ -50,14 +43,7 @@ export function ConfirmRestoreDialog({
         },
       ]}
     >
-      <Card accessible variant="panel" style={styles.summary}>
-        <AppText variant="subheading" color="accent" align="center">
-          {formatDate(manifest.createdAt)}, {formatTime(manifest.createdAt)}
-        </AppText>
-        <AppText color="onPanel" align="center">
-          {describeCounts(manifest.counts)}
-        </AppText>
-      </Card>
+      <BackupSummary manifest={manifest} />
       <AppText variant="caption" color={isDestructive ? 'danger' : 'textSecondary'} align="center">
         {describeReplacedData(replacedData)}
       </AppText>
@@ -74,7 +60,3 @@ export function ConfirmRestoreDialog({
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { gap: SPACING.xs },
-});

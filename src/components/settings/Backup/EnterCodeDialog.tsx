@@ -4,6 +4,7 @@ import type { JSX } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { recoveryCodeFieldSchema } from '../../../domain/backup/recoveryCode';
+import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { FieldError } from '../../ui/FieldError';
 import { FormDialog } from '../../ui/FormDialog';
 import { FormField } from '../../ui/FormField';
@@ -22,6 +23,7 @@ export function EnterCodeDialog({
   errorMessage,
   onSubmit,
 }: EnterCodeDialogProps): JSX.Element {
+  const { isNarrow } = useBreakpoints();
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { recoveryCode: initialCode },
@@ -33,7 +35,7 @@ export function EnterCodeDialog({
       form={form}
       icon={KeyRound}
       title="Enter the recovery code"
-      message="You noted it before your first backup. It is also in Settings on the device that made this one."
+      message="You noted it before your first backup. The device that made the backup also shows it in Settings."
       submitLabel="Continue"
       staysOpen
       notice={showsRefusal && <FieldError>{errorMessage}</FieldError>}
@@ -46,6 +48,7 @@ export function EnterCodeDialog({
         hint="Capitals, spaces and hyphens don't matter."
         autoCapitalize="characters"
         autoFocus
+        multiline={isNarrow}
         spellCheck={false}
       />
     </FormDialog>

@@ -1,4 +1,4 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import type { JSX } from 'react';
 import { useRestore } from '../../../hooks/mutations/useRestore';
 import { useDialog } from '../../../hooks/useDialog';
@@ -29,7 +29,7 @@ export function RestoreDialog(): JSX.Element {
       // The picker opens on a tap, above this dialog: iOS presents none while a modal is animating.
       return (
         <Dialog
-          icon={ArchiveRestore}
+          icon={DatabaseBackup}
           title="Restore from a backup"
           message="Choose your backup file, and have its recovery code ready."
           isDismissible={!isPending}
@@ -61,7 +61,7 @@ export function RestoreDialog(): JSX.Element {
     case 'progress':
       return (
         <TaskProgressDialog
-          icon={ArchiveRestore}
+          icon={DatabaseBackup}
           title="Restoring"
           percent={percent}
           onCancel={cancelTask}

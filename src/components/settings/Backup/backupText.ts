@@ -17,8 +17,9 @@ const MESSAGE_BY_CODE: Record<BackupErrorCode, string> = {
   corrupt: 'That backup is damaged. Choose another copy, or an earlier backup.',
   tooLarge: 'That file unpacks to more than a Rallybeat backup can hold.',
   insufficientSpace:
-    "This device hasn't enough free storage space for that backup. Free some, then try again.",
-  wrongCode: "That code doesn't open this backup. Use the code of the device that made it.",
+    "This device doesn't have enough free storage space for that backup. Free some, then try again.",
+  wrongCode:
+    "That code doesn't open this backup. Check it against the code of the device that made the backup.",
   newerFormat: 'Update Rallybeat to restore that backup. It was made by a newer version.',
 };
 

@@ -44,7 +44,7 @@ const PRIVACY_SECTIONS: LegalSection[] = [
   },
   {
     heading: 'What you share',
-    text: "A report leaves the device only when you export it, and it can hold students' names, IDs and results. Unlike a backup, it is not encrypted. A student report names only that child, so check who receives each one. A Strap check export describes your device and straps, and has no student's name. The wall board shows initials and zone colours, never full names, heart rates or alerts.",
+    text: "A report leaves the device only when you export it, and it can hold students' names, IDs and results. Unlike a backup, it is not encrypted. Each page of a student report names one child, so give a family only their own page. A Strap check export has radio timings and error types, and no name, strap label or heart rate. The wall board shows initials and zone colours, never full names, heart rates or alerts.",
   },
   {
     heading: 'Purchases',
