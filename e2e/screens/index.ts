@@ -3,6 +3,7 @@ import { visitClasses } from './visitClasses';
 import { visitGetReady } from './visitGetReady';
 import { visitHistory } from './visitHistory';
 import { visitPlans } from './visitPlans';
+import { visitProjector } from './visitProjector';
 import { visitSession } from './visitSession';
 import { visitSettings } from './visitSettings';
 import { visitStraps } from './visitStraps';
@@ -15,6 +16,7 @@ export const SCREEN_SEQUENCES = {
   visitStraps,
   visitGetReady,
   visitSession,
+  visitProjector,
   visitHistory,
   visitSummary,
   visitSettings,

@@ -30,6 +30,13 @@ test.each([24, 30, 31, 36])('Android API %i declares what the adapter requests',
   expect(listDeclaredPermissions(apiLevel)).toEqual(expect.arrayContaining(requested));
 });
 
+test.each(['FOREGROUND_SERVICE_CONNECTED_DEVICE', 'POST_NOTIFICATIONS', 'WAKE_LOCK'])(
+  'Android declares %s for the foreground service',
+  name => {
+    expect(listDeclaredPermissions(36)).toContain(`android.permission.${name}`);
+  },
+);
+
 test('an Android release has no network access', () => {
   expect(readProjectFile('android/app/src/release/AndroidManifest.xml')).toContain(
     '"android.permission.INTERNET" tools:node="remove"',

@@ -20,6 +20,16 @@ describe('iOS', () => {
     expect(listXcodeBuildFiles('Sources')).toContain(fileName);
   });
 
+  test('has the deployment target of react-native-zip-archive', () => {
+    const platformPattern = /(?<=:ios, ')[\d.]+/g;
+    const podspec = readProjectFile('node_modules/react-native-zip-archive/RNZipArchive.podspec');
+    const project = readProjectFile('ios/Rallybeat.xcodeproj/project.pbxproj');
+    const expectedTargets = podspec.match(platformPattern);
+
+    expect(readProjectFile('ios/Podfile').match(platformPattern)).toEqual(expectedTargets);
+    expect([...new Set(project.match(/(?<=DEPLOYMENT_TARGET = )[^;]+/g))]).toEqual(expectedTargets);
+  });
+
   test('has the version of package.json in both configurations', () => {
     const project = readProjectFile('ios/Rallybeat.xcodeproj/project.pbxproj');
 

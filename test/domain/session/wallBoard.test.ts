@@ -1,3 +1,4 @@
+import type { Segment } from '../../../src/domain/plans/plan';
 import { createSchoolClass } from '../../../src/domain/roster/schoolClass';
 import {
   createLiveSession,
@@ -77,4 +78,55 @@ test('an absent student is in no slice', () => {
 
 test('a class that hides initials has no tiles', () => {
   expect(createModel(SESSION, true).tiles).toEqual([]);
+});
+
+describe('a student who is hidden from the wall', () => {
+  const roster = STUDENTS.map(student => ({ ...student, isHiddenOnWall: student.id === 'b' }));
+  const model = createWallBoardModel(
+    { ...SESSION, elapsedMs: 180_000 },
+    getWallStudents(roster),
+    SCHOOL_CLASS,
+  );
+
+  test('has no tile', () => {
+    expect(model.tiles.map(tile => tile.initials)).toEqual(['AR', 'ÉR', 'MC']);
+  });
+
+  test('is in no slice', () => {
+    expect(model.slices.map(slice => slice.zone)).toEqual([2, null]);
+  });
+
+  test("adds to the class's minutes", () => {
+    expect(model.mvpaMinutes).toBe(3);
+  });
+});
+
+describe('the segment', () => {
+  const relay = { id: 'relay', name: "Ana's relay", minutes: 10 };
+
+  test('is null without a target or intervals', () => {
+    expect(createModel({ ...SESSION, segments: [relay] }).segment).toBeNull();
+  });
+
+  test('has its target and countdown, but not its name', () => {
+    const segments: Segment[] = [{ ...relay, target: { minZone: 3, maxZone: 4 } }];
+
+    expect(createModel({ ...SESSION, segments, elapsedMs: 60_000 }).segment).toEqual({
+      target: { minZone: 3, maxZone: 4 },
+      durationMs: 600_000,
+      remainingMs: 540_000,
+      isPaused: false,
+    });
+  });
+
+  test('counts down the phase of intervals', () => {
+    const intervals = { goSeconds: 40, recoverSeconds: 20, roundCount: 8 };
+    const segments = [{ id: 'rounds', name: 'Rounds', intervals }];
+
+    expect(createModel({ ...SESSION, segments, elapsedMs: 105_000 }).segment).toMatchObject({
+      phase: 'recover',
+      durationMs: 20_000,
+      remainingMs: 15_000,
+    });
+  });
 });

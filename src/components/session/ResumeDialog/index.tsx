@@ -6,6 +6,7 @@ import { canResume } from '../../../domain/session/sessionClock';
 import { useAsyncAction } from '../../../hooks/mutations/useAsyncAction';
 import { useRecording } from '../../../hooks/queries/useRecording';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useProjectableText } from '../../../hooks/useProjectableText';
 import { useSchoolClass } from '../../../hooks/useRoster';
 import { useSessionNavigation } from '../../../hooks/useSessionNavigation';
 import { useSessionStore } from '../../../hooks/useStores';
@@ -26,7 +27,8 @@ interface ResumeDialogProps {
 export function ResumeDialog({ sessionRef }: ResumeDialogProps): JSX.Element {
   const { formatLongDate, formatTime, formatMinutes } = useFormatters();
   const { openBoard, openSummary } = useSessionNavigation();
-  const { name } = useSchoolClass(sessionRef.classId);
+  const schoolClass = useSchoolClass(sessionRef.classId);
+  const name = useProjectableText(schoolClass.name, schoolClass.id, 'last');
   const { data: recording, error, refetch } = useRecording(sessionRef, 'running');
   const resumeSession = useSessionStore(state => state.resumeSession);
   const endSession = useSessionStore(state => state.endSession);

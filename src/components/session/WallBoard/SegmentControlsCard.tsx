@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { getSegmentRemainingSeconds } from '../../../domain/session/segments';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { useLiveSession } from '../../../hooks/useLiveSession';
+import { useProjectableText } from '../../../hooks/useProjectableText';
 import { useSegmentControls } from '../../../hooks/useSegmentControls';
 import { SPACING } from '../../../theme';
 import { AppText } from '../../ui/AppText';
@@ -21,6 +22,9 @@ export function SegmentControlsCard(): JSX.Element | null {
   const controls = useSegmentControls();
   const remainingSeconds = useLiveSession(getSegmentRemainingSeconds);
 
+  const classId = useLiveSession(session => session.classId);
+  const title = useProjectableText(controls.title, classId, `Segment ${controls.segmentNumber}`);
+
   if (controls.segmentCount === 0) {
     return null;
   }
@@ -34,7 +38,7 @@ export function SegmentControlsCard(): JSX.Element | null {
       onPress: controls.repeatPreviousSegment,
     },
     {
-      label: controls.isPaused ? 'Resume' : 'Pause',
+      label: controls.isPaused ? 'Resume timer' : 'Pause timer',
       icon: controls.isPaused ? Play : Pause,
       isDisabled: isExtraTime,
       onPress: () => controls.setPaused(!controls.isPaused),
@@ -47,7 +51,7 @@ export function SegmentControlsCard(): JSX.Element | null {
       <View style={styles.row}>
         <View style={styles.fill}>
           <AppText variant="bodyStrong" color="onPanel" numberOfLines={1}>
-            {controls.title}
+            {isExtraTime ? controls.title : title}
           </AppText>
           {remainingSeconds !== null && (
             <TimerText seconds={remainingSeconds} size={20} color="accent" />
