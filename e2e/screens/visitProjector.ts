@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { openTeacherControls, pressButton } from '../fixtures';
-import { advanceSession } from './visitSession';
 import type { ScreenVisitor } from './ScreenVisitor';
+import { advanceSession } from './visitSession';
 
 export async function visitProjector(page: Page, className: string, visitScreen: ScreenVisitor) {
   // The control bar is hidden in screenshots, so it cannot be tapped.

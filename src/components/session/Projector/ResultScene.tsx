@@ -1,6 +1,7 @@
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isGoalReached, type WallGoal } from '../../../domain/session/wallBoard';
+import { SPACING } from '../../../theme';
 import { formatCount } from '../../../utils/format';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Confetti } from '../WallBoard/Confetti';
@@ -19,9 +20,14 @@ export function ResultScene(goal: WallGoal): JSX.Element {
       <WallText role="heading" size={88} color="onPanel">
         {isReached ? 'Goal reached' : 'Lesson finished'}
       </WallText>
-      <WallText size={220} color="accent">
-        {goal.mvpaMinutes}
-      </WallText>
+      <View style={[styles.total, { gap: SPACING.lg * scale }]}>
+        <WallText size={220} color="accent">
+          {goal.mvpaMinutes}
+        </WallText>
+        <WallText size={60} color="onPanel">
+          {goal.mvpaMinutes === 1 ? 'active minute' : 'active minutes'}
+        </WallText>
+      </View>
       <View style={styles.bar}>
         <ProgressBar
           accessibilityLabel="Class goal"
@@ -31,9 +37,7 @@ export function ResultScene(goal: WallGoal): JSX.Element {
         />
       </View>
       <WallText size={52} color="onPanel">
-        {isReached
-          ? `Our goal was ${formatCount(goal.goalMinutes, 'minute')}`
-          : `of our ${goal.goalMinutes}-minute goal`}
+        Our goal was {formatCount(goal.goalMinutes, 'minute')}
       </WallText>
       {isReached && <Confetti />}
     </SceneCard>
@@ -41,5 +45,6 @@ export function ResultScene(goal: WallGoal): JSX.Element {
 }
 
 const styles = StyleSheet.create({
+  total: { alignItems: 'baseline', flexDirection: 'row' },
   bar: { width: '70%' },
 });

@@ -19,7 +19,6 @@ const PHASES = {
   recover: { label: 'Recover', zone: 2 },
 } as const;
 const PHASE_SIZE = 56;
-const TARGET_SIZE_BESIDE_PHASE = 26;
 
 /** Tells the class what to aim for. It has no digits. */
 export function SegmentPanel({
@@ -45,13 +44,13 @@ export function SegmentPanel({
       )}
       {target && (
         <WallText
-          size={headline ? TARGET_SIZE_BESIDE_PHASE : PANEL_TEXT_SIZE}
+          size={PANEL_TEXT_SIZE}
           align={headline ? 'right' : 'left'}
           numberOfLines={2}
           adjustsFontSizeToFit
           style={[styles.text, styles.target, { color }]}
         >
-          Aim for {getWallTargetName(target, zoneNames)}
+          {['Aim for', getWallTargetName(target, zoneNames)].join(headline ? '\n' : ' ')}
         </WallText>
       )}
     </WallPanel>

@@ -58,6 +58,6 @@ export function WallBoard({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  goalPanel: { flex: 3 },
-  segmentPanel: { flex: 2 },
+  goalPanel: { flex: 6 },
+  segmentPanel: { flex: 5 },
 });
