@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { SchoolClass } from '../domain/roster/schoolClass';
 import type { LiveSession } from '../domain/session/liveSession';
@@ -7,14 +8,18 @@ import { useSessionStore, useStores } from './useStores';
 
 /**
  * Selects from the running session, and renders only when the selection changes in a shallow
- * comparison. The caller must unmount when the session ends, as the session screens do.
+ * comparison. The caller must mount during a session. A dialog can outlast the session while it
+ * closes, and then keeps the last one.
  */
 export function useLiveSession<Selection>(
   selector: (session: LiveSession) => Selection,
 ): Selection {
+  const lastSession = useRef<LiveSession>(undefined);
+
   return useSessionStore(
     useShallow(state => {
-      const session = selectLiveSession(state);
+      const session = selectLiveSession(state) ?? lastSession.current;
+      lastSession.current = session;
       if (session === undefined) {
         throw new Error('useLiveSession requires a running session');
       }

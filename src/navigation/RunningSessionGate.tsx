@@ -7,7 +7,7 @@ interface RunningSessionGateProps {
   children: ReactNode;
 }
 
-/** Unmounts a session screen as soon as the session ends, which `useLiveSession` relies on. */
+/** Mounts a session screen only while a session runs, which `useLiveSession` relies on. */
 function RunningSessionGate({ children }: RunningSessionGateProps): ReactNode {
   const isRunning = useRunningClassId() !== undefined;
   return isRunning ? children : <ScreenBackground>{null}</ScreenBackground>;

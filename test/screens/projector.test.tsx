@@ -1,6 +1,7 @@
-import * as ZoneDonutModule from '../../src/components/session/WallBoard/ZoneDonut';
-import { advanceSeconds, pressButton, pressByRole } from '../support/app';
+import { advanceSeconds, fastForwardSeconds, pressButton, pressByRole } from '../support/app';
 import { renderBothBoards, renderBothRoots } from '../support/projector';
+import { LEO } from '../support/seed';
+import { failWallBoardRender } from '../support/wallBoard';
 
 async function endSession() {
   await pressButton('End lesson');
@@ -26,7 +27,24 @@ test('"Projecting" can hide one student from the wall', async () => {
   expect(projector.getByText('LP')).toBeOnTheScreen();
 });
 
+test('the time limit can interrupt a lesson while the options are open', async () => {
+  const { tablet } = await renderBothBoards();
+  await pressButton('Projecting');
+
+  await fastForwardSeconds(8 * 3600);
+
+  expect(tablet.getByText('The 7B lesson was interrupted')).toBeOnTheScreen();
+});
+
 describe('after a lesson', () => {
+  test('an unmeasured class is not shown 0 minutes', async () => {
+    const { projector } = await renderBothBoards({ students: [LEO] });
+
+    await endSession();
+
+    expect(projector.getByText('Rallybeat')).toBeOnTheScreen();
+  });
+
   test('the logo replaces the total after 3 minutes', async () => {
     const { projector } = await renderBothBoards();
     await endSession();
@@ -50,13 +68,7 @@ describe('after a lesson', () => {
 describe('a render error on the projector', () => {
   async function renderWithError() {
     const roots = await renderBothBoards();
-    const consoleSpy = jest.spyOn(console, 'error').mockImplementation();
-    const donutSpy = jest.spyOn(ZoneDonutModule, 'ZoneDonut').mockImplementation(() => {
-      throw new Error('ZoneDonut failed');
-    });
-    await advanceSeconds(1);
-    donutSpy.mockRestore();
-    consoleSpy.mockRestore();
+    await failWallBoardRender();
     return roots;
   }
 

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import * as ZoneDonutModule from '../../src/components/session/WallBoard/ZoneDonut';
 import type { FakeServices } from '../fakes/createFakeServices';
-import { advanceSeconds, fastForwardSeconds, pressButton, restartApp } from '../support/app';
+import { fastForwardSeconds, pressButton, restartApp } from '../support/app';
 import { createSegments } from '../support/seed';
 import { recordTextRenders } from '../support/textRenders';
-import { openTeacherControls, renderWallBoard } from '../support/wallBoard';
+import { failWallBoardRender, openTeacherControls, renderWallBoard } from '../support/wallBoard';
 
 const WARNING = 'Names and heart rates will appear.';
 
@@ -25,13 +24,7 @@ async function endAtTimeLimit() {
 }
 
 async function retryAfterRenderError() {
-  const consoleSpy = jest.spyOn(console, 'error').mockImplementation();
-  const donutSpy = jest.spyOn(ZoneDonutModule, 'ZoneDonut').mockImplementation(() => {
-    throw new Error('ZoneDonut failed');
-  });
-  await advanceSeconds(1);
-  donutSpy.mockRestore();
-  consoleSpy.mockRestore();
+  await failWallBoardRender();
   await pressButton('Try again');
 }
 

@@ -105,7 +105,7 @@ describe('the teacher controls', () => {
 
   test.each([
     [['Pause timer'], 'Paused'],
-    [['+1 minute'], '2:00'],
+    [['+1 minute'], '02:00'],
     [['Skip', 'Previous segment'], 'Go'],
     [['Skip', 'Skip', 'Undo', 'Undo'], 'Rounds'],
   ])('%j shows "%s"', async (labels, expectedText) => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { flushUpdates, pressButton, renderLiveBoard } from './app';
+import * as ZoneDonutModule from '../../src/components/session/WallBoard/ZoneDonut';
+import { advanceSeconds, flushUpdates, pressButton, renderLiveBoard } from './app';
 import type { ClassSeed } from './seed';
 
 /** A strap sends a reading within 1 s, and the next tick publishes it. */
@@ -18,4 +19,15 @@ export function getLongPressHint() {
 export async function openTeacherControls() {
   fireEvent(getLongPressHint(), 'longPress');
   await flushUpdates();
+}
+
+/** Runs one second in which the wall board throws. */
+export async function failWallBoardRender() {
+  const consoleSpy = jest.spyOn(console, 'error').mockImplementation();
+  const donutSpy = jest.spyOn(ZoneDonutModule, 'ZoneDonut').mockImplementation(() => {
+    throw new Error('ZoneDonut failed');
+  });
+  await advanceSeconds(1);
+  donutSpy.mockRestore();
+  consoleSpy.mockRestore();
 }

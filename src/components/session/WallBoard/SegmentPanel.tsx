@@ -18,7 +18,8 @@ const PHASES = {
   go: { label: 'Go', zone: 4 },
   recover: { label: 'Recover', zone: 2 },
 } as const;
-const PHASE_SIZE = 56;
+const PHASE_SIZE = 52;
+const TARGET_SIZE_BESIDE_PHASE = 30;
 
 /** Tells the class what to aim for. It has no digits. */
 export function SegmentPanel({
@@ -44,7 +45,7 @@ export function SegmentPanel({
       )}
       {target && (
         <WallText
-          size={PANEL_TEXT_SIZE}
+          size={headline ? TARGET_SIZE_BESIDE_PHASE : PANEL_TEXT_SIZE}
           align={headline ? 'right' : 'left'}
           numberOfLines={2}
           adjustsFontSizeToFit
