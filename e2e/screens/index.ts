@@ -6,6 +6,7 @@ import { visitPlans } from './visitPlans';
 import { visitProjector } from './visitProjector';
 import { visitSession } from './visitSession';
 import { visitSettings } from './visitSettings';
+import { visitStrapCheck } from './visitStrapCheck';
 import { visitStraps } from './visitStraps';
 import { visitSummary } from './visitSummary';
 
@@ -15,6 +16,7 @@ export const SCREEN_SEQUENCES = {
   visitPlans,
   visitStraps,
   visitGetReady,
+  visitStrapCheck,
   visitSession,
   visitProjector,
   visitHistory,

@@ -33,5 +33,6 @@ export const useRadioStore = createStoreHook(stores => stores.radioStore);
 export const useRosterStore = createStoreHook(stores => stores.rosterStore);
 export const useSessionStore = createStoreHook(stores => stores.sessionStore);
 export const useSettingsStore = createStoreHook(stores => stores.settingsStore);
+export const useStrapCheckStore = createStoreHook(stores => stores.strapCheckStore);
 export const useStrapStore = createStoreHook(stores => stores.strapStore);
 export const useTermStore = createStoreHook(stores => stores.termStore);

@@ -10,6 +10,7 @@ import { PasteRosterScreen } from '../screens/PasteRosterScreen';
 import { PlansScreen } from '../screens/PlansScreen';
 import { PulseCheckScreen } from '../screens/PulseCheckScreen';
 import { SessionSummaryScreen } from '../screens/SessionSummaryScreen';
+import { StrapCheckScreen } from '../screens/StrapCheckScreen';
 import { StudentHistoryScreen } from '../screens/StudentHistoryScreen';
 import { TermReportScreen } from '../screens/TermReportScreen';
 import { WallBoardScreen } from '../screens/WallBoardScreen';
@@ -48,6 +49,7 @@ export function RootNavigator(): JSX.Element {
             <Stack.Screen name="PulseCheck" component={PulseCheckScreen} />
           </Stack.Group>
           <Stack.Screen name="SessionSummary" component={SessionSummaryScreen} />
+          <Stack.Screen name="StrapCheck" component={StrapCheckScreen} />
           <Stack.Screen name="StudentHistory" component={StudentHistoryScreen} />
           <Stack.Screen name="TermReport" component={TermReportScreen} />
           <Stack.Screen name="Legal" component={LegalScreen} />

@@ -2,6 +2,7 @@ import { useCallback, useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScreenLayout } from '../components/app/ScreenLayout';
 import { BluetoothBanner } from '../components/straps/BluetoothBanner';
+import { useStrapCheckAction } from '../components/straps/StrapCheck/useStrapCheckAction';
 import { StrapList } from '../components/straps/Straps/StrapList';
 import { useRosterOrderAction } from '../components/straps/Straps/useRosterOrderAction';
 import { useSelectedClass } from '../components/straps/Straps/useSelectedClass';
@@ -22,6 +23,7 @@ export function StrapsScreen(): JSX.Element {
   const { classes, classId, selectClass } = useSelectedClass();
   const entries = useStudentStraps(classId);
   const rosterOrderAction = useRosterOrderAction(straps, classId);
+  const strapCheckAction = useStrapCheckAction();
   const [selectedStrapId, setSelectedStrapId] = useState<string>();
   const selectedStrap = straps.find(strap => strap.id === selectedStrapId);
   const hasTwoPanes = !isCompact;
@@ -56,7 +58,7 @@ export function StrapsScreen(): JSX.Element {
     <ScreenLayout
       title="Straps"
       subtitle={statusText}
-      actions={rosterOrderAction ? [rosterOrderAction] : []}
+      actions={rosterOrderAction ? [strapCheckAction, rosterOrderAction] : [strapCheckAction]}
     >
       {!isShort && controls}
       <View style={styles.panes}>

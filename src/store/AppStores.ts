@@ -18,6 +18,7 @@ import type { RadioState } from './radioStore';
 import type { RosterState } from './rosterStore';
 import type { SessionState } from './session/sessionStore';
 import type { SettingsState } from './settingsStore';
+import type { StrapCheckState } from './strapCheckStore';
 import type { StrapState } from './strapStore';
 
 export interface AppStores {
@@ -38,6 +39,7 @@ export interface AppStores {
   rosterStore: StoreApi<RosterState>;
   sessionStore: StoreApi<SessionState>;
   settingsStore: StoreApi<SettingsState>;
+  strapCheckStore: StoreApi<StrapCheckState>;
   strapStore: StoreApi<StrapState>;
   termStore: StoreApi<NamedListState<Term>>;
 }

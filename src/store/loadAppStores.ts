@@ -21,6 +21,7 @@ import { loadRosterStore } from './rosterStore';
 import { selectInterruptedRef } from './session/SessionLifecycle';
 import { loadSessionStore } from './session/sessionStore';
 import { loadSettingsStore } from './settingsStore';
+import { createStrapCheckStore } from './strapCheckStore';
 import { loadStrapStore } from './strapStore';
 
 interface LoadOptions {
@@ -82,6 +83,7 @@ export async function loadAppStores(
     preparationStore: await loadPreparationStore(database),
     pulseCountdownStore: createPulseCountdownStore(services.tonePlayer),
     sessionStore,
+    strapCheckStore: createStrapCheckStore({ radioStore, services }),
     termStore,
   };
 }

@@ -33,6 +33,8 @@ export interface RadioState {
   /** Keeps both lists current until the returned function is called. */
   startDiscovery(): () => void;
   setSession(session: SessionStraps | null): void;
+  /** False for a strap outside the session, which is then not connected. */
+  isMonitored(strapId: string): boolean;
   /** Detects a permission that was granted in the system's Settings. */
   recheckPermission(): Promise<void>;
   handleEvent(event: HeartRateEvent): void;
@@ -137,6 +139,8 @@ export function createRadioStore(
         session = newSession;
         updateRadio();
       },
+
+      isMonitored: strapId => session?.strapIds.includes(strapId) ?? true,
 
       async recheckPermission() {
         if (get().permission === 'denied') {

@@ -14,6 +14,7 @@ export type RootStackParamList = {
   PasteRoster: { classId: string };
   Plans: { classId: string };
   GetReady: { classId: string };
+  StrapCheck: undefined;
   LiveBoard: undefined;
   WallBoard: undefined;
   PulseCheck: undefined;
