@@ -9,8 +9,12 @@ import type {
   MonitoringTarget,
 } from '../services/heartRate/HeartRateSource';
 import type { Services } from '../services/Services';
+import { getMonotonicMs } from '../utils/monotonicTime';
 import { SECOND_MS } from '../utils/time';
 import type { StrapState } from './strapStore';
+
+/** Without a list on screen, detections only re-link new identifiers and update `lastSeenAt`. */
+const UNLISTED_PUBLISH_PERIOD_MS = 10 * SECOND_MS;
 
 interface SessionStraps {
   sessionId: string;
@@ -60,6 +64,8 @@ export function createRadioStore(
   const tracker = new NearbyStrapTracker();
   let session: SessionStraps | null = null;
   let discoveryCount = 0;
+  let publishedAtMs = -Infinity;
+  let publishedSeenCount = 0;
   let publishTimer: ReturnType<typeof setInterval> | undefined;
 
   return createStore<RadioState>((set, get) => {
@@ -79,7 +85,7 @@ export function createRadioStore(
         tracker.clear();
         return;
       }
-      publishTimer = setInterval(publishNearbyStraps, SECOND_MS);
+      publishTimer = setInterval(publishIfDue, SECOND_MS);
       if (get().permission === 'notRequested') {
         set({ permission: 'requesting' });
         applyPermission(bluetoothPermission.requestPermission());
@@ -92,7 +98,16 @@ export function createRadioStore(
       updateRadio();
     }
 
+    function publishIfDue(): void {
+      const isOverdue = getMonotonicMs() - publishedAtMs >= UNLISTED_PUBLISH_PERIOD_MS;
+      if (discoveryCount > 0 || tracker.getSeenCount() !== publishedSeenCount || isOverdue) {
+        publishNearbyStraps();
+      }
+    }
+
     function publishNearbyStraps(): void {
+      publishedAtMs = getMonotonicMs();
+      publishedSeenCount = tracker.getSeenCount();
       const nearbyStraps = tracker.listStraps(Date.now());
       if (discoveryCount > 0) {
         const { straps } = strapStore.getState();

@@ -22,16 +22,17 @@ export interface PolarAdvertisement {
  * contact bit is unreliable and is not decoded.
  */
 export function parsePolarAdvertisement(manufacturerData: Uint8Array): PolarAdvertisement | null {
-  if (!POLAR_COMPANY_ID.every((byte, index) => manufacturerData[index] === byte)) {
+  if (manufacturerData[0] !== POLAR_COMPANY_ID[0] || manufacturerData[1] !== POLAR_COMPANY_ID[1]) {
     return null;
   }
-  const block = skipOtherBlocks(manufacturerData.subarray(POLAR_COMPANY_ID.length));
-  const flags = block[0];
-  const bpm = block[block.length - 1];
+  const { length } = manufacturerData;
+  const blockOffset = findLastBlockOffset(manufacturerData);
+  const flags = manufacturerData[blockOffset];
+  const bpm = manufacturerData[length - 1];
   if (
     flags === undefined ||
     bpm === undefined ||
-    !HEART_RATE_BLOCK_LENGTHS.includes(block.length)
+    !HEART_RATE_BLOCK_LENGTHS.includes(length - blockOffset)
   ) {
     return null;
   }
@@ -42,10 +43,10 @@ export function parsePolarAdvertisement(manufacturerData: Uint8Array): PolarAdve
   };
 }
 
-function skipOtherBlocks(blocks: Uint8Array): Uint8Array {
-  let offset = 0;
-  while (isBitSet(blocks[offset] ?? 0, OTHER_BLOCK_BIT)) {
-    offset += OTHER_BLOCK_HEADER_LENGTH + (blocks[offset + 1] ?? 0);
+function findLastBlockOffset(manufacturerData: Uint8Array): number {
+  let offset = POLAR_COMPANY_ID.length;
+  while (isBitSet(manufacturerData[offset] ?? 0, OTHER_BLOCK_BIT)) {
+    offset += OTHER_BLOCK_HEADER_LENGTH + (manufacturerData[offset + 1] ?? 0);
   }
-  return blocks.subarray(offset);
+  return offset;
 }

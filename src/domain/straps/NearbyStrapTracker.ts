@@ -35,6 +35,11 @@ export class NearbyStrapTracker {
     }
   }
 
+  /** Includes the straps that are no longer in range. */
+  getSeenCount(): number {
+    return this.straps.size;
+  }
+
   listStraps(nowMs: number): NearbyStrap[] {
     return [...this.straps.values()]
       .filter(strap => nowMs - strap.detectedAtMs <= DETECTION_TIMEOUT_MS)

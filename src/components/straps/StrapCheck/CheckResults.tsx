@@ -2,8 +2,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { JSX } from 'react';
 import {
-  hasFault,
   isCheckFinished,
+  sortByUrgency,
   type StrapCheck,
 } from '../../../domain/straps/strapCheck/strapCheck';
 import { formatCount } from '../../../utils/format';
@@ -34,11 +34,7 @@ export function CheckResults({ check }: CheckResultsProps): JSX.Element {
   }
   return (
     <CardList
-      items={
-        isFinished
-          ? [...results.filter(hasFault), ...results.filter(result => !hasFault(result))]
-          : results
-      }
+      items={isFinished ? sortByUrgency(results) : results}
       getKey={({ strap }) => strap.id}
       renderItem={result => <StrapResultRow result={result} isFinished={isFinished} />}
       header={header}

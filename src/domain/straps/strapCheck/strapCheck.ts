@@ -36,12 +36,17 @@ export function hasWeakSignal({ rssi }: StrapResult): boolean {
   return rssi !== undefined && getSignalStrength(rssi) === 'weak';
 }
 
+/** Straps that give no reading come first, then low batteries, then weak signals. */
+export function sortByUrgency(results: StrapResult[]): StrapResult[] {
+  return [...results].sort((left, right) => getUrgency(right) - getUrgency(left));
+}
+
 /** A strap that was not found is no fault, since it may be switched off in its box. */
-export function hasFault(result: StrapResult): boolean {
-  const { verdict, isBatteryLow } = result;
-  return (
-    verdict === 'noPulse' || verdict === 'notConnecting' || isBatteryLow || hasWeakSignal(result)
-  );
+function getUrgency(result: StrapResult): number {
+  if (result.verdict === 'noPulse' || result.verdict === 'notConnecting') {
+    return 3;
+  }
+  return result.isBatteryLow ? 2 : Number(hasWeakSignal(result));
 }
 
 export function getTypicalIntervalSeconds(results: StrapResult[]): number | undefined {
