@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { NearbyStrap } from '../domain/straps/detections';
 import { NearbyStrapTracker } from '../domain/straps/NearbyStrapTracker';
 import { sortStraps, type Strap } from '../domain/straps/strap';
-import { updateStrapList } from '../domain/straps/strapList';
+import { removeForgottenStraps, updateStrapList } from '../domain/straps/strapList';
 import type {
   BluetoothState,
   HeartRateEvent,
@@ -129,7 +129,11 @@ export function createRadioStore(
       // Forgetting a strap and re-linking it both remove an identifier.
       const removedIds = new Set(previous.straps.map(strap => strap.id));
       straps.forEach(strap => removedIds.delete(strap.id));
-      const remainingStraps = get().listedStraps.filter(strap => !removedIds.has(strap.id));
+      const remainingStraps = removeForgottenStraps(
+        get().listedStraps,
+        removedIds,
+        get().nearbyStraps,
+      );
       set({ listedStraps: updateStrapList(remainingStraps, straps, get().nearbyStraps) });
     });
 

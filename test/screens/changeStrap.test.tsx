@@ -99,6 +99,16 @@ test('an own strap is offered to a classmate for today only', async () => {
   expect(getOption('Blue 07')).toHaveAccessibleName('Blue 07, Today only · worn by Ana Ruiz');
 });
 
+test('a student with an own strap only borrows another, by default', async () => {
+  await openDialogFor('Ana Ruiz');
+  await pressButton('Mark as own strap');
+
+  await pressButton(/^Ana Ruiz,/);
+  await pressButton('Change strap');
+
+  expect(screen.getByRole('checkbox', { name: 'Only for today' })).toBeChecked();
+});
+
 test("two students who wore each other's straps are swapped from the live board", async () => {
   await renderLiveBoard(HANDOUT_CLASS);
   await advanceSeconds(2);

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { pressAndroidBack } from '../support/androidBack';
 import {
   advanceSeconds,
   pressButton,
@@ -13,6 +14,8 @@ import { getTile } from '../support/liveBoard';
 import { ANA, LEO, runWithStores, seedClass } from '../support/seed';
 import { seedSession } from '../support/seedSession';
 import { pressOption } from '../support/straps';
+import { recordTextRenders } from '../support/textRenders';
+import { openTeacherControls } from '../support/wallBoard';
 
 async function renderGetReady() {
   const services = await renderAppWithClass(HANDOUT_CLASS);
@@ -95,6 +98,15 @@ test('the subtitle counts the straps that send a pulse', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a new heart rate renders no text', async () => {
+  const { heartRateSource } = await renderGetReady();
+  await advanceSeconds(2);
+
+  heartRateSource.startStream({ id: 's1', bpm: 151 });
+
+  expect(await recordTextRenders(() => advanceSeconds(2))).toEqual([]);
+});
+
 test('Undo makes an absent student present again', async () => {
   await renderGetReady();
   await markBenAbsent();
@@ -142,14 +154,23 @@ test('Next group passes over the wearers of a stored session', async () => {
   expect(getTile('Mia Chen')).toHaveAccessibleName('Mia Chen, Blue 07, Not found yet');
 });
 
+test('Next group says so when the stored sessions cannot be read', async () => {
+  const services = createFakeServices();
+  const { classId } = await seedClass(services);
+  await seedSession(services, classId, { seconds: 2 });
+  await renderApp(services);
+  jest.spyOn(services.storage, 'getMany').mockRejectedValue(new Error('read failed'));
+  await pressButton('Get ready for 7B');
+
+  await pressButton('Next group');
+
+  expect(screen.getByText("Couldn't read who wore a strap last")).toBeOnTheScreen();
+});
+
 describe('the mirrored strap list', () => {
   async function renderMirroredList() {
     await renderGetReady();
     await pressButton('Show on wall');
-  }
-
-  function openControls() {
-    fireEvent(screen.getByText(/^Press and hold/), 'longPress');
   }
 
   test('shows initials, the label and a tick', async () => {
@@ -169,17 +190,25 @@ describe('the mirrored strap list', () => {
     expect(screen.queryAllByText(/Ana|Ben|Leo|Mia/, { includeHiddenElements: true })).toEqual([]);
   });
 
+  test('ignores Android Back', async () => {
+    await renderMirroredList();
+
+    await pressAndroidBack();
+
+    expect(screen.getByText('Find your strap')).toBeOnTheScreen();
+  });
+
   test('warns before it shows names', async () => {
     await renderMirroredList();
 
-    openControls();
+    await openTeacherControls();
 
     expect(screen.getByText(/^Names .*will appear/)).toBeOnTheScreen();
   });
 
   test('closes its controls after 20 s', async () => {
     await renderMirroredList();
-    openControls();
+    await openTeacherControls();
 
     await advanceSeconds(21);
 
@@ -188,7 +217,7 @@ describe('the mirrored strap list', () => {
 
   test('returns to Get ready with "Show names"', async () => {
     await renderMirroredList();
-    openControls();
+    await openTeacherControls();
 
     await pressButton('Show names');
 
@@ -197,7 +226,7 @@ describe('the mirrored strap list', () => {
 
   test('starts the session on the wall board', async () => {
     await renderMirroredList();
-    openControls();
+    await openTeacherControls();
 
     await pressButton('Start on wall board');
     await advanceSeconds(2);

@@ -5,6 +5,7 @@ import { LEO, seedClass } from '../support/seed';
 import {
   createNewStraps,
   getOption,
+  getStrapTitles,
   NEW_STRAP,
   openStrapsTab,
   renderStrapsTab,
@@ -47,6 +48,15 @@ describe('Assign in roster order', () => {
     await pressButton('Undo');
 
     expect(storage.values.get('straps')).not.toContain(NEW_STRAP.id);
+  });
+
+  test('Undo moves no row', async () => {
+    await renderStrapsTab(createNewStraps(2));
+    await pressButton('Assign in roster order');
+
+    await pressButton('Undo');
+
+    expect(getStrapTitles()).toEqual(['Blue 07', 'HRM 60001', 'HRM 60002']);
   });
 
   test('a double tap keeps the toast of the first', async () => {

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
-import { advanceSeconds, flushUpdates, pressButton, restartApp } from '../support/app';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { pressAndroidBack } from '../support/androidBack';
+import { advanceSeconds, pressButton, restartApp } from '../support/app';
 import { createSegments } from '../support/seed';
 import { recordTextRenders } from '../support/textRenders';
 import {
@@ -11,16 +11,6 @@ import {
 } from '../support/wallBoard';
 
 const SEGMENTS = createSegments({ 'Warm-up': 5, Relay: 10 });
-
-const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
-
-async function pressAndroidBack() {
-  const [, listener] = addBackListener.mock.lastCall!;
-  act(() => {
-    listener({ type: 'hardwareBackPress', timeStamp: Date.now() });
-  });
-  await flushUpdates();
-}
 
 async function pressTeacherControl(name: string) {
   await openTeacherControls();

@@ -22,3 +22,21 @@ export function updateStrapList(
   const straps = [...strapsById.values()];
   return [...sortStraps(straps.filter(hasLabel)), ...straps.filter(strap => !hasLabel(strap))];
 }
+
+/**
+ * Forgetting a strap and re-linking it both remove an identifier from the known straps. While that
+ * identifier is in range, it keeps its row as a new strap.
+ */
+export function removeForgottenStraps(
+  listedStraps: Strap[],
+  removedIds: Set<string>,
+  nearbyStraps: NearbyStrap[],
+): Strap[] {
+  return listedStraps.flatMap(strap => {
+    const { id, name } = strap;
+    if (!removedIds.has(id)) {
+      return strap;
+    }
+    return nearbyStraps.some(nearby => nearby.id === id) ? { id, name } : [];
+  });
+}

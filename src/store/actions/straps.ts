@@ -84,7 +84,6 @@ export function swapStudentStraps(
 ): void {
   const { classId } = student;
   const studentIds: [string, string] = [student.id, wearer.id];
-  const names = `${student.displayName} and ${wearer.displayName}`;
   const otherStrap = findStudentStrap(getStudentStraps(stores, classId), wearer.id)?.strap;
   if (otherStrap?.id === strap.id) {
     return;
@@ -93,7 +92,7 @@ export function swapStudentStraps(
   if (selectClassSession(stores.sessionStore.getState(), classId)) {
     const swapInSession = (): void => stores.sessionStore.getState().swapStraps(studentIds);
     swapInSession();
-    stores.noticeStore.getState().showToast(`Swapped the straps and readings of ${names}.`, {
+    stores.noticeStore.getState().showToast('Swapped their straps and readings.', {
       label: 'Undo',
       onPress: swapInSession,
     });
@@ -104,7 +103,7 @@ export function swapStudentStraps(
     { strapId: strap.id, studentId: wearer.id },
     ...(otherStrap ? [{ strapId: otherStrap.id, studentId: student.id }] : []),
   ];
-  changeStrapsWithUndo(stores, classId, `${names} swapped straps for today.`, () =>
+  changeStrapsWithUndo(stores, classId, 'Swapped their straps for today.', () =>
     updateLoans(stores, classId, loans => [...loans, ...swappedLoans]),
   );
 }

@@ -1,38 +1,40 @@
 import type { JSX } from 'react';
 import type { Student } from '../../../domain/roster/student';
-import { getStrapTitle } from '../../../domain/straps/strap';
 import type { StudentStrap } from '../../../domain/straps/studentStraps';
-import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { useDialog } from '../../../hooks/useDialog';
 import { Dialog, type DialogProps } from '../../ui/Dialog';
 import { OptionGrid, type GridOption } from '../../ui/OptionGrid';
+import { describeStudentStrap } from '../describeStudentStrap';
 
 interface ClassmateDialogProps extends Pick<DialogProps, 'icon' | 'title' | 'message'> {
   classmates: StudentStrap[];
-  /** Highlights those without a strap. */
-  suggestsUnstrapped?: boolean;
+  /** Suggested classmates come first, and are highlighted. */
+  isSuggested(classmate: StudentStrap): boolean;
   onSelect(classmate: Student): void;
 }
 
 /** A choice closes all dialogs, which would otherwise cover its Undo. */
 export function ClassmateDialog({
   classmates,
-  suggestsUnstrapped = false,
+  isSuggested,
   onSelect,
   message,
   ...dialogProps
 }: ClassmateDialogProps): JSX.Element {
   const { closeDialog, closeAllDialogs } = useDialog();
-  const { isNarrow } = useBreakpoints();
-  const options = classmates.map(({ student, strap }): GridOption => ({
-    id: student.id,
-    title: student.displayName,
-    detail: strap ? getStrapTitle(strap) : 'No strap',
+  const orderedClassmates = [
+    ...classmates.filter(isSuggested),
+    ...classmates.filter(entry => !isSuggested(entry)),
+  ];
+  const options = orderedClassmates.map((entry): GridOption => ({
+    id: entry.student.id,
+    title: entry.student.displayName,
+    detail: describeStudentStrap(entry),
     isSelected: false,
-    isSuggested: suggestsUnstrapped && !strap,
+    isSuggested: isSuggested(entry),
     onPress() {
       closeAllDialogs();
-      onSelect(student);
+      onSelect(entry.student);
     },
   }));
 
@@ -43,11 +45,7 @@ export function ClassmateDialog({
       actions={[{ label: 'Cancel', variant: 'secondary', onPress: closeDialog }]}
       isWide
     >
-      <OptionGrid
-        accessibilityLabel="Classmates"
-        columnCount={isNarrow ? 2 : 3}
-        options={options}
-      />
+      <OptionGrid accessibilityLabel="Classmates" columnCount={2} options={options} />
     </Dialog>
   );
 }

@@ -1,13 +1,12 @@
 import type { JSX } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Strap } from '../../../domain/straps/strap';
 import { hasLoan, type StudentStrap } from '../../../domain/straps/studentStraps';
 import { useAction } from '../../../hooks/mutations/useAction';
 import { useDialog } from '../../../hooks/useDialog';
 import { useRunningClassId } from '../../../hooks/useLiveSession';
 import { releaseStrap, setOwnStrap } from '../../../store/actions/straps';
-import { SPACING } from '../../../theme';
-import { Button, type ButtonProps } from '../../ui/Button';
+import type { ButtonProps } from '../../ui/Button';
+import { CompactButtonRow } from '../../ui/CompactButtonRow';
 import { Divider } from '../../ui/Divider';
 import { LendStrapDialog } from './LendStrapDialog';
 import { SwapStrapsDialog } from './SwapStrapsDialog';
@@ -55,23 +54,8 @@ export function CurrentStrapActions({ entry, strap }: CurrentStrapActionsProps):
 
   return (
     <>
-      <View style={styles.actions}>
-        {actions.map(action => (
-          <Button
-            key={action.label}
-            variant="secondary"
-            isCompact
-            style={styles.action}
-            {...action}
-          />
-        ))}
-      </View>
+      <CompactButtonRow actions={actions} />
       <Divider />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: { flexGrow: 1 },
-});

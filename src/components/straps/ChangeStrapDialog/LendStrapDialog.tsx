@@ -19,11 +19,8 @@ export function LendStrapDialog({ strap, student }: StrapPair): JSX.Element {
       icon={Handshake}
       title={`Who borrows ${getStrapTitle(strap)}?`}
       message="It goes back after today's lesson."
-      classmates={[
-        ...classmates.filter(entry => !entry.strap),
-        ...classmates.filter(entry => entry.strap),
-      ]}
-      suggestsUnstrapped
+      classmates={classmates}
+      isSuggested={entry => entry.strap === undefined}
       onSelect={borrower => lendTo({ strap, student: borrower })}
     />
   );

@@ -22,10 +22,11 @@ export function SwapStrapsDialog({ strap, student }: StrapPair): JSX.Element {
       title={`Who is wearing ${getStrapTitle(strap)}?`}
       message={
         isRunning
-          ? `They and ${student.displayName} keep the straps on, and each gets their own readings back.`
-          : `They and ${student.displayName} swap straps for today's lesson.`
+          ? `Their strap and readings so far are swapped with those of ${student.displayName}. Nobody has to take a strap off.`
+          : `They swap straps with ${student.displayName} for today's lesson.`
       }
       classmates={classmates}
+      isSuggested={entry => entry.strap !== undefined}
       onSelect={wearer => swapWith({ strap, student }, wearer)}
     />
   );

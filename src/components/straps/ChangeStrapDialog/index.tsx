@@ -20,13 +20,14 @@ interface ChangeStrapDialogProps {
 export function ChangeStrapDialog({ student }: ChangeStrapDialogProps): JSX.Element {
   const { closeDialog } = useDialog();
   const { isNarrow } = useBreakpoints();
-  const [isTodayOnly, setIsTodayOnly] = useState(false);
   const entries = useStudentStraps(student.classId);
-  const { options, hasFreeStrap } = useStrapOptions(student, entries, isTodayOnly);
   const entry = findStudentStrap(entries, student.id);
+  // An assignment would take the student's own strap away.
+  const [isTodayOnly, setIsTodayOnly] = useState(entry?.isOwn ?? false);
+  const { options, hasFreeStrap } = useStrapOptions(student, entries, isTodayOnly);
   const durationText = isTodayOnly
-    ? 'The change applies to this lesson only.'
-    : 'The change also applies to later lessons.';
+    ? "The change applies to today's lesson only."
+    : 'The change also applies to later lessons, unless a strap says "Today only".';
 
   return (
     <Dialog

@@ -38,6 +38,8 @@ export function HandoutView({ classId }: HandoutViewProps): JSX.Element {
   const isProjecting = useIsProjecting();
   const nextGroupAction = useNextGroupAction(classId);
 
+  // A line that wraps only for some counts would move the tiles.
+  const clockText = isWide ? ' · the clock has not started' : '\nThe clock has not started';
   const mirrorAction: ButtonProps = {
     label: 'Show on wall',
     icon: Presentation,
@@ -53,7 +55,7 @@ export function HandoutView({ classId }: HandoutViewProps): JSX.Element {
   return (
     <ScreenLayout
       title={`${name}: get ready`}
-      subtitle={`${describeReadyCount(entries, readyStrapIds)} · the clock has not started`}
+      subtitle={`${describeReadyCount(entries, readyStrapIds)}${clockText}`}
       onBack={navigation.goBack}
       actions={isWide ? actions : actions.map(action => ({ ...action, icon: undefined }))}
       showsToast

@@ -1,6 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { JSX } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { getStrapTitle, type Strap } from '../../../domain/straps/strap';
 import { findHolder } from '../../../domain/straps/studentStraps';
 import { useAction } from '../../../hooks/mutations/useAction';
@@ -8,8 +7,8 @@ import { useDialog } from '../../../hooks/useDialog';
 import { useStrapStore } from '../../../hooks/useStores';
 import { useStudentStraps } from '../../../hooks/useStudentStraps';
 import { releaseStrap } from '../../../store/actions/straps';
-import { SPACING } from '../../../theme';
-import { Button, type ButtonProps } from '../../ui/Button';
+import type { ButtonProps } from '../../ui/Button';
+import { CompactButtonRow } from '../../ui/CompactButtonRow';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { LabelDialog } from './LabelDialog';
 import { useMatchAction } from './useMatchAction';
@@ -61,22 +60,11 @@ export function StrapActions({ strap, classId }: StrapActionsProps): JSX.Element
   ];
 
   return (
-    <View style={styles.actions}>
-      {actions.map(action => (
-        <Button
-          key={action.label}
-          accessibilityLabel={`${action.label} ${title}`}
-          variant="secondary"
-          isCompact
-          style={styles.action}
-          {...action}
-        />
-      ))}
-    </View>
+    <CompactButtonRow
+      actions={actions.map(action => ({
+        ...action,
+        accessibilityLabel: `${action.label} ${title}`,
+      }))}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: { flexGrow: 1, minWidth: 84 },
-});
