@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, test, type Page } from '@playwright/test';
+import { formatCount } from '../src/utils/format';
 
 /** The width of A4 and the height of Letter on iOS, in CSS pixels. Chromium's pages are larger. */
 const WEBKIT_PAGE_SIZE = { width: 744, height: 990 };
@@ -16,21 +17,21 @@ async function loadReportFont(page: Page) {
   }
 }
 
-/** Declares the tests that the report in `page` fits one page. A `beforeEach` loads the report. */
-export function testPageFit() {
+/** Declares the tests that the report in `page` has `pageCount` pages. A `beforeEach` loads it. */
+export function testPageFit(pageCount = 1) {
   test.beforeEach(({ page }) => loadReportFont(page));
 
   for (const format of ['A4', 'Letter']) {
-    test(`is one page on ${format}`, async ({ page }, testInfo) => {
+    test(`is ${formatCount(pageCount, 'page')} on ${format}`, async ({ page }, testInfo) => {
       const pdf = await page.pdf({ format, path: testInfo.outputPath('report.pdf') });
 
-      expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
+      expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(pageCount);
     });
   }
 
   test("fits iOS's page", async ({ page }) => {
     await page.setViewportSize(WEBKIT_PAGE_SIZE);
 
-    await expect(page.locator('footer')).toBeInViewport({ ratio: 1 });
+    await expect(page.locator('footer').first()).toBeInViewport({ ratio: 1 });
   });
 }

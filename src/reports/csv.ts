@@ -1,7 +1,5 @@
 import Papa from 'papaparse';
-import type { MeasurementSource } from '../domain/session/sample';
 import { formatMinutes } from '../utils/format';
-import { SOURCE_LABELS } from './sessionText';
 
 /**
  * A string is text, and null is a blank cell. `seconds` are written as minutes with one decimal.
@@ -31,12 +29,6 @@ export function formatCsv(rows: CsvCell[][], decimalSeparator = '.'): string {
     quotes: (cell: string) => QUOTED_TEXT.test(cell) && !DECIMAL_COMMA_NUMBER.test(cell),
   });
   return BYTE_ORDER_MARK + text + LINE_END;
-}
-
-/** "strap + observed", or "absent". */
-export function formatSourcesCell(sources: MeasurementSource[], isAbsent: boolean): string {
-  const labels = sources.map(source => SOURCE_LABELS[source].toLowerCase());
-  return isAbsent ? 'absent' : labels.join(' + ');
 }
 
 function formatCell(cell: CsvCell, decimalSeparator: string): string {

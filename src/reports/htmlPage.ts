@@ -79,10 +79,13 @@ export function renderZoneSwatch(zone: Zone): string {
   return `<i class="swatch zone-${zone}"></i>`;
 }
 
-export function renderZoneLegend(labels: ZoneValues<string>): string {
+export function renderZoneLegend(labels: ZoneValues<string>, showsUnmeasured = false): string {
   const items = ZONES.map(
     zone => `<span>${renderZoneSwatch(zone)} ${escapeHtml(getZoneValue(labels, zone))}</span>`,
   );
+  if (showsUnmeasured) {
+    items.push('<span><i class="swatch"></i> Not measured</span>');
+  }
   return `<p class="legend">${items.join(' ')}</p>`;
 }
 

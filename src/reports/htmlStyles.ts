@@ -35,7 +35,7 @@ th:first-child, td:first-child { padding-left: 0; text-align: left; }
 .stat:first-child { background: ${COLORS.panel}; color: ${COLORS.onPanel}; }
 .stat:first-child strong { color: ${COLORS.accent}; }
 .legend span { margin-left: 10px; white-space: nowrap; }
-.swatch { border-radius: 2px; display: inline-block; height: 8px; width: 8px; }
+.swatch { background: ${COLORS.muted}; border-radius: 2px; display: inline-block; height: 8px; width: 8px; }
 .zone-bar { background: ${COLORS.muted}; border-radius: 4px; display: flex; height: 8px; overflow: hidden; }
 ${ZONES.map(zone => `.zone-${zone} { background: ${ZONE_COLORS[zone].fill}; }`).join('\n')}
 `;

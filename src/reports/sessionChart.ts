@@ -4,24 +4,28 @@ import {
   type SessionTotals,
   type Verdict,
 } from '../domain/results/sessionTotals';
-import type { StudentSession } from '../domain/results/studentSessions';
+import { isCounted, type Outcome, type StudentSession } from '../domain/results/studentSessions';
 import { MVPA_GUIDELINE_SHARE } from '../domain/roster/target';
 import type { ColorName } from '../theme/colors';
+import { groupItems } from '../utils/collections';
 import { formatPercent } from '../utils/format';
 import type { Formatters } from '../utils/formatters';
-import { VERDICT_LABELS } from './verdictLabels';
+import { OUTCOME_LABELS, VERDICT_LABELS } from './verdictLabels';
 
 interface ChartSeries {
-  key: Verdict | 'absent';
+  key: Verdict | Outcome;
   label: string;
   fill: ColorName;
   stroke: ColorName;
 }
 
-interface ChartPoint {
+export interface ChartPoint {
   startedAt: string;
-  value: number;
+  /** Null for a session without a result. It gets a mark on the axis instead of a bar. */
+  value: number | null;
   valueLabel: string;
+  /** The height of the dashed line at this point. */
+  targetValue: number;
   seriesKey: ChartSeries['key'];
 }
 
@@ -30,63 +34,64 @@ export interface SessionChart {
   title: string;
   points: ChartPoint[];
   maxValue: number;
-  ticks: { value: number; label: string; isGuideline: boolean }[];
+  ticks: { value: number; label: string }[];
 }
 
+const SUCCESS_COLORS = { fill: 'success', stroke: 'success' } as const;
+const WARNING_COLORS = { fill: 'accent', stroke: 'warning' } as const;
+const NO_DATA_COLORS = { fill: 'muted', stroke: 'borderStrong' } as const;
+
 const CHART_SERIES: ChartSeries[] = [
-  { key: 'reached', label: VERDICT_LABELS.reached, fill: 'success', stroke: 'success' },
-  { key: 'below', label: VERDICT_LABELS.below, fill: 'accent', stroke: 'warning' },
-  {
-    key: 'insufficientData',
-    label: VERDICT_LABELS.insufficientData,
-    fill: 'muted',
-    stroke: 'borderStrong',
-  },
-  { key: 'absent', label: 'Absent', fill: 'text', stroke: 'text' },
+  { key: 'reached', label: VERDICT_LABELS.reached, ...SUCCESS_COLORS },
+  { key: 'below', label: VERDICT_LABELS.below, ...WARNING_COLORS },
+  { key: 'insufficientData', label: VERDICT_LABELS.insufficientData, ...NO_DATA_COLORS },
+  { key: 'met', label: OUTCOME_LABELS.met, ...SUCCESS_COLORS },
+  { key: 'missed', label: OUTCOME_LABELS.missed, ...WARNING_COLORS },
+  { key: 'unmeasured', label: OUTCOME_LABELS.unmeasured, ...NO_DATA_COLORS },
+  { key: 'satOut', label: OUTCOME_LABELS.satOut, fill: 'borderStrong', stroke: 'borderStrong' },
+  { key: 'absent', label: OUTCOME_LABELS.absent, fill: 'text', stroke: 'text' },
 ];
 
+/** Short enough for the width of one bar. */
+const NO_DATA_LABEL = 'No data';
 const AXIS_STEP_SECONDS = 10 * 60;
 
 /** The MVPA share of each session, against the guideline. */
 export function createShareChart(sessions: SessionTotals[]): SessionChart {
   return {
     title: 'MVPA share per lesson',
-    points: sessions.map(session => ({
-      startedAt: session.startedAt,
-      value: getMvpaShare(session) ?? 0,
-      valueLabel: formatPercent(getMvpaShare(session)),
-      seriesKey: getVerdict(session),
-    })),
+    points: sessions.map(session => {
+      const verdict = getVerdict(session);
+      const value = verdict === 'insufficientData' ? null : getMvpaShare(session);
+      return {
+        startedAt: session.startedAt,
+        value,
+        valueLabel: value === null ? NO_DATA_LABEL : formatPercent(value),
+        targetValue: MVPA_GUIDELINE_SHARE,
+        seriesKey: verdict,
+      };
+    }),
     maxValue: 1,
-    ticks: [0, 0.25, 0.5, 0.75, 1].map(value => ({
-      value,
-      label: formatPercent(value),
-      isGuideline: value === MVPA_GUIDELINE_SHARE,
-    })),
+    ticks: [0, 0.25, 0.5, 0.75, 1].map(value => ({ value, label: formatPercent(value) })),
   };
 }
 
-/** One student's MVPA time in each session. */
+/** One student's MVPA time in each session, against their target. */
 export function createMinutesChart(
   sessions: StudentSession[],
   formatters: Formatters,
 ): SessionChart {
-  const maxSeconds = Math.max(1, ...sessions.map(session => session.mvpaSeconds));
+  const points = sessions.map(session => createMinutesPoint(session, formatters));
+  const maxSeconds = Math.max(
+    1,
+    ...points.map(point => Math.max(point.value ?? 0, point.targetValue)),
+  );
   const maxValue = Math.ceil(maxSeconds / AXIS_STEP_SECONDS) * AXIS_STEP_SECONDS;
   return {
-    title: 'MVPA minutes per lesson',
-    points: sessions.map(session => ({
-      startedAt: session.startedAt,
-      value: session.mvpaSeconds,
-      valueLabel: session.isAbsent ? 'Absent' : formatters.formatMinutes(session.mvpaSeconds),
-      seriesKey: session.isAbsent ? 'absent' : getVerdict(session),
-    })),
+    title: 'Active minutes in each lesson',
+    points,
     maxValue,
-    ticks: [0, maxValue / 2, maxValue].map(value => ({
-      value,
-      label: String(value / 60),
-      isGuideline: false,
-    })),
+    ticks: [0, maxValue / 2, maxValue].map(value => ({ value, label: String(value / 60) })),
   };
 }
 
@@ -94,8 +99,25 @@ export function createMinutesChart(
 export function listChartSeries({
   points,
 }: SessionChart): (ChartSeries & { pointCount: number })[] {
-  return CHART_SERIES.map(series => ({
-    ...series,
-    pointCount: points.filter(point => point.seriesKey === series.key).length,
-  })).filter(series => series.pointCount > 0);
+  const pointsByKey = groupItems(points, point => point.seriesKey);
+  return CHART_SERIES.flatMap(series => {
+    const seriesPoints = pointsByKey.get(series.key);
+    return seriesPoints ? { ...series, pointCount: seriesPoints.length } : [];
+  });
+}
+
+function createMinutesPoint(
+  studentSession: StudentSession,
+  { formatMinutes }: Formatters,
+): ChartPoint {
+  const { session, result, targetSeconds, outcome } = studentSession;
+  const value = isCounted(studentSession) ? result.mvpaSeconds : null;
+  const reason = outcome === 'unmeasured' ? NO_DATA_LABEL : OUTCOME_LABELS[outcome];
+  return {
+    startedAt: session.startedAt,
+    value,
+    valueLabel: value === null ? reason : formatMinutes(value),
+    targetValue: targetSeconds,
+    seriesKey: outcome,
+  };
 }

@@ -1,7 +1,8 @@
 import type { SessionTotals } from '../domain/results/sessionTotals';
 import type { TermReport } from '../domain/results/termReport';
-import { groupSessionsByMonth } from '../domain/results/termTotals';
+import { groupSessionsByMonth, groupSessionsByPlan } from '../domain/results/termTotals';
 import type { Formatters } from '../utils/formatters';
+import { getPlanLabel } from './termText';
 
 export interface BreakdownRow {
   label: string;
@@ -9,7 +10,7 @@ export interface BreakdownRow {
 }
 
 export interface Breakdown {
-  unit: 'Class' | 'Lesson' | 'Month';
+  unit: 'Class' | 'Lesson' | 'Month' | 'Plan';
   rows: BreakdownRow[];
 }
 
@@ -38,6 +39,13 @@ export function getBreakdown(
     sessions: group.sessions,
   }));
   return { unit: 'Month', rows: limitRows(rows, maxRowCount, 'later months') };
+}
+
+/** Has no rows unless a session followed a plan. */
+export function getPlanBreakdown({ sessions }: TermReport, maxRowCount: number): Breakdown {
+  const groups = sessions.some(({ plan }) => plan) ? groupSessionsByPlan(sessions) : [];
+  const rows = groups.map(group => ({ label: getPlanLabel(group), sessions: group.sessions }));
+  return { unit: 'Plan', rows: limitRows(rows, maxRowCount, 'other plans') };
 }
 
 /** Merges the rows that exceed `maxRowCount` into the last one. */

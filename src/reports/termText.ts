@@ -1,56 +1,101 @@
-import { formatPeriod } from '../domain/results/period';
-import { listSources, type SessionTotals } from '../domain/results/sessionTotals';
-import { MIN_OWN_TIME_COVERAGE } from '../domain/results/studentResult';
+import { formatPeriod, getPreviousPeriod } from '../domain/results/period';
+import {
+  getCoverage,
+  getGroupShares,
+  getMeanMvpaSeconds,
+  getMvpaShare,
+  getVerdict,
+  listSources,
+  type ResultTotals,
+  type SessionTotals,
+} from '../domain/results/sessionTotals';
+import { listSettingChanges, listSettingsUsages } from '../domain/results/settingChanges';
 import type { TermReport } from '../domain/results/termReport';
-import { countVerdicts, getTermTotals, type TermTotals } from '../domain/results/termTotals';
+import {
+  countVerdicts,
+  getMeanDurationSeconds,
+  getTermTotals,
+  type PlanGroup,
+} from '../domain/results/termTotals';
 import { getZoneValue, mapZones, type ZoneValues } from '../domain/zones';
 import type { Stat } from '../types/Stat';
 import { formatCount, formatPercent } from '../utils/format';
 import type { Formatters } from '../utils/formatters';
-import { getSum } from '../utils/math';
+import { truncateMiddle } from '../utils/text';
 import type { ReportMethod } from './methodNote';
+import { describeMeasuredCount } from './sessionText';
+import { describeSettingChanges } from './settingsText';
+import { VERDICT_LABELS } from './verdictLabels';
+
+/** From this share on, a row does not say how much was measured. */
+const FULL_COVERAGE = 0.95;
+const MAX_CLASS_NAME_LENGTH = 26;
 
 /** "7B term report", or "Term report" for several classes. */
 export function getTermTitle({ classes: [termClass, otherClass] }: TermReport): string {
   return termClass && !otherClass ? `${termClass.schoolClass.name} term report` : 'Term report';
 }
 
-export function getTermStats({ classes, sessions }: TermReport, formatters: Formatters): Stat[] {
-  const students = classes.flatMap(termClass => termClass.students);
+export function getTermStats(report: TermReport, { formatMinutes }: Formatters): Stat[] {
+  const { sessions } = report;
   const totals = getTermTotals(sessions);
-  const insufficientCount = countVerdicts(sessions, 'insufficientData');
+  const { insufficientData } = countVerdicts(sessions);
+  const meanSeconds = getMeanMvpaSeconds(totals);
   return [
     {
-      value: formatReachedCount(sessions),
+      value: formatReachedCount(sessions) ?? '–',
       caption: 'lessons reached 50%',
-      note:
-        insufficientCount > 0 ? `${insufficientCount} with not enough data` : 'All had enough data',
+      note: insufficientData > 0 ? `${insufficientData} left out: not enough data` : undefined,
     },
-    getShareStat(totals),
-    getMeanMvpaStat(totals, 'MVPA per student', formatters),
     {
-      value: String(students.length),
-      caption: students.length === 1 ? 'student' : 'students',
-      note: formatAbsences(students),
+      value: formatPercent(getMvpaShare(totals)),
+      caption: 'of measured time in MVPA',
+      note: describeGroupShares(totals),
+    },
+    meanSeconds === null
+      ? { value: '–', caption: 'MVPA per measured student' }
+      : {
+          value: `${formatMinutes(meanSeconds)} min`,
+          caption: 'MVPA per measured student',
+          note: `Out of ${formatMinutes(getMeanDurationSeconds(sessions))} min`,
+        },
+    getChangeStat(report) ?? {
+      value: formatPercent(getCoverage(totals)),
+      caption: 'of lesson time measured',
     },
   ];
 }
 
 /** The note below the chart. */
-export function describeTermChart({ schemeUsages, unreadableCount }: TermReport): string {
-  const sentences = [
+export function describeTermChart({ sessions }: TermReport, formatters: Formatters): string {
+  const unknownCount = sessions.filter(({ zoneSettings }) => zoneSettings === undefined).length;
+  return [
     'The dashed line is the 50% guideline.',
-    `A lesson has enough data when at least ${formatPercent(MIN_OWN_TIME_COVERAGE)} of it was measured.`,
-  ];
-  if (schemeUsages.length > 1) {
-    sentences.push('The zone settings changed during this period, and each lesson keeps its own.');
+    ...describeSettingChanges(sessions, formatters),
+    ...(unknownCount > 0
+      ? [
+          `The zone settings and sources of ${formatCount(unknownCount, 'lesson')} couldn't be read.`,
+        ]
+      : []),
+  ].join(' ');
+}
+
+/** The figures of the previous period of the same length. */
+export function describePreviousPeriod(report: TermReport, formatters: Formatters): string {
+  const { period, previousSessions, sessions } = report;
+  const prefix = `The previous period (${formatPeriod(getPreviousPeriod(period), formatters)})`;
+  const totals = getTermTotals(previousSessions);
+  const meanSeconds = getMeanMvpaSeconds(totals);
+  if (meanSeconds === null || !hasVerdict(previousSessions)) {
+    return `${prefix} has no measured lessons to compare with.`;
   }
-  if (unreadableCount > 0) {
-    sentences.push(
-      `The zone settings and sources of ${formatCount(unreadableCount, 'lesson')} couldn't be read.`,
-    );
-  }
-  return sentences.join(' ');
+  const hasOtherSettings = listSettingChanges([...previousSessions, ...sessions]).length > 0;
+  return [
+    `${prefix}: ${formatReachedCount(previousSessions)} lessons reached 50%,`,
+    `with ${formatPercent(getMvpaShare(totals))} of measured time in MVPA`,
+    `and ${formatters.formatMinutes(meanSeconds)} min per measured student.`,
+    ...(hasOtherSettings ? ['The zone settings were not the same in both periods.'] : []),
+  ].join(' ');
 }
 
 /** A zone that the classes name differently is "Zone N". */
@@ -63,47 +108,77 @@ export function getTermZoneNames({ classes }: TermReport): ZoneValues<string> {
   });
 }
 
-/** When the zone settings changed during the period, each scheme names its sessions. */
-export function getTermMethod(report: TermReport, formatters: Formatters): ReportMethod {
-  const hasChanged = report.schemeUsages.length > 1;
+/** With several combinations of zone settings in the period, each names its sessions. */
+export function getTermMethod({ sessions }: TermReport, formatters: Formatters): ReportMethod {
+  const usages = listSettingsUsages(sessions);
   return {
-    zoneSchemes: report.schemeUsages.map(({ sessionCount, period, ...scheme }) => {
+    zoneSchemes: usages.map(({ sessionCount, period, zoneSettings }) => {
       const scope = `${formatCount(sessionCount, 'lesson')} (${formatPeriod(period, formatters)})`;
-      return hasChanged ? { ...scheme, scope } : scheme;
+      return usages.length > 1 ? { ...zoneSettings, scope } : zoneSettings;
     }),
-    sources: listSources(report.classes.flatMap(({ students }) => students)),
+    sources: listSources(sessions),
   };
 }
 
-export function getShareStat({ mvpaShare, coverage }: TermTotals): Stat {
-  return {
-    value: formatPercent(mvpaShare),
-    caption: 'of measured time in MVPA',
-    note: `${formatPercent(coverage)} measured`,
-  };
+/** "9 of 12", over the sessions that have a verdict. Undefined if none has. */
+export function formatReachedCount(sessions: SessionTotals[]): string | undefined {
+  const { reached, below } = countVerdicts(sessions);
+  return reached + below > 0 ? `${reached} of ${reached + below}` : undefined;
 }
 
-export function getMeanMvpaStat(
-  { presentCount, availableSeconds, meanMvpaSeconds }: TermTotals,
-  caption: string,
-  { formatMinutes }: Formatters,
-): Stat {
-  if (presentCount === 0) {
-    return { value: '–', caption };
+/** "9 of 12 reached 50%", or "Not enough data". */
+export function describeVerdicts(sessions: SessionTotals[]): string {
+  const countText = formatReachedCount(sessions);
+  return countText ? `${countText} reached 50%` : VERDICT_LABELS.insufficientData;
+}
+
+/** For a caption that cannot wrap further. */
+export function shortenClassName(className: string): string {
+  return truncateMiddle(className, MAX_CLASS_NAME_LENGTH);
+}
+
+/** "83% measured". Undefined when nearly all of the time was. */
+export function describeCoverage(totals: ResultTotals): string | undefined {
+  const coverage = getCoverage(totals);
+  return coverage < FULL_COVERAGE ? `${formatPercent(coverage)} measured` : undefined;
+}
+
+/** Like `describeCoverage`, but counts the students when some were not measured. */
+export function describeSessionCoverage(totals: SessionTotals): string | undefined {
+  const coverageText = describeCoverage(totals);
+  return coverageText && totals.measuredCount < totals.presentCount
+    ? describeMeasuredCount(totals)
+    : coverageText;
+}
+
+export function getPlanLabel({ name }: PlanGroup): string {
+  return name ?? 'No plan';
+}
+
+function describeGroupShares(totals: ResultTotals): string | undefined {
+  const shares = getGroupShares(totals);
+  return shares
+    ? `Straps ${formatPercent(shares.strapped)}, rated ${formatPercent(shares.rated)}`
+    : undefined;
+}
+
+/** Undefined unless both periods have a session with a verdict. */
+function getChangeStat({ sessions, previousSessions }: TermReport): Stat | undefined {
+  if (!hasVerdict(sessions) || !hasVerdict(previousSessions)) {
+    return undefined;
   }
-  const note = `In a ${formatMinutes(availableSeconds / presentCount)} min lesson`;
-  return { value: `${formatMinutes(meanMvpaSeconds)} min`, caption, note };
+  // The difference of the two shown percentages, so that a reader's subtraction agrees.
+  const shareText = formatPercent(getMvpaShare(getTermTotals(sessions)));
+  const previousText = formatPercent(getMvpaShare(getTermTotals(previousSessions)));
+  const change = parseInt(shareText, 10) - parseInt(previousText, 10);
+  const sign = change > 0 ? '+' : '−';
+  return {
+    value: change === 0 ? 'No change' : sign + formatCount(Math.abs(change), 'point'),
+    caption: 'since the previous period',
+    note: `From ${previousText} to ${shareText} MVPA`,
+  };
 }
 
-/** `studentTotals` are the totals of one student each. */
-export function formatAbsences(studentTotals: TermTotals[]): string {
-  const absentCount = getSum(
-    studentTotals.map(totals => totals.sessionCount - totals.presentCount),
-  );
-  return absentCount > 0 ? formatCount(absentCount, 'absence') : 'No absences';
-}
-
-/** "9 of 12". A session without enough data is among the 12, and never among the 9. */
-export function formatReachedCount(sessions: SessionTotals[]): string {
-  return `${countVerdicts(sessions, 'reached')} of ${sessions.length}`;
+function hasVerdict(sessions: SessionTotals[]): boolean {
+  return sessions.some(session => getVerdict(session) !== 'insufficientData');
 }

@@ -19,7 +19,10 @@ export type RootStackParamList = {
   WallBoard: undefined;
   PulseCheck: undefined;
   SessionSummary: { id: string; classId: string; startedAt: string };
-  StudentHistory: { studentId: string };
+  StudentHistory: {
+    studentId: string;
+    period?: { id: string; name?: string; firstDay: number; lastDay: number };
+  };
   TermReport: { classId?: string };
   Legal: { page: 'privacy' | 'terms' };
 };

@@ -22,7 +22,18 @@ test('the guideline is at half the height of the plot', () => {
 });
 
 test('a single lesson is labelled with its share and date', () => {
-  expect(renderChart(1)).toMatch(/>35%<.*>7 Jan 2027</);
+  expect(renderChart(1)).toMatch(/>35%<.*>7 Jan</);
+});
+
+test('a lesson without enough data has no bar', () => {
+  const { sessions } = buildTermReport({
+    sessions: [{ start: '2027-01-05T10:05', measuredMinutes: 5, mvpaMinutes: 5 }],
+  });
+
+  expect(createShareChart(sessions).points[0]).toMatchObject({
+    value: null,
+    valueLabel: 'No data',
+  });
 });
 
 test('400 lessons get only the date labels that fit', () => {

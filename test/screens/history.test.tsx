@@ -10,6 +10,7 @@ import {
   typeText,
 } from '../support/app';
 import { renderHistory, seedHistory, trackReadKeys } from '../support/history';
+import { createTestPlan } from '../support/termReport';
 
 const DECEMBER_15 = { start: '2026-12-15T09:00' };
 const JANUARY_5 = { start: '2027-01-05T10:05' };
@@ -47,10 +48,35 @@ describe('the list', () => {
     expect(screen.getByText('50% MVPA · 90% measured')).toBeOnTheScreen();
   });
 
+  test('omits the coverage of a lesson that is nearly all measured', async () => {
+    await renderHistory({ '7B': [{ ...JANUARY_5, measuredMinutes: 39 }] });
+
+    expect(screen.getByRole('button', { name: /5 Jan/ })).not.toHaveTextContent(/measured/);
+  });
+
+  test('counts the measured students when some have no data', async () => {
+    const resultsByName = { 'Leo Park': { measuredMinutes: 0, mvpaMinutes: 0 } };
+    await renderHistory({ '7B': [{ ...JANUARY_5, resultsByName }] });
+
+    expect(screen.getByText('75% MVPA · 1 of 2 students measured')).toBeOnTheScreen();
+  });
+
+  test('names the plan', async () => {
+    await renderHistory({ '7B': [{ ...JANUARY_5, plan: createTestPlan('Circuits') }] });
+
+    expect(screen.getByText('7B · Circuits')).toBeOnTheScreen();
+  });
+
+  test('gives a one-second lesson its real length', async () => {
+    await renderHistory({ '7B': [{ ...JANUARY_5, minutes: 1 / 60 }] });
+
+    expect(screen.getByText('5 Jan, 10:05 · 1 s')).toBeOnTheScreen();
+  });
+
   test('marks a lesson below 80% coverage as "Not enough data"', async () => {
     await renderHistory({ '7B': [{ ...JANUARY_5, measuredMinutes: 31 }] });
 
-    expect(screen.getByText('Not enough data')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Not enough data' })).toBeOnTheScreen();
   });
 
   test('hides the cached lessons of a deleted class while it reloads', async () => {
@@ -154,7 +180,8 @@ describe('the class filter', () => {
 describe('deleting a lesson', () => {
   async function openDeleteDialog() {
     const services = await renderHistory({ '7B': [JANUARY_5, JANUARY_7] });
-    await pressButton('Delete 7B, 7 Jan 2027, 11:05');
+    await pressButton(/7 Jan, 11:05/);
+    await pressButton('Delete lesson');
     return services;
   }
 
@@ -162,6 +189,7 @@ describe('deleting a lesson', () => {
     await openDeleteDialog();
 
     await pressButton('Cancel');
+    await pressButton('Done');
 
     expect(getListedDates()).toEqual(['7 Jan', '5 Jan']);
   });
@@ -187,7 +215,8 @@ describe('deleting a lesson', () => {
   test('the previous month replaces a month that has become empty', async () => {
     await renderHistory({ '7B': [DECEMBER_15, JANUARY_7] });
 
-    await pressButton(/^Delete 7B/);
+    await pressButton(/7 Jan, 11:05/);
+    await pressButton('Delete lesson');
     await pressButton('Delete lesson');
 
     expect(getListedDates()).toEqual(['15 Dec']);

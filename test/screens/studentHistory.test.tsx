@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../support/app';
-import { corruptRecord, renderHistory } from '../support/history';
+import { openTab, pressButton, renderApp } from '../support/app';
+import { corruptRecord, renderHistory, seedHistory } from '../support/history';
 
 const SESSIONS = [
   { start: '2026-12-15T10:05', resultsByName: { 'Ana Ruiz': { mvpaMinutes: 10 } } },
@@ -38,21 +38,58 @@ describe('a student with two lessons and an absence', () => {
     expect(screen.getByText('17.0 min')).toBeOnTheScreen();
   });
 
-  test('the total leaves out the absence', () => {
-    expect(screen.getByText('34.0 min')).toBeOnTheScreen();
+  test('the result leaves out the absence', () => {
+    expect(screen.getByText('1 of 2')).toBeOnTheScreen();
   });
 
   test('the chart is summarized for screen readers', () => {
     expect(screen.getByRole('img')).toHaveAccessibleName(
-      'Chart of lessons. Reached 50%: 1, Below 50%: 1, Absent: 1',
+      'Chart of lessons. On target: 1, Below target: 1, Absent: 1',
     );
   });
 
-  test('a lesson opens its summary', async () => {
+  test("a lesson opens the student's own result", async () => {
     await pressButton('7 Jan 2027');
 
-    expect(screen.getByText('7B lesson summary')).toBeOnTheScreen();
+    expect(
+      screen.getByText('24.0 active minutes of 40.0 measured. The target was 20.'),
+    ).toBeOnTheScreen();
   });
+
+  test('an opened lesson shows no classmate', async () => {
+    await pressButton('7 Jan 2027');
+
+    expect(screen.queryByText(/Leo/)).toBeNull();
+  });
+});
+
+test('a lesson with a flat strap does not halve the average', async () => {
+  await renderHistory({
+    '7B': [
+      { start: '2027-01-05T10:05', mvpaMinutes: 24 },
+      { start: '2027-01-07T10:05', measuredMinutes: 0, mvpaMinutes: 0 },
+    ],
+  });
+
+  await openAna();
+
+  // The average, and the measured lesson.
+  expect(screen.getAllByText(/^[\d.]+ min$/).map(({ children }) => children.join(''))).toEqual([
+    '24.0 min',
+    '24.0 min',
+  ]);
+});
+
+test("the PDF has this student's page only", async () => {
+  const services = await seedHistory({ '7B': SESSIONS });
+  await services.billing.purchasePro();
+  await renderApp(services);
+  await openTab('History');
+  await openAna();
+
+  await pressButton('Export PDF');
+
+  expect(services.reportExporter.pdfFiles[0]?.html.match(/<h1>.*?</g)).toEqual(['<h1>Ana Ruiz<']);
 });
 
 test('a student without lessons has an empty state', async () => {

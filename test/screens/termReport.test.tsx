@@ -1,6 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FakeDatePicker } from '../fakes/FakeDatePicker';
-import { openTab, pressButton, pressByRole, renderApp, typeText } from '../support/app';
+import {
+  advanceSeconds,
+  openTab,
+  pressButton,
+  pressByRole,
+  renderApp,
+  typeText,
+} from '../support/app';
 import { corruptRecord, renderHistory, seedHistory, trackReadKeys } from '../support/history';
 
 const HISTORY = {
@@ -13,9 +20,15 @@ const HISTORY = {
   '8C': [{ start: '2027-01-07T10:05' }],
 };
 
+/** The student rows are a second read, after the class figures. */
+async function openTermReport() {
+  await pressButton('Term report');
+  await advanceSeconds(0.01);
+}
+
 async function renderTermReport() {
   const services = await renderHistory(HISTORY);
-  await pressButton('Term report');
+  await openTermReport();
   return services;
 }
 
@@ -24,13 +37,13 @@ describe('the figures', () => {
     await renderTermReport();
 
     expect(screen.getByText('17 Oct 2026 – 8 Jan 2027 · All classes')).toBeOnTheScreen();
-    expect(screen.getByText('2 of 4')).toBeOnTheScreen();
+    expect(screen.getByText('2 of 3')).toBeOnTheScreen();
   });
 
   test('state the lessons that lack data', async () => {
     await renderTermReport();
 
-    expect(screen.getByText('1 with not enough data')).toBeOnTheScreen();
+    expect(screen.getByText('1 left out: not enough data')).toBeOnTheScreen();
   });
 
   test('"By lesson" identifies the lesson that lacks data', async () => {
@@ -45,17 +58,36 @@ describe('the figures', () => {
     await renderHistory(HISTORY);
 
     await pressByRole('radio', '7B');
-    await pressButton('Term report');
+    await openTermReport();
 
-    expect(screen.getByText('1 of 3')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 2')).toBeOnTheScreen();
   });
 
-  test("a student's row opens their history", async () => {
+  test("a student's row has their grade", async () => {
     await renderTermReport();
+
+    expect(screen.getByRole('button', { name: 'Leo Park' })).toHaveTextContent(
+      /Met target in 2 of 3 · 3 on a strap/,
+    );
+  });
+
+  test("a student's page uses and names the chosen period", async () => {
+    await renderTermReport();
+    await pressByRole('radio', 'Last month');
+    await advanceSeconds(0.01);
 
     await pressButton('Leo Park');
 
-    expect(screen.getByRole('heading', { name: 'Leo Park' })).toBeOnTheScreen();
+    expect(screen.getByText('7B · 1 Dec 2026 – 31 Dec 2026')).toBeOnTheScreen();
+    expect(screen.getByText(/^Leo reached .* in 1 of the 2 lessons/)).toBeOnTheScreen();
+  });
+
+  test('"By plan" has a row for the lessons without one', async () => {
+    await renderTermReport();
+
+    await pressByRole('radio', 'By plan');
+
+    expect(screen.getByText('4 lessons · 2 of 3 reached 50%')).toBeOnTheScreen();
   });
 });
 
@@ -85,7 +117,7 @@ describe('the period', () => {
     await selectDate('First day', '2026-09-01');
     await pressButton('Show report');
 
-    expect(screen.getByText('3 of 5')).toBeOnTheScreen();
+    expect(screen.getByText('3 of 4')).toBeOnTheScreen();
   });
 
   test('two days in the wrong order select the period between them', async () => {
@@ -101,7 +133,7 @@ describe('the period', () => {
   test('a period without lessons has nothing to export', async () => {
     await renderHistory({ '7B': [{ start: '2026-09-10T10:05' }] });
 
-    await pressButton('Term report');
+    await openTermReport();
 
     expect(screen.getByText('No lessons in this period')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Export CSV' })).toBeDisabled();
@@ -109,35 +141,44 @@ describe('the period', () => {
 });
 
 describe('reading', () => {
-  test('reads no samples and no month outside the period', async () => {
+  test("reads no samples, and only the first class's records of the period", async () => {
     const getReadKeys = trackReadKeys(await renderHistory(HISTORY));
 
-    await pressButton('Term report');
+    await openTermReport();
 
-    expect(getReadKeys().filter(key => !key.endsWith('/record'))).toEqual([
-      'sessionIndex/2027-01',
-      'sessionIndex/2026-12',
+    expect(getReadKeys().filter(key => !key.startsWith('sessionIndex/'))).toEqual([
+      expect.stringContaining('2026-12-01T10:05/record'),
+      expect.stringContaining('2026-12-15T10:05/record'),
+      expect.stringContaining('2027-01-05T10:05/record'),
     ]);
+  });
+
+  test('"Show more students" appends the next class', async () => {
+    await renderTermReport();
+
+    await pressButton('Show more students');
+
+    expect(screen.getByRole('heading', { name: '8C' })).toBeOnTheScreen();
   });
 
   test('an unreadable lesson is reported, and stays in the class figures', async () => {
     corruptRecord(await renderHistory(HISTORY), { start: '2026-12-15T10:05' });
 
-    await pressButton('Term report');
+    await openTermReport();
 
     expect(screen.getByText("Couldn't read 1 lesson")).toBeOnTheScreen();
-    expect(screen.getByText('2 of 4')).toBeOnTheScreen();
+    expect(screen.getByText('2 of 3')).toBeOnTheScreen();
   });
 
   test('"Try again" recovers from a failed read', async () => {
     const { storage } = await renderHistory(HISTORY);
     storage.failsReads = true;
-    await pressButton('Term report');
+    await openTermReport();
     storage.failsReads = false;
 
     await pressButton('Try again');
 
-    expect(screen.getByText('2 of 4')).toBeOnTheScreen();
+    expect(screen.getByText('2 of 3')).toBeOnTheScreen();
   });
 });
 
@@ -159,10 +200,21 @@ describe('exporting', () => {
     expect(reportExporter.csvFiles[0]?.csv).toContain('Class,Lesson,');
   });
 
-  test('the PDF needs Pro', async () => {
+  test('the grades are free, and include the classes that the list has not loaded', async () => {
     const { reportExporter } = await renderTermReport();
 
-    await pressButton('Export PDF');
+    await pressButton('Grades CSV');
+
+    expect(reportExporter.csvFiles[0]?.csv.match(/Ruiz.*/g)).toEqual([
+      'Ruiz,Ana,3,2,66.7,3,7B',
+      'Ruiz,Ana,1,1,100,1,8C',
+    ]);
+  });
+
+  test.each(['Export PDF', "Parents' pages"])('"%s" needs Pro', async label => {
+    const { reportExporter } = await renderTermReport();
+
+    await pressButton(label);
 
     expect(reportExporter.pdfFiles).toEqual([]);
   });
@@ -174,7 +226,7 @@ describe('exporting', () => {
     await openTab('History');
     const press = jest.spyOn(fireEvent, 'press');
 
-    await pressButton('Term report');
+    await openTermReport();
     await pressByRole('radio', '7B');
     await pressByRole('radio', 'Last 12 months');
     await pressButton('Export PDF');

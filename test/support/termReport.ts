@@ -1,5 +1,8 @@
+import type { Plan } from '../../src/domain/plans/plan';
 import { createPeriod } from '../../src/domain/results/period';
 import { getSessionTotals } from '../../src/domain/results/sessionTotals';
+import { createStudentReports } from '../../src/domain/results/studentReport';
+import { listStudentSessions } from '../../src/domain/results/studentSessions';
 import { createTermReport } from '../../src/domain/results/termReport';
 import { createSchoolClass, type SchoolClass } from '../../src/domain/roster/schoolClass';
 import type { Student } from '../../src/domain/roster/student';
@@ -12,13 +15,17 @@ interface ResultSeed {
   mvpaMinutes?: number;
   measuredMinutes?: number;
   isAbsent?: boolean;
+  sitsOutFromMinute?: number;
+  targetMinutes?: number;
   source?: MeasurementSource;
 }
 
-/** A 40-minute session. By default each student has a strap, 40 measured minutes and 30 in MVPA. */
+/** By default 40 minutes long. Each student has a strap, 40 measured minutes and 30 in MVPA. */
 export interface EndedSessionSeed extends ResultSeed {
   /** In UTC, such as "2027-01-07T10:05". */
   start: string;
+  minutes?: number;
+  plan?: Plan;
   settings?: Partial<Settings>;
   resultsByName?: Record<string, ResultSeed>;
 }
@@ -40,6 +47,7 @@ export function createEndedSession(
     startedAt: `${seed.start}:00.000Z`,
     board: 'teacher',
     schoolClass,
+    plan: seed.plan,
     students,
     settings: { ...DEFAULT_SETTINGS, ...seed.settings },
   });
@@ -51,16 +59,22 @@ export function createEndedSession(
   return {
     ...session,
     state: 'ended',
-    elapsedMs: 40 * 60_000,
-    participants: session.participants.map((participant, index) => ({
-      ...participant,
-      isAbsent: resultSeeds[index]?.isAbsent ?? false,
-    })),
+    elapsedMs: (seed.minutes ?? 40) * 60_000,
+    participants: session.participants.map((participant, index) => {
+      const {
+        isAbsent = false,
+        sitsOutFromMinute,
+        targetMinutes = participant.targetMinutes,
+      } = resultSeeds[index] ?? {};
+      const excusedRanges =
+        sitsOutFromMinute === undefined ? undefined : [{ startMs: sitsOutFromMinute * 60_000 }];
+      return { ...participant, isAbsent, excusedRanges, targetMinutes };
+    }),
     results: resultSeeds.map(
       ({ studentId, mvpaMinutes = 30, measuredMinutes = 40, source = 'strap' }) => ({
         studentId,
         secondsInZone: [(measuredMinutes - mvpaMinutes) * 60, 0, mvpaMinutes * 60, 0, 0],
-        sources: [source],
+        sources: measuredMinutes > 0 ? [source] : [],
       }),
     ),
   };
@@ -74,8 +88,33 @@ export function createDailySessions(sessionCount: number): EndedSessionSeed[] {
   }));
 }
 
-/** A report of 1 January 2026 to 8 January 2027. By default a class is 7B, with Ana and Leo. */
+export const REPORT_PERIOD = {
+  id: 'custom',
+  ...createPeriod('2024-01-01T12:00Z', '2027-01-08T12:00Z'),
+};
+
 export function buildTermReport(...classSeeds: TermClassSeed[]) {
+  const { records, classes } = buildHistory(classSeeds);
+  return createTermReport(REPORT_PERIOD, records.map(getSessionTotals), classes);
+}
+
+export function buildStudentReports(...classSeeds: TermClassSeed[]) {
+  const { records, classes, students } = buildHistory(classSeeds);
+  const sessions = records.flatMap(record => listStudentSessions(record, getSessionTotals(record)));
+  return createStudentReports(sessions, { classes, students, nameOrder: 'firstName' });
+}
+
+export function buildAnaReport(...sessions: EndedSessionSeed[]) {
+  return buildStudentReports({ sessions })[0]!;
+}
+
+/** One segment of `minutes`. */
+export function createTestPlan(name: string, minutes = 40): Plan {
+  return { id: name, name, segments: [{ id: name, name, minutes }] };
+}
+
+/** By default a class is 7B, with Ana and Leo. */
+function buildHistory(classSeeds: TermClassSeed[]) {
   const classes = classSeeds.map((seed, classIndex) => {
     const {
       studentNames = ['Ana Ruiz', 'Leo Park'],
@@ -103,11 +142,9 @@ export function buildTermReport(...classSeeds: TermClassSeed[]) {
   const records = classes
     .flatMap(item => item.records)
     .sort((left, right) => left.startedAt.localeCompare(right.startedAt));
-  return createTermReport({
-    period: createPeriod('2026-01-01T12:00Z', '2027-01-08T12:00Z'),
-    sessions: records.map(getSessionTotals),
+  return {
     records,
     classes: classes.map(item => item.schoolClass),
     students: classes.flatMap(item => item.roster),
-  });
+  };
 }

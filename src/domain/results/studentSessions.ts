@@ -1,22 +1,49 @@
-import type { MeasurementSource } from '../session/sample';
-import { getSessionRef, type Session } from '../session/session';
-import { sumResults, type SessionTotals } from './sessionTotals';
-import { getDurationSeconds, listStudentResults } from './studentResult';
+import { SECOND_MS } from '../../utils/time';
+import { DEFAULT_SESSION_MS, getPlannedMs } from '../plans/plan';
+import { MVPA_GUIDELINE_SHARE } from '../roster/target';
+import type { Session } from '../session/session';
+import { hasTakenPart, type SessionTotals } from './sessionTotals';
+import { listStudentResults, type StudentResult } from './studentResult';
 
-/** One student's part of a session. An absent student has a `presentCount` of 0 and no time. */
-export interface StudentSession extends SessionTotals {
-  studentId: string;
-  isAbsent: boolean;
-  sources: MeasurementSource[];
+/** Only `met` and `missed` count toward a grade. */
+export type Outcome = 'met' | 'missed' | 'unmeasured' | 'satOut' | 'absent';
+
+/** One student's part of a session. */
+export interface StudentSession {
+  session: SessionTotals;
+  result: StudentResult;
+  /** The MVPA time that meets the target. A measured student's is scaled to their measured time. */
+  targetSeconds: number;
+  outcome: Outcome;
 }
 
-export function listStudentSessions(session: Session): StudentSession[] {
-  return listStudentResults(session).map(result => ({
-    ...getSessionRef(session),
-    ...sumResults([result]),
-    durationSeconds: getDurationSeconds(session),
-    studentId: result.studentId,
-    isAbsent: result.attendance === 'absent',
-    sources: result.sources,
-  }));
+/** `totals` is the index entry of `session`. */
+export function listStudentSessions(session: Session, totals: SessionTotals): StudentSession[] {
+  const plannedSeconds = (getPlannedMs(session.segments) || DEFAULT_SESSION_MS) / SECOND_MS;
+  const isFormat1 = session.hrFormula === undefined;
+
+  return listStudentResults(session).map(result => {
+    const fullTargetSeconds = Math.round(result.targetMinutes * 60);
+    // A format 1 target already follows the session's real length, so its plan must not lower it.
+    const fullSeconds = isFormat1 ? fullTargetSeconds / MVPA_GUIDELINE_SHARE : plannedSeconds;
+    const targetSeconds =
+      result.isMeasured && result.measuredSeconds < fullSeconds
+        ? (fullTargetSeconds * result.measuredSeconds) / fullSeconds
+        : fullTargetSeconds;
+    return { session: totals, result, targetSeconds, outcome: getOutcome(result, targetSeconds) };
+  });
+}
+
+export function isCounted({ outcome }: StudentSession): boolean {
+  return outcome === 'met' || outcome === 'missed';
+}
+
+function getOutcome(result: StudentResult, targetSeconds: number): Outcome {
+  if (!hasTakenPart(result)) {
+    return result.attendance === 'absent' ? 'absent' : 'satOut';
+  }
+  if (result.mvpaSeconds > 0 && result.mvpaSeconds >= targetSeconds) {
+    return 'met';
+  }
+  return result.isMeasured ? 'missed' : 'unmeasured';
 }

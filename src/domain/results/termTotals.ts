@@ -1,48 +1,56 @@
 import { getMonthStart } from '../../utils/calendar';
 import { groupItems } from '../../utils/collections';
 import { getSum } from '../../utils/math';
-import { getZoneValue, mapZones, type ZoneValues } from '../zones';
-import { getMvpaShare, getVerdict, type SessionTotals, type Verdict } from './sessionTotals';
+import { getZoneValue, mapZones } from '../zones';
+import {
+  getMvpaShare,
+  getVerdict,
+  sumGroupTimes,
+  type ResultTotals,
+  type SessionTotals,
+  type Verdict,
+} from './sessionTotals';
 
-/** The totals of several sessions, of classes or of one student. */
-export interface TermTotals {
-  sessionCount: number;
-  /** Present students, summed over the sessions. For one student, the sessions attended. */
-  presentCount: number;
-  /** Present students × session length. */
-  availableSeconds: number;
-  secondsInZone: ZoneValues<number>;
-  mvpaSeconds: number;
-  /** Per present student and session. */
-  meanMvpaSeconds: number;
-  mvpaShare: number | null;
-  coverage: number;
+/** The sessions that followed one plan. `name` is undefined for those without a plan. */
+export interface PlanGroup {
+  id: string;
+  name?: string;
+  sessions: SessionTotals[];
 }
 
-/** Sums time before dividing, so a long session or a large class has more weight. */
-export function getTermTotals(sessions: SessionTotals[]): TermTotals {
-  const presentCount = getSum(sessions.map(session => session.presentCount));
-  const mvpaSeconds = getSum(sessions.map(session => session.mvpaSeconds));
-  const secondsInZone = mapZones(zone =>
-    getSum(sessions.map(session => getZoneValue(session.secondsInZone, zone))),
-  );
-  const availableSeconds = getSum(
-    sessions.map(session => session.presentCount * session.durationSeconds),
-  );
+/** Sums time before any division, so a long session or a large class has more weight. */
+export function getTermTotals(sessions: SessionTotals[]): ResultTotals {
+  const sumValues = (getValue: (session: SessionTotals) => number): number =>
+    getSum(sessions.map(getValue));
   return {
-    sessionCount: sessions.length,
-    presentCount,
-    availableSeconds,
-    secondsInZone,
-    mvpaSeconds,
-    meanMvpaSeconds: presentCount > 0 ? mvpaSeconds / presentCount : 0,
-    mvpaShare: getMvpaShare({ secondsInZone, mvpaSeconds }),
-    coverage: availableSeconds > 0 ? getSum(secondsInZone) / availableSeconds : 0,
+    presentCount: sumValues(session => session.presentCount),
+    ownSeconds: sumValues(session => session.ownSeconds),
+    secondsInZone: mapZones(zone =>
+      sumValues(session => getZoneValue(session.secondsInZone, zone)),
+    ),
+    mvpaSeconds: sumValues(session => session.mvpaSeconds),
+    measuredCount: sumValues(session => session.measuredCount),
+    measuredMvpaSeconds: sumValues(session => session.measuredMvpaSeconds),
+    strapped: sumGroupTimes(sessions.flatMap(session => session.strapped ?? [])),
+    rated: sumGroupTimes(sessions.flatMap(session => session.rated ?? [])),
   };
 }
 
-export function countVerdicts(sessions: SessionTotals[], verdict: Verdict): number {
-  return sessions.filter(session => getVerdict(session) === verdict).length;
+/** The session length behind `getMeanMvpaSeconds`: the mean over the measured students. */
+export function getMeanDurationSeconds(
+  sessions: Pick<SessionTotals, 'durationSeconds' | 'measuredCount'>[],
+): number {
+  const measuredCount = getSum(sessions.map(session => session.measuredCount));
+  const seconds = getSum(sessions.map(session => session.measuredCount * session.durationSeconds));
+  return measuredCount > 0 ? seconds / measuredCount : 0;
+}
+
+export function countVerdicts(sessions: SessionTotals[]): Record<Verdict, number> {
+  const counts = { reached: 0, below: 0, insufficientData: 0 };
+  sessions.forEach(session => {
+    counts[getVerdict(session)] += 1;
+  });
+  return counts;
 }
 
 /** `month` is the start of a month in the device's time zone. The order of `sessions` is kept. */
@@ -51,4 +59,17 @@ export function groupSessionsByMonth(
 ): { month: number; sessions: SessionTotals[] }[] {
   const sessionsByMonth = groupItems(sessions, session => getMonthStart(session.startedAt));
   return [...sessionsByMonth].map(([month, monthSessions]) => ({ month, sessions: monthSessions }));
+}
+
+/** The highest MVPA share first. `sessions` are oldest first, so a plan has its latest name. */
+export function groupSessionsByPlan(sessions: SessionTotals[]): PlanGroup[] {
+  const sessionsByPlanId = groupItems(sessions, session => session.plan?.id ?? 'none');
+  return [...sessionsByPlanId]
+    .map(([id, planSessions]) => ({
+      id,
+      name: planSessions[planSessions.length - 1]?.plan?.name,
+      sessions: planSessions,
+      mvpaShare: getMvpaShare(getTermTotals(planSessions)) ?? -1,
+    }))
+    .sort((left, right) => right.mvpaShare - left.mvpaShare);
 }

@@ -1,39 +1,50 @@
-import { getPeriodEndMs, isInPeriod, type Period } from '../../domain/results/period';
+import { filterByPeriod, getPeriodEndMs, type Period } from '../../domain/results/period';
 import type { SessionTotals } from '../../domain/results/sessionTotals';
-import type { Session } from '../../domain/session/session';
+import { listStudentSessions, type StudentSession } from '../../domain/results/studentSessions';
 import type { SessionRepository } from './SessionRepository';
 import { getMonth } from './storageKeys';
 
+/** An undefined field selects everything. */
 interface HistoryFilter {
-  classId?: string;
+  classIds?: string[];
   period?: Period;
 }
 
-interface StoredHistory {
-  /** From the index. Oldest first. */
-  sessions: SessionTotals[];
-  /** The readable records of `sessions`, in the same order. */
-  records: Session[];
+interface StoredStudentSessions {
+  /** Oldest first. */
+  sessions: StudentSession[];
+  /** The sessions whose records are unreadable. */
+  unreadableIds: string[];
 }
 
-/** Reads no samples and no month outside `period`. The UI can respond between two months. */
-export async function readHistory(
+/** Oldest first. Reads no record, and no index page outside `period`. */
+export async function readSessionTotals(
   repository: SessionRepository,
-  { classId, period }: HistoryFilter,
-): Promise<StoredHistory> {
-  const months = repository
-    .listMonths(classId)
-    .filter(month => period === undefined || overlapsPeriod(month, period));
-  const sessions: SessionTotals[] = [];
-  const records: Session[] = [];
-  for (const month of months) {
-    const monthSessions = (await repository.readMonthTotals(month, classId)).filter(
-      ({ startedAt }) => period === undefined || isInPeriod(startedAt, period),
-    );
-    sessions.push(...monthSessions);
-    records.push(...(await repository.readSessions(monthSessions)));
+  filter: HistoryFilter,
+): Promise<SessionTotals[]> {
+  return (await readMonths(repository, filter)).flat();
+}
+
+/** Reads records, but no samples. The UI can respond between two months. */
+export async function readStudentSessions(
+  repository: SessionRepository,
+  filter: HistoryFilter,
+): Promise<StoredStudentSessions> {
+  const sessions: StudentSession[] = [];
+  const unreadableIds: string[] = [];
+  for (const monthTotals of await readMonths(repository, filter)) {
+    const records = await repository.readSessions(monthTotals);
+    const recordsById = new Map(records.map(record => [record.id, record]));
+    for (const totals of monthTotals) {
+      const record = recordsById.get(totals.id);
+      if (record) {
+        sessions.push(...listStudentSessions(record, totals));
+      } else {
+        unreadableIds.push(totals.id);
+      }
+    }
   }
-  return { sessions: sessions.reverse(), records: records.reverse() };
+  return { sessions, unreadableIds };
 }
 
 /** The totals of the class's newest ended session, or null if it has none. */
@@ -44,6 +55,25 @@ export async function readLastTotals(
   const [month] = repository.listMonths(classId);
   const [totals] = month === undefined ? [] : await repository.readMonthTotals(month, classId);
   return totals ?? null;
+}
+
+/** One list per index page. Pages and their entries are oldest first. */
+function readMonths(
+  repository: SessionRepository,
+  { classIds, period }: HistoryFilter,
+): Promise<SessionTotals[][]> {
+  const classMonths = classIds?.flatMap(classId => repository.listMonths(classId));
+  const months = [...new Set(classMonths ?? repository.listMonths())]
+    .filter(month => period === undefined || overlapsPeriod(month, period))
+    .sort();
+  return Promise.all(
+    months.map(async month => {
+      const entries = (await repository.readMonthTotals(month))
+        .filter(({ classId }) => classIds?.includes(classId) ?? true)
+        .reverse();
+      return period ? filterByPeriod(entries, period) : entries;
+    }),
+  );
 }
 
 function overlapsPeriod(month: string, period: Period): boolean {

@@ -1,4 +1,9 @@
-import { createPeriod, getPresetPeriod, isInPeriod } from '../../../src/domain/results/period';
+import {
+  createPeriod,
+  filterByPeriod,
+  getPresetPeriod,
+  getPreviousPeriod,
+} from '../../../src/domain/results/period';
 import { formatIsoDate } from '../../../src/utils/format';
 
 test.each([
@@ -17,6 +22,14 @@ test.each([
   ['2026-12-01T00:00:00.000Z', true],
   ['2026-12-31T23:59:59.999Z', true],
   ['2027-01-01T00:00:00.000Z', false],
-])('isInPeriod(%s) is %s for December', (isoDate, expected) => {
-  expect(isInPeriod(isoDate, createPeriod('2026-12-01', '2026-12-31'))).toBe(expected);
+])('a lesson at %s is in December: %s', (startedAt, expected) => {
+  const sessions = filterByPeriod([{ startedAt }], createPeriod('2026-12-01', '2026-12-31'));
+
+  expect(sessions.length > 0).toBe(expected);
+});
+
+test('the previous period has as many days, and ends the day before', () => {
+  const { firstDay, lastDay } = getPreviousPeriod(createPeriod('2026-12-01', '2026-12-31'));
+
+  expect([firstDay, lastDay].map(formatIsoDate)).toEqual(['2026-10-31', '2026-11-30']);
 });

@@ -1,54 +1,39 @@
-import { getTermTotals } from '../../../src/domain/results/termTotals';
-import { getTermZoneNames } from '../../../src/reports/termText';
-import { buildTermReport } from '../../support/termReport';
+import {
+  getCoverage,
+  getMeanMvpaSeconds,
+  getMvpaShare,
+} from '../../../src/domain/results/sessionTotals';
+import { getTermTotals, groupSessionsByPlan } from '../../../src/domain/results/termTotals';
+import { buildTermReport, createTestPlan, type EndedSessionSeed } from '../../support/termReport';
 
 const JANUARY_5 = { start: '2027-01-05T10:05' };
 const JANUARY_7 = { start: '2027-01-07T10:05' };
+const NO_DATA = { measuredMinutes: 0, mvpaMinutes: 0 };
+
+function getTotals(...sessions: EndedSessionSeed[]) {
+  return getTermTotals(buildTermReport({ sessions }).sessions);
+}
 
 test('the share divides summed times instead of averaging the shares of lessons', () => {
-  const { sessions } = buildTermReport({
-    sessions: [
-      { ...JANUARY_5, mvpaMinutes: 10, measuredMinutes: 10 },
-      { ...JANUARY_7, mvpaMinutes: 10, measuredMinutes: 40 },
-    ],
-  });
+  const totals = getTotals(
+    { ...JANUARY_5, mvpaMinutes: 10, measuredMinutes: 10 },
+    { ...JANUARY_7, mvpaMinutes: 10, measuredMinutes: 40 },
+  );
 
-  expect(getTermTotals(sessions).mvpaShare).toBe(0.4);
+  expect(getMvpaShare(totals)).toBe(0.4);
 });
 
-test('an absent student does not lower the coverage', () => {
-  const { sessions } = buildTermReport({
-    sessions: [{ ...JANUARY_5, resultsByName: { 'Leo Park': { isAbsent: true } } }],
-  });
+test('an unmeasured student does not lower the average', () => {
+  const totals = getTotals(JANUARY_5, { ...JANUARY_7, resultsByName: { 'Leo Park': NO_DATA } });
 
-  expect(getTermTotals(sessions).coverage).toBe(1);
+  expect(getMeanMvpaSeconds(totals)).toBe(1800);
 });
 
-test("time recorded during an absence is not in the student's totals", () => {
-  const { classes } = buildTermReport({ sessions: [JANUARY_5, { ...JANUARY_7, isAbsent: true }] });
-
-  expect(classes[0]?.students[0]).toMatchObject({
-    sessionCount: 2,
-    presentCount: 1,
-    mvpaSeconds: 1800,
-  });
-});
-
-test('each lesson keeps its own first MVPA zone', () => {
-  const { classes } = buildTermReport({
-    sessions: [JANUARY_5, { ...JANUARY_7, settings: { mvpaFromZone: 4 } }],
-  });
-
-  expect(classes[0]?.students[0]?.mvpaSeconds).toBe(1800);
-});
-
-test('a deleted student is listed last as "Removed student"', () => {
-  const { classes } = buildTermReport({ removedNames: ['Ana Ruiz'], sessions: [JANUARY_5] });
-
-  expect(classes[0]?.students.map(student => student.displayName)).toEqual([
-    'Leo Park',
-    'Removed student',
-  ]);
+test.each([
+  ['an absent student', { isAbsent: true }],
+  ['a student who sits out', { ...NO_DATA, sitsOutFromMinute: 0 }],
+])('%s does not lower the coverage', (_, result) => {
+  expect(getCoverage(getTotals({ ...JANUARY_5, resultsByName: { 'Leo Park': result } }))).toBe(1);
 });
 
 test('a class without lessons is omitted', () => {
@@ -57,11 +42,25 @@ test('a class without lessons is omitted', () => {
   expect(classes.map(({ schoolClass }) => schoolClass.name)).toEqual(['8C']);
 });
 
-test('a zone that the classes name differently is numbered', () => {
-  const report = buildTermReport(
-    { sessions: [JANUARY_5] },
-    { zoneNames: ['Rest', 'Easy', 'Steady', 'Push', 'Turbo'], sessions: [JANUARY_7] },
-  );
+describe('the plans', () => {
+  function listPlanNames(...sessions: EndedSessionSeed[]) {
+    return groupSessionsByPlan(buildTermReport({ sessions }).sessions).map(({ name }) => name);
+  }
 
-  expect(getTermZoneNames(report)).toEqual(['Rest', 'Easy', 'Steady', 'Push', 'Zone 5']);
+  test('are ordered by MVPA share', () => {
+    const planNames = listPlanNames(
+      { ...JANUARY_5, plan: createTestPlan('Archery'), mvpaMinutes: 5 },
+      { ...JANUARY_7, plan: createTestPlan('Circuits') },
+    );
+
+    expect(planNames).toEqual(['Circuits', 'Archery']);
+  });
+
+  test('have one row and their latest name after a rename', () => {
+    const plan = createTestPlan('Circuits');
+
+    expect(
+      listPlanNames({ ...JANUARY_5, plan }, { ...JANUARY_7, plan: { ...plan, name: 'Stations' } }),
+    ).toEqual(['Stations']);
+  });
 });

@@ -8,6 +8,15 @@ const STUDENTS = ['Zoë O’Brien', 'Ana Ruiz'].map(displayName => ({
 }));
 
 test.each([
+  ['soren', 'Søren Berg'],
+  ['lukasz', 'Łukasz Nowak'],
+  ['yildiz', 'Ada Yıldız'],
+  ['weiss', 'Jan Weiß'],
+])('searchText "%s" finds "%s"', (searchText, displayName) => {
+  expect(findStudents([{ ...STUDENTS[0]!, displayName }], searchText)).toHaveLength(1);
+});
+
+test.each([
   ['', ['Ana Ruiz', 'Zoë O’Brien']],
   ['  RUIZ ', ['Ana Ruiz']],
   ['Ruiz, Ana', ['Ana Ruiz']],

@@ -1,5 +1,5 @@
 import { getPlannedMinutes, type Plan, type Segment } from '../../../domain/plans/plan';
-import type { SessionTotals } from '../../../domain/results/sessionTotals';
+import { getMvpaShare, type SessionTotals } from '../../../domain/results/sessionTotals';
 import { getTermTotals } from '../../../domain/results/termTotals';
 import type { SchoolClass } from '../../../domain/roster/schoolClass';
 import { formatCount, formatPercent } from '../../../utils/format';
@@ -11,7 +11,7 @@ export function getPlanTitle(plan: Plan | undefined): string {
 
 /** "40 min · 68% MVPA in 6 lessons" */
 export function describePlanResults(plan: Plan, sessions: SessionTotals[] = []): string {
-  const { mvpaShare } = getTermTotals(sessions);
+  const mvpaShare = getMvpaShare(getTermTotals(sessions));
   return mvpaShare === null
     ? formatPlanLength(plan)
     : `${formatPlanLength(plan)} · ${formatPercent(mvpaShare)} MVPA in ${formatCount(sessions.length, 'lesson')}`;

@@ -1,6 +1,9 @@
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { sortArchivedLast } from '../../../domain/results/termReport';
+import { isArchived, type SchoolClass } from '../../../domain/roster/schoolClass';
 import { useRosterStore } from '../../../hooks/useStores';
+import { truncateMiddle } from '../../../utils/text';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 
 interface ClassFilterProps {
@@ -9,7 +12,10 @@ interface ClassFilterProps {
   onSelect(classId?: string): void;
 }
 
-/** Hidden while there is only one class. */
+/** With its suffix, the label is not shortened again. */
+const MAX_ARCHIVED_NAME_LENGTH = 15;
+
+/** Hidden while there is only one class. Archived classes are last. */
 export function ClassFilter({ classId, onSelect }: ClassFilterProps): JSX.Element | null {
   const classes = useRosterStore(state => state.classes);
   if (classes.length < 2) {
@@ -21,7 +27,10 @@ export function ClassFilter({ classId, onSelect }: ClassFilterProps): JSX.Elemen
         accessibilityLabel="Class"
         options={[
           { value: undefined, label: 'All classes' },
-          ...classes.map(({ id, name }) => ({ value: id, label: name })),
+          ...sortArchivedLast(classes).map(item => ({
+            value: item.id,
+            label: getClassLabel(item),
+          })),
         ]}
         selectedValue={classId}
         onSelect={onSelect}
@@ -29,6 +38,12 @@ export function ClassFilter({ classId, onSelect }: ClassFilterProps): JSX.Elemen
       />
     </View>
   );
+}
+
+function getClassLabel(schoolClass: SchoolClass): string {
+  return isArchived(schoolClass)
+    ? `${truncateMiddle(schoolClass.name, MAX_ARCHIVED_NAME_LENGTH)} (archived)`
+    : schoolClass.name;
 }
 
 const styles = StyleSheet.create({

@@ -2,17 +2,17 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useMemo, type JSX } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { groupSessionsByMonth } from '../../../domain/results/termTotals';
+import { loadNextPage } from '../../../hooks/queries/loadNextPage';
 import { useSessionPages } from '../../../hooks/queries/useSessionPages';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { SPACING } from '../../../theme';
-import { Button } from '../../ui/Button';
 import { Divider } from '../../ui/Divider';
 import { EmptyState } from '../../ui/EmptyState';
-import { FieldError } from '../../ui/FieldError';
 import { Skeleton } from '../../ui/Skeleton';
+import { NextPageButton } from '../NextPageButton';
 import { SessionGroupHeader } from '../SessionGroupHeader';
+import { SessionRow } from '../SessionRow';
 import { SessionsErrorState } from '../SessionsErrorState';
-import { DeletableSessionRow } from './DeletableSessionRow';
 
 interface SessionListProps {
   classId?: string;
@@ -30,12 +30,6 @@ export function SessionList({ classId }: SessionListProps): JSX.Element {
       })),
     [query.data],
   );
-
-  function handleEndReached(): void {
-    if (query.hasNextPage && !query.isFetching && !query.isError) {
-      query.fetchNextPage();
-    }
-  }
 
   if (query.isPending) {
     return (
@@ -55,9 +49,14 @@ export function SessionList({ classId }: SessionListProps): JSX.Element {
       renderSectionHeader={({ section }) => (
         <SessionGroupHeader title={formatMonth(section.month)} sessions={section.data} />
       )}
-      renderItem={({ item }) => <DeletableSessionRow session={item} />}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          <SessionRow session={item} />
+        </View>
+      )}
       ItemSeparatorComponent={Divider}
-      onEndReached={handleEndReached}
+      windowSize={5}
+      onEndReached={() => loadNextPage(query)}
       ListEmptyComponent={
         <EmptyState
           icon={ChartColumn}
@@ -66,17 +65,11 @@ export function SessionList({ classId }: SessionListProps): JSX.Element {
         />
       }
       ListFooterComponent={
-        query.hasNextPage ? (
-          <View style={styles.padded}>
-            {query.isError && <FieldError>Couldn't read the earlier lessons</FieldError>}
-            <Button
-              label="Show earlier lessons"
-              variant="secondary"
-              isBusy={query.isFetching}
-              onPress={query.fetchNextPage}
-            />
-          </View>
-        ) : null
+        <NextPageButton
+          query={query}
+          label="Show earlier lessons"
+          errorMessage="Couldn't read the earlier lessons"
+        />
       }
     />
   );
@@ -84,5 +77,6 @@ export function SessionList({ classId }: SessionListProps): JSX.Element {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  padded: { gap: SPACING.sm, padding: SPACING.md },
+  padded: { padding: SPACING.md },
+  row: { paddingHorizontal: SPACING.md },
 });

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { JSX } from 'react';
+import { memo, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Student } from '../../../domain/roster/student';
 import { useClassName } from '../../../hooks/useClassName';
+import { shortenClassName } from '../../../reports/termText';
 import { SPACING, useTheme } from '../../../theme';
 import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
@@ -13,10 +14,12 @@ interface StudentLinkProps {
   student: Student;
 }
 
-export function StudentLink({ student }: StudentLinkProps): JSX.Element {
+export const StudentLink = memo(function StudentLinkView({
+  student,
+}: StudentLinkProps): JSX.Element {
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const className = useClassName(student.classId);
+  const className = useClassName(student.classId) ?? '';
 
   return (
     <AppPressable
@@ -30,13 +33,13 @@ export function StudentLink({ student }: StudentLinkProps): JSX.Element {
           {student.displayName}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-          {className}
+          {shortenClassName(className)}
         </AppText>
       </View>
       <ChevronRight color={colors.textSecondary} size={20} />
     </AppPressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

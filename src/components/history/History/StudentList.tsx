@@ -1,7 +1,7 @@
 import { useMemo, useState, type JSX } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { findStudents } from '../../../domain/roster/findStudents';
-import { useRosterStore } from '../../../hooks/useStores';
+import { useRosterStore, useSettingsStore } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme';
 import { AppText } from '../../ui/AppText';
 import { Divider } from '../../ui/Divider';
@@ -14,13 +14,14 @@ interface StudentListProps {
 
 export function StudentList({ classId }: StudentListProps): JSX.Element {
   const allStudents = useRosterStore(state => state.students);
+  const nameOrder = useSettingsStore(state => state.settings.nameOrder);
   const [searchText, setSearchText] = useState('');
   const students = useMemo(() => {
     const candidates = allStudents.filter(
       student => classId === undefined || student.classId === classId,
     );
-    return findStudents(candidates, searchText);
-  }, [allStudents, classId, searchText]);
+    return findStudents(candidates, searchText, nameOrder);
+  }, [allStudents, classId, searchText, nameOrder]);
 
   return (
     <>
@@ -36,6 +37,7 @@ export function StudentList({ classId }: StudentListProps): JSX.Element {
       />
       <FlatList
         data={students}
+        windowSize={5}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         renderItem={({ item }) => <StudentLink student={item} />}

@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { SessionTotals } from '../../../domain/results/sessionTotals';
-import { formatReachedCount } from '../../../reports/termText';
+import { describeVerdicts } from '../../../reports/termText';
 import { SPACING, useTheme } from '../../../theme';
 import { AppText } from '../../ui/AppText';
 
@@ -24,7 +24,7 @@ export function SessionGroupHeader({
         {title}
       </AppText>
       <AppText variant="caption" color="onPanel">
-        {formatReachedCount(sessions)} reached 50%
+        {describeVerdicts(sessions)}
       </AppText>
     </View>
   );

@@ -1,33 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
-import type { JSX } from 'react';
+import { memo, type JSX } from 'react';
 import { getVerdict, type SessionTotals } from '../../../domain/results/sessionTotals';
-import { getTermTotals } from '../../../domain/results/termTotals';
 import { getSessionRef } from '../../../domain/session/session';
-import { useBreakpoints } from '../../../hooks/useBreakpoints';
+import { useClassName } from '../../../hooks/useClassName';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { describeSessionCoverage } from '../../../reports/termText';
+import { formatDuration } from '../../../utils/format';
+import { SECOND_MS } from '../../../utils/time';
 import { TotalsRow } from '../TotalsRow';
 import { VerdictBadge } from '../VerdictBadge';
 
 interface SessionRowProps {
   session: SessionTotals;
-  className: string;
 }
 
-/** A class's session in a list. It opens the summary. */
-export function SessionRow({ session, className }: SessionRowProps): JSX.Element {
+/** A class's session in a list. It opens the summary, which can also delete it. */
+export const SessionRow = memo(function SessionRowView({
+  session,
+}: SessionRowProps): JSX.Element | null {
+  const { classId, startedAt, durationSeconds, plan } = session;
   const navigation = useNavigation();
-  const { isNarrow } = useBreakpoints();
   const { formatShortDate, formatTime } = useFormatters();
-  const start = `${formatShortDate(session.startedAt)}, ${formatTime(session.startedAt)}`;
-  const minutes = Math.max(Math.round(session.durationSeconds / 60), 1);
+  const className = useClassName(classId);
 
+  // A deleted class's sessions stay cached until the list has been read again.
+  if (className === undefined) {
+    return null;
+  }
   return (
     <TotalsRow
-      title={className}
-      caption={isNarrow ? start : `${start} · ${minutes} min`}
-      totals={getTermTotals([session])}
+      title={plan ? `${className} · ${plan.name}` : className}
+      caption={`${formatShortDate(startedAt)}, ${formatTime(startedAt)} · ${formatDuration(durationSeconds * SECOND_MS)}`}
+      totals={session}
+      detail={describeSessionCoverage(session)}
       trailing={<VerdictBadge verdict={getVerdict(session)} />}
       onPress={() => navigation.navigate('SessionSummary', getSessionRef(session))}
     />
   );
-}
+});

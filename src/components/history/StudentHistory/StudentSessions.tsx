@@ -1,58 +1,64 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { JSX } from 'react';
-import type { Student } from '../../../domain/roster/student';
-import { useStudentSessions } from '../../../hooks/queries/useStudentSessions';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useSchoolClass } from '../../../hooks/useRoster';
 import { createMinutesChart } from '../../../reports/sessionChart';
-import { getStudentStats } from '../../../reports/studentText';
+import {
+  describeStudentMethod,
+  describeStudentResult,
+  getStudentStats,
+  getStudentZoneNames,
+} from '../../../reports/studentText';
+import type { StudentReports } from '../../../store/actions/reports';
 import { AppText } from '../../ui/AppText';
 import { CardList } from '../../ui/CardList';
 import { EmptyState } from '../../ui/EmptyState';
-import { Skeleton } from '../../ui/Skeleton';
 import { StatGrid } from '../../ui/StatCard/StatGrid';
 import { SessionChartCard } from '../SessionChartCard';
-import { SessionsErrorState } from '../SessionsErrorState';
 import { UnreadableSessionsBanner } from '../UnreadableSessionsBanner';
 import { ZoneLegend } from '../ZoneLegend';
 import { StudentSessionRow } from './StudentSessionRow';
 
-interface StudentSessionsProps {
-  student: Student;
+interface StudentSessionsProps extends StudentReports {
+  hasPeriod: boolean;
 }
 
-export function StudentSessions({ student }: StudentSessionsProps): JSX.Element {
+/** Parents see this page, so neither it nor anything that it opens shows a classmate. */
+export function StudentSessions({
+  reports: [report],
+  unreadableIds,
+  hasPeriod,
+}: StudentSessionsProps): JSX.Element {
   const formatters = useFormatters();
-  const { zoneNames } = useSchoolClass(student.classId);
-  const query = useStudentSessions(student);
+  const banner = <UnreadableSessionsBanner sessionCount={unreadableIds.length} />;
 
-  if (query.isPending) {
-    return <Skeleton rowCount={3} rowHeight={120} />;
-  }
-  if (query.isError) {
-    return <SessionsErrorState onRetry={query.refetch} />;
-  }
-  const { sessions, unreadableCount } = query.data;
-  const banner = <UnreadableSessionsBanner sessionCount={unreadableCount} />;
-  if (sessions.length === 0) {
+  if (report === undefined) {
     return (
       <>
         {banner}
         <EmptyState
           icon={ChartColumn}
-          title="No lessons yet"
-          message="Finish a lesson with this student to see their MVPA here."
+          title={hasPeriod ? 'No lessons in this period' : 'No lessons yet'}
+          message={
+            hasPeriod
+              ? 'Choose another period.'
+              : 'Finish a lesson with this student to see their active minutes here.'
+          }
         />
       </>
     );
   }
+
   return (
     <CardList
       header={
         <>
           {banner}
-          <StatGrid stats={getStudentStats(sessions, formatters)} />
-          <SessionChartCard chart={createMinutesChart(sessions, formatters)} />
+          <AppText size={18}>{describeStudentResult(report, formatters)}</AppText>
+          <StatGrid stats={getStudentStats(report, formatters)} />
+          <SessionChartCard
+            chart={createMinutesChart(report.sessions, formatters)}
+            note={describeStudentMethod(report, formatters)}
+          />
         </>
       }
       cardHeader={
@@ -60,12 +66,12 @@ export function StudentSessions({ student }: StudentSessionsProps): JSX.Element 
           <AppText variant="subheading" role="heading">
             Lessons
           </AppText>
-          <ZoneLegend zoneNames={zoneNames} showsUnmeasured />
+          <ZoneLegend zoneNames={getStudentZoneNames(report)} showsUnmeasured />
         </>
       }
-      items={[...sessions].reverse()}
-      getKey={session => session.id}
-      renderItem={session => <StudentSessionRow session={session} />}
+      items={[...report.sessions].reverse()}
+      getKey={({ session }) => session.id}
+      renderItem={item => <StudentSessionRow studentSession={item} report={report} />}
     />
   );
 }

@@ -1,57 +1,60 @@
-import { type JSX } from 'react';
-import { StyleSheet } from 'react-native';
-import type { SessionTotals } from '../../../domain/results/sessionTotals';
-import type { TermReport, TermRowType, TermStudent } from '../../../domain/results/termReport';
+import { useMemo, type JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { TermReport, TermRowType } from '../../../domain/results/termReport';
+import { loadNextPage } from '../../../hooks/queries/loadNextPage';
+import { useClassReports } from '../../../hooks/queries/useClassReports';
+import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { describeMethod } from '../../../reports/methodNote';
-import { createShareChart } from '../../../reports/sessionChart';
-import {
-  describeTermChart,
-  getTermMethod,
-  getTermStats,
-  getTermZoneNames,
-} from '../../../reports/termText';
+import { getTermMethod, getTermZoneNames } from '../../../reports/termText';
 import { SPACING } from '../../../theme';
 import { AppText } from '../../ui/AppText';
+import { Button, type ButtonProps } from '../../ui/Button';
 import { CardList } from '../../ui/CardList';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { StatGrid } from '../../ui/StatCard/StatGrid';
-import { SessionChartCard } from '../SessionChartCard';
-import { SessionGroupHeader } from '../SessionGroupHeader';
-import { SessionRow } from '../SessionRow';
+import { NextPageButton } from '../NextPageButton';
 import { UnreadableSessionsBanner } from '../UnreadableSessionsBanner';
 import { ZoneLegend } from '../ZoneLegend';
-import { TermStudentRow } from './TermStudentRow';
+import { TermOverview } from './TermOverview';
+import { TermRow } from './TermRow';
+import { listTermRows } from './termRows';
 
 interface TermResultsProps {
   report: TermReport;
   rowType: TermRowType;
+  studentActions: ButtonProps[];
   onSelectRowType(rowType: TermRowType): void;
 }
-
-type Row =
-  | { type: 'class'; id: string; className: string; sessions: SessionTotals[] }
-  | { type: 'student'; id: string; student: TermStudent }
-  | { type: 'session'; id: string; className: string; session: SessionTotals };
 
 const ROW_TYPE_OPTIONS: { value: TermRowType; label: string }[] = [
   { value: 'student', label: 'By student' },
   { value: 'session', label: 'By lesson' },
+  { value: 'plan', label: 'By plan' },
 ];
 
-export function TermResults({ report, rowType, onSelectRowType }: TermResultsProps): JSX.Element {
+export function TermResults({
+  report,
+  rowType,
+  studentActions,
+  onSelectRowType,
+}: TermResultsProps): JSX.Element {
   const formatters = useFormatters();
+  const { isNarrow } = useBreakpoints();
+  const showsStudents = rowType === 'student';
+  const studentQuery = useClassReports(report, showsStudents);
+  const studentPages = studentQuery.data ?? [];
+  const unreadableIds = new Set(studentPages.flatMap(page => page.unreadableIds));
+  const methodText = useMemo(
+    () => describeMethod(getTermMethod(report, formatters)),
+    [report, formatters],
+  );
 
   return (
     <CardList
       header={
         <>
-          <UnreadableSessionsBanner sessionCount={report.unreadableCount} />
-          <StatGrid stats={getTermStats(report, formatters)} />
-          <SessionChartCard
-            chart={createShareChart(report.sessions)}
-            note={describeTermChart(report)}
-          />
+          <UnreadableSessionsBanner sessionCount={unreadableIds.size} />
+          <TermOverview report={report} />
         </>
       }
       cardHeader={
@@ -61,49 +64,42 @@ export function TermResults({ report, rowType, onSelectRowType }: TermResultsPro
             options={ROW_TYPE_OPTIONS}
             selectedValue={rowType}
             onSelect={onSelectRowType}
+            isScrollable
           />
-          <ZoneLegend zoneNames={getTermZoneNames(report)} showsUnmeasured />
+          <View style={[styles.actions, isNarrow && styles.fullWidth]}>
+            {studentActions.map(action => (
+              <Button key={action.label} isCompact={isNarrow} style={styles.action} {...action} />
+            ))}
+          </View>
+          <View style={styles.fullWidth}>
+            <ZoneLegend zoneNames={getTermZoneNames(report)} showsUnmeasured />
+          </View>
         </>
       }
-      items={listRows(report, rowType)}
+      items={listTermRows(report, rowType, studentPages)}
       getKey={row => row.id}
-      renderItem={renderRow}
+      renderItem={row => <TermRow row={row} period={report.period} />}
+      onEndReached={() => showsStudents && loadNextPage(studentQuery)}
       footer={
-        <AppText variant="caption" color="textSecondary">
-          {describeMethod(getTermMethod(report, formatters))}
-        </AppText>
+        <>
+          {showsStudents && (
+            <NextPageButton
+              query={studentQuery}
+              label="Show more students"
+              errorMessage="Couldn't read the students' results"
+            />
+          )}
+          <AppText variant="caption" color="textSecondary">
+            {methodText}
+          </AppText>
+        </>
       }
     />
   );
 }
 
-function listRows({ classes }: TermReport, rowType: TermRowType): Row[] {
-  return classes.flatMap(({ schoolClass: { id, name: className }, sessions, students }): Row[] => {
-    const rows: Row[] =
-      rowType === 'student'
-        ? students.map(student => ({ type: 'student', id: student.studentId, student }))
-        : sessions.map(session => ({ type: 'session', id: session.id, className, session }));
-    return classes.length > 1 ? [{ type: 'class', id, className, sessions }, ...rows] : rows;
-  });
-}
-
-function renderRow(row: Row): JSX.Element {
-  switch (row.type) {
-    case 'class':
-      return (
-        <SessionGroupHeader
-          title={row.className}
-          sessions={row.sessions}
-          style={styles.classHeader}
-        />
-      );
-    case 'student':
-      return <TermStudentRow student={row.student} />;
-    case 'session':
-      return <SessionRow session={row.session} className={row.className} />;
-  }
-}
-
 const styles = StyleSheet.create({
-  classHeader: { marginHorizontal: -SPACING.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  action: { flexGrow: 1 },
+  fullWidth: { width: '100%' },
 });

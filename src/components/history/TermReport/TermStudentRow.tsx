@@ -1,40 +1,45 @@
 import { useNavigation } from '@react-navigation/native';
-import type { JSX } from 'react';
-import type { TermStudent } from '../../../domain/results/termReport';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { formatCount } from '../../../utils/format';
+import { memo, type JSX } from 'react';
+import type { SelectedPeriod } from '../../../domain/results/period';
+import type { StudentReport } from '../../../domain/results/studentReport';
+import { describeGrade, formatClassNames } from '../../../reports/studentText';
+import { describeCoverage } from '../../../reports/termText';
 import { Badge } from '../../ui/Badge';
 import { TotalsRow } from '../TotalsRow';
-import { MinutesFigure } from '../TotalsRow/MinutesFigure';
+import { MeanMinutesFigure } from './MeanMinutesFigure';
 
 interface TermStudentRowProps {
-  student: TermStudent;
+  report: StudentReport;
+  /** The class under which the row is listed. */
+  classId: string;
+  period: SelectedPeriod;
 }
 
-export function TermStudentRow({ student }: TermStudentRowProps): JSX.Element {
-  const { studentId, presentCount, sessionCount, mvpaSeconds, meanMvpaSeconds } = student;
+export const TermStudentRow = memo(function TermStudentRowView({
+  report,
+  classId,
+  period,
+}: TermStudentRowProps): JSX.Element {
+  const { studentId, student, classes, grade, totals, attendedCount } = report;
   const navigation = useNavigation();
-  const { formatMinutes } = useFormatters();
-  const hasAttended = presentCount > 0;
-
-  const openHistory = (): void => navigation.navigate('StudentHistory', { studentId });
+  const hasOtherClass = classes.some(({ id }) => id !== classId);
 
   return (
     <TotalsRow
-      title={student.displayName}
-      caption={`Attended ${presentCount} of ${formatCount(sessionCount, 'lesson')}`}
-      totals={hasAttended ? student : undefined}
+      title={report.displayName}
+      caption={
+        describeGrade(grade) + (hasOtherClass ? `\nLessons in ${formatClassNames(report)}` : '')
+      }
+      totals={totals}
+      detail={describeCoverage(totals)}
       trailing={
-        hasAttended ? (
-          <MinutesFigure
-            seconds={mvpaSeconds}
-            caption={`${formatMinutes(meanMvpaSeconds)} per lesson`}
-          />
+        attendedCount > 0 ? (
+          <MeanMinutesFigure totals={totals} caption="per lesson" />
         ) : (
           <Badge label="Absent" />
         )
       }
-      onPress={student.isRemoved ? undefined : openHistory}
+      onPress={student && (() => navigation.navigate('StudentHistory', { studentId, period }))}
     />
   );
-}
+});

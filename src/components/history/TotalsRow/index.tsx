@@ -1,6 +1,6 @@
 import type { JSX, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TermTotals } from '../../../domain/results/termTotals';
+import { getMvpaShare, type ResultTotals } from '../../../domain/results/sessionTotals';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { SPACING } from '../../../theme';
 import { formatPercent } from '../../../utils/format';
@@ -11,30 +11,36 @@ import { ZoneBar } from '../ZoneBar';
 interface TotalsRowProps {
   title: string;
   caption: string;
-  /** Without it, the row has no zone bar and no share. */
-  totals?: TermTotals;
+  /** Without measured time, the row has no zone bar and no share. */
+  totals: ResultTotals;
+  shareLabel?: string;
+  /** Follows the share. */
+  detail?: string;
   /** A badge or a figure at the end of the row. */
   trailing: ReactNode;
   onPress?(): void;
 }
 
-/** A session or a student in a list, with the zone mix, the MVPA share and its coverage. */
+/** A session, a student or a plan in a list, with the zone mix and the MVPA share. */
 export function TotalsRow({
   title,
   caption,
   totals,
+  shareLabel = 'MVPA',
+  detail,
   trailing,
   onPress,
 }: TotalsRowProps): JSX.Element {
   const { isNarrow } = useBreakpoints();
   const Container = onPress ? AppPressable : View;
-  const result = totals && (
+  const mvpaShare = getMvpaShare(totals);
+  const result = mvpaShare !== null && (
     <View style={[styles.result, !isNarrow && styles.wideResult]}>
       <AppText variant="caption" color="textSecondary">
-        <AppText variant="captionStrong">{formatPercent(totals.mvpaShare)} MVPA</AppText> ·{' '}
-        {formatPercent(totals.coverage)} measured
+        <AppText variant="captionStrong">{`${formatPercent(mvpaShare)} ${shareLabel}`}</AppText>
+        {detail !== undefined && ` · ${detail}`}
       </AppText>
-      <ZoneBar secondsInZone={totals.secondsInZone} totalSeconds={totals.availableSeconds} />
+      <ZoneBar secondsInZone={totals.secondsInZone} totalSeconds={totals.ownSeconds} />
     </View>
   );
 
@@ -58,9 +64,9 @@ export function TotalsRow({
 const styles = StyleSheet.create({
   row: { gap: SPACING.sm, paddingVertical: SPACING.compact },
   line: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
-  heading: { flexBasis: 190, flexGrow: 1, flexShrink: 1 },
+  heading: { flexBasis: 200, flexGrow: 1, flexShrink: 1 },
   result: { gap: SPACING.xs },
-  wideResult: { flexBasis: 204, flexGrow: 2, flexShrink: 1 },
+  wideResult: { flexBasis: 270, flexGrow: 1, flexShrink: 1 },
   trailing: { alignItems: 'flex-end', maxWidth: '55%' },
   wideTrailing: { minWidth: 146 },
 });

@@ -14,6 +14,7 @@ interface CardListProps<Item> {
   cardHeader: ReactNode;
   /** Content below the card. */
   footer?: ReactNode;
+  onEndReached?(): void;
 }
 
 /** A scrolling page that ends in a card of virtualized rows. It fills a `ScreenLayout`. */
@@ -24,6 +25,7 @@ export function CardList<Item>({
   header,
   cardHeader,
   footer,
+  onEndReached,
 }: CardListProps<Item>): JSX.Element {
   const { colors } = useTheme();
   const { screenMargin } = useBreakpoints();
@@ -33,6 +35,8 @@ export function CardList<Item>({
     <FlatList
       data={items}
       keyExtractor={getKey}
+      windowSize={5}
+      onEndReached={onEndReached}
       // The list extends over the screen's margins, so that it clips no shadow.
       style={[styles.list, { marginHorizontal: -screenMargin }]}
       contentContainerStyle={[styles.content, { paddingHorizontal: screenMargin }]}

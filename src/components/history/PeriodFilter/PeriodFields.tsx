@@ -1,31 +1,29 @@
 import { useState, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createPeriod, type Period } from '../../../domain/results/period';
+import type { Period } from '../../../domain/results/period';
 import { useServices } from '../../../hooks/useAppStore';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { getDayStart } from '../../../utils/calendar';
 import { OptionGrid } from '../../ui/OptionGrid';
 
-interface PeriodDialogProps {
-  initialPeriod: Period;
-  onSubmit(period: Period): void;
+interface PeriodFieldsProps {
+  /** As entered: the last day can be before the first. */
+  dates: Period;
+  onChange(dates: Period): void;
 }
 
 const FIELDS = ['firstDay', 'lastDay'] as const;
 const FIELD_LABELS = { firstDay: 'First day', lastDay: 'Last day' };
+/** The terms of the next school year can be saved in advance. */
+const MAX_DAYS_AHEAD = 550;
 
-export function PeriodDialog({ initialPeriod, onSubmit }: PeriodDialogProps): JSX.Element {
+export function PeriodFields({ dates, onChange }: PeriodFieldsProps): JSX.Element {
   const { DatePicker } = useServices();
   const { formatDate } = useFormatters();
-  const [dates, setDates] = useState(initialPeriod);
   const [editedField, setEditedField] = useState<keyof Period>();
 
   return (
-    <ConfirmDialog
-      title="Choose the dates"
-      confirmLabel="Show report"
-      onConfirm={() => onSubmit(createPeriod(dates.firstDay, dates.lastDay))}
-    >
+    <>
       <OptionGrid
         accessibilityLabel="Date to change"
         columnCount={2}
@@ -42,13 +40,13 @@ export function PeriodDialog({ initialPeriod, onSubmit }: PeriodDialogProps): JS
           <DatePicker
             accessibilityLabel={FIELD_LABELS[editedField]}
             date={dates[editedField]}
-            maximumDate={Date.now()}
-            onChange={date => setDates({ ...dates, [editedField]: date })}
+            maximumDate={getDayStart(Date.now(), MAX_DAYS_AHEAD)}
+            onChange={date => onChange({ ...dates, [editedField]: date })}
             onClose={() => setEditedField(undefined)}
           />
         </View>
       )}
-    </ConfirmDialog>
+    </>
   );
 }
 

@@ -1,0 +1,24 @@
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { TermReport } from '../../domain/results/termReport';
+import { HISTORY_QUERY_KEY } from '../../services/queryClient';
+import { readClassReports, type StudentReports } from '../../store/actions/reports';
+import { useStores } from '../useStores';
+import { REPORT_QUERY_OPTIONS } from './useTermReport';
+
+/** The students of `report`. A page is one of its classes, since each needs that class's records. */
+export function useClassReports(
+  { classes, period }: TermReport,
+  isEnabled: boolean,
+): UseInfiniteQueryResult<StudentReports[]> {
+  const stores = useStores();
+  const classIds = classes.map(({ schoolClass }) => schoolClass.id);
+  return useInfiniteQuery({
+    ...REPORT_QUERY_OPTIONS,
+    queryKey: [HISTORY_QUERY_KEY, 'classes', classIds, period],
+    queryFn: ({ pageParam: classIndex }) => readClassReports(stores, period, classIds[classIndex]),
+    initialPageParam: 0,
+    getNextPageParam: (_, pages) => (pages.length < classIds.length ? pages.length : undefined),
+    select: ({ pages }) => pages,
+    enabled: isEnabled,
+  });
+}

@@ -1,0 +1,19 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Period } from '../../domain/results/period';
+import { HISTORY_QUERY_KEY } from '../../services/queryClient';
+import { readStudentReport, type StudentReports } from '../../store/actions/reports';
+import { useStores } from '../useStores';
+import { REPORT_QUERY_OPTIONS } from './useTermReport';
+
+/** Without `period`, the report has all of the student's sessions. */
+export function useStudentReport(
+  studentId: string,
+  period?: Period,
+): UseQueryResult<StudentReports> {
+  const stores = useStores();
+  return useQuery({
+    ...REPORT_QUERY_OPTIONS,
+    queryKey: [HISTORY_QUERY_KEY, 'student', studentId, period],
+    queryFn: () => readStudentReport(stores, studentId, period),
+  });
+}
