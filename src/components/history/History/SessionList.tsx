@@ -55,6 +55,7 @@ export function SessionList({ classId }: SessionListProps): JSX.Element {
         </View>
       )}
       ItemSeparatorComponent={Divider}
+      initialNumToRender={8}
       windowSize={5}
       onEndReached={() => loadNextPage(query)}
       ListEmptyComponent={

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Student } from '../../../domain/roster/student';
 import { useClassName } from '../../../hooks/useClassName';
 import { shortenClassName } from '../../../reports/termText';
-import { SPACING, useTheme } from '../../../theme';
+import { SPACING } from '../../../theme';
 import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
 import { IconBadge } from '../../ui/IconBadge';
@@ -18,7 +17,6 @@ export const StudentLink = memo(function StudentLinkView({
   student,
 }: StudentLinkProps): JSX.Element {
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const className = useClassName(student.classId) ?? '';
 
   return (
@@ -36,7 +34,6 @@ export const StudentLink = memo(function StudentLinkView({
           {shortenClassName(className)}
         </AppText>
       </View>
-      <ChevronRight color={colors.textSecondary} size={20} />
     </AppPressable>
   );
 });

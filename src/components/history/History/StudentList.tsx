@@ -37,6 +37,7 @@ export function StudentList({ classId }: StudentListProps): JSX.Element {
       />
       <FlatList
         data={students}
+        initialNumToRender={8}
         windowSize={5}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
