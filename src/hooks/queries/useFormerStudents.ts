@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Student } from '../../domain/roster/student';
 import { HISTORY_QUERY_KEY } from '../../services/queryClient';
-import { readStudentSessions } from '../../services/storage/readHistory';
+import { readHistory } from '../../services/storage/readHistory';
 import { useRosterStore, useStores } from '../useStores';
 
 /** The students of other classes who have a session in `classId`. Undefined until it is read. */
@@ -11,8 +11,10 @@ export function useFormerStudents(classId: string): Student[] | undefined {
   const { data: participantIds } = useQuery({
     queryKey: [HISTORY_QUERY_KEY, 'participantIds', classId],
     async queryFn() {
-      const { sessions } = await readStudentSessions(repository, { classIds: [classId] });
-      return new Set(sessions.map(({ result }) => result.studentId));
+      const { records } = await readHistory(repository, { classId });
+      return new Set(
+        records.flatMap(({ participants }) => participants.map(({ studentId }) => studentId)),
+      );
     },
   });
   return (

@@ -1,6 +1,7 @@
 import { filterByPeriod, getPeriodEndMs, type Period } from '../../domain/results/period';
 import type { SessionTotals } from '../../domain/results/sessionTotals';
 import { listStudentSessions, type StudentSession } from '../../domain/results/studentSessions';
+import type { Session } from '../../domain/session/session';
 import type { SessionRepository } from './SessionRepository';
 import { getMonth } from './storageKeys';
 
@@ -23,6 +24,18 @@ export async function readSessionTotals(
   filter: HistoryFilter,
 ): Promise<SessionTotals[]> {
   return (await readMonths(repository, filter)).flat();
+}
+
+/** The readable records of a class, oldest first. Reads no samples. */
+export async function readClassRecords(
+  repository: SessionRepository,
+  classId: string,
+): Promise<Session[]> {
+  const records: Session[] = [];
+  for (const monthTotals of await readMonths(repository, { classIds: [classId] })) {
+    records.push(...(await repository.readSessions(monthTotals)));
+  }
+  return records;
 }
 
 /** Reads records, but no samples. The UI can respond between two months. */
@@ -80,4 +93,11 @@ function overlapsPeriod(month: string, period: Period): boolean {
   const firstMonth = getMonth(new Date(period.firstDay).toISOString());
   const lastMonth = getMonth(new Date(getPeriodEndMs(period)).toISOString());
   return month >= firstMonth && month <= lastMonth;
+}
+
+export async function readHistory(
+  repository: SessionRepository,
+  { classId }: { classId: string },
+): Promise<{ records: Session[] }> {
+  return { records: await readClassRecords(repository, classId) };
 }
