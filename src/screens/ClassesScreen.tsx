@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { JSX } from 'react';
 import { ScreenLayout } from '../components/app/ScreenLayout';
-import { ArchivedClasses } from '../components/classes/Classes/ArchivedClasses';
+import { ArchivedClassesButton } from '../components/classes/Classes/ArchivedClassesButton';
 import { ClassGrid } from '../components/classes/Classes/ClassGrid';
 import { useNewClassPrompt } from '../components/classes/Classes/useNewClassPrompt';
 import { Welcome } from '../components/classes/Classes/Welcome';
@@ -39,7 +39,7 @@ export function ClassesScreen(): JSX.Element {
         </Welcome>
       )}
       {!isFirstLaunch && <ClassGrid classes={activeClasses} />}
-      <ArchivedClasses />
+      <ArchivedClassesButton />
     </ScreenLayout>
   );
 }

@@ -1,7 +1,9 @@
+import Check from 'lucide-react-native/icons/check';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDiscardGuard } from '../components/app/DiscardGuard/useDiscardGuard';
 import { ScreenLayout } from '../components/app/ScreenLayout';
+import { describeCounts, getImportLabel } from '../components/classes/PasteRoster/describeImport';
 import { PasteField } from '../components/classes/PasteRoster/PasteField';
 import { PreviewCard } from '../components/classes/PasteRoster/PreviewCard';
 import { useRosterImport } from '../components/classes/PasteRoster/useRosterImport';
@@ -15,15 +17,15 @@ export function PasteRosterScreen({
   route,
 }: RootScreenProps<'PasteRoster'>): JSX.Element {
   const schoolClass = useSchoolClass(route.params.classId);
-  const { isNarrow } = useBreakpoints();
-  const { text, editText, preview, importValidRows, removeExistingRows } = useRosterImport(
-    schoolClass.id,
-  );
-  const leaveScreen = useDiscardGuard(text.trim() !== '');
+  const { isWide, isShort } = useBreakpoints();
+  const rosterImport = useRosterImport(schoolClass.id);
+  const { text, table, plan, counts } = rosterImport;
+  const leaveScreen = useDiscardGuard(plan.rows.length > 0);
+  const isSideBySide = isWide || isShort;
 
   function handleImport(): void {
-    importValidRows();
-    if (preview.flaggedRows.length === 0) {
+    rosterImport.importRows();
+    if (counts.flaggedCount === 0) {
       leaveScreen();
     }
   }
@@ -31,16 +33,27 @@ export function PasteRosterScreen({
   return (
     <ScreenLayout
       title="Paste list"
-      subtitle={`Add students to ${schoolClass.name}`}
+      subtitle={describeCounts(counts, schoolClass.name)}
       onBack={navigation.goBack}
+      actions={[
+        {
+          label: getImportLabel(counts),
+          icon: Check,
+          isDisabled:
+            counts.newCount + counts.updatedCount === 0 ||
+            rosterImport.defaultAgeError !== undefined,
+          onPress: handleImport,
+        },
+      ]}
     >
-      <View style={[styles.panes, !isNarrow && styles.sideBySide]}>
-        <PasteField text={text} error={preview.error} onChangeText={editText} />
-        <PreviewCard
-          preview={preview}
-          onImport={handleImport}
-          onRemoveExisting={removeExistingRows}
+      <View style={[styles.panes, isSideBySide && styles.sideBySide]}>
+        <PasteField
+          text={text}
+          error={table.error}
+          onChangeText={rosterImport.setText}
+          style={isSideBySide ? styles.sideField : styles.topField}
         />
+        <PreviewCard rosterImport={rosterImport} className={schoolClass.name} />
       </View>
     </ScreenLayout>
   );
@@ -49,4 +62,6 @@ export function PasteRosterScreen({
 const styles = StyleSheet.create({
   panes: { flex: 1, gap: SPACING.md },
   sideBySide: { flexDirection: 'row' },
+  sideField: { width: '28%' },
+  topField: { height: '20%', minHeight: 132 },
 });

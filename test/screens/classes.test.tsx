@@ -130,6 +130,6 @@ describe('a class card', () => {
 
     expect(screen.getByText('Last lesson 8 Jan')).toBeOnTheScreen();
     expect(screen.getByText('66%')).toBeOnTheScreen();
-    expect(screen.getByText('MVPA · 74% measured')).toBeOnTheScreen();
+    expect(screen.getByText('MVPA · 1 of 2 students measured')).toBeOnTheScreen();
   });
 });

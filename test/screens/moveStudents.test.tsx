@@ -8,7 +8,7 @@ import {
   renderLiveBoard,
   restartApp,
 } from '../support/app';
-import { submitNewClass } from '../support/billing';
+import { renderProApp, submitNewClass } from '../support/billing';
 import { createStudentSeeds, openClassDetail } from '../support/classDetail';
 import { ANA, LEO, seedClass, type StudentSeed } from '../support/seed';
 import { seedSession } from '../support/seedSession';
@@ -137,4 +137,15 @@ test.each(['Move students', 'Archive'])('"%s" is disabled during the lesson', as
   await pressButton('More for 7B');
 
   expect(screen.getByRole('button', { name })).toBeDisabled();
+});
+
+test('a class that is created during a move becomes its destination', async () => {
+  await renderProApp();
+  await chooseMenuItem('Move students');
+  await pressButton('Select all');
+
+  await submitNewClass('8B');
+  await pressButton('Move 2 students');
+
+  expect(screen.getByText('8B · 2 students')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { createIntegerSchema, createTextSchema } from '../fieldSchemas';
 
 export const MAX_STUDENTS_PER_CLASS = 60;
 export const MAX_DISPLAY_NAME_LENGTH = 40;
+export const MAX_EXTERNAL_ID_LENGTH = 40;
 export const MIN_AGE = 5;
 export const MAX_AGE = 19;
 
@@ -41,8 +42,7 @@ export type StudentChanges = Partial<StudentDraft & Pick<Student, 'classId'>>;
 export const nameFieldSchema = createTextSchema('Name', MAX_DISPLAY_NAME_LENGTH);
 export const initialsFieldSchema = createTextSchema('Initials', 3);
 export const ageFieldSchema = createIntegerSchema('Age', MIN_AGE, MAX_AGE).optional();
-export const externalIdFieldSchema = createTextSchema('Student ID', 40);
-export const ownTargetFieldSchema = createIntegerSchema('Target', 1, 180).optional();
+export const externalIdFieldSchema = createTextSchema('Student ID', MAX_EXTERNAL_ID_LENGTH);
 
 /** An unknown age stays unknown, and `MAX_AGE` is not exceeded. */
 export function incrementAge(age: number | undefined): number | undefined {

@@ -10,9 +10,9 @@ import {
   findByExternalId,
   initialsFieldSchema,
   nameFieldSchema,
-  ownTargetFieldSchema,
   type Student,
 } from './student';
+import { targetFieldSchema } from './target';
 
 /** Matches "Mia Chen, 12", which is the format of a pasted list. */
 const TRAILING_AGE = /, ?\d{1,2}$/;
@@ -28,11 +28,18 @@ const studentFormSchema = z.object({
   age: ageInputSchema,
   maxHrOverride: createIntegerInputSchema(maxHrFieldSchema.optional()),
   externalId: createOptionalInputSchema(externalIdFieldSchema),
-  targetMinutes: createIntegerInputSchema(ownTargetFieldSchema),
+  targetMinutes: createIntegerInputSchema(targetFieldSchema),
   isHiddenOnWall: z.boolean().transform(isHidden => isHidden || undefined),
 });
 export type StudentFormInput = z.input<typeof studentFormSchema>;
 export type StudentFormOutput = z.output<typeof studentFormSchema>;
+
+/** The fields that a pasted row has. */
+export const rowFormSchema = studentFormSchema.pick({
+  displayName: true,
+  age: true,
+  externalId: true,
+});
 
 export const BLANK_STUDENT_INPUT: StudentFormInput = {
   displayName: '',

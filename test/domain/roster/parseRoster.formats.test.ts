@@ -1,14 +1,4 @@
-import { isValidRow, parseRoster } from '../../../src/domain/roster/parseRoster';
-
-/** Formats each row as "name" or "name (age)", and a flagged row as its error. */
-function formatRows(text: string): string[] {
-  return parseRoster(text, []).map(row => {
-    if (!isValidRow(row)) {
-      return row.error;
-    }
-    return row.age === undefined ? row.displayName : `${row.displayName} (${row.age})`;
-  });
-}
+import { formatRows } from './formatRows';
 
 describe('a list with ages', () => {
   test.each([
@@ -18,6 +8,10 @@ describe('a list with ages', () => {
     ['first and last name columns', 'Ana\tRuiz\t12\nLeo\tPark\t13'],
     ['a row number column', '1\tAna Ruiz\t12\n2\tLeo Park\t13'],
     ['formatted ages', 'Ana Ruiz, 12.00\nLeo Park, 13 years old'],
+    ['years and months', 'Ana Ruiz\t12y 3m\nLeo Park\t13 years 11 months'],
+    ['a Markdown table', '| Name | Age |\n| --- | --- |\n| Ana Ruiz | 12 |\n| Leo Park | 13 |'],
+    ['an unquoted comma in the name column', 'Name,Age\nRuiz, Ana,12\nPark, Leo,13'],
+    ['no separator', 'Ana Ruiz 12\nLeo Park (13)'],
     ['smart quotes', '“Ruiz, Ana”, 12\n“Park, Leo”, 13'],
     ['single quotes', "'Ana Ruiz',12\n'Leo Park',13"],
     ['full-width commas and digits', 'Ana Ruiz，１２\nLeo Park、１３'],

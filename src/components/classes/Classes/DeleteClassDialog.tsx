@@ -2,8 +2,8 @@ import type { JSX } from 'react';
 import { isArchived, type SchoolClass } from '../../../domain/roster/schoolClass';
 import type { Student } from '../../../domain/roster/student';
 import { useAction } from '../../../hooks/mutations/useAction';
-import { useFormerStudents } from '../../../hooks/queries/useFormerStudents';
 import { useRoster } from '../../../hooks/useRoster';
+import { useRosterStore } from '../../../hooks/useStores';
 import { deleteClass } from '../../../store/actions/deletions';
 import { formatCount } from '../../../utils/format';
 import { TypedConfirmDialog } from '../../ui/TypedConfirmDialog';
@@ -16,7 +16,9 @@ export function DeleteClassDialog({ schoolClass }: DeleteClassDialogProps): JSX.
   const { id: classId, name } = schoolClass;
   const runDeletion = useAction(deleteClass);
   const studentCount = useRoster(classId).length;
-  const formerStudents = useFormerStudents(classId);
+  const formerStudents = useRosterStore(state => state.students).filter(student =>
+    student.formerClassIds?.includes(classId),
+  );
   const sentences = [
     studentCount > 0
       ? `This deletes its ${formatCount(studentCount, 'student')}, their strap assignments and all of its lessons for good.`
@@ -37,10 +39,7 @@ export function DeleteClassDialog({ schoolClass }: DeleteClassDialogProps): JSX.
   );
 }
 
-function describeLostHistory(formerStudents: Student[] | undefined): string | undefined {
-  if (formerStudents === undefined) {
-    return 'Anyone who moved to another class loses those lessons too.';
-  }
+function describeLostHistory(formerStudents: Student[]): string | undefined {
   const [student] = formerStudents;
   return formerStudents.length > 1
     ? `${formerStudents.length} students who moved to another class lose those lessons too.`

@@ -23,46 +23,58 @@ const STEPS = [
 
 /** The first launch: the steps to a first session. */
 export function Welcome({ children }: WelcomeProps): JSX.Element {
-  const { isCompact } = useBreakpoints();
+  const { isCompact, isShort } = useBreakpoints();
+  const steps = (
+    <Card role="list" style={[styles.steps, isShort && styles.column]}>
+      {STEPS.map(({ title, detail }, index) => (
+        <View key={title} accessible role="listitem" style={styles.step}>
+          <IconBadge text={String(index + 1)} />
+          <View style={styles.stepText}>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {detail}
+            </AppText>
+          </View>
+        </View>
+      ))}
+    </Card>
+  );
+
+  // In a short window the steps are beside the buttons, which they would push out of view.
   return (
     <View style={styles.container}>
-      <View style={styles.heading}>
-        <Logo size={isCompact ? 64 : 96} />
-        <AppText variant="title" role="heading" align="center">
-          See every student's effort
-        </AppText>
-        <AppText color="textSecondary" align="center">
-          Everything stays on this device.
-        </AppText>
-      </View>
-      <Card role="list" style={styles.steps}>
-        {STEPS.map(({ title, detail }, index) => (
-          <View key={title} accessible role="listitem" style={styles.step}>
-            <IconBadge text={String(index + 1)} />
-            <View style={styles.stepText}>
-              <AppText variant="bodyStrong">{title}</AppText>
-              <AppText variant="caption" color="textSecondary">
-                {detail}
-              </AppText>
-            </View>
+      <View style={styles.column}>
+        <View style={[styles.heading, isShort && styles.shortHeading]}>
+          <Logo size={isCompact ? 64 : 96} />
+          <View style={styles.headingText}>
+            <AppText variant={isShort ? 'heading' : 'title'} role="heading" align="center">
+              See every student's effort
+            </AppText>
+            <AppText color="textSecondary" align="center">
+              Everything stays on this device.
+            </AppText>
           </View>
-        ))}
-      </Card>
-      {children}
+        </View>
+        {!isShort && steps}
+        {children}
+      </View>
+      {isShort && steps}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: {
-    alignSelf: 'center',
+    alignItems: 'center',
+    flexDirection: 'row',
     flexGrow: 1,
-    gap: SPACING.md,
+    gap: SPACING.lg,
     justifyContent: 'center',
-    maxWidth: 440,
-    width: '100%',
   },
-  heading: { alignItems: 'center', gap: SPACING.sm },
+  column: { flex: 1, gap: SPACING.compact, maxWidth: 440 },
+  heading: { alignItems: 'center', gap: SPACING.compact, justifyContent: 'center' },
+  shortHeading: { flexDirection: 'row' },
+  headingText: { flexShrink: 1, gap: SPACING.xs },
   steps: { gap: SPACING.md },
   step: { alignItems: 'center', flexDirection: 'row', gap: SPACING.compact },
   stepText: { flex: 1 },

@@ -1,86 +1,70 @@
-import Check from 'lucide-react-native/icons/check';
-import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { JSX } from 'react';
+import { useState, type JSX } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useBreakpoints } from '../../../hooks/useBreakpoints';
+import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
 import { SPACING } from '../../../theme';
-import { formatCount } from '../../../utils/format';
 import { AppText } from '../../ui/AppText';
-import { Badge } from '../../ui/Badge';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
-import { InlineNotice } from '../../ui/InlineNotice';
+import { getColumnLayout } from './columnLayout';
+import { PreviewHeader } from './PreviewHeader';
 import { PreviewRow } from './PreviewRow';
-import type { ImportPreview } from './useRosterImport';
+import type { RosterImport } from './useRosterImport';
 
 interface PreviewCardProps {
-  preview: ImportPreview;
-  onImport(): void;
-  onRemoveExisting(): void;
+  rosterImport: RosterImport;
+  className: string;
 }
 
-/** Lists the flagged rows first, so that none is out of view in a long list. */
-export function PreviewCard({
-  preview,
-  onImport,
-  onRemoveExisting,
-}: PreviewCardProps): JSX.Element {
-  const { validRows, flaggedRows, existingRows, skippedLineCount } = preview;
-  const { isNarrow } = useBreakpoints();
-  const hasValidRows = validRows.length > 0;
+/** In screens of rows. The default would render hundreds of rows again for each keystroke. */
+const WINDOW_SIZE = 5;
+
+export function PreviewCard({ rosterImport, className }: PreviewCardProps): JSX.Element {
+  const { plan, editRow } = rosterImport;
+  const { width, onLayout } = useMeasuredSize();
+  const [showsAllColumns, setShowsAllColumns] = useState(false);
+  const layout = getColumnLayout(plan.roles, width - 2 * SPACING.md, showsAllColumns);
 
   return (
-    <Card style={[styles.card, isNarrow && styles.narrowCard]}>
-      <View aria-live="polite" style={styles.header}>
-        <View style={styles.counts}>
-          <AppText variant="subheading" role="heading" style={styles.title}>
-            Preview
-          </AppText>
-          {hasValidRows && (
-            <Badge label={`${validRows.length} ready`} icon={Check} tone="success" />
-          )}
-          {flaggedRows.length > 0 && (
-            <Badge label={`${flaggedRows.length} to fix`} icon={TriangleAlert} tone="danger" />
-          )}
-        </View>
-        {skippedLineCount > 0 && (
-          <InlineNotice
-            icon={Info}
-            text={`Skipped ${formatCount(skippedLineCount, 'line')} above the header row`}
-          />
-        )}
-        {existingRows.length > 0 && (
-          <Button
-            label={`Leave out the ${existingRows.length} already in this class`}
-            variant="accent"
-            isCompact
-            onPress={onRemoveExisting}
-          />
-        )}
-      </View>
+    <Card style={styles.card} onLayout={onLayout}>
       <FlatList
-        data={[...flaggedRows, ...validRows]}
+        data={plan.rows}
         keyExtractor={row => String(row.lineNumber)}
-        renderItem={({ item }) => <PreviewRow row={item} />}
+        renderItem={({ item: row }) => (
+          <PreviewRow
+            row={row}
+            layout={layout}
+            className={className}
+            onEdit={edit => editRow(row.key, edit)}
+          />
+        )}
         ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <AppText color="textSecondary">
-            Each student appears here before you import. An age after a comma is optional. From a
-            spreadsheet, copy the header row too: only names and ages are read.
-          </AppText>
+        // The header scrolls with the rows, so that they can fill the card on a phone.
+        ListHeaderComponent={
+          plan.rows.length > 0 ? (
+            <PreviewHeader
+              rosterImport={rosterImport}
+              layout={layout}
+              showsAllColumns={showsAllColumns}
+              onChangeShowsAll={setShowsAllColumns}
+            />
+          ) : undefined
         }
+        ListEmptyComponent={
+          <View style={styles.emptyText}>
+            <AppText variant="subheading" role="heading">
+              Preview
+            </AppText>
+            <AppText color="textSecondary">
+              Each student appears here before you import. An age after a comma is optional. From a
+              spreadsheet, copy the header row too: only names, ages and student IDs are kept.
+            </AppText>
+          </View>
+        }
+        windowSize={WINDOW_SIZE}
         keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
         tabIndex={0}
-        contentContainerStyle={styles.rows}
-      />
-      {/* In the title bar, the second tap of a double tap would reach "Start lesson" behind it. */}
-      <Button
-        label={hasValidRows ? `Import ${formatCount(validRows.length, 'student')}` : 'Import'}
-        isDisabled={!hasValidRows}
-        onPress={onImport}
-        style={styles.importButton}
+        contentContainerStyle={styles.content}
       />
     </Card>
   );
@@ -88,10 +72,6 @@ export function PreviewCard({
 
 const styles = StyleSheet.create({
   card: { flex: 1, padding: 0 },
-  narrowCard: { flex: 1.5 },
-  header: { gap: SPACING.sm, padding: SPACING.md, paddingBottom: SPACING.sm },
-  counts: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  title: { flexGrow: 1 },
-  rows: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.md },
-  importButton: { margin: SPACING.md, marginTop: SPACING.sm },
+  content: { padding: SPACING.md },
+  emptyText: { gap: SPACING.sm },
 });

@@ -1,73 +1,104 @@
-import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isValidRow, type RosterRow } from '../../../domain/roster/parseRoster';
-import { SPACING, useTheme } from '../../../theme';
+import type { RowEdit } from '../../../domain/roster/import/editRows';
+import type { ImportRow } from '../../../domain/roster/import/planImport';
+import { useDialog } from '../../../hooks/useDialog';
+import { MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '../../../theme';
+import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
+import { Checkbox } from '../../ui/Checkbox';
+import { STATUS_WIDTH, type ColumnLayout } from './columnLayout';
+import { describeOutcome, describeRow, getShownFields } from './describeImport';
+import { RowDialog } from './RowDialog';
+import { RowValues } from './RowValues';
 
 interface PreviewRowProps {
-  row: RosterRow;
+  row: ImportRow;
+  layout: ColumnLayout;
+  className: string;
+  onEdit(edit: RowEdit): void;
 }
 
-export function PreviewRow({ row }: PreviewRowProps): JSX.Element {
+export function PreviewRow({ row, layout, className, onEdit }: PreviewRowProps): JSX.Element {
   const { colors } = useTheme();
+  const { openDialog } = useDialog();
+  const isFlagged = row.status === 'flagged';
+  const isIncluded = row.status === 'new' || row.status === 'updated';
 
+  if (row.status === 'pending') {
+    return (
+      <View style={[styles.values, layout.isTable && styles.pendingCells]}>
+        <RowValues row={row} layout={layout} />
+      </View>
+    );
+  }
+
+  function handleCheck(isChecked: boolean): void {
+    onEdit(
+      row.status === 'existing' || row.isNamesake
+        ? { isNamesake: isChecked, isIncluded: true }
+        : { isIncluded: isChecked },
+    );
+  }
+
+  const statusColor = isIncluded ? 'text' : 'textSecondary';
   return (
-    <View accessible role="group" aria-label={describeRow(row)} style={styles.row}>
-      <AppText variant="caption" color="textSecondary" style={styles.lineNumber}>
-        Line {row.lineNumber}
-      </AppText>
-      {isValidRow(row) ? (
-        <>
-          <View style={styles.text}>
-            <AppText>{row.displayName}</AppText>
-            {row.duplicateName !== undefined && (
-              <AppText variant="caption" color="textSecondary">
-                {describeSuffix(row.duplicateName)}
-              </AppText>
-            )}
-          </View>
-          {row.age !== undefined && (
-            <AppText variant="caption" color="textSecondary">
-              Age {row.age}
-            </AppText>
-          )}
-          <Check color={colors.success} size={20} />
-        </>
+    <View style={styles.row}>
+      {isFlagged ? (
+        <View style={styles.warningIcon}>
+          <TriangleAlert color={colors.danger} size={24} />
+        </View>
       ) : (
-        <>
-          <View style={styles.text}>
-            <AppText numberOfLines={1}>{row.text}</AppText>
-            <AppText variant="captionStrong" color="danger">
-              {row.error}
+        <Checkbox
+          label={`Import ${getShownFields(row).displayName || `line ${row.lineNumber}`}`}
+          hidesLabel
+          isChecked={isIncluded}
+          onChange={handleCheck}
+        />
+      )}
+      <AppPressable
+        aria-label={describeRow(row, className)}
+        onPress={() => openDialog(<RowDialog row={row} onSave={onEdit} />)}
+        style={[styles.values, styles.fill]}
+      >
+        <RowValues row={row} layout={layout} />
+        <View style={layout.isTable ? styles.statusColumn : styles.stackedStatus}>
+          <View
+            style={[
+              styles.status,
+              { backgroundColor: isFlagged ? colors.dangerSoft : colors.muted },
+            ]}
+          >
+            <AppText variant="captionStrong" color={isFlagged ? 'danger' : statusColor}>
+              {describeOutcome(row, className)}
             </AppText>
           </View>
-          <TriangleAlert color={colors.danger} size={20} />
-        </>
-      )}
+        </View>
+      </AppPressable>
     </View>
   );
 }
 
-function describeSuffix(duplicateName: string): string {
-  return `Numbered, because there is already one ${duplicateName}`;
-}
-
-function describeRow(row: RosterRow): string {
-  if (!isValidRow(row)) {
-    return `Line ${row.lineNumber}, to fix: ${row.text}. ${row.error}`;
-  }
-  const details = [
-    row.displayName,
-    row.age && `age ${row.age}`,
-    row.duplicateName && describeSuffix(row.duplicateName),
-  ];
-  return `Line ${row.lineNumber}, ready: ${details.filter(Boolean).join(', ')}`;
-}
-
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm, paddingVertical: 10 },
-  lineNumber: { minWidth: 56 },
-  text: { flex: 1 },
+  row: { alignItems: 'center', flexDirection: 'row' },
+  warningIcon: { width: MIN_TOUCH_SIZE },
+  values: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    minHeight: 52,
+    paddingVertical: SPACING.xs,
+  },
+  fill: { flex: 1 },
+  pendingCells: { paddingLeft: MIN_TOUCH_SIZE, paddingRight: STATUS_WIDTH + SPACING.sm },
+  statusColumn: { alignItems: 'flex-start', width: STATUS_WIDTH },
+  stackedStatus: { maxWidth: '45%' },
+  // Unlike a `Badge`, it wraps: a reason must not be cut.
+  status: {
+    borderRadius: RADII.md,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: SPACING.xs,
+  },
 });

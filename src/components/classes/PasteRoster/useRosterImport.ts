@@ -1,84 +1,89 @@
 import { useMemo, useRef, useState } from 'react';
+import type { RowEdit } from '../../../domain/roster/import/editRows';
 import {
-  getRosterPreview,
-  isValidRow,
-  type FlaggedRosterRow,
-  type RosterPreview,
-  type ValidRosterRow,
-} from '../../../domain/roster/parseRoster';
-import { removeImportedLines } from '../../../domain/roster/removeImportedLines';
-import type { Student } from '../../../domain/roster/student';
+  planImport,
+  type ImportPlan,
+  type ImportRow,
+} from '../../../domain/roster/import/planImport';
+import { setColumnRole, type ColumnRole } from '../../../domain/roster/paste/columns';
+import { parseTable, type PastedTable } from '../../../domain/roster/paste/parseTable';
+import { ageInputSchema } from '../../../domain/roster/studentForm';
+import { useAction } from '../../../hooks/mutations/useAction';
 import { useRoster } from '../../../hooks/useRoster';
-import { useNoticeStore, useRosterStore } from '../../../hooks/useStores';
-import { formatCount } from '../../../utils/format';
-import { getComparisonKey } from '../../../utils/text';
+import { useNoticeStore } from '../../../hooks/useStores';
+import { importRoster } from '../../../store/actions/importRoster';
+import { countRows, describeImport, type ImportCounts } from './describeImport';
 
-export interface ImportPreview extends Omit<RosterPreview, 'rows'> {
-  validRows: ValidRosterRow[];
-  flaggedRows: FlaggedRosterRow[];
-  /** The valid rows whose pasted name is already in the class. */
-  existingRows: ValidRosterRow[];
-}
-
-interface RosterImport {
+export interface RosterImport {
   text: string;
-  editText(text: string): void;
-  preview: ImportPreview;
-  /** Adds the valid rows to the class, and leaves the flagged lines in `text`. */
-  importValidRows(): void;
-  removeExistingRows(): void;
+  table: PastedTable;
+  /** Without the rows whose students an earlier import of this text has added. */
+  plan: ImportPlan;
+  counts: ImportCounts;
+  defaultAgeText: string;
+  defaultAgeError?: string;
+  setText(text: string): void;
+  setDefaultAgeText(text: string): void;
+  setRole(columnIndex: number, role: ColumnRole): void;
+  editRow(key: string, edit: RowEdit): void;
+  importRows(): void;
 }
 
 export function useRosterImport(classId: string): RosterImport {
   const roster = useRoster(classId);
-  const addStudents = useRosterStore(state => state.addStudents);
+  const runImport = useAction(importRoster);
   const showToast = useNoticeStore(state => state.showToast);
-  const hideToast = useNoticeStore(state => state.hideToast);
   const [text, setText] = useState('');
-  const preview = useMemo(() => getImportPreview(text, roster), [text, roster]);
-  // `preview` changes only with the next render, which a second tap can precede.
-  const importedPreview = useRef<ImportPreview>(null);
+  const [defaultAgeText, setDefaultAgeText] = useState('');
+  const [rolesByLayout, setRolesByLayout] = useState<Record<string, ColumnRole[]>>({});
+  const [editsByKey, setEditsByKey] = useState<Record<string, RowEdit>>({});
 
-  function editText(editedText: string): void {
-    // On a phone, the previous import's toast covers the Import button.
-    hideToast();
-    setText(editedText);
+  const table = useMemo(() => parseTable(text), [text]);
+  // The chosen roles outlast a change to a line, but do not apply to another table.
+  const layoutKey = table.columns
+    .map(({ heading, detectedRole }) => heading || detectedRole)
+    .join();
+  const roles = rolesByLayout[layoutKey];
+  const { data: defaultAge, error } = ageInputSchema.safeParse(defaultAgeText);
+  const plan = useMemo(() => {
+    const { rows, ...summary } = planImport(table, roster, { roles, editsByKey, defaultAge });
+    const isImported = (row: ImportRow): boolean =>
+      row.status === 'existing' && editsByKey[row.key]?.studentId !== undefined;
+    return { ...summary, rows: rows.filter(row => !isImported(row)) };
+  }, [defaultAge, editsByKey, roles, roster, table]);
+  const counts = countRows(plan.rows);
+  // `plan` changes only with the next render, which a second tap can precede.
+  const importedPlan = useRef<ImportPlan>(null);
+
+  function editRow(key: string, edit: RowEdit): void {
+    setEditsByKey(edits => ({ ...edits, [key]: { ...edits[key], ...edit } }));
   }
 
-  function importValidRows(): void {
-    if (importedPreview.current !== preview) {
-      importedPreview.current = preview;
-      addStudents(classId, preview.validRows);
-      setText(removeImportedLines(text, preview.validRows));
-      showToast(describeImport(preview));
+  function importRows(): void {
+    if (importedPlan.current !== plan) {
+      importedPlan.current = plan;
+      const students = runImport(classId, plan.rows);
+      plan.rows
+        .filter(row => row.status === 'new')
+        .forEach(({ key }, index) =>
+          editRow(key, { studentId: students[index]?.id, isNamesake: false }),
+        );
+      showToast(describeImport(counts));
     }
   }
 
-  function removeExistingRows(): void {
-    editText(removeImportedLines(text, preview.existingRows));
-  }
-
-  return { text, editText, preview, importValidRows, removeExistingRows };
-}
-
-function getImportPreview(text: string, roster: Student[]): ImportPreview {
-  const existingNames = roster.map(student => student.displayName);
-  const { rows, ...summary } = getRosterPreview(text, existingNames);
-  const existingKeys = new Set(existingNames.map(getComparisonKey));
-  const validRows = rows.filter(isValidRow);
   return {
-    ...summary,
-    validRows,
-    existingRows: validRows.filter(row =>
-      existingKeys.has(getComparisonKey(row.duplicateName ?? '')),
-    ),
-    flaggedRows: rows.filter(row => 'error' in row),
+    text,
+    table,
+    plan,
+    counts,
+    defaultAgeText,
+    defaultAgeError: error?.issues[0]?.message,
+    setText,
+    setDefaultAgeText,
+    setRole: (columnIndex, role) =>
+      setRolesByLayout({ [layoutKey]: setColumnRole(plan.roles, columnIndex, role) }),
+    editRow,
+    importRows,
   };
-}
-
-function describeImport({ validRows, flaggedRows }: ImportPreview): string {
-  const added = `Added ${formatCount(validRows.length, 'student')}`;
-  return flaggedRows.length === 0
-    ? added
-    : `${added}. ${formatCount(flaggedRows.length, 'line')} left to fix.`;
 }

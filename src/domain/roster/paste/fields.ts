@@ -1,68 +1,54 @@
-import { getComparisonKey } from '../../../utils/text';
-import { createIntegerInputSchema } from '../../fieldSchemas';
-import { ageFieldSchema, MAX_STUDENTS_PER_CLASS, type Student } from '../student';
-import { quoteValue, type ParseFailure } from './failure';
-import { reorderName, validateName } from './name';
+import type { ColumnRole } from './columns';
+import { removeListMarker } from './lines';
+import { joinNameParts, readReversedName, readWholeName, type PastedName } from './name';
+import type { Column, TableRow } from './table';
+import { AGE_VALUE } from './values';
 
-/** The unvalidated values of one line. A missing value is ''. */
-export interface RawFields {
-  name: string;
+/** The values of one row. `age` and `externalId` are not validated, and blank if missing. */
+export interface RowFields extends PastedName {
   age: string;
+  externalId: string;
 }
 
-export type StudentFields = Pick<Student, 'displayName' | 'age'>;
+/** In a name column, these placeholders could be names. */
+const MISSING_NUMBER = /^(?:na|nan|none|unknown)$/i;
 
-const ageInputSchema = createIntegerInputSchema(ageFieldSchema);
+/** A long ID that a spreadsheet has rounded, and the decimals that it adds to a short one. */
+const NUMBER_FORMATTING = /^[\d.,]+E\+\d+$|\.00?$/i;
 
-/** Captures the number in "age 12", "12 yrs", "12 years old" and a spreadsheet's "12.00". */
-const FORMATTED_AGE = /^(?:aged?:? ?)?(\d+)(?:[.,]0{1,2})? ?(?:years?|yrs?|y\/?o?)?(?: old)?\.?$/i;
-
-const NUMBERED_NAME = /^(.+ )(\d+)$/;
-
-/** A duplicate's suffix, as in "Ana Ruiz 2", that is too low to be an age. */
-const MAX_UNAMBIGUOUS_SUFFIX = 4;
-
-const SINGLE_QUOTED_NAME = /^['‘](.+)['’]$/;
-
-/** The period that ends a list item. Those of "Ana R." and "Leo Park Jr." do not match. */
-const FINAL_PERIOD = /(\p{Ll}{3})\.$/u;
-
-/** Validates one line's values. `existingKeys` holds the comparison keys of the names so far. */
-export function parseFields(
-  fields: RawFields,
-  existingKeys: ReadonlySet<string>,
-): StudentFields | ParseFailure {
-  const displayName = reorderName(
-    fields.name.replace(SINGLE_QUOTED_NAME, '$1').replace(FINAL_PERIOD, '$1'),
-  );
-  if (typeof displayName !== 'string') {
-    return displayName;
+/** Depends on no other row, so correcting one row cannot change another. */
+export function readFields(row: TableRow, columns: Column[], roles: ColumnRole[]): RowFields {
+  if (row.listCells) {
+    const [name, age] = row.listCells;
+    return { ...readWholeName(removeListMarker(name), false), age: readAge(age), externalId: '' };
   }
-  const failure =
-    validateName(displayName) ?? validateNameNumber(displayName, fields.age !== '', existingKeys);
-  if (failure) {
-    return failure;
-  }
-  const age = ageInputSchema.safeParse(fields.age.replace(FORMATTED_AGE, '$1'));
-  if (!age.success) {
-    return { error: `${age.error.issues[0]?.message}, not ${quoteValue(fields.age)}.` };
-  }
-  return age.data === undefined ? { displayName } : { displayName, age: age.data };
+  const getCells = (role: ColumnRole): string[] =>
+    row.cells.filter((cell, index) => cell !== '' && roles[index] === role);
+  const [externalId = ''] = getCells('externalId');
+  const hasExtraCell = row.cells.slice(columns.length).some(Boolean);
+  // A whole name in the first-name column has moved the next cell into the last name.
+  const isShifted = row.cells.length < columns.length && getCells('firstName').join().includes(' ');
+  return {
+    ...readName(role => getCells(role).map(removeListMarker), columns[roles.indexOf('lastFirst')]),
+    ...((hasExtraCell || isShifted) && { nameError: "Doesn't fit the columns" }),
+    age: readAge(getCells('age')[0]),
+    externalId: externalId.replace(MISSING_NUMBER, '').replace(NUMBER_FORMATTING, ''),
+  };
 }
 
-/** Rejects an age or an ID after a name, and accepts "Student 12" after "Student 1". */
-function validateNameNumber(
-  name: string,
-  hasAge: boolean,
-  existingKeys: ReadonlySet<string>,
-): ParseFailure | undefined {
-  const [, prefix, digits] = NUMBERED_NAME.exec(getComparisonKey(name)) ?? [];
-  const maxSuffix = hasAge ? MAX_STUDENTS_PER_CLASS : MAX_UNAMBIGUOUS_SUFFIX;
-  if (digits === undefined || Number(digits) <= maxSuffix) {
-    return undefined;
+function readName(
+  getCells: (role: ColumnRole) => string[],
+  lastFirstColumn: Column | undefined,
+): PastedName {
+  const [wholeName] = [...getCells('fullName'), ...getCells('lastFirst')];
+  if (wholeName === undefined) {
+    return joinNameParts(getCells('firstName'), getCells('lastName'));
   }
-  const isInSeries = Array.from(existingKeys).some(key => NUMBERED_NAME.exec(key)?.[1] === prefix);
-  return isInSeries
-    ? undefined
-    : { error: `${quoteValue(name)} ends in a number. Remove it, or put a comma before an age.` };
+  return lastFirstColumn?.hasCommas === false
+    ? readReversedName(wholeName)
+    : readWholeName(wholeName, lastFirstColumn !== undefined);
+}
+
+function readAge(cell = ''): string {
+  return cell.replace(MISSING_NUMBER, '').replace(AGE_VALUE, '$1');
 }

@@ -1,84 +1,51 @@
-import { detectSeparator, splitCells, type Separator } from './cells';
-import { getColumnType, isNameColumn, type ColumnType } from './headings';
+import { isNameHeading, isWholeNameHeading, parseHeading, type Heading } from './headings';
+import { detectSeparator, splitCells, type Line, type Separator } from './lines';
 
-export interface Header {
+export interface Header extends Line {
   separator: Separator;
-  hasSpaceAfterComma: boolean;
-  /** One entry per cell, `undefined` for an unknown heading. */
-  columnTypes: (ColumnType | undefined)[];
-  /** The cells that are not blank. */
-  headings: string[];
-  /** A name heading that occurs twice, as in a table with two students per row. */
-  repeatedHeading?: string;
+  cells: string[];
+  headings: (Heading | undefined)[];
 }
 
-const EXPLICIT_NAME_HEADING = /name/i;
-const SURNAME_LIKE_HEADING = /^(?:naam|nom|nome|player)$/i;
-const NUMBER = /^\d+$/;
+const MAX_TITLE_LINE_COUNT = 30;
 
-/** Returns the header that the normalized line `text` defines, or `undefined` for another line. */
-export function parseHeader(text: string): Header | undefined {
-  const separator = detectSeparator(text);
-  const cells = splitCells(text, separator);
-  if ('error' in cells) {
-    return undefined;
+/** Name headings that are never a value. "Student" can be a role, and "Last" a surname. */
+export const EXPLICIT_NAME_HEADING = /name|naam|nom|apellido/i;
+
+/** Prefers a table's header to a single heading, which can be its title. */
+export function findHeader(lines: Line[]): Header | undefined {
+  let singleHeading: Header | undefined;
+  for (const [index, line] of lines.slice(0, MAX_TITLE_LINE_COUNT).entries()) {
+    const header = parseHeader(line, lines[index + 1]);
+    if (header && isTableHeader(header)) {
+      return header;
+    }
+    // "Students" can also divide a list, with names above it.
+    singleHeading ??= index === 0 || EXPLICIT_NAME_HEADING.test(line.text) ? header : undefined;
   }
-  const columnTypes = getColumnTypes(cells);
-  const headings = cells.filter(cell => cell !== '');
-  if (!columnTypes.some(isNameColumn) || !isUnambiguousHeader(headings)) {
-    return undefined;
-  }
-  const repeatedHeading = cells.find(
-    (cell, index) => isNameColumn(columnTypes[index]) && cells.indexOf(cell) < index,
-  );
-  const hasSpaceAfterComma = text.includes(', ');
-  return { separator, hasSpaceAfterComma, columnTypes, headings, repeatedHeading };
+  return singleHeading;
 }
 
-/** A single heading such as "Students" defines no columns, so a plain list follows it. */
-export function isTableHeader(header: Header): boolean {
-  return header.headings.length > 1;
+export function isTableHeader({ cells }: Header): boolean {
+  return cells.filter(Boolean).length > 1;
 }
 
-/** A single heading such as "Students" can also be a divider or a name, with students above it. */
-export function canFollowTitle(header: Header): boolean {
-  return isTableHeader(header) || EXPLICIT_NAME_HEADING.test(header.headings[0] ?? '');
-}
-
-/** Decides whether `header`, found below the first line, defines the columns from there on. */
-export function canReplaceHeader(header: Header, currentHeader: Header | undefined): boolean {
-  if (!canFollowTitle(header)) {
-    return false;
-  }
-  if (currentHeader === undefined || !isTableHeader(currentHeader)) {
-    return true;
-  }
-  // A table row can hold a heading as a value, such as "Student" in a role column.
-  const nameIndex = currentHeader.columnTypes.findIndex(isNameColumn);
-  return header.columnTypes[nameIndex] !== undefined || header.headings.some(isExplicitNameHeading);
-}
-
-/** Beside "Student Name", a "Student" column holds an ID. */
-function getColumnTypes(cells: string[]): (ColumnType | undefined)[] {
-  const types = cells.map(getColumnType);
-  const nameIndex = cells.findIndex(
-    (cell, index) => types[index] === 'name' && isExplicitNameHeading(cell),
-  );
-  return types.map((type, index) => (type === 'name' && index < nameIndex ? 'other' : type));
-}
-
-function isExplicitNameHeading(cell: string): boolean {
-  return EXPLICIT_NAME_HEADING.test(cell) && isNameColumn(getColumnType(cell));
-}
-
-/** One match can be a coincidence: "Last" is also a surname, and "Students, 28" is a total. */
-function isUnambiguousHeader(headings: string[]): boolean {
-  if (headings.filter(getColumnType).length > 1 || headings.some(isExplicitNameHeading)) {
-    return true;
-  }
-  const [firstHeading = '', secondHeading] = headings;
-  const canBeValues =
-    secondHeading !== undefined &&
-    (SURNAME_LIKE_HEADING.test(firstHeading) || NUMBER.test(secondHeading));
-  return getColumnType(firstHeading) === 'name' && !canBeValues;
+/** Returns undefined unless `line` names a name column, and that is no coincidence. */
+export function parseHeader(line: Line, nextLine: Line | undefined): Header | undefined {
+  const separator = detectSeparator([line]);
+  const cells = splitCells(line.text, separator);
+  const headings = cells.map(parseHeading);
+  const nameIndex = headings.findIndex(isNameHeading);
+  const [nameCell = '', nextCell = ''] = cells.slice(nameIndex);
+  // "Students, 28" is a total, "Player, Gary" a name, and a repeated "Student" a role.
+  const isValue =
+    /^\d+$/.test(nextCell) || splitCells(nextLine?.text ?? '', separator)[nameIndex] === nameCell;
+  const isOnlyHeading = headings.filter(Boolean).length === 1;
+  const isPlausible = !isOnlyHeading || (isWholeNameHeading(headings[0]) && !/, /.test(line.text));
+  const isHeader = EXPLICIT_NAME_HEADING.test(nameCell) || (isPlausible && !isValue);
+  // "Name:" before "7B PE" labels a title.
+  const isLabel = isOnlyHeading && nameCell.endsWith(':') && /[^:]$/.test(nextCell);
+  return nameIndex >= 0 && isHeader && !isLabel
+    ? { ...line, separator, cells, headings }
+    : undefined;
 }

@@ -1,112 +1,101 @@
 import { isGenerationalSuffix } from '../displayName';
-import { nameFieldSchema } from '../student';
-import { quoteValue, type ParseFailure } from './failure';
+import { MAX_DISPLAY_NAME_LENGTH, type Student } from '../student';
+import { createPattern, foldText } from './values';
 
-const LETTER = /\p{L}/u;
+export interface PastedName extends Pick<Student, 'displayName' | 'firstName' | 'lastName'> {
+  /** Why the teacher must look at `displayName` before it is saved. */
+  nameError?: string;
+}
 
-/** Any character but letters, digits, joiners and the punctuation of names in any script. */
-const INVALID_CHARACTER = /[^\p{L}\p{M}\p{Nd}\p{Pd}\p{Cf} .'‘’´`"()·・‧׳״་፡]/u;
+const PARTICLES =
+  /^(?:(?:van|von|de[lnr]?|d[aiu]|d[ao]s|l[ae]|l[ao]s|te[nr]?|het|['’]t|in|op|st\.?)(?: |$))+/i;
 
-export const HEADING_CAUSE = 'looks like a heading or a total, not a student.';
-const SENTENCE_CAUSE = 'looks like part of a message, not a student.';
+/** Captures the two parts of "DUPONT Marie". "AJ Smith" does not match. */
+const CAPITALIZED_LAST_NAME = /^([\p{Lu}'’ -]{3,}) (\p{Lu}\p{Ll}.*)$/u;
 
-/** Text that passes `nameFieldSchema` and is still no name. The first match gives the cause. */
-const INVALID_NAME_RULES = [
-  { pattern: /\S@\S/, cause: 'has an email address. Keep only the name.' },
-  {
-    // The replacement character, and UTF-8 that was decoded as Windows-1252.
-    pattern: /\uFFFD|[a-z]Ã|[ÂÃÄÅ][\u00A1-\u00BF]|â€/,
-    cause: 'has a letter that was damaged in copying. Type the name again.',
-  },
-  { pattern: /^[^"]*"[^"]*$/, cause: 'has only one quotation mark. Remove it.' },
-  { pattern: /\|/, cause: 'has “|” between its columns. Write it like “Ana Ruiz, 12”.' },
-  {
-    pattern: /(?:^| )(?:students|pupils|roster|class|school|report|attendance|education)(?: |$)/i,
-    cause: HEADING_CAUSE,
-  },
-  {
-    pattern: /\b(?:first|last|student|parent|guardian|teacher) name\b|\bname\W+(?:age|grade)\b/i,
-    cause: HEADING_CAUSE,
-  },
-  { pattern: /^(?:(?:grand )?total|average|teachers?|boys|girls)$/i, cause: HEADING_CAUSE },
-  {
-    pattern: /^(?:period|grade|year|form|room|team|group)(?: \d| [a-z]$|$)|^(?:page|total) \d/i,
-    cause: HEADING_CAUSE,
-  },
-  {
-    pattern: /^(?:hi|hello|dear|good morning|thank you|cheers)(?: |$)|\b(?:thanks|regards)\b/i,
-    cause: SENTENCE_CAUSE,
-  },
-  { pattern: / (?:is|are|by|for|from|of|with|you) /, cause: SENTENCE_CAUSE },
-  { pattern: / (?:and|[&/+•·]) |、/, cause: 'looks like two students. Put one on each line.' },
-  {
-    pattern: /^\d|\d[/.-]\d|(?:[(–—]| -|\baged?) ?\d| \d+\D/i,
-    cause: 'has a number in the name. Put an age after a comma, like “Ana Ruiz, 12”.',
-  },
-  { pattern: / [-–—] |\)$/, cause: 'has a note after the name. Keep only the name.' },
-  { pattern: /[-–—]$/, cause: 'ends in a dash. If the name goes on below, put it on one line.' },
-  { pattern: /[:=]|^#|^(?:n\/a|null|none|tbd)$/i, cause: "doesn't look like a student's name." },
+const NOTE = createPattern(
+  'absent present excused injured injury asthma inhaler medical unknown tbd',
+);
+const GROUP = createPattern(`[mfwvhxyn男女] male female boy girl yes no true false none student
+  red blue green yellow orange purple gold silver five six seven eight nine ten eleven twelve .+teen`);
+
+/** The first match gives the error. */
+const NAME_RULES: [RegExp, string][] = [
+  [/^\P{L}*$/u, 'Name is missing'],
+  [/\S@\S/, 'Email in the name'],
+  // The replacement character, and UTF-8 that was decoded as Windows-1252.
+  [/\uFFFD|[a-z]Ã|[ÂÃÄÅ][\u00A1-\u00BF]|â€/, 'A letter is damaged'],
+  [/ (?:and|[&/+•·]) |、/, 'Looks like two students'],
+  [/^\d|\d{4}|\d[/.-]\d|(?:[(–—]| -|\baged?) ?\d| \d+\D| [A-Z]{1,2}\d/, 'Number in the name'],
+  [/ [-–—] |\)$/, 'Note after the name'],
+  [/[-–—]$/, 'Name looks cut off'],
+  [/^[^"]*"[^"]*$|^".*"$|^[^"]*[^" ]"/, 'Stray quotation mark'],
+  [/[^\p{L}\p{M}\p{Nd}\p{Pd}\p{Cf} .'‘’´`"()·・‧׳״་፡]/u, 'Symbol in the name'],
 ];
 
-/** Frequent values of a second column, which must not become part of a name. */
-const NON_NAME_WORDS = new Set([
-  ...['m', 'f', 'male', 'female', 'boy', 'girl', 'student', 'pupil', 'teacher', 'age', 'email'],
-  ...['absent', 'present', 'yes', 'no', 'true', 'false', 'n/a', 'null', 'none', 'unknown', 'tbd'],
-  ...['five', 'six', 'seven', 'eight', 'nine', 'ten', 'eleven', 'twelve', 'thirteen', 'fourteen'],
-  ...['fifteen', 'sixteen', 'seventeen', 'eighteen', 'nineteen'],
-]);
-
-export function validateName(name: string): ParseFailure | undefined {
-  if (!LETTER.test(name)) {
-    return { error: `${quoteValue(name)} has no letters, so it can't be a name.` };
-  }
-  const issue = nameFieldSchema.safeParse(name).error?.issues[0];
-  if (issue) {
-    return { error: `${quoteValue(name)} is too long. ${issue.message}.` };
-  }
-  const rule = INVALID_NAME_RULES.find(({ pattern }) => pattern.test(name));
-  if (rule) {
-    return { error: `${quoteValue(name)} ${rule.cause}` };
-  }
-  const [character] = INVALID_CHARACTER.exec(name) ?? [];
-  return character === undefined
-    ? undefined
-    : { error: `${quoteValue(name)} has “${character}”, which isn't part of a name.` };
+/** One word, after any particles: "Ruiz" or "van der Lind". */
+export function isSingleName(text: string): boolean {
+  return !/[ ,]/.test(text.replace(PARTICLES, ''));
 }
 
-/** Checks that `parts` can be one student's first and last name, in either order. */
-export function validateNameParts(parts: string[]): ParseFailure | undefined {
-  const invalidPart = parts.find(
-    part => !LETTER.test(part) || /[\d@]/.test(part) || NON_NAME_WORDS.has(part.toLowerCase()),
-  );
-  if (invalidPart !== undefined) {
-    const value = quoteValue(invalidPart);
-    return { error: `${value} isn't a name or an age. Remove it, or give it a column heading.` };
-  }
-  // A quoted or tab-separated part can itself be "Last, First".
-  const names = parts.flatMap(splitAtCommas).filter(part => !isGenerationalSuffix(part));
-  if (names.length > 2) {
-    const value = quoteValue(parts.join(', '));
-    return {
-      error: `${value} has too many parts. Put one student on a line, or add a header row.`,
-    };
-  }
-  return undefined;
+export function isCapitalizedLastName(text: string): boolean {
+  return CAPITALIZED_LAST_NAME.test(text);
 }
 
-/** Converts "Ruiz, Ana" to "Ana Ruiz", and returns a name without a comma unchanged. */
-export function reorderName(name: string): string | ParseFailure {
-  const parts = splitAtCommas(name);
-  if (parts.length < 2) {
-    return parts[0] ?? name;
-  }
-  const names = parts.filter(part => !isGenerationalSuffix(part)).reverse();
-  return validateNameParts(parts) ?? [...names, ...parts.filter(isGenerationalSuffix)].join(' ');
+/** A frequent value of a column beside the names. */
+export function isCategoryValue(text: string): boolean {
+  return NOTE.test(foldText(text)) || GROUP.test(foldText(text));
 }
 
-function splitAtCommas(text: string): string[] {
-  return text
-    .split(',')
-    .map(part => part.trim())
-    .filter(part => part !== '');
+/** A particle in a column of its own precedes the last name, whatever the order of the columns. */
+export function joinNameParts(firstNames: string[], lastNames: string[]): PastedName {
+  const isParticle = (text: string): boolean => text.replace(PARTICLES, '') === '';
+  const firstName = firstNames.join(' ');
+  const lastName = [...lastNames.filter(isParticle), ...lastNames.filter(text => !isParticle(text))]
+    .join(' ')
+    .replace(/, (?=[JS]r|I)/, ' ');
+  return firstName && lastName
+    ? { ...checkName(`${firstName} ${lastName}`), firstName, lastName }
+    : checkName(firstName || lastName);
+}
+
+/** Reads "Ana Ruiz" and "Ruiz, Ana". Only `isLastNameFirst` tells "Díaz Roig, Ana" from "Leo Park, Lions". */
+export function readWholeName(text: string, isLastNameFirst: boolean): PastedName {
+  const parts = text
+    .replace(/(\p{Ll}{3})\.$/u, '$1')
+    .split(/ ?, ?/)
+    .filter(Boolean);
+  const [lastName = '', firstName, extraPart] = parts.filter(part => !isGenerationalSuffix(part));
+  if (firstName === undefined) {
+    return checkName(parts.join(' '));
+  }
+  return extraPart === undefined &&
+    (isLastNameFirst || isSingleName(lastName)) &&
+    !isCategoryValue(firstName)
+    ? joinNameParts([firstName], [lastName, ...parts.filter(isGenerationalSuffix)])
+    : { displayName: text, nameError: 'More than a name' };
+}
+
+/** Reads "Ruiz Ana" and "DE LA TOUR Jean Paul". */
+export function readReversedName(text: string): PastedName {
+  const [, lastName, firstName] =
+    CAPITALIZED_LAST_NAME.exec(text) ?? /^(.+) (.+)$/.exec(text) ?? [];
+  if (text.includes(',') || !lastName || !firstName) {
+    return readWholeName(text, true);
+  }
+  return CAPITALIZED_LAST_NAME.test(text) || isSingleName(lastName)
+    ? joinNameParts([firstName], [lastName])
+    : { displayName: text, nameError: 'Put the first name first' };
+}
+
+function checkName(displayName: string): PastedName {
+  if (Array.from(displayName).length > MAX_DISPLAY_NAME_LENGTH) {
+    return { displayName, nameError: `Name is over ${MAX_DISPLAY_NAME_LENGTH} characters` };
+  }
+  const hasNote = displayName
+    .toLowerCase()
+    .split(' ')
+    .some(word => NOTE.test(word));
+  const [, nameError] = NAME_RULES.find(([pattern]) => pattern.test(displayName)) ?? [];
+  return { displayName, nameError: hasNote ? 'More than a name' : nameError };
 }
