@@ -54,7 +54,7 @@ export function PulseCheckScreen(): JSX.Element {
       <ScreenLayout title="Pulse Check" onBack={navigation.goBack}>
         <EmptyState
           icon={UserX}
-          title="Everyone is marked absent"
+          title="Everyone is absent or sitting out"
           message="Go back and tap a student's tile to mark them present."
         />
       </ScreenLayout>

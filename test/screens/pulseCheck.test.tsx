@@ -88,7 +88,7 @@ describe('entering', () => {
 
     await pressButton('Pulse Check');
 
-    expect(screen.getByText('Everyone is marked absent')).toBeOnTheScreen();
+    expect(screen.getByText('Everyone is absent or sitting out')).toBeOnTheScreen();
   });
 });
 

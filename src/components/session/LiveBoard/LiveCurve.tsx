@@ -1,9 +1,9 @@
-import { memo, startTransition, useEffect, useState, type JSX } from 'react';
+import { memo, useDeferredValue, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getStudentCurve } from '../../../domain/results/studentCurve';
 import { getEffectiveSamples } from '../../../domain/session/effectiveSamples';
 import type { Sample } from '../../../domain/session/sample';
-import { findParticipant } from '../../../domain/session/session';
+import { findParticipant, type SessionRecording } from '../../../domain/session/session';
 import { useLiveSession } from '../../../hooks/useLiveSession';
 import { useParticipant } from '../../../hooks/useParticipant';
 import { useSessionStore } from '../../../hooks/useStores';
@@ -19,25 +19,16 @@ const REFRESH_INTERVAL_MS = 5_000;
 export const LiveCurve = memo(function LiveCurveView({ studentId }: LiveCurveProps): JSX.Element {
   const getRecording = useSessionStore(state => state.getRecording);
   const thresholds = useLiveSession(session => session.thresholds);
-  const { maxHr, hasBpm, refreshCount } = useParticipant(studentId, (participant, nowMs) => ({
+  const { maxHr, hasBpm } = useParticipant(studentId, (participant, nowMs) => ({
     maxHr: participant.maxHr,
     hasBpm: participant.progress.peakBpm > 0,
+    // The samples are not part of the store's state. A change of this count reads them again.
     refreshCount: Math.floor(nowMs / REFRESH_INTERVAL_MS),
   }));
-  const [{ samples, elapsedMs }, setSnapshot] = useState({ samples: [] as Sample[], elapsedMs: 0 });
-
-  useEffect(() => {
-    const recording = getRecording();
-    const participant = recording && findParticipant(recording.session, studentId);
-    if (participant) {
-      startTransition(() =>
-        setSnapshot({
-          samples: getEffectiveSamples(recording, participant),
-          elapsedMs: recording.session.elapsedMs,
-        }),
-      );
-    }
-  }, [getRecording, refreshCount, studentId]);
+  const isMounted = useDeferredValue(true, false);
+  const recording = isMounted ? getRecording() : undefined;
+  const samples = recording ? getStudentSamples(recording, studentId) : [];
+  const elapsedMs = recording?.session.elapsedMs ?? 0;
 
   return (
     <View style={!hasBpm && styles.withoutAxis}>
@@ -49,6 +40,11 @@ export const LiveCurve = memo(function LiveCurveView({ studentId }: LiveCurvePro
     </View>
   );
 });
+
+function getStudentSamples(recording: SessionRecording, studentId: string): Sample[] {
+  const participant = findParticipant(recording.session, studentId);
+  return participant ? getEffectiveSamples(recording, participant) : [];
+}
 
 const styles = StyleSheet.create({
   withoutAxis: { marginLeft: -Y_AXIS_WIDTH },

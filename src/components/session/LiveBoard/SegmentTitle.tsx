@@ -22,7 +22,7 @@ export function SegmentTitle(): JSX.Element {
   const captionParts = [
     segment && `${isCrowded ? '' : 'Segment '}${segmentNumber} of ${segmentCount}`,
     !isNarrow && roundText,
-    truncateMiddle(className, MAX_CLASS_NAME_LENGTH),
+    segment ? truncateMiddle(className, MAX_CLASS_NAME_LENGTH) : className,
   ];
 
   return (

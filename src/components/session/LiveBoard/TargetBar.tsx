@@ -10,7 +10,7 @@ interface TargetBarProps extends TargetProgress {
   color: string;
 }
 
-/** A student's active minutes, and a bar toward their target. A dense tile has the bar alone. */
+/** A student's active minutes, and a bar toward their target. A narrow tile has the bar alone. */
 export const TargetBar = memo(function TargetBarView({
   mvpaMinutes,
   targetMinutes,
@@ -25,7 +25,7 @@ export const TargetBar = memo(function TargetBarView({
         <View style={[styles.fill, styles.track, { backgroundColor: color }]} />
         <View style={[styles.fill, { backgroundColor: color, width: `${percent}%` }]} />
       </View>
-      {!metrics.isDense && (
+      {metrics.showsMinutes && (
         <TileText
           text={`${mvpaMinutes} min`}
           variant="label"

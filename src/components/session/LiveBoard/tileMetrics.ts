@@ -6,14 +6,16 @@ export const TILE_GAP = 8;
 const REFERENCE_WIDTH = 180;
 const REFERENCE_HEIGHT = 118;
 const DENSE_BELOW_SCALE = 0.78;
+const MINUTES_FROM_WIDTH = 140;
 /** The mean advance of a name's characters in the bold typeface. */
 const CHARACTER_WIDTH_EM = 0.56;
 
 export interface TileMetrics {
   /** Includes `TILE_GAP`. */
   cellSize: { width: number; height: number };
-  /** A dense tile drops its minutes and decoration, so that its text stays legible. */
+  /** A dense tile drops decoration, so that its text stays legible. */
   isDense: boolean;
+  showsMinutes: boolean;
   padding: number;
   radius: number;
   ringSize: number;
@@ -40,6 +42,7 @@ export function getTileMetrics(cellWidth: number, cellHeight: number): TileMetri
   return {
     cellSize: { width: cellWidth, height: cellHeight },
     isDense,
+    showsMinutes: width >= MINUTES_FROM_WIDTH,
     padding,
     radius: isDense ? RADII.sm : RADII.lg,
     ringSize: scaleSize(54, 28),

@@ -26,7 +26,12 @@ export function EntryBox({ row, result, size }: EntryBoxProps): JSX.Element {
     >
       {entry.kind === 'signal' && <Hand color={color} size={size / 2} />}
       {entry.kind === 'count' && (
-        <AppText variant="heading" size={size / 2} allowFontScaling={false} style={{ color }}>
+        <AppText
+          variant="heading"
+          size={size * (entry.digits.length > 2 ? 0.4 : 0.5)}
+          allowFontScaling={false}
+          style={{ color }}
+        >
           {entry.digits}
         </AppText>
       )}
