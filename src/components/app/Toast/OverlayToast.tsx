@@ -7,5 +7,9 @@ import { Toast } from '.';
 export function OverlayToast(): JSX.Element | null {
   const isFocused = useIsFocused();
 
-  return isFocused ? <Toast isOverlay style={StyleSheet.absoluteFill} /> : null;
+  return isFocused ? <Toast isOverlay style={styles.overlay} /> : null;
 }
+
+const styles = StyleSheet.create({
+  overlay: { bottom: 0, left: 0, maxWidth: 640, position: 'absolute', top: 0, width: '100%' },
+});
