@@ -17,7 +17,7 @@ export function subscribeToStores<Selection>(
 
   function handleStoreChange(): void {
     const selection = select();
-    if (!shallow(selection, previous)) {
+    if (!isSameSelection(selection, previous)) {
       previous = selection;
       onChange(selection);
     }
@@ -25,4 +25,11 @@ export function subscribeToStores<Selection>(
 
   const unsubscribeCallbacks = stores.map(store => store.subscribe(handleStoreChange));
   return () => unsubscribeCallbacks.forEach(unsubscribe => unsubscribe());
+}
+
+/** `shallow` copies each array into a `Map`, which is slow for a check that runs every second. */
+function isSameSelection(left: unknown, right: unknown): boolean {
+  return Array.isArray(left) && Array.isArray(right)
+    ? left.length === right.length && left.every((item, index) => item === right[index])
+    : shallow(left, right);
 }

@@ -24,8 +24,12 @@ export function raiseAlerts(
   nowMs: number,
   { alertsEnabled, activityRanges }: AlertContext,
 ): Alert[] {
+  const signalAlert = findSignalAlert(progress, nowMs);
+  if (signalAlert === null && progress.zone1Streak === null && progress.zone5Streak === null) {
+    return alerts;
+  }
   const dueAlerts = [
-    findSignalAlert(progress, nowMs),
+    signalAlert,
     findSustainedMaxAlert(progress, nowMs),
     findLowEffortAlert(progress, nowMs, activityRanges),
   ];

@@ -99,7 +99,11 @@ export class StrapTracker {
 
     this.recordRssi(advertisement.rssi);
     this.recordReachability(now);
-    if (this.isPolar) {
+    if (this.isPolar && this.broadcastDeadline < this.inRangeSince) {
+      this.broadcastDeadline = this.inRangeSince + FIRST_BROADCAST_TIMEOUT_MS;
+    }
+    // A strap repeats each frame several times, and decoding is most of a packet's cost.
+    if (this.isPolar && advertisement.manufacturerData !== this.manufacturerData) {
       this.recordPolarAdvertisement(advertisement, now);
     }
   }
@@ -153,13 +157,6 @@ export class StrapTracker {
   }
 
   private recordPolarAdvertisement(advertisement: Advertisement, now: number): void {
-    if (this.broadcastDeadline < this.inRangeSince) {
-      this.broadcastDeadline = this.inRangeSince + FIRST_BROADCAST_TIMEOUT_MS;
-    }
-    // A strap repeats each frame several times, and decoding is most of a packet's cost.
-    if (advertisement.manufacturerData === this.manufacturerData) {
-      return;
-    }
     this.manufacturerData = advertisement.manufacturerData;
     const broadcast = decodePolarBroadcast(advertisement);
     if (broadcast === null || broadcast.frameCounter === this.frameCounter) {

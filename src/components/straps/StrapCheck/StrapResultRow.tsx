@@ -32,7 +32,7 @@ export function StrapResultRow({ result, isFinished }: StrapResultRowProps): JSX
   const remedies = isFinished ? describeRemedies(result) : '';
 
   return (
-    <View accessible style={styles.row}>
+    <View accessible tabIndex={0} style={styles.row}>
       <SignalBars signal={rssi === undefined ? undefined : getSignalStrength(rssi)} />
       <View style={styles.details}>
         <View style={styles.heading}>

@@ -20,7 +20,7 @@ const VERDICT_REMEDIES: Record<StrapVerdict, string | undefined> = {
   working: undefined,
   noPulse: 'Wet the contacts and tighten the strap.',
   notConnecting: 'Unclip the sensor, then clip it on again.',
-  notChecked: "It didn't get a turn in this minute.",
+  notChecked: "It had no turn in this minute, or isn't in the running lesson.",
   notFound: 'Not worn, out of range or connected to another device.',
 };
 
