@@ -44,7 +44,10 @@ export function useSessionNavigation(): SessionNavigation {
 
   function openSummary(ref: SessionRef): void {
     const summaryRoute = { name: 'SessionSummary', params: getSessionRef(ref) } as const;
-    navigation.reset({ index: 1, routes: [{ name: 'Tabs' }, summaryRoute] });
+    const rootState = (navigation.getParent() ?? navigation).getState();
+    // With their key, the tabs are not mounted again before the summary appears.
+    const tabsRoute = { name: 'Tabs', key: rootState?.routes[0]?.key } as const;
+    navigation.reset({ index: 1, routes: [tabsRoute, summaryRoute] });
   }
 
   const openTabs = (): void => navigation.reset({ index: 0, routes: [{ name: 'Tabs' }] });

@@ -29,6 +29,7 @@ section, footer { margin-top: ${isSmallClass ? 12 : 9}px; }
 .captions span { display: block; font-size: 8px; }
 .segments { font-size: 8px; line-height: 1.2; }
 .segments li { display: inline-block; margin-right: 8px; }
+.segments span::before { content: '· '; }
 .class-totals { display: flex; font-size: 9px; margin-bottom: 3px; }
 .class-totals strong { white-space: nowrap; }
 .tables { display: flex; }

@@ -19,6 +19,11 @@ interface ResultListProps {
   footer: ReactNode;
 }
 
+/** What a tablet in landscape shows below the chart. The other rows follow the first frame. */
+const INITIAL_ITEM_COUNT = 6;
+/** A larger batch delays the chart, which loads meanwhile. */
+const BATCH_ITEM_COUNT = 5;
+
 /** The table of minutes per zone: the whole class, then each student. */
 export function ResultList({ report, header, footer }: ResultListProps): JSX.Element {
   const { rows, totals, zoneNames } = report;
@@ -61,6 +66,8 @@ export function ResultList({ report, header, footer }: ResultListProps): JSX.Ele
         </View>
       )}
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+      initialNumToRender={INITIAL_ITEM_COUNT}
+      maxToRenderPerBatch={BATCH_ITEM_COUNT}
       stickySectionHeadersEnabled
       contentContainerStyle={{ paddingHorizontal: screenMargin }}
     />

@@ -42,7 +42,7 @@ export function TimelineCard({ report }: TimelineCardProps): JSX.Element {
       <View onLayout={onLayout} style={styles.content}>
         {timeline ? (
           <>
-            <ZoneMixChart timeline={timeline} />
+            <ZoneMixChart timeline={timeline} width={width} />
             {timeline.segments.length > 0 ? (
               <SegmentResults timeline={timeline} chartWidth={width} />
             ) : (
