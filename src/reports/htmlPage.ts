@@ -90,7 +90,7 @@ export function renderZoneLegend(labels: ZoneValues<string>, showsUnmeasured = f
 }
 
 /** `totalSeconds` fills the bar. Time that is in no zone stays grey. */
-export function renderZoneBar(secondsInZone: ZoneValues<number>, totalSeconds = 0): string {
+export function renderZoneBar(secondsInZone: ZoneValues<number>, totalSeconds: number): string {
   const barSeconds = Math.max(getSum(secondsInZone), totalSeconds, 1);
   const parts = ZONES.map(zone => {
     const percent = (getZoneValue(secondsInZone, zone) / barSeconds) * 100;

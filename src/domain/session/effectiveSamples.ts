@@ -1,4 +1,4 @@
-import { createStrapSamples, type Sample, type SamplesByStudent } from './sample';
+import { createStrapSamples, type Sample } from './sample';
 import type { Participant, SessionRecording } from './session';
 
 /**
@@ -17,15 +17,6 @@ export function getEffectiveSamples(
     ? replaceReadings(ownSamples, getCorrectedReadings(recording, participant))
     : ownSamples;
   return removeExcusedTime(correctedSamples, participant).filter(({ t }) => t <= session.elapsedMs);
-}
-
-export function getEffectiveSamplesByStudent(recording: SessionRecording): SamplesByStudent {
-  return Object.fromEntries(
-    recording.session.participants.map(participant => [
-      participant.studentId,
-      getEffectiveSamples(recording, participant),
-    ]),
-  );
 }
 
 function removeUndoneRatings(samples: Sample[]): Sample[] {

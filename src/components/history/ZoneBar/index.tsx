@@ -7,11 +7,11 @@ import { getSum } from '../../../utils/math';
 interface ZoneBarProps {
   secondsInZone: ZoneValues<number>;
   /** The time that fills the bar. Time that is in no zone stays grey. */
-  totalSeconds?: number;
+  totalSeconds: number;
 }
 
 /** Decorative: the figures beside it carry the same information for screen readers. */
-export function ZoneBar({ secondsInZone, totalSeconds = 0 }: ZoneBarProps): JSX.Element {
+export function ZoneBar({ secondsInZone, totalSeconds }: ZoneBarProps): JSX.Element {
   const { colors } = useTheme();
   const unmeasuredSeconds = Math.max(totalSeconds - getSum(secondsInZone), 0);
   return (

@@ -4,7 +4,7 @@ import { hasGap, listEarlierEnds } from '../../../domain/session/earlierEnd';
 import type { Session, SessionRef } from '../../../domain/session/session';
 import { canResume } from '../../../domain/session/sessionClock';
 import { useAsyncAction } from '../../../hooks/mutations/useAsyncAction';
-import { useRecording } from '../../../hooks/queries/useRecording';
+import { useInterruptedRecording } from '../../../hooks/queries/useInterruptedRecording';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useProjectableText } from '../../../hooks/useProjectableText';
 import { useSchoolClass } from '../../../hooks/useRoster';
@@ -29,7 +29,7 @@ export function ResumeDialog({ sessionRef }: ResumeDialogProps): JSX.Element {
   const { openBoard, openSummary } = useSessionNavigation();
   const schoolClass = useSchoolClass(sessionRef.classId);
   const name = useProjectableText(schoolClass.name, schoolClass.id, 'last');
-  const { data: recording, error, refetch } = useRecording(sessionRef, 'running');
+  const { data: recording, error, refetch } = useInterruptedRecording(sessionRef);
   const resumeSession = useSessionStore(state => state.resumeSession);
   const endSession = useSessionStore(state => state.endSession);
   const [checkedAtMs, setCheckedAtMs] = useState(Date.now);
