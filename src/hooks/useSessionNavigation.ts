@@ -4,6 +4,7 @@ import { startPreparedSession } from '../store/actions/preparation';
 import { selectIsProjecting } from '../store/displayStore';
 import { selectActiveClassId } from '../store/session/SessionLifecycle';
 import { useAction } from './mutations/useAction';
+import { getEndedSessionKey } from './queries/useSessionReport';
 import { useStores } from './useStores';
 
 interface SessionNavigation {
@@ -19,7 +20,7 @@ const BOARD_ROUTES = { teacher: 'LiveBoard', wall: 'WallBoard' } as const;
 
 export function useSessionNavigation(): SessionNavigation {
   const navigation = useNavigation();
-  const { displayStore, noticeStore, sessionStore } = useStores();
+  const { displayStore, noticeStore, queryClient, sessionStore } = useStores();
   const startSession = useAction(startPreparedSession);
 
   function startAndOpenSession(classId: string, requestedBoard: Board): void {
@@ -43,6 +44,11 @@ export function useSessionNavigation(): SessionNavigation {
   }
 
   function openSummary(ref: SessionRef): void {
+    const { lifecycle } = sessionStore.getState();
+    if (lifecycle.status === 'idle' && lifecycle.endedSession?.id === ref.id) {
+      // A read of the record would wait for the writes that ended the session.
+      queryClient.setQueryData(getEndedSessionKey(ref), lifecycle.endedSession);
+    }
     const summaryRoute = { name: 'SessionSummary', params: getSessionRef(ref) } as const;
     const rootState = (navigation.getParent() ?? navigation).getState();
     // With their key, the tabs are not mounted again before the summary appears.

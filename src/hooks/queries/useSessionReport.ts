@@ -8,11 +8,15 @@ import { getRecordKey } from '../../services/storage/storageKeys';
 import { useSchoolClass } from '../useRoster';
 import { useRosterStore, useSettingsStore, useStores } from '../useStores';
 
+export function getEndedSessionKey({ id }: SessionRef): string[] {
+  return [HISTORY_QUERY_KEY, 'session', id];
+}
+
 /** The record of an ended session, without its samples. */
 export function useEndedSession(ref: SessionRef): UseQueryResult<Session> {
   const { repository } = useStores();
   return useQuery({
-    queryKey: [HISTORY_QUERY_KEY, 'session', ref.id],
+    queryKey: getEndedSessionKey(ref),
     async queryFn() {
       const [session] = await repository.readSessions([ref]);
       if (session === undefined) {
