@@ -89,7 +89,7 @@ describe('a double tap', () => {
     await pressButton('Done');
     await openTab('History');
 
-    expect(screen.getAllByRole('button', { name: /^Delete/ })).toHaveLength(1);
+    expect(screen.getAllByRole('button', { name: /8 Jan, 10:05/ })).toHaveLength(1);
   });
 });
 
