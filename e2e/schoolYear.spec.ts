@@ -82,6 +82,7 @@ test('a student keeps her totals when she moves and her old class is archived', 
 
   expect(await readStudentFigures(page, '8C')).toEqual(expectedFigures);
   expect(await readStudentFigures(page, '8D (archived)')).toEqual(expectedFigures);
+  await expect(page.getByLabel(`History of ${STUDENT_NAME}, 8C`)).toBeVisible();
 });
 
 test("a class's grades take at most 6 taps from Classes", async ({ page }) => {

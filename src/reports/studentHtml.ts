@@ -65,7 +65,7 @@ function renderPage(report: StudentReport, details: string, formatters: Formatte
   </header>
   <section class="result">${escapeHtml(describeStudentResult(report, formatters))}</section>
   ${renderStats(getStudentStats(report, formatters))}
-  ${renderChartSection(createMinutesChart(report.sessions, formatters), { height: 270, fontSize: 10.5, formatters })}
+  ${renderChartSection(createMinutesChart(report.sessions, formatters), { height: 245, fontSize: 10.5, formatters })}
   ${renderZoneSection(report)}
   ${renderSection('What this means', `<p>${escapeHtml(describeStudentMethod(report, formatters))}</p>`)}
   <footer>${escapeHtml(NOT_MEDICAL_STATEMENT)}</footer>

@@ -103,7 +103,7 @@ function renderBreakdown(
     'Measured',
     'Average min',
     ...(unit === 'Lesson'
-      ? ['Students with data', 'Result']
+      ? ['Students', 'Result']
       : [VERDICT_LABELS.reached, VERDICT_LABELS.insufficientData]),
   ];
   const table = `<table>

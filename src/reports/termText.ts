@@ -132,7 +132,7 @@ export function describeVerdicts(sessions: SessionTotals[]): string {
   return countText ? `${countText} reached 50%` : VERDICT_LABELS.insufficientData;
 }
 
-/** For a caption that cannot wrap further. */
+/** For a row or a caption. Keeps the end, which can be all that tells two classes apart. */
 export function shortenClassName(className: string): string {
   return truncateMiddle(className, MAX_CLASS_NAME_LENGTH);
 }

@@ -30,7 +30,7 @@ export function StudentHistoryScreen({
   return (
     <ScreenLayout
       title={student?.displayName ?? REMOVED_STUDENT_NAME}
-      subtitle={`${shortenClassName(className)} · ${periodText}`}
+      subtitle={`${periodText} · ${shortenClassName(className)}`}
       onBack={navigation.goBack}
       actions={exportActions}
     >

@@ -78,7 +78,7 @@ describe('the figures', () => {
 
     await pressButton('Leo Park');
 
-    expect(screen.getByText('7B · 1 Dec 2026 – 31 Dec 2026')).toBeOnTheScreen();
+    expect(screen.getByText('1 Dec 2026 – 31 Dec 2026 · 7B')).toBeOnTheScreen();
     expect(screen.getByText(/^Leo reached .* in 1 of the 2 lessons/)).toBeOnTheScreen();
   });
 

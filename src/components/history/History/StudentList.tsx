@@ -18,7 +18,7 @@ export function StudentList({ classId }: StudentListProps): JSX.Element {
   const [searchText, setSearchText] = useState('');
   const students = useMemo(() => {
     const candidates = allStudents.filter(
-      student => classId === undefined || student.classId === classId,
+      student => classId === undefined || listClassIds(student).includes(classId),
     );
     return findStudents(candidates, searchText, nameOrder);
   }, [allStudents, classId, searchText, nameOrder]);

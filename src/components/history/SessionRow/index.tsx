@@ -29,7 +29,7 @@ export const SessionRow = memo(function SessionRowView({
   }
   return (
     <TotalsRow
-      title={plan ? `${className} · ${plan.name}` : className}
+      title={shortenClassName(className) + (plan ? ` · ${plan.name}` : '')}
       caption={`${formatShortDate(startedAt)}, ${formatTime(startedAt)} · ${formatDuration(durationSeconds * SECOND_MS)}`}
       totals={session}
       detail={describeSessionCoverage(session)}
