@@ -94,10 +94,3 @@ function overlapsPeriod(month: string, period: Period): boolean {
   const lastMonth = getMonth(new Date(getPeriodEndMs(period)).toISOString());
   return month >= firstMonth && month <= lastMonth;
 }
-
-export async function readHistory(
-  repository: SessionRepository,
-  { classId }: { classId: string },
-): Promise<{ records: Session[] }> {
-  return { records: await readClassRecords(repository, classId) };
-}

@@ -1,6 +1,7 @@
 import { useMemo, useState, type JSX } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { findStudents } from '../../../domain/roster/findStudents';
+import { listClassIds } from '../../../domain/roster/roster';
 import { useRosterStore, useSettingsStore } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme';
 import { AppText } from '../../ui/AppText';

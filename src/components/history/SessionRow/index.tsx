@@ -4,7 +4,7 @@ import { getVerdict, type SessionTotals } from '../../../domain/results/sessionT
 import { getSessionRef } from '../../../domain/session/session';
 import { useClassName } from '../../../hooks/useClassName';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { describeSessionCoverage } from '../../../reports/termText';
+import { describeSessionCoverage, shortenClassName } from '../../../reports/termText';
 import { formatDuration } from '../../../utils/format';
 import { SECOND_MS } from '../../../utils/time';
 import { TotalsRow } from '../TotalsRow';
