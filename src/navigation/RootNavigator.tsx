@@ -16,7 +16,7 @@ import { TermReportScreen } from '../screens/TermReportScreen';
 import { WallBoardScreen } from '../screens/WallBoardScreen';
 import { useTheme } from '../theme';
 import type { RootStackParamList } from '../types/navigation';
-import { renderWithPrompts } from './AppPrompts';
+import { AppPrompts } from './AppPrompts';
 import { BottomTabs } from './BottomTabs';
 import { renderGatedScreen } from './NameGate';
 import { renderSessionScreen } from './RunningSessionGate';
@@ -34,7 +34,6 @@ export function RootNavigator(): JSX.Element {
     <NavigationContainer theme={isDark ? DarkTheme : DefaultTheme}>
       <DialogProvider>
         <Stack.Navigator
-          layout={renderWithPrompts}
           screenLayout={renderGatedScreen}
           screenOptions={{ headerShown: false, statusBarStyle: isDark ? 'light' : 'dark' }}
         >
@@ -54,6 +53,7 @@ export function RootNavigator(): JSX.Element {
           <Stack.Screen name="TermReport" component={TermReportScreen} />
           <Stack.Screen name="Legal" component={LegalScreen} />
         </Stack.Navigator>
+        <AppPrompts />
       </DialogProvider>
     </NavigationContainer>
   );

@@ -20,7 +20,7 @@ export function ResultScene(goal: WallGoal): JSX.Element {
       <WallText role="heading" size={88} color="onPanel">
         {isReached ? 'Goal reached' : 'Lesson finished'}
       </WallText>
-      <View style={[styles.total, { gap: SPACING.lg * scale }]}>
+      <View style={[styles.total, { columnGap: SPACING.lg * scale }]}>
         <WallText size={220} color="accent">
           {goal.mvpaMinutes}
         </WallText>
@@ -45,6 +45,12 @@ export function ResultScene(goal: WallGoal): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  total: { alignItems: 'baseline', flexDirection: 'row' },
+  total: {
+    alignItems: 'baseline',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    width: '94%',
+  },
   bar: { width: '70%' },
 });

@@ -5,13 +5,15 @@ import { selectInterruptedRef } from '../../../store/session/SessionLifecycle';
 import { DisplayOfferDialog } from './DisplayOfferDialog';
 
 /** Opens `DisplayOfferDialog` when a display is connected, until the teacher has answered once. */
-export function useDisplayOffer({ isPostponed }: { isPostponed: boolean }): void {
+export function useDisplayOffer(): void {
   const { openDialog } = useDialog();
   const isMirroring = useDisplayStore(state => state.status === 'mirroring');
   const isUndecided = useSettingsStore(state => state.settings.displayMode === 'undecided');
   // `ResumeDialog` closes every other dialog.
   const isInterrupted = useSessionStore(selectInterruptedRef) !== undefined;
-  const isDue = isMirroring && isUndecided && !isInterrupted && !isPostponed;
+  // No dialog opens by itself on a screen for students.
+  const hidesNames = useDisplayStore(state => state.hidesNames);
+  const isDue = isMirroring && isUndecided && !isInterrupted && !hidesNames;
 
   useEffect(() => {
     if (isDue) {
