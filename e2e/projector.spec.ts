@@ -105,6 +105,7 @@ test('the projector holds no name or bpm while two classes run back to back', as
     await page.reload();
     await expect(projector).toHaveText('Rallybeat');
     await pressButton(page, 'Resume');
+    await expect(page.getByText('The 7B lesson was interrupted')).toBeHidden();
     await expect(tablet.getByText(/in Max/)).toBeVisible();
     await expect(projector.getByLabel('AR, Max')).toBeVisible();
   });

@@ -1,11 +1,12 @@
 import { advanceSeconds, fastForwardSeconds, pressButton, pressByRole } from '../support/app';
 import { renderBothBoards, renderBothRoots } from '../support/projector';
-import { LEO } from '../support/seed';
+import { ANA, LEO } from '../support/seed';
+import { confirmEnd } from '../support/summary';
 import { failWallBoardRender } from '../support/wallBoard';
 
 async function endSession() {
   await pressButton('End lesson');
-  await pressButton('End lesson');
+  await confirmEnd();
 }
 
 test('"Start on wall board" leaves the teacher board on the tablet', async () => {
@@ -36,7 +37,30 @@ test('the time limit can interrupt a lesson while the options are open', async (
   expect(tablet.getByText('The 7B lesson was interrupted')).toBeOnTheScreen();
 });
 
+test('a student who is shown again keeps her typed initials', async () => {
+  const { projector } = await renderBothBoards({ students: [{ ...ANA, initials: 'XY' }] });
+  await pressButton('Projecting');
+
+  await pressByRole('checkbox', 'Ana Ruiz, Shown as XY');
+  await pressByRole('checkbox', 'Ana Ruiz, Hidden');
+
+  expect(projector.getByText('XY')).toBeOnTheScreen();
+});
+
 describe('after a lesson', () => {
+  test('the total follows a correction on the summary', async () => {
+    const { projector } = await renderBothBoards();
+    await pressButton('Rate all: zone 3, Steady');
+    await advanceSeconds(62);
+    await endSession();
+    expect(projector.getByText('2')).toBeOnTheScreen();
+
+    await pressButton(/^Leo Park/);
+    await pressByRole('radio', 'Absent');
+
+    expect(projector.getByText('1')).toBeOnTheScreen();
+  });
+
   test('an unmeasured class is not shown 0 minutes', async () => {
     const { projector } = await renderBothBoards({ students: [LEO] });
 
