@@ -64,8 +64,6 @@ export function DialogModal({ isOpen, onMountChange, children }: DialogModalProp
         >
           <DismissHandlerContext value={dismissHandler}>{children}</DismissHandlerContext>
         </View>
-        {/* No tap may reach a dialog that is fading out. */}
-        {!isOpen && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </KeyboardAvoidingView>
     </Modal>
   );

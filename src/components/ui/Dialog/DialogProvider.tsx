@@ -67,6 +67,7 @@ export function DialogProvider({ children }: DialogProviderProps): JSX.Element {
             key={entry.id}
             entry={entry}
             isTopmost={index === stack.entries.length - 1}
+            isClosing={!stack.isOpen}
             createControls={createControls}
           />
         ))}
