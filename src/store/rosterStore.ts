@@ -5,7 +5,11 @@ import {
   getRoster,
   repairClassInitials,
 } from '../domain/roster/roster';
-import { createSchoolClass, type SchoolClass } from '../domain/roster/schoolClass';
+import {
+  createSchoolClass,
+  releaseClassName,
+  type SchoolClass,
+} from '../domain/roster/schoolClass';
 import {
   MAX_STUDENTS_PER_CLASS,
   type Student,
@@ -50,6 +54,12 @@ export async function loadRosterStore(database: Database): Promise<StoreApi<Rost
       );
     }
 
+    /** An archived class that has the name of `schoolClass` is renamed in the same write. */
+    function saveClass(schoolClass: SchoolClass): void {
+      const otherClasses = get().classes.filter(({ id }) => id !== schoolClass.id);
+      saveClasses([...releaseClassName(otherClasses, schoolClass.name), schoolClass]);
+    }
+
     /** Checks the initials of `changedClassIds` again, since they depend on the classmates' names. */
     function saveStudents(unchecked: Student[], changedClassIds: string[]): void {
       const students = changedClassIds.reduce(repairClassInitials, unchecked);
@@ -68,16 +78,15 @@ export async function loadRosterStore(database: Database): Promise<StoreApi<Rost
       addClass(name) {
         const createdAt = new Date().toISOString();
         const schoolClass = createSchoolClass({ id: createId(), name, createdAt });
-        saveClasses([...get().classes, schoolClass]);
+        saveClass(schoolClass);
         return schoolClass;
       },
 
       updateClass(classId, changes) {
-        saveClasses(
-          get().classes.map(schoolClass =>
-            schoolClass.id === classId ? { ...schoolClass, ...changes } : schoolClass,
-          ),
-        );
+        const schoolClass = get().classes.find(({ id }) => id === classId);
+        if (schoolClass) {
+          saveClass({ ...schoolClass, ...changes });
+        }
       },
 
       addStudents(classId, drafts) {

@@ -120,13 +120,13 @@ describe('an archived class', () => {
     expect(screen.getByText('7B · 2 students')).toBeOnTheScreen();
   });
 
-  test('is named as the cause when a new class repeats its name', async () => {
-    await renderTwoClasses();
+  test('does not prevent a new class of its name', async () => {
+    await renderProApp();
     await chooseMenuItem('Archive');
 
-    await submitNewClass('7b');
+    await submitNewClass('7B');
 
-    expect(screen.getByText(/^An archived class has this name/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Paste list' })).toBeOnTheScreen();
   });
 });
 

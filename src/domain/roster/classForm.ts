@@ -2,7 +2,12 @@ import * as z from 'zod';
 import { getComparisonKey } from '../../utils/text';
 import { createIntegerSchema, createTextInputSchema, createTextSchema } from '../fieldSchemas';
 import { mapZones } from '../zones';
-import { isArchived, type SchoolClass } from './schoolClass';
+import {
+  findClassByName,
+  isArchived,
+  MAX_CLASS_NAME_LENGTH,
+  type SchoolClass,
+} from './schoolClass';
 
 export const MAX_GOAL_MINUTES = 600;
 
@@ -19,18 +24,11 @@ export const zoneNameFieldsSchema = z
     });
   });
 
-/** Validates a typed class name. Filters and reports identify a class by name, so it is unique. */
+/** Reports identify a class by name, so it is unique. `releaseClassName` frees an archived one's. */
 export function createClassNameSchema(otherClasses: SchoolClass[]): z.ZodType<string, string> {
-  return createTextInputSchema(createTextSchema('Class name', 60)).superRefine((name, context) => {
-    const other = otherClasses.find(
-      schoolClass => getComparisonKey(schoolClass.name) === getComparisonKey(name),
-    );
-    if (other) {
-      context.addIssue(
-        isArchived(other)
-          ? 'An archived class has this name. Rename that class, or choose another name.'
-          : 'Another class has this name',
-      );
-    }
-  });
+  const activeClasses = otherClasses.filter(schoolClass => !isArchived(schoolClass));
+  return createTextInputSchema(createTextSchema('Class name', MAX_CLASS_NAME_LENGTH)).refine(
+    name => !findClassByName(activeClasses, name),
+    'Another class has this name',
+  );
 }
