@@ -28,6 +28,12 @@ test.each([
   ['three columns of words', 'Ana\tRuiz\tLions\nLeo\tPark\tTigers'],
   ['a login beside a first name', 'Ana\taruiz\nLeo\tlpark'],
   ['a first name before two last names', 'Nerea\tOlmedo Quirós\nIker\tBastida Roig'],
+  ['a first name after two last names', 'Olmedo Quirós\tNerea\nBastida Roig\tLuis'],
+  ['two columns of students', 'Ana Ruiz\tLeo Park\nMia Chen\tTom Lee'],
+  ['a single word after a full name and a comma', 'Ana Ruiz, Tudor\nLeo Park, York'],
+  ['two words and a class after commas', 'Ruiz, Ana, 7B, 12\nPark, Leo, 7B, 13'],
+  ['a house after a space', 'Ana Ruiz Red\nLeo Park Red\nRuby Wood Red'],
+  ['a gender after a space', 'Ruiz, Ana F 12\nChen, Mia F 13\nWood, Ruby F 12'],
   ['two words of an export without its header', '1041,Ruiz,Ana\n1042,Park,Leo'],
   ['two students on each line', 'Ana Ruiz, Leo Park\nMia Chen, Tom Lee'],
   ['two name columns', 'Name (parent),Name (student)\nBo Ruiz,Ana Ruiz'],
@@ -35,6 +41,27 @@ test.each([
   ['an unknown heading beside one-word names', 'Nome;Apelido\nAna;Ruiz\nLeo;Park'],
 ])('the rows wait for the columns with %s', (_title, text) => {
   expect(new Set(formatRows(text))).toEqual(new Set(['Choose the columns']));
+});
+
+test('two columns of single words are first and last name after a bare comma', () => {
+  expect(formatRows('Ana,Ruiz\nLeo,Park')).toEqual(['Ana Ruiz', 'Leo Park']);
+});
+
+test('a title and a footer do not change the name order', () => {
+  expect(formatRows('Liste des élèves\nDUPONT Marie\nPage 1/1')[1]).toBe('Marie DUPONT');
+});
+
+test.each([
+  ['Name Grade\nAna Ruiz 7', 'Ana Ruiz'],
+  ['Name Year Age\nAna Ruiz Year 7 12', 'Ana Ruiz (12)'],
+  ['Student Name Grade Gender\nRuiz, Ana 7 F', 'Ana Ruiz'],
+  ['Nom Prénom Classe\nDUPONT Marie 5B', 'Marie DUPONT'],
+  ['Child Year\nAna Ruiz 7', 'Ana Ruiz'],
+  ['No. Name Grade\n1 Ana Ruiz 7', 'Ana Ruiz'],
+  ['Name Notes\nAna Green', 'Ana Green'],
+  ['Name House\nAna Ruiz Tudor', "Doesn't fit the columns"],
+])('reads the space-separated columns of %j as %s', (text, expected) => {
+  expect(formatRows(text)).toEqual([expected]);
 });
 
 test('a first column in capitals is the last name', () => {

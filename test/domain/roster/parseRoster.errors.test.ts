@@ -26,6 +26,8 @@ test.each([
   ['x'.repeat(41), 'Name is over 40 characters'],
   ['Name,Age\nLeo Park,13\n,12', 'Name is missing'],
   ['\u3164, 12', 'Name is missing'],
+  ['Ana\tRuiz\nLeo Park\tLions', "Doesn't fit the columns"],
+  ['Ana Ruiz\nLeo Park\nMia,Chen', "Doesn't fit the columns"],
   ['Name,Age\nAna Ruiz,12,7B', "Doesn't fit the columns"],
   ['First\tLast\tHouse\nAna\tRuiz\tRed\nLeo Park\tBlue', "Doesn't fit the columns"],
 ])('flags the last line of %j: %s', (text, expected) => {
@@ -43,6 +45,8 @@ test.each([
   ['ID,Name\n71,Ana Ruiz\nLincoln Middle', 'Not a student'],
   ['Last Name,First Name,Mile\nRuiz,Ana,18\nClass average,,18', 'Not a student'],
   ['Mrs Fox', 'Staff'],
+  ['Ana Ruiz\nThanks,\nOdile Farrow', 'Staff'],
+  ['Ana Ruiz\nViele Grüße\nOdile Farrow', 'Staff'],
   ['Ana Ruiz\tStudent\nLeo Park\tStudent\nOdile Farrow\tTeacher', 'Staff'],
   ['Name,Status\nAna Ruiz,Withdrawn', 'Has left'],
   ['ID,Name\n71,Ana Ruiz\n71,Ana Ruiz', 'Repeated ID'],

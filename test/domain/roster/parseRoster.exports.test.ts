@@ -100,6 +100,8 @@ test.each([
   ['Full Name\tFirst Name\nAna Ruiz\tAna', 'Ana Ruiz'],
   ['Name\tFirst Join\tLast Leave\tRole\nAna Ruiz\t10:05\t10:45\tAttendee', 'Ana Ruiz'],
   ['Surname Forename\nRuiz Ana', 'Ana Ruiz'],
+  ['Surname Forename\nRuiz,Ana', 'Ana Ruiz'],
+  ['Timestamp\tWhat is your name?\tHow old are you?\n9/1/2026\tAna Ruiz\t12', 'Ana Ruiz (12)'],
 ])('reads %j as %s', (text, expected) => {
   expect(formatRows(text)).toEqual([expected]);
 });

@@ -12,6 +12,7 @@ describe('a list with ages', () => {
     ['a Markdown table', '| Name | Age |\n| --- | --- |\n| Ana Ruiz | 12 |\n| Leo Park | 13 |'],
     ['an unquoted comma in the name column', 'Name,Age\nRuiz, Ana,12\nPark, Leo,13'],
     ['no separator', 'Ana Ruiz 12\nLeo Park (13)'],
+    ['a unit and no separator', 'Ana Ruiz 12 años\nLeo Park (13 Jahre)'],
     ['smart quotes', '“Ruiz, Ana”, 12\n“Park, Leo”, 13'],
     ['single quotes', "'Ana Ruiz',12\n'Leo Park',13"],
     ['full-width commas and digits', 'Ana Ruiz，１２\nLeo Park、１３'],
@@ -31,6 +32,7 @@ describe('a list of names', () => {
     ['manual line breaks from Word', 'Ana Ruiz\vLeo Park'],
     ['bullets from Word', '\uF0B7\tAna Ruiz\nØ\tLeo Park'],
     ['list letters', 'a. Ana Ruiz\nB)\tLeo Park'],
+    ['Spanish list numbers', '1.- Ana Ruiz\n2.- Leo Park'],
     ['checkboxes', '- [ ] Ana Ruiz\n☑\uFE0F Leo Park'],
     ['list punctuation', 'Ana Ruiz,\nLeo Park.'],
     ['email quote prefixes', '> Ana Ruiz\n> > 2. Leo Park'],
@@ -66,6 +68,7 @@ describe('a name', () => {
   test.each([
     'A. Ruiz',
     'Ana R.',
+    'Sanne de Groet',
     'Leo Park Jr.',
     'Robert "Bobby" Lee',
     'Robert (Bobby) Lee',
@@ -97,6 +100,13 @@ describe('a name', () => {
     expect(formatRows('García López, Ana María\nPark, Leo')).toEqual([
       'Ana María García López',
       'Leo Park',
+    ]);
+  });
+
+  test('has two surnames before the comma when a line starts with a Spanish surname', () => {
+    expect(formatRows('García López, Ana\nBastida Roig, Iker')).toEqual([
+      'Ana García López',
+      'Iker Bastida Roig',
     ]);
   });
 

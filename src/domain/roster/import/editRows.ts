@@ -23,16 +23,16 @@ export interface EditedRow
 
 /** Reads each row of `table` by `roles`, and applies the edit that has its key. */
 export function getEditedRows(
-  { columns, rows }: Table,
+  table: Table,
   roles: ColumnRole[],
   editsByKey: Record<string, RowEdit>,
 ): EditedRow[] {
   const countsByText = new Map<string, number>();
-  return rows.map(row => {
+  return table.rows.map(row => {
     const occurrence = (countsByText.get(row.text) ?? 0) + 1;
     countsByText.set(row.text, occurrence);
     const key = `${occurrence}:${row.text}`;
-    const pasted = readFields(row, columns, roles);
+    const pasted = readFields(row, table.columns, roles);
     const {
       displayName,
       age = pasted.age,
@@ -41,7 +41,7 @@ export function getEditedRows(
     } = editsByKey[key] ?? {};
     const isNameTyped = displayName !== undefined;
     const fields = { ...(isNameTyped ? { displayName } : pasted), age, externalId };
-    const exclusion = getExclusion(row, pasted, columns, roles);
+    const exclusion = getExclusion(row, pasted, table, roles);
     return { ...row, ...flags, key, fields, isNameTyped, exclusion };
   });
 }

@@ -1,10 +1,9 @@
 import type { ColumnRole } from './columns';
-import type { Header } from './header';
 import type { Heading } from './headings';
-import type { Separator } from './lines';
-import { isCapitalizedLastName } from './name';
+import { removeListMarker, type Line } from './lines';
+import { CAPITALIZED_LAST_NAME } from './name';
 import { isMostly } from './values';
-import { CODE_VALUE, getValueType, type ValueType } from './valueType';
+import { CODE_VALUE, getValueType, hasGroupValues, type ValueType } from './valueType';
 
 interface ColumnProfile {
   cells: string[];
@@ -15,14 +14,11 @@ interface ColumnProfile {
 /** Of two entries for one column, the later one counts. */
 type RoleEntry = [ColumnProfile | undefined, ColumnRole];
 
-/** A column with more distinct values than this holds no teams or houses. */
-const MAX_GROUP_COUNT = 8;
-
 /** `headings` is undefined without a header row, and its entry is undefined for an unknown heading. */
 export function detectRoles(
   columnCells: string[][],
-  separator: Separator,
-  headings?: Header['headings'],
+  lines: Line[],
+  headings?: (Heading | undefined)[],
 ): ColumnRole[] {
   const columns = columnCells.map((cells, index) => ({
     cells,
@@ -31,26 +27,25 @@ export function detectRoles(
   }));
   const unlabelled = columns.filter(({ heading }) => heading === undefined);
   const [identifier] = headings ? [] : filterByType(columns, 'identifier');
-  // "Ana,Ruiz" can be either order, and so can two columns of a school system's export.
-  const isPlainList = !headings && !identifier && separator !== ',';
+  const hasTabs = lines.some(({ text }) => text.includes('\t'));
+  // "Ruiz, Ana, 7B" can be either order, and so can two columns of a school system's export.
+  const isPlainList =
+    !headings && !identifier && !lines.some(({ text }) => /^[^\t;|]*, \D[^\t;|]*$/.test(text));
   const headedNames = detectNamesByHeading(columns);
   const roles = new Map<RoleEntry[0], ColumnRole>([
     [headings ? findColumn(columns, 'age') : findAgeColumn(columns), 'age'],
     [identifier ?? findColumn(columns, 'studentNumber', 'recordId'), 'externalId'],
-    ...(headedNames ??
-      detectWholeName(unlabelled, !headings) ??
-      detectNameParts(unlabelled, isPlainList)),
+    ...(headedNames ?? detectWholeName(unlabelled) ?? detectNameParts(unlabelled, isPlainList)),
   ]);
   return columns.map(column => {
-    const isIgnored =
-      separator === '\t' || headedNames || column.heading || column.valueType === 'metadata';
+    const isIgnored = hasTabs || headedNames || column.heading || column.valueType === 'metadata';
     return roles.get(column) ?? (isIgnored ? 'ignored' : 'unknown');
   });
 }
 
 function detectNamesByHeading(columns: ColumnProfile[]): RoleEntry[] | undefined {
   const textColumns = columns.filter(
-    ({ cells, heading }) => heading && !isMostly(cells, CODE_VALUE),
+    ({ cells, heading }) => heading && !isMostly(cells.map(removeListMarker), CODE_VALUE),
   );
   const name = findColumn(textColumns, 'lastFirst', 'name', 'student');
   let first = findColumn(columns, 'firstName');
@@ -60,7 +55,7 @@ function detectNamesByHeading(columns: ColumnProfile[]): RoleEntry[] | undefined
   if (name && !(first && last) && (!knownPart || containsPart(name, knownPart))) {
     const isOneWord = isMostly(name.cells, /^[\p{Lu}\p{Ll}-]+$/u);
     const uncertain = [...listRivals(columns, name), ...(isOneWord ? possibleParts : [])];
-    return [...markUnknown(uncertain), [name, getWholeNameRole(name)]];
+    return [...markUnknown(uncertain), [name, getWholeNameRole(name.cells, name.heading)]];
   }
   if (!knownPart) {
     return undefined;
@@ -78,21 +73,17 @@ function detectNamesByHeading(columns: ColumnProfile[]): RoleEntry[] | undefined
 }
 
 /** "Nerea" beside "Olmedo Quirós" is a first name, and not a team beside a full name. */
-function detectWholeName(columns: ColumnProfile[], isHeaderless: boolean): RoleEntry[] | undefined {
-  const [name, secondName] = filterByType(columns, 'words');
+function detectWholeName(columns: ColumnProfile[]): RoleEntry[] | undefined {
+  const [name] = filterByType(columns, 'words');
   if (!name) {
     return undefined;
   }
   const hasPossiblePart = filterByType(columns, 'word', 'words')
     .filter(column => isCapitalized(column) && !containsPart(name, column))
     .some(
-      column =>
-        columns.indexOf(column) < columns.indexOf(name) ||
-        new Set(column.cells).size > MAX_GROUP_COUNT,
+      column => columns.indexOf(column) < columns.indexOf(name) || !hasGroupValues(column.cells),
     );
-  return hasPossiblePart || (secondName && !isHeaderless)
-    ? markUnknown(columns)
-    : [[name, getWholeNameRole(name)]];
+  return hasPossiblePart ? markUnknown(columns) : [[name, getWholeNameRole(name.cells)]];
 }
 
 function detectNameParts(columns: ColumnProfile[], isPlainList: boolean): RoleEntry[] {
@@ -130,8 +121,8 @@ function findAgeColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
   return candidates.find(({ cells }) => new Set(cells).size > 1) ?? candidates[0];
 }
 
-function getWholeNameRole({ cells, heading }: ColumnProfile): ColumnRole {
-  const isReversed = isMostly(cells, /,/) || isMostly(cells, isCapitalizedLastName);
+export function getWholeNameRole(cells: string[], heading?: Heading): ColumnRole {
+  const isReversed = isMostly(cells, /,/) || isMostly(cells, CAPITALIZED_LAST_NAME);
   return isReversed || heading === 'lastFirst' ? 'lastFirst' : 'fullName';
 }
 

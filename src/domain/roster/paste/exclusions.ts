@@ -1,14 +1,17 @@
 import { isWholeNameRole, type ColumnRole } from './columns';
 import type { RowFields } from './fields';
-import type { Column, TableRow } from './table';
+import type { Column, Table, TableRow } from './table';
 import { createPattern, foldText } from './values';
 
 /** A gradebook's extra rows, totals and group headings. Each matches a whole name. */
 const LABEL = createPattern(`(max.|total.)?points(.possible)? (due.)?date fecha datum puntos punkte
   punten (class.|overall.|group.)?(average|mean|median) moyenne.* promedio durchschnitt gemiddelde
   (grand.|sub)?totaa?l(\\b.*)? count sum summe gesamt anzahl\\b.* effectif\\b.* test.?student student.test
-  (demo|sample).(user|student) .*previewuser estudiante.de.prueba names? teachers? boys girls
-  confidential thanks thank.you (.+.)?regards cheers`);
+  (demo|sample).(user|student) .*previewuser estudiante.de.prueba names? teachers? boys girls confidential`);
+
+/** The line above an email's signature. */
+const CLOSING = createPattern(`(many.)?thanks thank.you (.+.)?regards cheers best.wishes sincerely
+  (muchas.)?gracias (un.)?saludos? merci (bien.)?cordialement .*grü(ss|ß)en? (.*lijke.)?groet(en|jes)?`);
 
 /** Titles, page footers and the sentences of a message. "Maria Class" and "Tom Page" are names. */
 const TITLE_PATTERNS = [
@@ -26,28 +29,31 @@ const STAFF_ROLE =
   counselor prof.* docente? leraar medewerker`);
 const FORMER_STATUS = createPattern('inactive withdrawn dropped tobedeleted');
 
+export function isLabel(name: string): boolean {
+  const text = foldText(name);
+  return [LABEL, CLOSING, ...TITLE_PATTERNS].some(pattern => pattern.test(text));
+}
+
 /** Why `row` does not look like a student, in the teacher's words. */
 export function getExclusion(
   row: TableRow,
   fields: RowFields,
-  columns: Column[],
+  { columns, rows }: Table,
   roles: ColumnRole[],
 ): string | undefined {
+  const previousText = rows[rows.indexOf(row) - 1]?.text ?? '';
+  const isSignature = CLOSING.test(foldText(previousText).replace(/[,.!]$/, ''));
   const userRoles = row.cells.filter((_, index) => columns[index]?.hasUserRoles).map(foldText);
   const label = foldText(fields.displayName || (row.cells.find(cell => /\p{L}/u.test(cell)) ?? ''));
-  if (STAFF_TITLE.test(label) || userRoles.some(role => STAFF_ROLE.test(role))) {
+  if (isSignature || STAFF_TITLE.test(label) || userRoles.some(role => STAFF_ROLE.test(role))) {
     return 'Staff';
   }
   if (userRoles.some(role => FORMER_STATUS.test(role))) {
     return 'Has left';
   }
-  const isLabel = LABEL.test(label) || TITLE_PATTERNS.some(pattern => pattern.test(label));
-  return (
-    row.exclusion ??
-    (isLabel || GREETING.test(row.text) || isStrayText(row, fields, columns, roles)
-      ? 'Not a student'
-      : undefined)
-  );
+  const isOtherText =
+    isLabel(label) || GREETING.test(row.text) || isStrayText(row, fields, columns, roles);
+  return row.exclusion ?? (isOtherText ? 'Not a student' : undefined);
 }
 
 /** Text that lacks what the table's students have, such as a school's name below the last row. */

@@ -1,6 +1,12 @@
-import type { ColumnRole } from './columns';
+import { isNameRole, type ColumnRole } from './columns';
 import { removeListMarker } from './lines';
-import { joinNameParts, readReversedName, readWholeName, type PastedName } from './name';
+import {
+  canBeFullName,
+  joinNameParts,
+  readReversedName,
+  readWholeName,
+  type PastedName,
+} from './name';
 import type { Column, TableRow } from './table';
 import { AGE_VALUE } from './values';
 
@@ -23,17 +29,30 @@ export function readFields(row: TableRow, columns: Column[], roles: ColumnRole[]
     return { ...readWholeName(removeListMarker(name), false), age: readAge(age), externalId: '' };
   }
   const getCells = (role: ColumnRole): string[] =>
-    row.cells.filter((cell, index) => cell !== '' && roles[index] === role);
+    row.cells
+      .filter((cell, index) => cell !== '' && roles[index] === role)
+      .map(cell => (isNameRole(role) ? removeListMarker(cell) : cell));
   const [externalId = ''] = getCells('externalId');
-  const hasExtraCell = row.cells.slice(columns.length).some(Boolean);
-  // A whole name in the first-name column has moved the next cell into the last name.
-  const isShifted = row.cells.length < columns.length && getCells('firstName').join().includes(' ');
+  const name = readName(getCells, columns[roles.indexOf('lastFirst')]);
   return {
-    ...readName(role => getCells(role).map(removeListMarker), columns[roles.indexOf('lastFirst')]),
-    ...((hasExtraCell || isShifted) && { nameError: "Doesn't fit the columns" }),
+    ...name,
+    nameError:
+      name.nameError ?? (fitsColumns(row, columns, roles) ? undefined : "Doesn't fit the columns"),
     age: readAge(getCells('age')[0]),
     externalId: externalId.replace(MISSING_NUMBER, '').replace(NUMBER_FORMATTING, ''),
   };
+}
+
+function fitsColumns({ text, cells }: TableRow, columns: Column[], roles: ColumnRole[]): boolean {
+  const getCell = (role: ColumnRole): string => cells[roles.indexOf(role)] ?? '';
+  const { heading, detectedRole } = columns[roles.indexOf('firstName')] ?? {};
+  const isGuessed = !heading && detectedRole === 'firstName' && /\p{Ll}/u.test(getCell('lastName'));
+  // A full name in the first-name column would take the next cell as its last name.
+  const isShifted =
+    (isGuessed || cells.length < columns.length) && canBeFullName(getCell('firstName'));
+  // "Mia,Chen" among full names can be in either order.
+  const isJoined = getCell('fullName').includes(',') && !text.includes(getCell('fullName'));
+  return !isShifted && !isJoined && !cells.slice(columns.length).some(Boolean);
 }
 
 function readName(

@@ -1,12 +1,20 @@
+import type { ColumnRole } from './columns';
 import { EXPLICIT_NAME_HEADING, isTableHeader, parseHeader, type Header } from './header';
 import { isNameHeading, isWholeNameHeading } from './headings';
 import { splitCells, type Line } from './lines';
+import { isCategoryValue } from './name';
 import { createListRow, readPlainList } from './plainList';
-import { createTable, type Table, type TableRow } from './table';
-import { AGE_VALUE, cleanCell } from './values';
+import { createTable, type Column, type Table, type TableRow } from './table';
+import { AGE_VALUE } from './values';
 
 /** "José Diaz, 13", as a teacher types it below a pasted table. */
 const NAME_AND_AGE = /^[^,"\d]+, \d+$/;
+
+const REVERSED_ROLES: Partial<Record<ColumnRole, ColumnRole>> = {
+  fullName: 'lastFirst',
+  firstName: 'lastName',
+  lastName: 'firstName',
+};
 
 /** Reads the lines below `header`, and those above it that a spreadsheet's sorting moved there. */
 export function readHeaderTable(lines: Line[], header: Header): Table {
@@ -30,19 +38,18 @@ export function readHeaderTable(lines: Line[], header: Header): Table {
     }
   });
   const markedRows = markTypedRows(rows, header);
-  return isTableHeader(header) && markedRows.some(row => !row.listCells)
-    ? createTable(markedRows, header.separator, header.cells)
-    : readHeadedList(rows, header);
+  if (isTableHeader(header) && markedRows.some(row => !row.listCells)) {
+    return createTable(markedRows, header.cells);
+  }
+  // A heading such as "Surname Forename" defines no columns, but gives the order of the names.
+  const table = readPlainList(rows);
+  const isReversed =
+    header.headings[0] === 'lastFirst' && table.columns[0]?.detectedRole !== 'lastName';
+  return isReversed ? { ...table, columns: table.columns.map(reverseRole) } : table;
 }
 
-/** A heading such as "Surname Forename" defines no columns, but gives the order of the names. */
-function readHeadedList(lines: Line[], { headings }: Header): Table {
-  const table = readPlainList(lines);
-  const [nameColumn] = table.columns;
-  if (headings[0] === 'lastFirst' && nameColumn?.detectedRole === 'fullName') {
-    nameColumn.detectedRole = 'lastFirst';
-  }
-  return table;
+function reverseRole(column: Column): Column {
+  return { ...column, detectedRole: REVERSED_ROLES[column.detectedRole] ?? column.detectedRole };
 }
 
 function parseLaterHeader(line: Line, nextLine: Line | undefined): Header | undefined {
@@ -53,7 +60,10 @@ function parseLaterHeader(line: Line, nextLine: Line | undefined): Header | unde
 
 /** Joins an unquoted "Ruiz, Ana" that its comma has split over two cells. */
 function readRow(line: Line, { text, separator, headings }: Header): TableRow {
-  const cells = splitCells(line.text, separator).map(cleanCell);
+  if (separator === ' ') {
+    return readSpacedRow(line, headings.length - 1);
+  }
+  const cells = splitCells(line.text, separator);
   const nameIndex = headings.findIndex(isWholeNameHeading);
   const name = `${cells[nameIndex]}, ${cells[nameIndex + 1]}`;
   const isSplit = cells.length > headings.length || (!text.includes(', ') && /,\S/.test(line.text));
@@ -61,6 +71,21 @@ function readRow(line: Line, { text, separator, headings }: Header): TableRow {
     cells.splice(nameIndex, 2, name);
   }
   return { ...line, cells };
+}
+
+/** Takes `valueCount` words from the end of `line`, unless one of them could be part of the name. */
+function readSpacedRow(line: Line, valueCount: number): TableRow {
+  const words = line.text.split(/(?<!Year|Grade)\s/);
+  const values = words.slice(-valueCount);
+  const name = words.slice(0, -valueCount).join(' ');
+  const isValue = (word: string): boolean =>
+    /^[^,;]*[\d@]/.test(word) || (name.includes(' ') && isCategoryValue(word));
+  if (name && values.every(isValue)) {
+    return { ...line, cells: [name, ...values] };
+  }
+  // A cell beyond the last column flags the row.
+  const cells = [line.text, ...Array<string>(valueCount).fill(''), ...values];
+  return { ...line, cells: words.length > 2 ? cells : [line.text] };
 }
 
 function reorderCells(row: TableRow, source: Header, target: Header): TableRow {

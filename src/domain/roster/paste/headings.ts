@@ -4,7 +4,7 @@ const STUDENT_WORDS = `students? stu pupils? learners? scholars? child(ren)? kid
   participants? members? alumn[oa]s? alumnado estudiantes? élèves? schüler(s|in|innen)? kind
   leerling(en)? alun[oa]s? elev`;
 const QUALIFIER =
-  createPattern(`${STUDENT_WORDS} legal official current required your in innen of the
+  createPattern(`${STUDENT_WORDS} legal official current required what is your in innen of the
   and or y et und en de del des der du la l van`);
 
 /** The endings of "Alumno/a", "Prénom(s)", "Schüler*in" and "Child's". */
@@ -32,7 +32,7 @@ const HEADINGS = {
     e[ft]terna[mv]n sukunimi nazwisko фамилия`,
   lastNamePart: '(segundo|2o|2)apellido apellido(2|materno) (tussen|voor)v(oegsels?)? tv',
   age: `age((years|yrs)(months)?|(on|at|as).*)? edad(a?\\d.*)? alter leeftijd età idade ålder ikä wiek
-    возраст 年龄 年齡 年齢 나이 العمر גיל उम्र`,
+    howoldareyou возраст 年龄 年齡 年齢 나이 العمر גיל उम्र`,
   /** The ID that teachers see. */
   studentNumber: `(students?|stu|pupil|leerling|schüler|stam)+(number|nummer|no|nr) sisuserid nia
     (local|other|perm)id (admission|adm?)${NUMBER} id(number|nummer) n?idescolar externkey

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { normalizeText } from '../../../utils/text';
-import { isMostly } from './values';
+import { cleanCell, isMostly } from './values';
 
 export interface Line {
   /** Starts at 1 and counts blank lines. */
@@ -45,7 +45,7 @@ const LIST_MARKERS = [
   /^\[[ xX]?\]\s*/,
   // Word pastes a bullet as a private-use character, or as its Latin-1 equivalent and a tab.
   /^(?:[\uF000-\uF0FF]|[ov§Øü]\t)\s*/,
-  /^(?:\(?\d{1,3} ?[-–.):、]|#\d{1,3}\.?)(?!\d)\s*|^\d{1,2} (?=\p{Lu})/u,
+  /^(?:\(?\d{1,3} ?[-–.):、]-?|#\d{1,3}\.?)(?!\d)\s*|^\d{1,2} (?=\p{Lu})/u,
   // Moodle copies an avatar's initials with the name: "ARAna Ruiz".
   /^(\p{Lu})(\p{Lu})(?=\1\p{Ll}.* \2)/u,
   // "A. Ruiz" starts with an initial, so an upper-case letter needs ")", or a tab and a full name.
@@ -54,20 +54,14 @@ const LIST_MARKERS = [
 
 /** Returns the lines that have content. A quoted cell with line breaks stays in its first line. */
 export function splitLines(text: string): Line[] {
-  const records = text
+  return text
     .replace(LINE_ENDS, '\n')
     .replace(CLOSED_QUOTED_CELLS, cell => cell.replace(/\n/g, CELL_LINE_BREAK))
-    .split('\n');
-  const lines: Line[] = [];
-  let lineNumber = 1;
-  for (const record of records) {
-    const physicalLines = record.split(CELL_LINE_BREAK);
-    if (!BLANK_LINE.test(record)) {
-      lines.push({ lineNumber, text: physicalLines.join(' ') });
-    }
-    lineNumber += physicalLines.length;
-  }
-  return lines;
+    .split('\n')
+    .map(record => record.split(CELL_LINE_BREAK))
+    .flatMap(parts => parts.map((_, index) => (index === 0 ? parts.join(' ') : '')))
+    .map((record, index) => ({ lineNumber: index + 1, text: record }))
+    .filter(line => !BLANK_LINE.test(line.text));
 }
 
 /** Text from a PDF has runs of spaces between its columns. They become tabs. */
@@ -106,7 +100,7 @@ export function detectSeparator(lines: Line[]): Separator {
 export function splitCells(text: string, separator: Separator): string[] {
   // Papa Parse recognizes an opening quote only directly after the delimiter.
   const record = text.split(`${separator} "`).join(`${separator}"`);
-  const parsed = text.includes('"') && Papa.parse<string[]>(record, { delimiter: separator });
-  const cells = (parsed && parsed.errors.length === 0 && parsed.data[0]) || text.split(separator);
-  return cells.slice(0, MAX_COLUMN_COUNT).map(cell => cell.trim());
+  const { data, errors } = Papa.parse<string[]>(record, { delimiter: separator });
+  const cells = errors.length === 0 ? data.flat() : text.split(separator);
+  return cells.slice(0, MAX_COLUMN_COUNT).map(cell => cleanCell(cell.trim()));
 }

@@ -11,11 +11,15 @@ const PARTICLES =
   /^(?:(?:van|von|de[lnr]?|d[aiu]|d[ao]s|l[ae]|l[ao]s|te[nr]?|het|['’]t|in|op|st\.?)(?: |$))+/i;
 
 /** Captures the two parts of "DUPONT Marie". "AJ Smith" does not match. */
-const CAPITALIZED_LAST_NAME = /^([\p{Lu}'’ -]{3,}) (\p{Lu}\p{Ll}.*)$/u;
+export const CAPITALIZED_LAST_NAME = /^([\p{Lu}'’ -]{3,}) (\p{Lu}\p{Ll}.*)$/u;
 
-const NOTE = createPattern(
-  'absent present excused injured injury asthma inhaler medical unknown tbd',
-);
+const SPANISH_SURNAME = createPattern('\\w{3,}ez garcía díaz ruiz muñoz ortiz torres moreno');
+const MIN_SPANISH_SURNAME_SHARE = 0.1;
+
+const SECOND_FIRST_NAME = createPattern(`\\w\\.? mari[ae] ann[ae]? jane claire grace mae louise
+  so(f|ph)i[ae] isabel carmen lucia luis jose carlos manuel antonio angel pablo paul pierre jan`);
+const NOTE = createPattern(`absent present excused injured injury asthma inhaler medical unknown tbd
+  allerg(y|ies) diabet(es|ic) epilepsy epipen`);
 const GROUP = createPattern(`[mfwvhxyn男女] male female boy girl yes no true false none student
   red blue green yellow orange purple gold silver five six seven eight nine ten eleven twelve .+teen`);
 
@@ -38,8 +42,18 @@ export function isSingleName(text: string): boolean {
   return !/[ ,]/.test(text.replace(PARTICLES, ''));
 }
 
-export function isCapitalizedLastName(text: string): boolean {
-  return CAPITALIZED_LAST_NAME.test(text);
+/** True for "Leo Park". False for "Leo", and for a usual double first name such as "Ana María". */
+export function canBeFullName(text: string): boolean {
+  return text.includes(' ') && !SECOND_FIRST_NAME.test(foldText(text).replace(/.* /, ''));
+}
+
+/** Tells a list of "García López, Ana" from one of "Leo López, Tudor", by its first two words. */
+export function hasDoubleSurnames(names: string[]): boolean {
+  const wordLists = names.map(name => foldText(name).split(/[ ,]/));
+  return [0, 1].every(index => {
+    const matches = wordLists.filter(words => SPANISH_SURNAME.test(words[index] ?? ''));
+    return matches.length > names.length * MIN_SPANISH_SURNAME_SHARE;
+  });
 }
 
 /** A frequent value of a column beside the names. */

@@ -1,13 +1,14 @@
-import { isGenerationalSuffix } from '../displayName';
-import type { ColumnRole } from './columns';
+import { getWholeNameRole } from './detectRoles';
+import { isLabel } from './exclusions';
 import { isNameHeading, parseHeading } from './headings';
-import { detectSeparator, removeListMarker, splitCells, type Line, type Separator } from './lines';
-import { isCapitalizedLastName, isCategoryValue, isSingleName } from './name';
-import { createTable, type Table, type TableRow } from './table';
-import { AGE_VALUE, cleanCell, isMostly } from './values';
+import { detectSeparator, removeListMarker, splitCells, type Line } from './lines';
+import { hasDoubleSurnames, isCategoryValue, isSingleName, readWholeName } from './name';
+import { createColumn, createTable, type Table, type TableRow } from './table';
+import { AGE_VALUE, isMostly } from './values';
 import { getValueType } from './valueType';
 
-const NAME_SPACE_AGE = /^(\D*[^\d,\s:–-]) ?(?:[:–-] ?| \(?)(\d\d?)\)?$/;
+const NAME_SPACE_AGE = /^(\D*[^\d,\s:–-]) ?(?:[:–-] ?| \(?)(\d\d?(?: [yaj]\p{L}{2,4})?)\)?$/iu;
+const NAME_SPACE_WORD = /^(\S+ .*[^,]) (\p{L}+)(?=, \d+$|$)/u;
 const NUMERIC_CELL = /^(?:aged?:? ?)?[-+]?\d/i;
 
 /** With fewer full names below it, a one-word first line is as likely a name as a heading. */
@@ -15,38 +16,47 @@ const MIN_FULL_NAME_COUNT = 3;
 
 /** Reads lines without a known header: a list of names and ages, or columns. */
 export function readPlainList(markedLines: Line[]): Table {
-  const separator = detectSeparator(markedLines);
-  const markedRows = markedLines.map(line => createRow(line, separator));
-  const [firstRow, ...otherRows] = markedRows.filter(
-    ({ cells }) => cells.filter(Boolean).length > 1,
-  );
-  if (firstRow && isUnknownHeader(firstRow, otherRows)) {
-    const rows = markedRows.map(row =>
-      row.lineNumber > firstRow.lineNumber ? row : markHeading(row),
-    );
-    return createTable(rows, separator, firstRow.cells);
+  const markedRows = splitRows(markedLines);
+  const [header, ...records] = markedRows.filter(({ cells }) => cells.filter(Boolean).length > 1);
+  if (header && isUnknownHeader(header, records)) {
+    return createTable(markHeadings(markedRows, header), header.cells);
   }
-  const lines = markedLines.map(line => ({ ...line, text: removeListMarker(line.text) }));
-  const cellSeparator = detectSeparator(lines);
-  const nameList = cellSeparator === ',' ? readNameList(separateAges(lines)) : undefined;
-  return (
-    nameList ??
-    createTable(alignAges(lines.map(line => createRow(line, cellSeparator))), cellSeparator)
-  );
+  const unmarkedLines = markedLines.map(line => ({ ...line, text: removeListMarker(line.text) }));
+  const isCommaSeparated = detectSeparator(unmarkedLines) === ',';
+  const lines = isCommaSeparated ? separateLastWords(separateAges(unmarkedLines)) : unmarkedLines;
+  const rows = lines.map(line => ({ ...line, cells: splitNameAndAge(line) }));
+  const studentRows = rows.filter(({ cells: [name] }) => !isLabel(name));
+  if (!isCommaSeparated || hasCommaColumns(studentRows)) {
+    return createTable(alignAges(splitRows(lines)));
+  }
+  const names = studentRows.map(({ cells: [name] }) => name);
+  const nameColumn = createColumn(names, getWholeNameRole(names));
+  const hasTitle =
+    rows.length > MIN_FULL_NAME_COUNT &&
+    rows.every(({ text, cells: [name] }, index) =>
+      index === 0 ? /^[\p{Lu}\p{Ll}]+$/u.test(text) : !isSingleName(name),
+    );
+  return {
+    columns: rows.some(row => row.cells[1]) ? [nameColumn, createColumn([], 'age')] : [nameColumn],
+    rows: hasTitle ? markHeadings(rows, rows[0]) : rows,
+  };
 }
 
 export function createListRow(line: Line): TableRow {
   return { ...line, cells: [], listCells: splitNameAndAge(line) };
 }
 
-function createRow(line: Line, separator: Separator): TableRow {
-  const cells = splitCells(line.text, separator).map(cleanCell);
-  return cells.length > 1 ? { ...line, cells } : createListRow(line);
+function splitRows(lines: Line[]): TableRow[] {
+  const separator = detectSeparator(lines);
+  return lines.map(line => {
+    const cells = splitCells(line.text, separator);
+    return cells.length > 1 ? { ...line, cells } : createListRow(line);
+  });
 }
 
 function splitNameAndAge({ text }: Line): [string, string] {
   const record = text.replace(/;$/, '').replace(/[\t;](?= ?\d+$)/, ',');
-  const cells = splitCells(record, ',').map(cleanCell).filter(Boolean);
+  const cells = splitCells(record, ',').filter(Boolean);
   const [lastCell = ''] = cells.slice(-1);
   return record.includes(',') && NUMERIC_CELL.test(lastCell)
     ? [cells.slice(0, -1).join(', '), lastCell]
@@ -56,68 +66,41 @@ function splitNameAndAge({ text }: Line): [string, string] {
 /** Adds the comma to a list of "Ana Ruiz 12". In "Runner 11, Runner 12" the numbers are no ages. */
 function separateAges(lines: Line[]): Line[] {
   const names = new Set(lines.flatMap(({ text }) => NAME_SPACE_AGE.exec(text)?.[1] ?? []));
-  return names.size > 1 && names.size * 2 > lines.length
-    ? lines.map(line => ({ ...line, text: line.text.replace(NAME_SPACE_AGE, '$1, $2') }))
+  return names.size > 1 && names.size * 2 > lines.length ? addCommas(lines, NAME_SPACE_AGE) : lines;
+}
+
+/** Adds the comma to a list of "Ana Ruiz Red", whose last words repeat too often for surnames. */
+function separateLastWords(lines: Line[]): Line[] {
+  const words = lines.flatMap(({ text }) => NAME_SPACE_WORD.exec(text)?.[2] ?? []);
+  const distinctLineCount = new Set(lines.map(({ text }) => text)).size;
+  const isRepetitive = new Set(words).size * 3 <= Math.min(words.length, distinctLineCount);
+  return isRepetitive && words.length * 2 > lines.length
+    ? addCommas(lines, NAME_SPACE_WORD)
     : lines;
 }
 
-/** Returns undefined if the commas of `lines` separate more than "Last, First" and an age. */
-function readNameList(lines: Line[]): Table | undefined {
-  const rows: TableRow[] = lines.map(line => ({ ...line, cells: splitNameAndAge(line) }));
-  const names = rows.map(({ cells: [name = ''] }) => name);
-  const commaNames = names.filter(name => name.includes(','));
-  const reversedCount = rows.filter(isReversedName).length;
-  const hasRepeatedText =
-    getValueType(commaNames.map(name => name.split(', ')[1] ?? name)) === 'text';
-  const hasRepeatedLines = getValueType(commaNames) === 'text';
-  if (
-    (commaNames.length - reversedCount) * 2 > rows.length ||
-    (hasRepeatedText && !hasRepeatedLines)
-  ) {
-    return undefined;
-  }
-  const hasCommas = isMostly(names, /,/) && reversedCount * 2 >= rows.length;
-  const roles: ColumnRole[] = [
-    hasCommas || isMostly(names, isCapitalizedLastName) ? 'lastFirst' : 'fullName',
-  ];
-  if (rows.some(({ cells }) => cells[1])) {
-    roles.push('age');
-  }
-  const hasHeading =
-    names.length > MIN_FULL_NAME_COUNT &&
-    /^[\p{Lu}\p{Ll}]+$/u.test(lines[0]?.text ?? '') &&
-    !names.slice(1).some(isSingleName);
-  return {
-    columns: roles.map(detectedRole => ({
-      heading: '',
-      detectedRole,
-      hasCommas,
-      hasUserRoles: false,
-    })),
-    rows: rows.map((row, index) => (hasHeading && index === 0 ? markHeading(row) : row)),
-  };
+function addCommas(lines: Line[], pattern: RegExp): Line[] {
+  return lines.map(line => ({ ...line, text: line.text.replace(pattern, '$1, $2') }));
 }
 
-/** "Ruiz, Ana", or any name with a comma in quotes. */
-function isReversedName({ text, cells: [name = ''] }: TableRow): boolean {
-  const [lastName = '', ...firstNames] = name
-    .split(', ')
-    .filter(part => !isGenerationalSuffix(part));
-  const isSimple =
-    firstNames.length === 1 &&
-    isSingleName(lastName) &&
-    !/[\d@]/.test(name) &&
-    !firstNames.some(isCategoryValue);
-  return name.includes(',') && text.includes(isSimple ? name : `"${name}"`);
+/** True if the commas in the name cells of `rows` separate something other than "Last, First". */
+function hasCommaColumns(rows: TableRow[]): boolean {
+  const names = rows.flatMap(({ cells: [name = ''] }) => (name.includes(',') ? name : []));
+  const firstNames = names.map(name => name.split(', ')[1] ?? name);
+  const hasRepeatedText = getValueType(firstNames) === 'text' && getValueType(names) !== 'text';
+  const isLastNameFirst = hasDoubleSurnames(names);
+  const columnRows = rows.filter(({ text, cells: [name = ''] }) => {
+    const isName = readWholeName(name, isLastNameFirst).lastName && !/[\d@]/.test(name);
+    return name.includes(',') && !text.includes(isName ? name : `"${name}"`);
+  });
+  return hasRepeatedText || columnRows.length * 2 > rows.length;
 }
 
 /** Moves the final number of a short row into the last column, if that column has the ages. */
 function alignAges(rows: TableRow[]): TableRow[] {
   const lastIndex = Math.max(...rows.map(({ cells }) => cells.length)) - 1;
-  const hasAges = isMostly(
-    rows.map(({ cells }) => cells[lastIndex] ?? ''),
-    AGE_VALUE,
-  );
+  const lastColumn = rows.map(({ cells }) => cells[lastIndex] ?? '');
+  const hasAges = isMostly(lastColumn, AGE_VALUE);
   return rows.map(row => {
     const [lastCell = ''] = row.cells.slice(-1);
     const padding = Array<string>(lastIndex + 1 - row.cells.length).fill('');
@@ -142,6 +125,8 @@ function isUnknownHeader({ text, cells }: TableRow, otherRows: TableRow[]): bool
   return !hasValue && cells.some(isHeading);
 }
 
-function markHeading(row: TableRow): TableRow {
-  return { ...row, exclusion: 'Looks like a heading' };
+function markHeadings(rows: TableRow[], lastHeading: TableRow | undefined): TableRow[] {
+  const lastIndex = rows.findIndex(row => row === lastHeading);
+  const exclusion = 'Looks like a heading';
+  return rows.map((row, index) => (index <= lastIndex ? { ...row, exclusion } : row));
 }

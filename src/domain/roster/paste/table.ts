@@ -1,7 +1,7 @@
 import type { ColumnRole } from './columns';
 import { detectRoles } from './detectRoles';
 import { parseHeading } from './headings';
-import type { Line, Separator } from './lines';
+import type { Line } from './lines';
 import { isMostly } from './values';
 
 export interface TableRow extends Line {
@@ -27,23 +27,21 @@ export interface Table {
   rows: TableRow[];
 }
 
-export function createTable(
-  rows: TableRow[],
-  separator: Separator,
-  headingCells?: string[],
-): Table {
-  const records = rows.filter(row => !row.listCells && !row.exclusion).map(row => row.cells);
-  const length = headingCells?.length ?? Math.max(1, ...records.map(cells => cells.length));
+export function createTable(rows: TableRow[], headingCells?: string[]): Table {
+  const records = rows.filter(row => !row.listCells && !row.exclusion);
+  const length = headingCells?.length ?? Math.max(1, ...records.map(({ cells }) => cells.length));
   const columnCells = Array.from({ length }, (_, index) =>
-    records.map(cells => cells[index] ?? ''),
+    records.map(({ cells }) => cells[index] ?? ''),
   );
-  const headings = headingCells?.map(parseHeading);
-  const roles = detectRoles(columnCells, separator, headings);
-  const columns = columnCells.map((cells, index) => ({
-    heading: headingCells?.[index] ?? '',
-    detectedRole: roles[index] ?? 'ignored',
-    hasCommas: isMostly(cells, /,/),
-    hasUserRoles: headings?.[index] === 'userRole' || cells.some(cell => /^student$/i.test(cell)),
-  }));
+  const roles = detectRoles(columnCells, records, headingCells?.map(parseHeading));
+  const columns = roles.map((role, index) =>
+    createColumn(columnCells[index] ?? [], role, headingCells?.[index]),
+  );
   return { columns, rows };
+}
+
+export function createColumn(cells: string[], detectedRole: ColumnRole, heading = ''): Column {
+  const hasUserRoles =
+    parseHeading(heading) === 'userRole' || cells.some(cell => /^student$/i.test(cell));
+  return { heading, detectedRole, hasCommas: isMostly(cells, /,/), hasUserRoles };
 }

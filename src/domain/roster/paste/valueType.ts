@@ -9,6 +9,12 @@ const EMAIL_OR_DATE = /@|^\d+[/.-]\w+[/.-]\d|^(?:19|20)\d\d$/;
 /** "7B", "S71" or "aruiz27", but not "Runner 2". */
 export const CODE_VALUE = /^(?!\p{Lu}\p{Ll}{2}).*\d| \d+\D|[@_]/u;
 
+/** A column with more distinct values than this holds no teams or houses. */
+const MAX_GROUP_COUNT = 8;
+
+/** A team in the plural ("Lions", but not "Carlos"), or a teacher. */
+const GROUP_NAME = /[^aiouáéíóú]s$|^M(?:rs?|s|iss)\b/;
+
 const MIN_FILLED_SHARE = 0.8;
 const MIN_REPETITION_ROW_COUNT = 4;
 
@@ -32,4 +38,10 @@ export function getValueType(cells: string[]): ValueType {
     return 'text';
   }
   return hasWords ? 'words' : 'word';
+}
+
+/** True if `cells` show that they are no first names, by their repetition or their words. */
+export function hasGroupValues(cells: string[]): boolean {
+  const isRepetitive = new Set(cells).size <= Math.min(MAX_GROUP_COUNT, (cells.length * 3) / 4);
+  return isRepetitive || isMostly(cells, cell => GROUP_NAME.test(cell) || isCategoryValue(cell));
 }
