@@ -12,6 +12,7 @@ test.each([
   ['Ana Ruiz 104233, 12', 'Number in the name'],
   ['Ana Ruiz 7B', 'Number in the name'],
   ['Ana Ruiz (absent)', 'Note after the name'],
+  ['Ana Ruiz\nMia Chen\nLeo Park   captain', 'Note after the name'],
   ['Ana Ruiz*', 'Symbol in the name'],
   ['ana@example.org', 'Email in the name'],
   ['JosÃ© Ruiz', 'A letter is damaged'],

@@ -55,6 +55,7 @@ describe('a header', () => {
     ['Parent Name,Student Name,Age', 'Bo Ruiz,Ana Ruiz,12'],
     ['Student,Student Name,Age', 'S1041,Ana Ruiz,12'],
     ['Preferred First Name,First Name,Last Name,Age', ',Ana,Ruiz,12'],
+    ['First name   Last name   Age', 'Ana   Ruiz   12'],
     ['Name,Surname,Age', 'Ana,Ruiz,12'],
     ['Nom;Prénom;Âge', 'Ruiz;Ana;12'],
     ['Фамилия\tИмя\tВозраст', 'Ruiz\tAna\t12'],

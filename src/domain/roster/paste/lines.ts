@@ -35,8 +35,11 @@ const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
 /** The emoji selector, Markdown's bold marker and the address of an email recipient. */
 const DECORATIONS = /\uFE0F|\*\*| ?<[^\s<>@]+@[^\s<>]+>/g;
 
-/** The gap between two full names on a two-column page. It must outlast the removal of spaces. */
-const WIDE_GAP = /([^\s.,)] [^\s,]+) {3,}(?=[^\s\d,;|]+ [^\s\d])/;
+/** The gap between two full names on a two-column page, but not that after "First name". */
+const WIDE_GAP = /([^\s.,)] [^\s,]+)(?<![Nn]ame|NAME) {3,}(?=[^\s\d,;|]+ [^\s\d])/;
+
+/** The gap before a note that too few lines have to make a column. A dash there flags the name. */
+const NOTE_GAP = /^([^\s\d]{2,} \p{L}+)(?<![Nn]ame|NAME) {3,}(?=\p{L})/u;
 
 /** Removed in this order from the start of a line. */
 const LIST_MARKERS = [
@@ -68,17 +71,18 @@ export function splitLines(text: string): Line[] {
 export function normalizeLines(lines: Line[]): Line[] {
   const texts = lines.map(({ text }) => text);
   const isAligned = isMostly(texts, /\S {2,}\S/) && !isMostly(texts, /[\t;|]|,\S|, +\d/);
-  return lines.map(line => normalizeLine(line, isAligned ? '$1\t' : '$1 '));
+  return lines.map(line => normalizeLine(line, isAligned));
 }
 
 /** Normalizes the text between tabs, and converts quotes, separators and digits to ASCII. */
-function normalizeLine(line: Line, gapReplacement: string): Line {
+function normalizeLine(line: Line, isAligned: boolean): Line {
   const text = line.text
     .replace(COMPATIBILITY_CHARACTERS, characters => characters.normalize('NFKC'))
     .replace(DECORATIONS, '')
     .replace(ARABIC_INDIC_DIGITS, digit => String(digit.charCodeAt(0) % 16))
     .replace(WIDE_GAP, '$1 / ')
-    .replace(/([^\s,]) {2,}(?=\S)/g, gapReplacement)
+    .replace(/([^\s,]) {2,}(?=\S)/g, isAligned ? '$1\t' : '$&')
+    .replace(NOTE_GAP, '$1 - ')
     .replace(/[^\t]+/g, normalizeText)
     .replace(/[“”„]/g, '"')
     .replace(/،|、(?= ?\d)/g, ',')
