@@ -2,6 +2,7 @@ import {
   createContext,
   useCallback,
   useRef,
+  useState,
   type JSX,
   type ReactNode,
   type RefObject,
@@ -25,20 +26,32 @@ export function DialogModal({ isOpen, onMountChange, children }: DialogModalProp
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const dismissHandler = useRef<(() => void) | null>(null);
+  // iOS blocks all touches if a modal is presented again while it is fading out.
+  const [phase, setPhase] = useState<'unmounted' | 'presented' | 'fadingOut'>('unmounted');
+  const isVisible = isOpen && phase !== 'fadingOut';
+  const isOpeningDeferred = isOpen && !isVisible;
+
+  if (phase === 'presented' && !isOpen) {
+    setPhase('fadingOut');
+  }
+
   const handleContentRef = useCallback(
-    (view: View | null) => onMountChange(view !== null),
+    (view: View | null) => {
+      setPhase(view === null ? 'unmounted' : 'presented');
+      onMountChange(view !== null);
+    },
     [onMountChange],
   );
 
   function handleDismiss(): void {
-    if (isOpen) {
+    if (isVisible) {
       dismissHandler.current?.();
     }
   }
 
   return (
     <Modal
-      visible={isOpen}
+      visible={isVisible}
       aria-label="Dialog"
       animationType="fade"
       transparent
@@ -62,7 +75,9 @@ export function DialogModal({ isOpen, onMountChange, children }: DialogModalProp
           ref={handleContentRef}
           style={[styles.content, { marginBottom: insets.bottom, marginTop: insets.top }]}
         >
-          <DismissHandlerContext value={dismissHandler}>{children}</DismissHandlerContext>
+          <DismissHandlerContext value={dismissHandler}>
+            {!isOpeningDeferred && children}
+          </DismissHandlerContext>
         </View>
       </KeyboardAvoidingView>
     </Modal>
