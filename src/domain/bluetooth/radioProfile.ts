@@ -5,6 +5,11 @@ export interface RadioProfile {
   maxPendingAttemptCount: number;
   /** False where a background scan reports each strap only once, which also ends broadcasts. */
   hasBackgroundAdvertisements: boolean;
+  /**
+   * Whether ble-plx's `connectedDevices` lists other apps' connections. On Android it does not, and
+   * it crashes the app if a connection opens or closes while it iterates over its `HashMap`.
+   */
+  hasSystemConnections: boolean;
 }
 
 /**
@@ -16,10 +21,12 @@ export const RADIO_PROFILES: Record<RadioPlatform, RadioProfile> = {
     initialConnectionLimit: 6,
     maxPendingAttemptCount: 1,
     hasBackgroundAdvertisements: true,
+    hasSystemConnections: false,
   },
   ios: {
     initialConnectionLimit: 12,
     maxPendingAttemptCount: 4,
     hasBackgroundAdvertisements: false,
+    hasSystemConnections: true,
   },
 };

@@ -123,15 +123,16 @@ export class BleHeartRateSource implements HeartRateSource {
     const now = getTime();
     const isInBackground = appState.currentState === 'background';
     const isRadioRequired = mode === 'lesson' || (mode === 'discovery' && !isInBackground);
-    const hasAdvertisements =
-      !isInBackground || RADIO_PROFILES[platform].hasBackgroundAdvertisements;
+    const { hasBackgroundAdvertisements, hasSystemConnections } = RADIO_PROFILES[platform];
+    const hasAdvertisements = !isInBackground || hasBackgroundAdvertisements;
     this.updatedAt = now;
 
     let straps: StrapTracker[] = [];
     if (isRadioRequired && this.adapterState === 'PoweredOn') {
       straps = mode === 'lesson' ? this.sessionStraps : this.registry.listStraps();
       scanner.updateScan(isInBackground || this.canFilterScan() ? 'filtered' : 'unfiltered', now);
-      if (hasAdvertisements && now - this.systemConnectionsReadAt >= SYSTEM_CONNECTION_PERIOD_MS) {
+      const isReadDue = now - this.systemConnectionsReadAt >= SYSTEM_CONNECTION_PERIOD_MS;
+      if (hasSystemConnections && hasAdvertisements && isReadDue) {
         this.systemConnectionsReadAt = now;
         // The call rejects while Bluetooth is switching off, and the next period repeats it.
         this.readSystemConnections(this.radio).catch(() => undefined);

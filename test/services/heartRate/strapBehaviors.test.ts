@@ -117,3 +117,13 @@ describe('discovery', () => {
     });
   });
 });
+
+test('never calls connectedDevices on Android, where it is not thread-safe', async () => {
+  const { manager, setSession } = createRadio([createStrap('a')], { platform: 'android' });
+  const connectedDevices = jest.spyOn(manager, 'connectedDevices');
+
+  setSession(['a']);
+  await advanceTimersBySeconds(5);
+
+  expect(connectedDevices).not.toHaveBeenCalled();
+});
