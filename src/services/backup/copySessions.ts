@@ -65,7 +65,8 @@ async function copySession(
   const sampleKeys = Array.from({ length: sampleKeyCount }, (_, index) =>
     getSampleKey(session, index),
   );
-  const samples = await database.readValidJson(sampleKeys);
+  // Their schema would take most of a backup's time, and every later read applies it anyway.
+  const samples = await database.readWellFormedJson(sampleKeys.map(({ name }) => name));
   await writer.addValues(samples);
   return samples.size < sampleKeyCount ? 'samples' : null;
 }

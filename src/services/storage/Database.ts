@@ -1,9 +1,11 @@
+import * as z from 'zod';
 import type { ErrorLog } from './ErrorLog';
 import type { KeyValueStorage } from './KeyValueStorage';
 import { migrateStorage, SCHEMA_VERSION } from './migrations/migrateStorage';
 import type { ProgressListener } from './migrations/Migration';
 import { createStorageAccess } from './storageAccess';
 import {
+  defineKey,
   getChunkKey,
   parseValue,
   serializeValue,
@@ -87,14 +89,14 @@ export class Database {
       .filter(value => value !== undefined);
   }
 
-  /** Like `readValidValues`, but resolves to the JSON of each value, by key name. */
-  async readValidJson(keys: StorageKey<unknown>[]): Promise<Map<string, string>> {
-    const jsonValues = await this.buffer.getValues(keys.map(key => key.name));
+  /** The stored text by key name, without missing values and malformed JSON. It applies no schema. */
+  async readWellFormedJson(keyNames: string[]): Promise<Map<string, string>> {
+    const jsonValues = await this.buffer.getValues(keyNames);
     const jsonByKeyName = new Map<string, string>();
-    keys.forEach((key, index) => {
+    keyNames.forEach((name, index) => {
       const json = jsonValues[index];
-      if (json && this.parseOrLog(key, json) !== undefined) {
-        jsonByKeyName.set(key.name, json);
+      if (json && this.parseOrLog(defineKey(name, z.unknown()), json) !== undefined) {
+        jsonByKeyName.set(name, json);
       }
     });
     return jsonByKeyName;
