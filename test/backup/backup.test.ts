@@ -31,7 +31,7 @@ test('a restore on a fresh install gives the same data', async () => {
   expect(await readAllData(target)).toEqual(await readAllData(services));
 });
 
-test('the only registered keys that it omits describe the device or the backup itself', async () => {
+test('the only registered keys that it omits describe the device, the day or the backup', async () => {
   const { services } = await createSourceDevice();
   services.billing.isSubscribed = true;
 
