@@ -2,8 +2,8 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 
-const PORT = Number(process.env.PREVIEW_PORT ?? 4173);
-const VITE_OPTIONS = `--config dev/vite.config.mts --outDir ../build/preview-${PORT}`;
+export const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 4173);
+const VITE_OPTIONS = `--config dev/vite.config.mts --outDir ../build/preview-${PREVIEW_PORT}`;
 
 export function findChromium(): string {
   const executablePath =
@@ -29,14 +29,14 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {
-    baseURL: `http://localhost:${PORT}`,
+    baseURL: `http://localhost:${PREVIEW_PORT}`,
     launchOptions: { executablePath: findChromium() },
     timezoneId: 'UTC',
     viewport: { width: 1180, height: 820 },
   },
   webServer: {
-    command: `vite build ${VITE_OPTIONS} --logLevel error && vite preview ${VITE_OPTIONS} --port ${PORT} --strictPort`,
-    port: PORT,
+    command: `vite build ${VITE_OPTIONS} --logLevel error && vite preview ${VITE_OPTIONS} --port ${PREVIEW_PORT} --strictPort`,
+    port: PREVIEW_PORT,
     timeout: 180_000,
   },
 });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { PreviewState } from '../dev/previewStore';
+import type { KeyValueStorage } from '../src/services/storage/KeyValueStorage';
 import { createFakeServices } from '../test/fakes/createFakeServices';
 import { seedClass, type ClassSeed } from '../test/support/seed';
 
@@ -13,7 +14,16 @@ export async function seedPreview(
   for (const seed of classes) {
     await seedClass(services, seed);
   }
-  const storedValues = await services.storage.getMany(await services.storage.getAllKeys());
+  await copyStorageToPreview(page, services.storage, previewState);
+}
+
+/** Copies `storage` and `previewState` into a freshly installed preview, and restarts it. */
+export async function copyStorageToPreview(
+  page: Page,
+  storage: KeyValueStorage,
+  previewState: Partial<PreviewState>,
+) {
+  const storedValues = await storage.getMany(await storage.getAllKeys());
 
   await page.getByText('Create your first class').waitFor();
   await page.evaluate(
