@@ -34,8 +34,11 @@ export function mapZones<Value>(getValue: (zone: Zone) => Value): ZoneValues<Val
 
 export function getZone(bpm: number, maxHr: number, thresholds: Thresholds): Zone {
   // Compares integers: in floating point, 114 / 200 * 100 is below 57.
-  const reachedCount = thresholds.filter(threshold => bpm * 100 >= threshold * maxHr).length;
-  return (reachedCount + 1) as Zone;
+  let zone = 1;
+  for (const threshold of thresholds) {
+    zone += bpm * 100 >= threshold * maxHr ? 1 : 0;
+  }
+  return zone as Zone;
 }
 
 /** The lowest whole bpm in zones 2, 3, 4 and 5. */

@@ -75,19 +75,26 @@ export function createStrapSamples(
   maxHr: number,
   thresholds: Thresholds,
 ): Sample[] {
-  return readings
-    .filter(reading => isValidBpm(reading.bpm))
-    .map(({ t, bpm, timeoutMs, overdueAfterMs }) => {
+  const samples: Sample[] = [];
+  for (const { t, bpm, timeoutMs, overdueAfterMs } of readings) {
+    if (isValidBpm(bpm)) {
       const zone = getZone(bpm, maxHr, thresholds);
-      return timeoutMs === undefined
-        ? { t, source: 'strap', zone, bpm }
-        : { t, source: 'strap', zone, bpm, timeoutMs, overdueAfterMs };
-    });
+      samples.push(
+        timeoutMs === undefined
+          ? { t, source: 'strap', zone, bpm }
+          : { t, source: 'strap', zone, bpm, timeoutMs, overdueAfterMs },
+      );
+    }
+  }
+  return samples;
 }
 
 /** Mutates `target`, so that the cost does not grow with the length of the session. */
 export function appendSamples(target: SamplesByStudent, newSamples: SamplesByStudent): void {
-  Object.entries(newSamples).forEach(([studentId, samples]) => {
-    (target[studentId] ??= []).push(...samples);
-  });
+  for (const [studentId, samples] of Object.entries(newSamples)) {
+    const targetSamples = (target[studentId] ??= []);
+    for (const sample of samples) {
+      targetSamples.push(sample);
+    }
+  }
 }

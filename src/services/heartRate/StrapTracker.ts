@@ -16,7 +16,7 @@ import {
 import { UUIDS, type Advertisement } from './BleClient';
 import type { HeartRateListener } from './HeartRateSource';
 
-const DETECTION_PERIOD_MS = SECOND_MS;
+const DETECTION_PERIOD_MS = 2 * SECOND_MS;
 const REACHABLE_TIMEOUT_MS = 3 * SECOND_MS;
 const IN_RANGE_TIMEOUT_MS = 10 * SECOND_MS;
 /** A Polar strap that comes into range gets this long to broadcast before it is connected. */
@@ -37,7 +37,8 @@ export class StrapTracker {
   private isPolar = false;
   private advertisesHeartRate = false;
   private isBatteryLow: boolean | null = null;
-  private manufacturerData: string | null = null;
+  /** The `manufacturerData` of the latest valid broadcast. */
+  private broadcastData: string | null | undefined;
   private frameCounter: number | null = null;
   private lastPacketAt = -Infinity;
   private lastReachableAt = -Infinity;
@@ -93,17 +94,18 @@ export class StrapTracker {
   }
 
   recordAdvertisement(advertisement: Advertisement, now: number): void {
+    // A broadcasting strap repeats each frame several times, and the repetitions tell nothing new.
+    const isRepeatedFrame = advertisement.manufacturerData === this.broadcastData;
+    if (isRepeatedFrame && this.name !== null && now < this.broadcastDeadline) {
+      return;
+    }
     this.name = advertisement.localName || this.name || getAdvertisedName(advertisement);
     this.isPolar ||= isPolarDevice(advertisement);
     this.advertisesHeartRate ||= hasService(advertisement, UUIDS.heartRateService);
 
     this.recordRssi(advertisement.rssi);
     this.recordReachability(now);
-    if (this.isPolar && this.broadcastDeadline < this.inRangeSince) {
-      this.broadcastDeadline = this.inRangeSince + FIRST_BROADCAST_TIMEOUT_MS;
-    }
-    // A strap repeats each frame several times, and decoding is most of a packet's cost.
-    if (this.isPolar && advertisement.manufacturerData !== this.manufacturerData) {
+    if (this.isPolar) {
       this.recordPolarAdvertisement(advertisement, now);
     }
   }
@@ -157,7 +159,9 @@ export class StrapTracker {
   }
 
   private recordPolarAdvertisement(advertisement: Advertisement, now: number): void {
-    this.manufacturerData = advertisement.manufacturerData;
+    if (this.broadcastDeadline < this.inRangeSince) {
+      this.broadcastDeadline = this.inRangeSince + FIRST_BROADCAST_TIMEOUT_MS;
+    }
     const broadcast = decodePolarBroadcast(advertisement);
     if (broadcast === null || broadcast.frameCounter === this.frameCounter) {
       return;
@@ -169,6 +173,7 @@ export class StrapTracker {
         : this.recordMeasurement(broadcast.bpm, NO_RR_INTERVALS, now);
     this.frameCounter = broadcast.frameCounter;
     if (isValid) {
+      this.broadcastData = advertisement.manufacturerData;
       this.broadcastDeadline = now + BROADCAST_TIMEOUT_MS;
       this.setBatteryLow(broadcast.isBatteryLow);
     }
