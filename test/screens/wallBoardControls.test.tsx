@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { pressAndroidBack } from '../support/androidBack';
 import { advanceSeconds, pressButton, restartApp } from '../support/app';
-import { createSegments } from '../support/seed';
+import { createSegments, STRAP_ID } from '../support/seed';
 import { recordTextRenders } from '../support/textRenders';
 import {
   getLongPressHint,
@@ -115,6 +115,39 @@ describe('rating', () => {
     expect(screen.queryByText('Teacher controls')).not.toBeOnTheScreen();
   });
 
+  test('"Undo rating" in the reopened panel restores the previous rating', async () => {
+    await renderWallBoard();
+    await pressTeacherControl('Rate all: zone 3, Steady');
+    await pressTeacherControl('Rate all: zone 1, Rest');
+    await advanceSeconds(10);
+
+    await pressTeacherControl('Undo rating');
+
+    expect(screen.getByLabelText('LP, Steady')).toBeOnTheScreen();
+  });
+
+  test('"Undo rating" is not offered after a minute', async () => {
+    await renderWallBoard();
+    await pressTeacherControl('Rate all: zone 3, Steady');
+    await advanceSeconds(60);
+
+    await openTeacherControls();
+
+    expect(screen.queryByText('Undo rating')).not.toBeOnTheScreen();
+  });
+
+  test('"Still the same" keeps the panel open for a student whom it could not renew', async () => {
+    const services = await renderWallBoard();
+    await pressTeacherControl('Rate all: zone 3, Steady');
+    await advanceSeconds(READING_DELAY_SECONDS);
+    services.heartRateSource.stopStream(STRAP_ID);
+    await advanceSeconds(240);
+
+    await pressTeacherControl('Still the same');
+
+    expect(screen.getByText('Rate the 1 student with no zone.')).toBeOnTheScreen();
+  });
+
   test('the hint changes when a rating has a minute left', async () => {
     await renderExpiringRating();
 
@@ -141,11 +174,11 @@ describe('segments', () => {
     expect(screen.getByText('10:00')).toBeOnTheScreen();
   });
 
-  test('Undo returns to the skipped segment', async () => {
+  test('"Undo skip" returns to the skipped segment', async () => {
     await renderWallBoard({ segments: SEGMENTS });
     await pressTeacherControl('Skip');
 
-    await pressButton('Undo');
+    await pressButton('Undo skip');
 
     expect(screen.getByText('Warm-up')).toBeOnTheScreen();
   });

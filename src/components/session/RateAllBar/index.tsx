@@ -5,20 +5,27 @@ import { getZoneValue, type Zone } from '../../../domain/zones';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { useLiveClass, useLiveSession } from '../../../hooks/useLiveSession';
 import { useNoticeStore, useSessionStore } from '../../../hooks/useStores';
-import type { RenewalResult } from '../../../store/session/sessionCommands';
+import type { RenewalResult, Undo } from '../../../store/session/sessionCommands';
 import { SPACING } from '../../../theme';
 import { formatCount } from '../../../utils/format';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ZoneButtons } from '../ZoneButtons';
 
+export interface ClassRating {
+  /** "Rated 30 students Push" */
+  description: string;
+  undoRating: Undo;
+}
+
 interface RateAllBarProps {
   /** Limits the rating to these students. */
   selectedIds?: string[];
   /** Puts the label above the zone buttons, where one row would make them too narrow to tap. */
   isStacked?: boolean;
-  /** Called after a rating or a renewal is recorded. */
-  onRate?(): void;
+  /** Called after a rating is recorded. */
+  onRate(rating: ClassRating): void;
+  onRenew?(result: RenewalResult): void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,6 +34,7 @@ export function RateAllBar({
   selectedIds,
   isStacked = false,
   onRate,
+  onRenew,
   style,
 }: RateAllBarProps): JSX.Element {
   const { isNarrow } = useBreakpoints();
@@ -43,17 +51,16 @@ export function RateAllBar({
 
   function handleRate(zone: Zone): void {
     const undoRating = rateStudents(zone, selectedIds);
-    showToast(`Rated ${formatCount(studentCount, 'student')} ${getZoneValue(zoneNames, zone)}`, {
-      label: 'Undo',
-      onPress: undoRating,
-    });
+    const description = `Rated ${formatCount(studentCount, 'student')} ${getZoneValue(zoneNames, zone)}`;
+    showToast(description, { label: 'Undo', onPress: undoRating });
     setRatingCount(ratingCount + 1);
-    onRate?.();
+    onRate({ description, undoRating });
   }
 
   function handleRenew(): void {
-    showToast(describeRenewal(renewHolds()));
-    onRate?.();
+    const result = renewHolds();
+    showToast(describeRenewal(result));
+    onRenew?.(result);
   }
 
   return (

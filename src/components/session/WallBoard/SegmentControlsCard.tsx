@@ -58,7 +58,7 @@ export function SegmentControlsCard(): JSX.Element | null {
           )}
         </View>
         {controls.skippedSegment && (
-          <TextButton label="Undo" color="onPanel" onPress={controls.undoSkip} />
+          <TextButton label="Undo skip" color="onPanel" onPress={controls.undoSkip} />
         )}
         <Button
           label="Skip"
