@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
-import { advanceSeconds, pressButton, restartApp } from '../support/app';
+import { screen, userEvent } from '@testing-library/react-native';
+import { advanceSeconds, pressButton, renderLiveBoard, restartApp } from '../support/app';
 import { getTile } from '../support/liveBoard';
 import { renderPulseCheck, typeDigits } from '../support/pulseCheck';
+import { LEO } from '../support/seed';
 
 describe('a bpm typed instead of a count', () => {
   test('is rejected, and leaves the next student blank', async () => {
@@ -87,4 +88,27 @@ test('"Undo" after a class rating restores the Pulse Check that it replaced', as
   await pressButton('Undo');
 
   expect(getTile('Leo Park')).toHaveAccessibleName('Leo Park, 120 bpm, Steady, 4:50 left');
+});
+
+describe('"Undo" of an absence during a Pulse Check', () => {
+  async function undoAbsenceAfterEntry() {
+    await renderLiveBoard({ students: [LEO, { displayName: 'Mia Chen' }] });
+    await pressButton(/^Leo Park,/);
+    await userEvent.press(screen.getByRole('radio', { name: 'Absent' }));
+    await pressButton('Pulse Check');
+    await typeDigits('30');
+    await pressButton('Undo');
+  }
+
+  test("adds the student's row", async () => {
+    await undoAbsenceAfterEntry();
+
+    expect(screen.getByRole('radio', { name: 'Leo Park, not entered' })).toBeOnTheScreen();
+  });
+
+  test('keeps each entry with its student', async () => {
+    await undoAbsenceAfterEntry();
+
+    expect(screen.getByRole('radio', { name: 'Mia Chen, 120 bpm · Steady' })).toBeOnTheScreen();
+  });
 });

@@ -29,7 +29,8 @@ export type PulseFormAction =
   | { type: 'deleteDigit' }
   | { type: 'signalZone'; zone: Zone }
   | { type: 'selectRow'; index: number }
-  | { type: 'selectNextRow' };
+  | { type: 'selectNextRow' }
+  | { type: 'replaceStudents'; students: Omit<PulseRow, 'entry'>[] };
 
 /** One row per student. It is blank unless `entries` has one for them. */
 export function createPulseForm(
@@ -67,6 +68,8 @@ export function reducePulseForm(form: PulseForm, action: PulseFormAction): Pulse
       return deleteDigit(form);
     case 'signalZone':
       return completeEntry(setEntry(form, { kind: 'signal', zone: action.zone }));
+    case 'replaceStudents':
+      return createPulseForm(action.students, getPulseEntries(form.rows));
     case 'selectRow':
       return selectRow(form, action.index);
     case 'selectNextRow':

@@ -1,7 +1,7 @@
-import { useEffect, useReducer, type Dispatch } from 'react';
+import { useEffect, useReducer, useState, type Dispatch } from 'react';
 import type { Student } from '../../../domain/roster/student';
 import { isPresent } from '../../../domain/session/attendance';
-import type { LiveSession } from '../../../domain/session/liveSession';
+import { getPresentParticipants, type LiveSession } from '../../../domain/session/liveSession';
 import { canObserve } from '../../../domain/session/observation';
 import type { PulseRow } from '../../../domain/session/pulseCheck';
 import { findParticipant } from '../../../domain/session/session';
@@ -20,20 +20,31 @@ import {
 const SECOND_DIGIT_TIMEOUT_MS = 1_000;
 
 /**
- * Has one row for each student who is present when the caller mounts. The entries are stored with
- * the session as they are typed, so that they survive a kill.
+ * Has one row for each present student. The entries are stored with the session as they are typed,
+ * so that they survive a kill.
  */
 export function usePulseForm(): [PulseForm, Dispatch<PulseFormAction>] {
   const roster = useRoster(useLiveSession(session => session.classId));
   const getSession = useSessionGetter();
   const setPulseEntries = useSessionStore(state => state.setPulseEntries);
-  const [form, dispatch] = useReducer(reducePulseForm, null, () => {
+  const presentIds = useLiveSession(session =>
+    getPresentParticipants(session).map(({ studentId }) => studentId),
+  );
+  const [listedIds, setListedIds] = useState(presentIds);
+  const [form, dispatch] = useReducer(reducePulseForm, null, () =>
+    createPulseForm(listStudents(), getSession()?.pulseEntries),
+  );
+
+  function listStudents(): Omit<PulseRow, 'entry'>[] {
     const session = getSession();
-    return createPulseForm(
-      session ? listPresentStudents(roster, session) : [],
-      session?.pulseEntries,
-    );
-  });
+    return session ? listPresentStudents(roster, session) : [];
+  }
+
+  // The Undo of an attendance change is still offered on this screen.
+  if (listedIds !== presentIds) {
+    setListedIds(presentIds);
+    dispatch({ type: 'replaceStudents', students: listStudents() });
+  }
 
   useEffect(() => setPulseEntries(getPulseEntries(form.rows)), [form.rows, setPulseEntries]);
 
