@@ -4,13 +4,10 @@ import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { useLiveClass, useLiveSession } from '../../../hooks/useLiveSession';
 import { useSegmentControls } from '../../../hooks/useSegmentControls';
 import { SPACING } from '../../../theme';
-import { truncateMiddle } from '../../../utils/text';
 import { AppText } from '../../ui/AppText';
 import { formatRound } from './formatRound';
 import { TargetChips } from './TargetChips';
 import { useIsCrowded } from './useIsCrowded';
-
-const MAX_CLASS_NAME_LENGTH = 20;
 
 /** The position in the plan, the class, and the segment's name and target. */
 export function SegmentTitle(): JSX.Element {
@@ -19,17 +16,30 @@ export function SegmentTitle(): JSX.Element {
   const { name: className, zoneNames } = useLiveClass();
   const { segment, segmentNumber, segmentCount, title } = useSegmentControls();
   const roundText = useLiveSession(formatRound);
-  const captionParts = [
+  const positionParts = [
     segment && `${isCrowded ? '' : 'Segment '}${segmentNumber} of ${segmentCount}`,
     !isNarrow && roundText,
-    segment ? truncateMiddle(className, MAX_CLASS_NAME_LENGTH) : className,
   ];
 
   return (
     <View style={styles.text}>
-      <AppText variant="caption" color="onPanelSecondary" numberOfLines={1} ellipsizeMode="middle">
-        {captionParts.filter(Boolean).join(' · ')}
-      </AppText>
+      {/* Two texts, so that only the class name is truncated. */}
+      <View style={styles.captionRow}>
+        {segment && (
+          <AppText variant="caption" color="onPanel" numberOfLines={1} style={styles.shrinkable}>
+            {positionParts.filter(Boolean).join(' · ')}
+          </AppText>
+        )}
+        <AppText
+          variant="caption"
+          color="onPanelSecondary"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={styles.text}
+        >
+          {className}
+        </AppText>
+      </View>
       <View style={styles.titleRow}>
         <AppText
           variant={isCrowded ? 'bodyStrong' : 'title'}
@@ -37,7 +47,7 @@ export function SegmentTitle(): JSX.Element {
           color="onPanel"
           numberOfLines={1}
           ellipsizeMode="middle"
-          style={styles.title}
+          style={styles.shrinkable}
         >
           {title}
         </AppText>
@@ -52,5 +62,6 @@ export function SegmentTitle(): JSX.Element {
 const styles = StyleSheet.create({
   text: { flex: 1 },
   titleRow: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
-  title: { flexShrink: 1 },
+  captionRow: { flexDirection: 'row', gap: SPACING.sm },
+  shrinkable: { flexShrink: 1 },
 });
