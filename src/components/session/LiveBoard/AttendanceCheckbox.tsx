@@ -10,6 +10,7 @@ import { ATTENDANCE_LABELS } from '../AttendanceControl';
 
 interface AttendanceCheckboxProps {
   name: string;
+  shortName: string;
   attendance: Attendance;
   onPress(): void;
 }
@@ -17,6 +18,7 @@ interface AttendanceCheckboxProps {
 /** Ticked for a present student. The few who are not present stand out. */
 export function AttendanceCheckbox({
   name,
+  shortName,
   attendance,
   onPress,
 }: AttendanceCheckboxProps): JSX.Element {
@@ -37,7 +39,7 @@ export function AttendanceCheckbox({
     >
       <Icon color={isChecked ? colors.success : colors.textSecondary} size={20} />
       <View style={styles.text}>
-        <AppText variant="captionStrong">{name}</AppText>
+        <AppText variant="captionStrong">{shortName}</AppText>
         {!isChecked && <AppText variant="caption">{ATTENDANCE_LABELS[attendance]}</AppText>}
       </View>
     </AppPressable>

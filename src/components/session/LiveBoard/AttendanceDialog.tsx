@@ -1,5 +1,6 @@
 import { useRef, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shortenNames } from '../../../domain/roster/shortNames';
 import { getAttendance } from '../../../domain/session/attendance';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { useDialog } from '../../../hooks/useDialog';
@@ -12,6 +13,8 @@ import { formatCount } from '../../../utils/format';
 import { AddStudentDialog } from '../../classes/StudentForm/AddStudentDialog';
 import { Dialog } from '../../ui/Dialog';
 import { AttendanceCheckbox } from './AttendanceCheckbox';
+
+const MAX_NAME_LENGTH = 20;
 
 export function AttendanceDialog(): JSX.Element {
   const { openDialog, closeDialog } = useDialog();
@@ -50,6 +53,10 @@ export function AttendanceDialog(): JSX.Element {
     }
   }
 
+  const shortNames = shortenNames(
+    roster.map(student => student.displayName),
+    MAX_NAME_LENGTH,
+  );
   const presentCount = roster.filter(({ id }) => attendanceByStudent[id] === 'present').length;
 
   return (
@@ -68,10 +75,11 @@ export function AttendanceDialog(): JSX.Element {
       isWide
     >
       <View role="group" aria-label="Present students" style={styles.grid}>
-        {roster.map(({ id, displayName }) => (
+        {roster.map(({ id, displayName }, index) => (
           <View key={id} style={[styles.cell, isNarrow && styles.narrowCell]}>
             <AttendanceCheckbox
               name={displayName}
+              shortName={shortNames[index] ?? displayName}
               attendance={attendanceByStudent[id] ?? 'present'}
               onPress={() => toggleAttendance(id)}
             />

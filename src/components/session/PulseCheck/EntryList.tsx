@@ -1,5 +1,6 @@
-import { useEffect, useRef, type Dispatch, type JSX } from 'react';
+import { useEffect, useMemo, useRef, type Dispatch, type JSX } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { shortenNames } from '../../../domain/roster/shortNames';
 import type { PulseRow } from '../../../domain/session/pulseCheck';
 import { useLiveClass, useLiveSession } from '../../../hooks/useLiveSession';
 import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
@@ -17,6 +18,7 @@ interface EntryListProps {
 /** At the default text size. */
 const ROW_HEIGHT = 54;
 const MIN_COLUMN_WIDTH = 240;
+const MAX_NAME_LENGTH = 20;
 
 /** The present students. It keeps the selected one in view. */
 export function EntryList({ form, dispatch }: EntryListProps): JSX.Element {
@@ -25,6 +27,14 @@ export function EntryList({ form, dispatch }: EntryListProps): JSX.Element {
   const { width, height, onLayout } = useMeasuredSize();
   const textScale = clampNumber(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
   const list = useRef<FlatList<PulseRow>>(null);
+  const shortNames = useMemo(
+    () =>
+      shortenNames(
+        form.rows.map(row => row.displayName),
+        MAX_NAME_LENGTH,
+      ),
+    [form.rows],
+  );
   const rowHeight = ROW_HEIGHT * textScale;
   const columnCount = Math.max(Math.floor(width / (MIN_COLUMN_WIDTH * textScale)), 1);
 
@@ -48,6 +58,7 @@ export function EntryList({ form, dispatch }: EntryListProps): JSX.Element {
         renderItem={({ item, index }) => (
           <EntryRow
             row={item}
+            shortName={shortNames[index] ?? item.displayName}
             index={index}
             isSelected={index === form.selectedIndex}
             expectsDigit={index === form.selectedIndex && form.expectsDigit}

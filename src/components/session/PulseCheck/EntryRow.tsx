@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { getPulseResult, isRejectedRow, type PulseRow } from '../../../domain/session/pulseCheck';
 import type { Thresholds, ZoneValues } from '../../../domain/zones';
 import { RADII, SPACING, useTheme } from '../../../theme';
-import { truncateMiddle } from '../../../utils/text';
 import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
 import { describePulseResult } from './describePulseResult';
@@ -12,6 +11,7 @@ import type { PulseFormAction } from './pulseForm';
 
 interface EntryRowProps {
   row: PulseRow;
+  shortName: string;
   index: number;
   isSelected: boolean;
   expectsDigit: boolean;
@@ -22,11 +22,10 @@ interface EntryRowProps {
   dispatch: Dispatch<PulseFormAction>;
 }
 
-const MAX_NAME_LENGTH = 28;
-
 /** Memoized: a key press renders only the edited row and the newly selected one. */
 export const EntryRow = memo(function EntryRowView({
   row,
+  shortName,
   index,
   isSelected,
   expectsDigit,
@@ -64,7 +63,7 @@ export const EntryRow = memo(function EntryRowView({
       <EntryBox row={row} result={result} size={40} />
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
-          {truncateMiddle(row.displayName, MAX_NAME_LENGTH)}
+          {shortName}
         </AppText>
         {detail !== null && (
           <AppText

@@ -7,7 +7,6 @@ import { getStrapTitle } from '../../../domain/straps/strap';
 import type { StudentStrap } from '../../../domain/straps/studentStraps';
 import { useDialog } from '../../../hooks/useDialog';
 import { SPACING, useTheme } from '../../../theme';
-import { truncateMiddle } from '../../../utils/text';
 import { ATTENDANCE_LABELS } from '../../session/AttendanceControl';
 import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
@@ -19,6 +18,7 @@ import { useStrapReadiness } from './useStrapReadiness';
 
 interface HandoutTileProps {
   entry: StudentStrap;
+  shortName: string;
   /** The size of the grid cell, which includes the gap. */
   width: number;
   height: number;
@@ -33,10 +33,10 @@ const PADDING_EM = 0.7;
 const STRAP_FONT_EM = 1.5;
 const STATUS_FONT_EM = 0.9;
 const NAME_LINE_HEIGHT_EM = 1.1;
-const MAX_NAME_LENGTH = 21;
 
 export const HandoutTile = memo(function HandoutTileView({
   entry,
+  shortName,
   width,
   height,
 }: HandoutTileProps): JSX.Element {
@@ -83,7 +83,7 @@ export const HandoutTile = memo(function HandoutTileView({
           allowFontScaling={false}
           style={{ lineHeight: fontSize * NAME_LINE_HEIGHT_EM }}
         >
-          {truncateMiddle(student.displayName, MAX_NAME_LENGTH)}
+          {shortName}
         </AppText>
         {strapText !== undefined && (
           <FittedText

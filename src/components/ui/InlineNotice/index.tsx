@@ -23,7 +23,7 @@ export function InlineNotice({ icon: Icon, text }: InlineNoticeProps): JSX.Eleme
 }
 
 const styles = StyleSheet.create({
-  notice: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
+  notice: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm, maxWidth: '100%' },
   icon: { flexShrink: 0 },
   text: { flexShrink: 1 },
 });
