@@ -40,6 +40,17 @@ test('minutes earned while the End dialog is open for 4 minutes count', async ()
   expect(screen.getByRole('button', { name: /^Leo Park/ })).toHaveTextContent(/5\.0/);
 });
 
+test('an End dialog left open for 2 hours offers the last measurement', async () => {
+  await renderLiveBoard({ students: [LEO], segments });
+  await pressButton('Rate all: zone 3, Steady');
+  await pressButton('End lesson');
+  await fastForwardSeconds(2 * 3600);
+
+  await confirmEnd('End at the last measurement');
+
+  expect(screen.getByText(/10:05–10:10/)).toBeOnTheScreen();
+});
+
 test.each([2, 18])(
   'a lesson forgotten for %i hours ends at its last measurement, although a strap woke',
   async hours => {

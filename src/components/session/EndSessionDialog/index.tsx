@@ -1,6 +1,6 @@
 import Flag from 'lucide-react-native/icons/flag';
-import { useMemo, type JSX } from 'react';
-import { hasGap, listEarlierEnds } from '../../../domain/session/earlierEnd';
+import type { JSX } from 'react';
+import { hasGap } from '../../../domain/session/earlierEnd';
 import { canDiscard, getConfirmedEndMs } from '../../../domain/session/endSession';
 import type { SessionRecording } from '../../../domain/session/session';
 import { useAsyncAction } from '../../../hooks/mutations/useAsyncAction';
@@ -12,6 +12,7 @@ import { formatDuration } from '../../../utils/format';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { EarlierEndOption } from '../EarlierEndOption';
+import { useEarlierEnds } from './useEarlierEnds';
 
 interface EndSessionDialogProps {
   /** The session as it was when the teacher tapped End lesson. */
@@ -27,7 +28,7 @@ export function EndSessionDialog({ recording }: EndSessionDialogProps): JSX.Elem
   const endMs = useSessionStore(state =>
     getConfirmedEndMs(session.elapsedMs, (selectLiveSession(state) ?? session).elapsedMs),
   );
-  const earlierEnds = useMemo(() => listEarlierEnds(recording), [recording]);
+  const earlierEnds = useEarlierEnds(recording);
 
   // The open dialog keeps taps from the board until the change is saved.
   const { runAction, isPending } = useAsyncAction(
