@@ -1,5 +1,7 @@
 import { listStudentResults } from '../../src/domain/results/studentResult';
-import { getLiveGoalMinutes } from '../../src/domain/session/goal';
+import { listActiveCorrections } from '../../src/domain/session/corrections';
+import { createEndedRecording } from '../../src/domain/session/endSession';
+import { getEndedGoalMinutes, getLiveGoalMinutes } from '../../src/domain/session/goal';
 import { selectLiveSession } from '../../src/store/session/SessionLifecycle';
 import {
   endAndSaveSession,
@@ -151,6 +153,53 @@ test('the goal gains the target of a student once he is rated', async () => {
   rateStudents(3);
 
   expect(getLiveGoalMinutes(getSession())).toBe(40);
+});
+
+test('a student who sits out leaves his minutes in the goal, as in the total', async () => {
+  const { rateStudents, setAttendance, leoId, getSession, getRecording } = await launchCommands();
+  for (let index = 0; index < 3; index += 1) {
+    rateStudents(3, [leoId]);
+    await advanceTimersBySeconds(300);
+  }
+
+  setAttendance(leoId, 'sittingOut');
+
+  const endedSession = createEndedRecording(getRecording()!, 900_000).session;
+  expect([getLiveGoalMinutes(getSession()), getEndedGoalMinutes(endedSession)]).toEqual([35, 35]);
+});
+
+describe('a student who is marked absent after a class rating, and later present,', () => {
+  async function markAbsentThenPresent(absentAtSeconds: number) {
+    const { rateStudents, setAttendance, anaId, leoId, endAndGetResults } = await launchCommands();
+    rateStudents(3);
+    await advanceTimersBySeconds(absentAtSeconds);
+    [anaId, leoId].forEach(studentId => setAttendance(studentId, 'absent'));
+    await advanceTimersBySeconds(60);
+    [anaId, leoId].forEach(studentId => setAttendance(studentId, 'present'));
+    return endAndGetResults();
+  }
+
+  test('earns nothing for the time before he arrived', async () => {
+    expect((await markAbsentThenPresent(120)).leo.mvpaSeconds).toBe(0);
+  });
+
+  test('keeps the time that her strap measured', async () => {
+    expect((await markAbsentThenPresent(120)).ana.mvpaSeconds).toBe(120);
+  });
+
+  test('keeps the rating if the absence was marked after 10 minutes', async () => {
+    expect((await markAbsentThenPresent(601)).leo.mvpaSeconds).toBe(300);
+  });
+});
+
+test('a swap that was undone is not listed as a correction', async () => {
+  const { swapStraps, anaId, leoId, getSession } = await launchCommands();
+  swapStraps([anaId, leoId]);
+  await advanceTimersBySeconds(3);
+
+  swapStraps([anaId, leoId]);
+
+  expect(listActiveCorrections(getSession())).toEqual([]);
 });
 
 test('Resume adds a student who joined the class while the session was interrupted', async () => {

@@ -1,6 +1,7 @@
 import { sortByName } from '../roster/roster';
 import type { SchoolClass } from '../roster/schoolClass';
 import type { Student } from '../roster/student';
+import { listActiveCorrections } from '../session/corrections';
 import type { Correction, Session } from '../session/session';
 import type { NameOrder } from '../settings';
 import type { ZoneValues } from '../zones';
@@ -64,7 +65,7 @@ export function hasMinutes({ measuredSeconds }: StudentResult): boolean {
 }
 
 function createStudentRow(session: Session, result: StudentResult, student?: Student): StudentRow {
-  const corrections = session.corrections.filter(({ studentIds }) =>
+  const corrections = listActiveCorrections(session).filter(({ studentIds }) =>
     studentIds.includes(result.studentId),
   );
   return {

@@ -63,6 +63,20 @@ export function setCorrections(
   return computeResults({ session: { ...session, corrections }, samples });
 }
 
+/** The corrections that have an effect: it omits each swap that was reversed during the session. */
+export function listActiveCorrections({ corrections }: Session): Correction[] {
+  const activeCorrections: Correction[] = [];
+  for (const correction of corrections) {
+    const previous = activeCorrections[activeCorrections.length - 1];
+    if (previous && isReverseSwap(previous, correction)) {
+      activeCorrections.pop();
+    } else {
+      activeCorrections.push(correction);
+    }
+  }
+  return activeCorrections;
+}
+
 /** Returns the ended session with the length `endMs`, which is at most `getRecordedMs`. */
 export function correctEndTime({ session, samples }: SessionRecording, endMs: number): Session {
   const recordedMs = getRecordedMs(session);
@@ -80,6 +94,14 @@ export function getRecordedMs({ recordedMs, elapsedMs }: Session): number {
 
 export function getOriginalEndMs({ originalEndMs, elapsedMs }: Session): number {
   return originalEndMs ?? elapsedMs;
+}
+
+/** Only a swap that was made during the session has `untilMs`. */
+function isReverseSwap(first: Correction, second: Correction): boolean {
+  return (
+    [first, second].every(item => item.type === 'swap' && item.untilMs !== undefined) &&
+    first.studentIds.every(studentId => second.studentIds.includes(studentId))
+  );
 }
 
 function getLastMeasuredMs(recording: SessionRecording, participant: Participant): number {

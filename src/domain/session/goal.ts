@@ -1,21 +1,35 @@
 import { getSum } from '../../utils/math';
-import { MINUTE_MS } from '../../utils/time';
+import { MINUTE_MS, SECOND_MS } from '../../utils/time';
 import { sumTargets } from '../roster/target';
 import { getMvpaTime } from '../zones';
-import { isPresent } from './attendance';
+import { getAttendance } from './attendance';
 import type { LiveParticipant, LiveSession } from './liveSession';
 import { getMsInZone } from './progress';
-import type { Session } from './session';
+import type { Participant, Session } from './session';
 
 /** The goal of a running session. It follows attendance, straps and ratings, unless it is fixed. */
 export function getLiveGoalMinutes(session: LiveSession): number {
-  return getGoalMinutes(session, ({ progress }) => progress.lastSample !== null);
+  const targetsMinutes = session.participants.map(participant =>
+    getGoalShareMinutes(
+      participant,
+      participant.progress.lastSample && getStudentMvpaMs(participant, session),
+    ),
+  );
+  return session.mvpaGoalMinutes ?? sumTargets(targetsMinutes);
 }
 
 export function getEndedGoalMinutes(session: Session): number {
   const sampledResults = session.results.filter(({ sources }) => sources.length > 0);
-  const sampledIds = new Set(sampledResults.map(({ studentId }) => studentId));
-  return getGoalMinutes(session, ({ studentId }) => sampledIds.has(studentId));
+  const mvpaMsByStudent = new Map(
+    sampledResults.map(({ studentId, secondsInZone }) => [
+      studentId,
+      getMvpaTime(secondsInZone, session.mvpaFromZone) * SECOND_MS,
+    ]),
+  );
+  const targetsMinutes = session.participants.map(participant =>
+    getGoalShareMinutes(participant, mvpaMsByStudent.get(participant.studentId) ?? null),
+  );
+  return session.mvpaGoalMinutes ?? sumTargets(targetsMinutes);
 }
 
 export function getStudentMvpaMs({ progress }: LiveParticipant, session: LiveSession): number {
@@ -30,12 +44,15 @@ export function getClassMvpaMinutes(session: LiveSession): number {
   return Math.floor(getSum(mvpaTimesMs) / MINUTE_MS);
 }
 
-function getGoalMinutes<S extends Session>(
-  { mvpaGoalMinutes, participants }: S,
-  hasSample: (participant: S['participants'][number]) => boolean,
-): number {
-  const contributors = participants.filter(
-    participant => isPresent(participant) && (participant.hasStrap || hasSample(participant)),
-  );
-  return mvpaGoalMinutes ?? sumTargets(contributors.map(({ targetMinutes }) => targetMinutes));
+/** What one student adds to the class goal. `mvpaMs` is null for a student without a sample. */
+function getGoalShareMinutes(participant: Participant, mvpaMs: number | null): number {
+  switch (getAttendance(participant)) {
+    case 'present':
+      return participant.hasStrap || mvpaMs !== null ? participant.targetMinutes : 0;
+    case 'sittingOut':
+      // Their minutes stay in the class total, so only the rest of their target leaves the goal.
+      return Math.min(participant.targetMinutes, (mvpaMs ?? 0) / MINUTE_MS);
+    case 'absent':
+      return 0;
+  }
 }

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../utils/time';
 import { closeSignalAlert, raiseAlerts, type AlertContext, type AlertToggles } from './alertRules';
 import { changeAttendance, isPresent, type Attendance } from './attendance';
 import { getEffectiveSamples } from './effectiveSamples';
@@ -12,6 +13,9 @@ import {
   type Session,
   type SessionRecording,
 } from './session';
+
+/** An absence that is marked within this session time means that the student has not arrived. */
+const ATTENDANCE_WINDOW_MS = 10 * MINUTE_MS;
 
 export interface LiveParticipant extends Participant {
   progress: StudentProgress;
@@ -96,7 +100,7 @@ export function addParticipants(session: LiveSession, candidates: Participant[])
   return { ...session, participants: [...session.participants, ...added] };
 }
 
-/** Applies from now. A student without a sample is excused from the start, as they never took part. */
+/** Applies from now, or from the start for a student who has not taken part. */
 export function setLiveAttendance(
   session: LiveSession,
   studentId: string,
@@ -106,7 +110,11 @@ export function setLiveAttendance(
     if (attendance === 'present') {
       return changeAttendance(participant, attendance, session.elapsedMs);
     }
-    const atMs = participant.progress.lastSample === null ? 0 : session.elapsedMs;
+    const { lastSample, peakBpm } = participant.progress;
+    // A class rating before attendance is taken includes those who are not there. A bpm cannot.
+    const hasNotArrived =
+      attendance === 'absent' && peakBpm === 0 && session.elapsedMs <= ATTENDANCE_WINDOW_MS;
+    const atMs = lastSample === null || hasNotArrived ? 0 : session.elapsedMs;
     return { ...changeAttendance(participant, attendance, atMs), alerts: [] };
   });
 }

@@ -3,6 +3,7 @@ import type { SessionReport } from '../../../domain/results/sessionReport';
 import {
   correctEndTime,
   getOriginalEndMs,
+  listActiveCorrections,
   setCorrections,
 } from '../../../domain/session/corrections';
 import type { Correction } from '../../../domain/session/session';
@@ -25,7 +26,7 @@ export function CorrectionList({ report, studentId }: CorrectionListProps): JSX.
   const canRecompute = useCanRecompute(session);
   const applyCorrection = useCorrection(session);
   const endText = studentId === undefined ? describeEndCorrection(session, formatters) : undefined;
-  const corrections = session.corrections.filter(
+  const corrections = listActiveCorrections(session).filter(
     ({ studentIds }) => studentId === undefined || studentIds.includes(studentId),
   );
 
