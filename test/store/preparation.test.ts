@@ -1,8 +1,10 @@
 import {
   assignNextGroup,
+  discardRunningSession,
   openPreparation,
   setPreparedAttendance,
 } from '../../src/store/actions/preparation';
+import { lendStrap } from '../../src/store/actions/straps';
 import { getStudentStraps } from '../../src/store/strapSelectors';
 import { endAndSaveSession, launchStores, moveClock } from '../storage/storageSupport';
 import { launchHandoutClass } from '../support/handout';
@@ -143,5 +145,30 @@ describe('Next group', () => {
     assignNextGroup(stores, classId, {});
 
     expect(listLabels()).toEqual(['Blue 01', null, null, 'Blue 02']);
+  });
+});
+
+describe('a session that follows a discarded one', () => {
+  async function restartSession() {
+    const handout = await launchHandoutClass();
+    const { stores, ben, leo, blue02, startSession } = handout;
+    setPreparedAttendance(stores, ben, 'absent');
+    lendStrap(stores, { strap: blue02, student: leo });
+    startSession();
+    await discardRunningSession(stores);
+    startSession();
+    return handout;
+  }
+
+  test('has its attendance', async () => {
+    const { listAttendance } = await restartSession();
+
+    expect(listAttendance()).toEqual(['present', 'absent', 'present', 'present']);
+  });
+
+  test('has its loans', async () => {
+    const { listLabels } = await restartSession();
+
+    expect(listLabels()).toEqual(['Blue 01', null, 'Blue 02', null]);
   });
 });

@@ -4,7 +4,10 @@ import type { Board } from '../../domain/session/session';
 import { pairNextGroup, type StrapHistory } from '../../domain/straps/nextGroup';
 import { formatCount } from '../../utils/format';
 import type { AppStores } from '../AppStores';
+import { selectLiveSession } from '../session/SessionLifecycle';
 import {
+  getAttendanceByStudent,
+  getLoans,
   getSessionOverrides,
   getStudentStraps,
   selectClassSession,
@@ -41,6 +44,21 @@ export function startPreparedSession(stores: AppStores, classId: string, board: 
       noticeStore.getState().hideToast();
     }
   });
+}
+
+/** Deletes a session that was started by mistake. The next one starts with its attendance and loans. */
+export async function discardRunningSession({
+  preparationStore,
+  sessionStore,
+}: AppStores): Promise<void> {
+  const session = selectLiveSession(sessionStore.getState());
+  await sessionStore.getState().discardSession();
+  if (session) {
+    preparationStore.getState().updatePreparation(session.classId, {
+      attendanceByStudent: getAttendanceByStudent(session),
+      strapLoans: getLoans(session),
+    });
+  }
 }
 
 export function setPreparedAttendance(

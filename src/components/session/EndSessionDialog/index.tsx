@@ -3,10 +3,12 @@ import type { JSX } from 'react';
 import { hasGap } from '../../../domain/session/earlierEnd';
 import { canDiscard, getConfirmedEndMs } from '../../../domain/session/endSession';
 import type { SessionRecording } from '../../../domain/session/session';
+import { useAction } from '../../../hooks/mutations/useAction';
 import { useAsyncAction } from '../../../hooks/mutations/useAsyncAction';
 import { useDialog } from '../../../hooks/useDialog';
 import { useSessionNavigation } from '../../../hooks/useSessionNavigation';
 import { useSessionStore } from '../../../hooks/useStores';
+import { discardRunningSession } from '../../../store/actions/preparation';
 import { selectLiveSession } from '../../../store/session/SessionLifecycle';
 import { formatDuration } from '../../../utils/format';
 import { Button } from '../../ui/Button';
@@ -24,7 +26,7 @@ export function EndSessionDialog({ recording }: EndSessionDialogProps): JSX.Elem
   const { closeDialog, closeAllDialogs } = useDialog();
   const { openSummary, openTabs } = useSessionNavigation();
   const endSession = useSessionStore(state => state.endSession);
-  const discardSession = useSessionStore(state => state.discardSession);
+  const discardSession = useAction(discardRunningSession);
   const endMs = useSessionStore(state =>
     getConfirmedEndMs(session.elapsedMs, (selectLiveSession(state) ?? session).elapsedMs),
   );
