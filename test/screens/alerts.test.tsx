@@ -140,6 +140,12 @@ describe('the list', () => {
     expect(screen.getByRole('button', { name: '0 alerts' })).toBeOnTheScreen();
   });
 
+  test('names 8 students of a group, and counts the others', async () => {
+    await renderListWithAlerts(11);
+
+    expect(screen.getByText(/, Pupil 7 and 3 more$/)).toBeOnTheScreen();
+  });
+
   test('does not group four alerts', async () => {
     await renderListWithAlerts(4);
 

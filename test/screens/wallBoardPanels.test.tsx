@@ -107,7 +107,7 @@ describe('the teacher controls', () => {
     [['Pause timer'], 'Paused'],
     [['+1 minute'], '02:00'],
     [['Skip', 'Previous segment'], 'Go'],
-    [['Skip', 'Skip', 'Undo', 'Undo'], 'Rounds'],
+    [['Skip', 'Skip', 'Undo skip', 'Undo skip'], 'Rounds'],
   ])('%j shows "%s"', async (labels, expectedText) => {
     await renderWallBoard({ segments: [ROUNDS, ...createSegments({ Relay: 10 })] });
     await openTeacherControls();

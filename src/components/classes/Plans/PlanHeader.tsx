@@ -73,7 +73,7 @@ export function PlanHeader({ schoolClass, plan, onDuplicate }: PlanHeaderProps):
     <View style={styles.header}>
       <View style={styles.row}>
         <View style={styles.text}>
-          <AppText variant={isWide ? 'title' : 'heading'} role="heading">
+          <AppText variant="heading" role="heading">
             {getPlanTitle(plan)}
           </AppText>
           <AppText variant="caption" color="textSecondary">

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Student } from '../../../domain/roster/student';
 import type { StudentAlert } from '../../../domain/session/openAlerts';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { useLiveClass, useLiveSession } from '../../../hooks/useLiveSession';
@@ -21,16 +22,17 @@ interface AlertRowProps {
   hidesName?: boolean;
 }
 
+const MAX_NAME_COUNT = 8;
+
 export function AlertRow({ alerts, hidesName = false }: AlertRowProps): JSX.Element | null {
   const { colors } = useTheme();
   const { isNarrow } = useBreakpoints();
   const { zoneNames } = useLiveClass();
   const nowMs = useLiveSession(session => session.elapsedMs);
   const acknowledgeAlerts = useSessionStore(state => state.acknowledgeAlerts);
-  const names = useParticipantStudents()
-    .filter(({ id }) => alerts.some(({ studentId }) => studentId === id))
-    .map(({ displayName }) => displayName)
-    .join(', ');
+  const names = formatNames(
+    useParticipantStudents().filter(({ id }) => alerts.some(({ studentId }) => studentId === id)),
+  );
   const [alert] = alerts;
 
   if (alert === undefined) {
@@ -71,6 +73,13 @@ export function AlertRow({ alerts, hidesName = false }: AlertRowProps): JSX.Elem
       )}
     </View>
   );
+}
+
+/** "Ana Ruiz, Leo Park and 22 more" */
+function formatNames(students: Student[]): string {
+  const names = students.slice(0, MAX_NAME_COUNT).map(({ displayName }) => displayName);
+  const omittedCount = students.length - names.length;
+  return omittedCount > 0 ? `${names.join(', ')} and ${omittedCount} more` : names.join(', ');
 }
 
 const styles = StyleSheet.create({
