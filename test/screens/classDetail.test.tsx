@@ -32,14 +32,14 @@ describe('the roster', () => {
   });
 
   test('only the students whose initials still collide are marked', async () => {
-    const names = ['Ana Ruiz', 'Alex Reed', 'Amy Reyes', 'Amir Reza'];
+    const names = ['Bailey', 'Bella', 'Ben', 'Bo'];
     await renderClassDetail({ students: names.map(displayName => ({ displayName })) });
 
     const markedRows = screen.getAllByRole('button', { name: /Shared initials/ });
 
     expect(markedRows).toHaveLength(2);
-    expect(markedRows[0]).toHaveAccessibleName(/^Amir Reza, AR,/);
-    expect(markedRows[1]).toHaveAccessibleName(/^Ana Ruiz, AR,/);
+    expect(markedRows[0]).toHaveAccessibleName(/^Ben, B,/);
+    expect(markedRows[1]).toHaveAccessibleName(/^Bo, B,/);
   });
 
   test('an empty roster says so', async () => {

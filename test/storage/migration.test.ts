@@ -73,7 +73,7 @@ test('repairs stored initials that spell a name', async () => {
   const { rosterStore } = await loadAppStores(createFakeServices(storage));
 
   expect(rosterStore.getState().students.map(({ initials }) => initials)).toEqual([
-    'B',
+    'Ba',
     'Be',
     'B',
     '王',

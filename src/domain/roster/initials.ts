@@ -44,7 +44,7 @@ export function repairInitials<Item extends Classmate>(roster: Item[]): Item[] {
       };
     }
   });
-  return repaired;
+  return resolveCollisions(repaired, blockedWords);
 }
 
 /** Ignores letter case, spaces and punctuation. */
@@ -75,6 +75,24 @@ export function listInitialsCandidates(displayName: string): string[] {
   }
   const last = capitalizeLetter(lastWord[0]);
   return [first + last, first + last + lowercaseLetter(lastWord[1]), firstTwo + last];
+}
+
+/** Ben can only have B, so Bailey, who had it first, changes to Ba. */
+function resolveCollisions<Item extends Classmate>(
+  roster: Item[],
+  blockedWords: Set<string>,
+): Item[] {
+  const resolved = [...roster];
+  roster.forEach((student, index) => {
+    const classmates = resolved.filter(other => other !== student);
+    const collides = classmates.some(({ initials }) => initials === student.initials);
+    if (collides && !student.hasTypedInitials) {
+      const allowedInitials = listAllowedInitials(student.displayName, blockedWords);
+      const initials = selectInitials([student.initials, ...allowedInitials], classmates);
+      resolved[index] = initials === student.initials ? student : { ...student, initials };
+    }
+  });
+  return resolved;
 }
 
 function listAllowedInitials(displayName: string, blockedWords: Set<string>): string[] {

@@ -11,8 +11,8 @@ const createClassmates = (allInitials: string[]) =>
   allInitials.map(initials => ({ displayName: 'Classmate', initials }));
 
 test.each([
-  ['Bailey Bella Ben Jack Jo Layla Leah Leo', 'B Be B J J L Le L'],
-  ['Bailey Bella Benjamin Ben', 'B Be B B'],
+  ['Bailey Bella Ben Jack Jo Layla Leah Leo', 'Ba Be B Ja J La Le L'],
+  ['Bailey Bella Benjamin Ben', 'Ba Be B B'],
   ['김민서 김민지 김민준', '김 김민 김'],
 ])('a class of %s projects %s', (names, expected) => {
   const students = names
