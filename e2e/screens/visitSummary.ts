@@ -18,7 +18,9 @@ export async function visitSummary(page: Page, className: string, visitScreen: S
   await pressButton(page, 'Swap');
 
   await tapControl(page.getByRole('radio', { name: 'Sitting out' }));
-  await expect(page.getByText(/^Sitting out from/)).toBeVisible();
+  await page.getByLabel('Minutes into the lesson').fill('25');
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('button', { name: /^Change: Sitting out from/ })).toBeVisible();
   await visitScreen('student-corrections');
   await pressButton(page, 'Close');
   await visitScreen('corrected-summary');

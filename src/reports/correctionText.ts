@@ -39,3 +39,13 @@ export function joinStudentNames(report: SessionReport, studentIds: string[]): s
     .map(studentId => findStudentRow(report, studentId)?.displayName ?? REMOVED_STUDENT_NAME)
     .join(' and ');
 }
+
+export function describeSittingOut(
+  session: Session,
+  startMs: number,
+  formatters: Formatters,
+): string {
+  return startMs === 0
+    ? 'Sitting out for the whole lesson'
+    : `Sitting out from ${formatSessionTime(session, startMs, formatters)}`;
+}

@@ -66,11 +66,31 @@ describe('attendance', () => {
   test('a student can have sat out the whole lesson', async () => {
     await pressButton(/^Ana Ruiz,/);
     await pressByRole('radio', 'Sitting out');
-    await pressButton('Change: Sitting out from 10:07');
-    await typeText('Minutes into the lesson', '0');
+
     await pressButton('Save');
 
     expect(screen.getByText('Sitting out, and left out of every total')).toBeOnTheScreen();
+  });
+
+  test('a student whose strap stayed on keeps the minutes before the typed time', async () => {
+    await pressButton(/^Ana Ruiz,/);
+    await pressByRole('radio', 'Sitting out');
+    await typeText('Minutes into the lesson', '1');
+    await pressButton('Save');
+
+    expect(screen.getByText(/^1\.0 min MVPA of 1\.0 min measured/)).toBeOnTheScreen();
+  });
+
+  test('the start of sitting out can be changed', async () => {
+    await pressButton(/^Ana Ruiz,/);
+    await pressByRole('radio', 'Sitting out');
+    await pressButton('Save');
+
+    await pressButton('Change: Sitting out for the whole lesson');
+    await typeText('Minutes into the lesson', '1');
+    await pressButton('Save');
+
+    expect(screen.getByText('Sitting out from 10:06')).toBeOnTheScreen();
   });
 
   test('a failure is reported in the dialog', async () => {

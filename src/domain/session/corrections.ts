@@ -1,8 +1,9 @@
 import { changeAttendance, type Attendance } from './attendance';
 import { getEffectiveSamples } from './effectiveSamples';
 import { computeResults, setEndTime } from './endSession';
-import { getCreditedRanges } from './sample';
+import { getCreditedRanges, HOLD_TIMEOUT_MS } from './sample';
 import {
+  findParticipant,
   updateParticipant,
   type Correction,
   type Participant,
@@ -50,9 +51,19 @@ export function correctSittingOutStart(
         ? { startMs: range.startMs, endMs: Math.min(range.endMs, startMs) }
         : [],
     );
-    return { excusedRanges: [...earlierRanges, { startMs }] };
+    return { isAbsent: false, excusedRanges: [...earlierRanges, { startMs }] };
   });
   return computeResults({ session: corrected, samples });
+}
+
+/**
+ * True when the student's samples cannot show when they stopped, because a worn strap or class
+ * ratings continue to within `HOLD_TIMEOUT_MS` of the session's end.
+ */
+export function isMeasuredUntilEnd(recording: SessionRecording, studentId: string): boolean {
+  const participant = findParticipant(recording.session, studentId);
+  const lastMeasuredMs = participant ? getLastMeasuredMs(recording, participant) : 0;
+  return lastMeasuredMs > Math.max(recording.session.elapsedMs - HOLD_TIMEOUT_MS, 0);
 }
 
 /** Returns the ended session with `corrections` instead of its own. */

@@ -4,13 +4,13 @@ import { correctSittingOutStart } from '../../../domain/session/corrections';
 import type { Session } from '../../../domain/session/session';
 import { useCorrection } from '../../../hooks/mutations/useCorrection';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { formatSessionTime } from '../../../reports/sessionText';
+import { describeSittingOut } from '../../../reports/correctionText';
 import { SessionTimeDialog } from './SessionTimeDialog';
 
 interface SittingOutDialogProps {
   session: Session;
   row: StudentRow;
-  /** The session time from which the student sits out now. */
+  /** The field's initial session time. */
   startMs: number;
 }
 
@@ -26,7 +26,7 @@ export function SittingOutDialog({ session, row, startMs }: SittingOutDialogProp
       initialMs={startMs}
       minMinutes={0}
       maxMs={session.elapsedMs}
-      describeTime={timeMs => `Sitting out from ${formatSessionTime(session, timeMs, formatters)}`}
+      describeTime={timeMs => describeSittingOut(session, timeMs, formatters)}
       onSubmit={timeMs =>
         applyCorrection(recording => correctSittingOutStart(recording, row.studentId, timeMs))
       }

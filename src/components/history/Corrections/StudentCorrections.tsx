@@ -5,7 +5,7 @@ import { getExcusedSinceMs } from '../../../domain/session/attendance';
 import { findParticipant, type Correction } from '../../../domain/session/session';
 import { useDialog } from '../../../hooks/useDialog';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { formatSessionTime } from '../../../reports/sessionText';
+import { describeSittingOut } from '../../../reports/correctionText';
 import { SPACING } from '../../../theme';
 import { TextButton } from '../../ui/TextButton';
 import { CorrectionList } from './CorrectionList';
@@ -36,7 +36,7 @@ export function StudentCorrections({ report, row }: StudentCorrectionsProps): JS
     <>
       {sittingOutMs !== undefined && (
         <CorrectionNotice
-          text={`Sitting out from ${formatSessionTime(session, sittingOutMs, formatters)}`}
+          text={describeSittingOut(session, sittingOutMs, formatters)}
           actionLabel="Change"
           onPress={() =>
             openDialog(<SittingOutDialog session={session} row={row} startMs={sittingOutMs} />)

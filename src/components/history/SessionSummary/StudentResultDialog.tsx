@@ -4,15 +4,12 @@ import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findStudentRow, hasMinutes, type StudentRow } from '../../../domain/results/sessionReport';
 import { hasTakenPart } from '../../../domain/results/sessionTotals';
-import type { Attendance } from '../../../domain/session/attendance';
 import type { Session } from '../../../domain/session/session';
-import { useAction } from '../../../hooks/mutations/useAction';
 import { useAsyncAction } from '../../../hooks/mutations/useAsyncAction';
 import { useSessionReport } from '../../../hooks/queries/useSessionReport';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { useDialog } from '../../../hooks/useDialog';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { correctSessionAttendance } from '../../../store/actions/corrections';
 import { SPACING } from '../../../theme';
 import type { Formatters } from '../../../utils/formatters';
 import { ATTENDANCE_LABELS, AttendanceControl } from '../../session/AttendanceControl';
@@ -21,6 +18,7 @@ import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { FieldError } from '../../ui/FieldError';
 import { StudentCorrections } from '../Corrections/StudentCorrections';
+import { useAttendanceCorrection } from '../Corrections/useAttendanceCorrection';
 import { useCanRecompute } from '../Corrections/useCanRecompute';
 import { StudentChart } from './StudentChart';
 
@@ -42,10 +40,7 @@ export function StudentResultDialog({
   const { isNarrow } = useBreakpoints();
   const { closeDialog } = useDialog();
   const canRecompute = useCanRecompute(report.session);
-  const runCorrection = useAction(correctSessionAttendance);
-  const attendanceChange = useAsyncAction((attendance: Attendance) =>
-    runCorrection(report.session, studentId, attendance),
-  );
+  const attendanceChange = useAsyncAction(useAttendanceCorrection(report.session, row));
 
   function openStudentHistory(): void {
     closeDialog();
