@@ -126,11 +126,12 @@ function getGoalStat({ session, totals }: SessionReport, { formatMinutes }: Form
   return { value: `${formatMinutes(totals.mvpaSeconds)} min`, caption, note };
 }
 
-function getMeanStat({ session, totals }: SessionReport, { formatMinutes }: Formatters): Stat {
+function getMeanStat({ totals }: SessionReport, { formatMinutes }: Formatters): Stat {
+  const durationMs = totals.durationSeconds * SECOND_MS;
   const meanSeconds = getMeanMvpaSeconds(totals);
   const lengthText =
-    session.elapsedMs < MINUTE_MS
-      ? formatDuration(session.elapsedMs)
+    durationMs < MINUTE_MS
+      ? formatDuration(durationMs)
       : `${formatMinutes(totals.durationSeconds)} min`;
   return {
     value: meanSeconds === null ? '–' : `${formatMinutes(meanSeconds)} min`,

@@ -13,14 +13,17 @@ export function formatTimer(totalSeconds: number): string {
   return hours > 0 ? `${hours}:${minutes}:${seconds}` : `${minutes}:${seconds}`;
 }
 
-/** "45 s", "38 min" or "22 h 37 min", rounded down. */
+/** "45 s", "38 min", "2 h" or "22 h 37 min", rounded down. */
 export function formatDuration(durationMs: number): string {
   if (durationMs < MINUTE_MS) {
     return `${Math.floor(durationMs / SECOND_MS)} s`;
   }
   const hours = Math.floor(durationMs / HOUR_MS);
   const minutes = Math.floor((durationMs % HOUR_MS) / MINUTE_MS);
-  return hours > 0 ? `${hours} h ${minutes} min` : `${minutes} min`;
+  if (hours === 0) {
+    return `${minutes} min`;
+  }
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
 /** Minutes with one decimal, rounded half up: 100 seconds is "1.7". */

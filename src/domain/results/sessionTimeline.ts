@@ -25,7 +25,7 @@ export interface SessionTimeline {
   endMs: number;
   binDurationMs: number;
   bins: TimelineInterval[];
-  /** Empty for a session without a plan. */
+  /** Those that start before `endMs`. Empty for a session without a plan. */
   segments: SegmentResult[];
   /** True when some samples were unreadable. */
   isIncomplete: boolean;
@@ -67,7 +67,7 @@ export function getSessionTimeline(
     measureInterval(index * binDurationMs, Math.min((index + 1) * binDurationMs, endMs)),
   );
   const segments = (session.segments.length > 0 ? getSegmentRanges(session) : [])
-    .filter(range => range.endMs - range.startMs >= MIN_SEGMENT_MS)
+    .filter(range => range.startMs < endMs && range.endMs - range.startMs >= MIN_SEGMENT_MS)
     .map(range => ({
       ...measureInterval(range.startMs, range.endMs),
       segmentNumber: range.segmentIndex + 1,

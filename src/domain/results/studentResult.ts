@@ -1,5 +1,6 @@
 import { getSum } from '../../utils/math';
-import { SECOND_MS } from '../../utils/time';
+import { MINUTE_MS, SECOND_MS } from '../../utils/time';
+import { MVPA_GUIDELINE_SHARE } from '../roster/target';
 import { getAttendance, getOwnTimeMs, type Attendance } from '../session/attendance';
 import type { Participant, Session, StudentSessionResult } from '../session/session';
 import { getMvpaTime, mapZones } from '../zones';
@@ -26,6 +27,11 @@ export function getDurationSeconds(session: Session): number {
   return Math.round(session.elapsedMs / SECOND_MS);
 }
 
+/** Format 1 recorded no formula and no target. Its target is half of the session's length. */
+export function isFormat1Session({ hrFormula }: Session): boolean {
+  return hrFormula === undefined;
+}
+
 /** An absent student has no time and no source. */
 export function listStudentResults(session: Session): StudentResult[] {
   const participantsById = new Map(
@@ -42,7 +48,7 @@ function createStudentResult(
   participant: Participant,
   result: StudentSessionResult,
 ): StudentResult {
-  const { studentId, maxHr, targetMinutes, isAbsent } = participant;
+  const { studentId, maxHr, isAbsent } = participant;
   const secondsInZone = isAbsent ? mapZones(() => 0) : result.secondsInZone;
   const sources = isAbsent ? [] : result.sources;
   const ownSeconds = isAbsent
@@ -53,7 +59,10 @@ function createStudentResult(
   return {
     studentId,
     maxHr,
-    targetMinutes,
+    // The migration's stored target is outdated once the end time has been corrected.
+    targetMinutes: isFormat1Session(session)
+      ? (session.elapsedMs * MVPA_GUIDELINE_SHARE) / MINUTE_MS
+      : participant.targetMinutes,
     attendance: getAttendance(participant),
     secondsInZone,
     sources,

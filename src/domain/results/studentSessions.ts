@@ -1,9 +1,8 @@
 import { SECOND_MS } from '../../utils/time';
 import { DEFAULT_SESSION_MS, getPlannedMs } from '../plans/plan';
-import { MVPA_GUIDELINE_SHARE } from '../roster/target';
 import type { Session } from '../session/session';
 import { hasTakenPart, type SessionTotals } from './sessionTotals';
-import { listStudentResults, type StudentResult } from './studentResult';
+import { isFormat1Session, listStudentResults, type StudentResult } from './studentResult';
 
 /** Only `met` and `missed` count toward a grade. */
 export type Outcome = 'met' | 'missed' | 'unmeasured' | 'satOut' | 'absent';
@@ -19,13 +18,14 @@ export interface StudentSession {
 
 /** `totals` is the index entry of `session`. */
 export function listStudentSessions(session: Session, totals: SessionTotals): StudentSession[] {
-  const plannedSeconds = (getPlannedMs(session.segments) || DEFAULT_SESSION_MS) / SECOND_MS;
-  const isFormat1 = session.hrFormula === undefined;
+  // A format 1 target already follows the session's real length, so its plan must not lower it.
+  const fullMs = isFormat1Session(session)
+    ? session.elapsedMs
+    : getPlannedMs(session.segments) || DEFAULT_SESSION_MS;
+  const fullSeconds = fullMs / SECOND_MS;
 
   return listStudentResults(session).map(result => {
     const fullTargetSeconds = Math.round(result.targetMinutes * 60);
-    // A format 1 target already follows the session's real length, so its plan must not lower it.
-    const fullSeconds = isFormat1 ? fullTargetSeconds / MVPA_GUIDELINE_SHARE : plannedSeconds;
     const targetSeconds =
       result.isMeasured && result.measuredSeconds < fullSeconds
         ? (fullTargetSeconds * result.measuredSeconds) / fullSeconds

@@ -66,6 +66,16 @@ describe('the zone mix', () => {
     expect(timeline.endMs).toBe(300_000);
   });
 
+  test('of a lesson left running overnight omits the segments after its end', () => {
+    const { segments } = buildSessionTimeline({
+      seconds: OVERNIGHT_SECONDS,
+      segments: createSegments({ 'Warm-up': 10, Games: 10 }),
+      students: [OBSERVED_STUDENT],
+    });
+
+    expect(segments.map(({ name }) => name)).toEqual(['Warm-up']);
+  });
+
   test('adds up to the MVPA time of the lesson', () => {
     const reading = fc.tuple(fc.nat(3600), fc.nat(250));
     const property = fc.property(fc.array(reading, { maxLength: 300, size: 'max' }), readings => {

@@ -56,6 +56,17 @@ test("a short format 1 lesson's target stays half of its length", () => {
   expect(sessions[0]?.targetSeconds).toBe(600);
 });
 
+test("a format 1 lesson's target follows its corrected length", () => {
+  const { sessions } = buildAnaReport({
+    ...JANUARY_5,
+    settings: { hrFormula: undefined },
+    minutes: 40,
+    targetMinutes: 560,
+  });
+
+  expect(sessions[0]?.result.targetMinutes).toBe(20);
+});
+
 test('a grade has only the counted lessons', () => {
   const { grade } = buildAnaReport(
     JANUARY_5,

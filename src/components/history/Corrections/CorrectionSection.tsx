@@ -12,6 +12,7 @@ import { Button } from '../../ui/Button';
 import { MenuDialog } from '../../ui/MenuDialog';
 import { CorrectionList } from './CorrectionList';
 import { EndTimeDialog } from './EndTimeDialog';
+import { LateEndNotice } from './LateEndNotice';
 import { ReadingsDialog } from './ReadingsDialog';
 import { useCanRecompute } from './useCanRecompute';
 
@@ -69,6 +70,7 @@ export function CorrectionSection({ report }: CorrectionSectionProps): JSX.Eleme
           onPress={openMenu}
         />
       </View>
+      {canRecompute && <LateEndNotice session={report.session} />}
       <CorrectionList report={report} />
     </View>
   );
