@@ -85,6 +85,14 @@ test('a student keeps her totals when she moves and her old class is archived', 
   await expect(page.getByLabel(`History of ${STUDENT_NAME}, 8C`)).toBeVisible();
 });
 
+test("History reads earlier months until a class's lessons fill the list", async ({ page }) => {
+  await openTab(page, 'History');
+
+  await selectOption(page, '7A');
+
+  await expect(page.getByText('November 2026')).toBeAttached();
+});
+
 test("a class's grades take at most 6 taps from Classes", async ({ page }) => {
   const initialTapCount = getTapCount(page);
 

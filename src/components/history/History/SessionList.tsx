@@ -45,7 +45,8 @@ export function SessionList({ classId }: SessionListProps): JSX.Element {
     <SectionList
       sections={sections}
       stickySectionHeadersEnabled
-      contentContainerStyle={styles.content}
+      // `onEndReached` fires again only when the content's height changes, so rows must not stretch it.
+      contentContainerStyle={sections.length === 0 && styles.emptyContent}
       renderSectionHeader={({ section }) => (
         <SessionGroupHeader title={formatMonth(section.month)} sessions={section.data} />
       )}
@@ -77,7 +78,7 @@ export function SessionList({ classId }: SessionListProps): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  emptyContent: { flexGrow: 1 },
   padded: { padding: SPACING.md },
   row: { paddingHorizontal: SPACING.md },
 });
