@@ -11,7 +11,7 @@ import {
   typeText,
 } from '../support/app';
 import { renderProApp } from '../support/billing';
-import { seedClass } from '../support/seed';
+import { runWithStores, seedClass } from '../support/seed';
 import { seedSession } from '../support/seedSession';
 
 async function openEraseDialog() {
@@ -55,6 +55,18 @@ test('the confirmation says that it ends a running lesson', async () => {
   await openEraseDialog();
 
   expect(screen.getByText(/^This ends the running lesson/)).toBeOnTheScreen();
+});
+
+test('after a backup, the confirmation says that it erases the recovery code', async () => {
+  const services = createFakeServices();
+  await runWithStores(services, async ({ backupStore }) =>
+    backupStore.getState().updateStatus({ lastBackupAt: new Date().toISOString() }),
+  );
+  await renderApp(services);
+
+  await openEraseDialog();
+
+  expect(screen.getByText(/So is the recovery code/)).toBeOnTheScreen();
 });
 
 describe('Erase all data', () => {

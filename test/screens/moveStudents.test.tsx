@@ -98,6 +98,16 @@ describe('moving students', () => {
       await screen.findByText(/Ana Ruiz, who moved to another class, loses those lessons too/),
     ).toBeOnTheScreen();
   });
+
+  test("deleting the new class says that the old class's lessons lose the name", async () => {
+    await selectAna();
+    await pressButton('Move 1 student');
+
+    await pressButton('More for 8A');
+    await pressButton('Delete');
+
+    expect(await screen.findByText(/“Removed student” in the lessons of 7B\./)).toBeOnTheScreen();
+  });
 });
 
 describe('an archived class', () => {

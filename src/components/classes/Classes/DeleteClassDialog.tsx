@@ -1,4 +1,5 @@
 import type { JSX } from 'react';
+import { REMOVED_STUDENT_NAME } from '../../../domain/results/sessionReport';
 import { isArchived, type SchoolClass } from '../../../domain/roster/schoolClass';
 import type { Student } from '../../../domain/roster/student';
 import { useAction } from '../../../hooks/mutations/useAction';
@@ -15,7 +16,11 @@ interface DeleteClassDialogProps {
 export function DeleteClassDialog({ schoolClass }: DeleteClassDialogProps): JSX.Element {
   const { id: classId, name } = schoolClass;
   const runDeletion = useAction(deleteClass);
-  const studentCount = useRoster(classId).length;
+  const roster = useRoster(classId);
+  const studentCount = roster.length;
+  const formerClasses = useRosterStore(state => state.classes).filter(({ id }) =>
+    roster.some(student => student.formerClassIds?.includes(id)),
+  );
   const formerStudents = useRosterStore(state => state.students).filter(student =>
     student.formerClassIds?.includes(classId),
   );
@@ -24,6 +29,8 @@ export function DeleteClassDialog({ schoolClass }: DeleteClassDialogProps): JSX.
       ? `This deletes its ${formatCount(studentCount, 'student')}, their strap assignments and all of its lessons for good.`
       : 'This deletes all of its lessons for good.',
     describeLostHistory(formerStudents),
+    formerClasses.length > 0 &&
+      `Students who moved here become “${REMOVED_STUDENT_NAME}” in the lessons of ${formerClasses.map(formerClass => formerClass.name).join(' and ')}.`,
     !isArchived(schoolClass) && 'To keep the lessons, archive the class instead.',
   ];
 

@@ -14,7 +14,7 @@ interface OfferCardProps {
   isLoading: boolean;
 }
 
-const PRO_FEATURES = ['Unlimited classes', 'PDF lesson reports', 'PDF term reports'];
+const PRO_FEATURES = ['Unlimited classes', 'PDF lesson and term reports', "Parents' pages"];
 
 export function OfferCard({ product, isLoading }: OfferCardProps): JSX.Element {
   const { colors } = useTheme();

@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { JSX } from 'react';
 import { useErasure } from '../../../hooks/mutations/useErasure';
 import { useDialog } from '../../../hooks/useDialog';
-import { useSessionStore } from '../../../hooks/useStores';
+import { useBackupStore, useSessionStore } from '../../../hooks/useStores';
 import { Button } from '../../ui/Button';
 import { EraseDataDialog } from '../EraseDataDialog';
 
@@ -10,6 +10,7 @@ export function EraseDataButton(): JSX.Element {
   const handleErase = useErasure();
   const { openDialog } = useDialog();
   const hasActiveSession = useSessionStore(state => state.lifecycle.status !== 'idle');
+  const hasBackup = useBackupStore(state => state.status.lastBackupAt !== undefined);
 
   return (
     <Button
@@ -17,7 +18,13 @@ export function EraseDataButton(): JSX.Element {
       icon={Trash}
       variant="dangerSoft"
       onPress={() =>
-        openDialog(<EraseDataDialog endsSession={hasActiveSession} onConfirm={handleErase} />)
+        openDialog(
+          <EraseDataDialog
+            endsSession={hasActiveSession}
+            hasBackup={hasBackup}
+            onConfirm={handleErase}
+          />,
+        )
       }
     />
   );
