@@ -2,6 +2,7 @@ import { getMeanMvpaSeconds } from '../domain/results/sessionTotals';
 import { getLatestClass, type Grade, type StudentReport } from '../domain/results/studentReport';
 import { isCounted, type StudentSession } from '../domain/results/studentSessions';
 import { getMeanDurationSeconds } from '../domain/results/termTotals';
+import { splitName } from '../domain/roster/roster';
 import { DEFAULT_ZONE_NAMES } from '../domain/roster/schoolClass';
 import { DEFAULT_SETTINGS } from '../domain/settings';
 import { getZoneValue, type ZoneValues } from '../domain/zones';
@@ -66,7 +67,7 @@ export function describeStudentMethod(report: StudentReport, formatters: Formatt
   return [
     `An active minute is a minute at ${zoneName} effort or above.`,
     ...describeSources(report.grade),
-    'The dashed line is the target. It is lower when only part of a lesson was measured.',
+    'The dashed line is the target. It is lower when a lesson was short or only partly measured.',
     'Lessons without enough data are left out, and never count against a student.',
     ...describeSettingChanges(sessions, formatters),
     ...(maxHrs.size > 1
@@ -111,7 +112,7 @@ export function getStudentZoneNames(report: StudentReport): ZoneValues<string> {
 }
 
 function getShortName({ student, displayName }: StudentReport): string {
-  return student?.firstName || displayName.replace(/ .*/, '');
+  return student?.firstName || splitName({ displayName }).firstName.replace(/ .*/, '');
 }
 
 function describeSources({ countedCount, strapCount }: Grade): string[] {

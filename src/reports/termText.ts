@@ -151,8 +151,9 @@ export function describeSessionCoverage(totals: SessionTotals): string | undefin
     : coverageText;
 }
 
+/** A format 1 session can have segments, but never a saved plan. */
 export function getPlanLabel({ name }: PlanGroup): string {
-  return name ?? 'No plan';
+  return name ?? 'No saved plan';
 }
 
 function describeGroupShares(totals: ResultTotals): string | undefined {

@@ -10,7 +10,7 @@ import { useTermExportActions } from '../components/history/TermReport/useTermEx
 import { EmptyState } from '../components/ui/EmptyState';
 import { Skeleton } from '../components/ui/Skeleton';
 import { formatPeriod } from '../domain/results/period';
-import { getDefaultPeriod } from '../domain/results/term';
+import { getDefaultPeriod, refreshPeriod } from '../domain/results/term';
 import type { TermRowType } from '../domain/results/termReport';
 import { useTermReport } from '../hooks/queries/useTermReport';
 import { useClassName } from '../hooks/useClassName';
@@ -27,10 +27,12 @@ export function TermReportScreen({
   const formatters = useFormatters();
   const { openDialog } = useDialog();
   const terms = useTermStore(state => state.items);
-  const [filter, setFilter] = useState<TermFilter>(() => ({
+  const [selection, setSelection] = useState<TermFilter>(() => ({
     classId: route.params.classId,
     period: getDefaultPeriod(terms, Date.now()),
   }));
+  // A student's page, which opens above this screen, can edit or delete the selected term.
+  const filter = { ...selection, period: refreshPeriod(selection.period, terms) };
   const [rowType, setRowType] = useState<TermRowType>('student');
   const className = useClassName(filter.classId) ?? 'All classes';
   const query = useTermReport(filter.period, filter.classId);
@@ -54,7 +56,7 @@ export function TermReportScreen({
         ...reportActions.map(action => (report ? action : { ...action, isDisabled: true })),
       ]}
     >
-      <TermFilters filter={filter} onChange={setFilter} />
+      <TermFilters filter={filter} onChange={setSelection} />
       {query.isPending && <Skeleton rowCount={3} rowHeight={120} />}
       {query.isError && <SessionsErrorState onRetry={query.refetch} />}
       {query.isSuccess && !report && (

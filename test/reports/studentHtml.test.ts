@@ -70,3 +70,9 @@ test("the teacher's text is escaped everywhere", () => {
     renderStudentHtml(reports, { ...REPORT_PERIOD, name: text }, { schoolName: text }, FORMATTERS),
   ).not.toContain(text);
 });
+
+test('a name that was typed as "Last, First" gives the first name', () => {
+  const [report] = buildStudentReports({ studentNames: ['Ruiz, Ana'], sessions: [JANUARY_5] });
+
+  expect(describeStudentResult(report!, FORMATTERS)).toMatch(/^Ana reached/);
+});

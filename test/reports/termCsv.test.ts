@@ -78,7 +78,7 @@ test('by plan has one row per plan', () => {
 
   expect(getLines(listPlanCsvRows(report)).slice(1)).toEqual([
     'Circuits,1,1,0,0,20.0,0.0,60.0,0.0,0.0,60.0,30.0,75%,100%,,',
-    'No plan,1,0,1,0,60.0,0.0,20.0,0.0,0.0,20.0,10.0,25%,100%,,',
+    'No saved plan,1,0,1,0,60.0,0.0,20.0,0.0,0.0,20.0,10.0,25%,100%,,',
   ]);
 });
 

@@ -51,6 +51,19 @@ test('a renamed term replaces the old one', async () => {
   expect(screen.getByRole('radio', { name: /Autumn|Winter/ })).toHaveTextContent('Winter');
 });
 
+test("the report follows a term that was edited on a student's page", async () => {
+  await renderWithTerm();
+  await screen.findByText('Ana Ruiz');
+  await pressButton(/^Ana Ruiz/);
+  await pressButton('Edit Autumn');
+  await typeText('Term name', 'Winter');
+  await pressButton('Save');
+
+  await pressButton('Back');
+
+  expect(screen.getByText(/^Winter, .* All classes$/)).toBeOnTheScreen();
+});
+
 test('deleting the chosen term returns to the default period', async () => {
   await renderWithTerm();
 

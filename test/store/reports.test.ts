@@ -55,10 +55,10 @@ test('the current class lists her with the same lessons, and no former classmate
   expect(await readLessonCounts(stores, currentClass.id)).toEqual(['Ana Ruiz: 3', 'Mia Chen: 1']);
 });
 
-test('all classes together list her once', async () => {
+test('all classes together list her once, with the archived class last', async () => {
   const { stores } = await loadMovedStudent();
 
-  expect(await readLessonCounts(stores)).toEqual(['Leo Park: 2', 'Ana Ruiz: 3', 'Mia Chen: 1']);
+  expect(await readLessonCounts(stores)).toEqual(['Ana Ruiz: 3', 'Mia Chen: 1', 'Leo Park: 2']);
 });
 
 test('her own report has both classes', async () => {

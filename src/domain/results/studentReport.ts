@@ -1,5 +1,4 @@
 import { groupItems } from '../../utils/collections';
-import { compareText } from '../../utils/text';
 import { sortByName } from '../roster/roster';
 import type { SchoolClass } from '../roster/schoolClass';
 import type { Student } from '../roster/student';
@@ -74,11 +73,10 @@ export function getLatestClass({ classes }: StudentReport): SchoolClass | undefi
   return classes[classes.length - 1];
 }
 
-/** Keeps the order of `reports` within each class. */
-export function sortByClass(reports: StudentReport[]): StudentReport[] {
-  return [...groupItems(reports, report => getLatestClass(report)?.name ?? '')]
-    .sort(([leftName], [rightName]) => compareText(leftName, rightName))
-    .flatMap(([, classReports]) => classReports);
+/** In the order of `classes`, and in the order of `reports` within each class. */
+export function sortByClass(reports: StudentReport[], classes: SchoolClass[]): StudentReport[] {
+  const reportsByClassId = groupItems(reports, report => getLatestClass(report)?.id);
+  return classes.flatMap(({ id }) => reportsByClassId.get(id) ?? []);
 }
 
 function getGrade(sessions: StudentSession[]): Grade {

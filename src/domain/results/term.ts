@@ -26,6 +26,15 @@ export function getTermPeriod({ id, name, firstDate, lastDate }: Term): Selected
   return { id, name, ...createPeriod(`${firstDate}T12:00:00`, `${lastDate}T12:00:00`) };
 }
 
+/** `period` with the current name and dates of its term. A deleted term leaves custom dates. */
+export function refreshPeriod(period: SelectedPeriod, terms: Term[]): SelectedPeriod {
+  if (period.name === undefined) {
+    return period;
+  }
+  const term = terms.find(({ id }) => id === period.id);
+  return term ? getTermPeriod(term) : { ...period, id: 'custom', name: undefined };
+}
+
 /** The term that includes `nowMs` and began last. Without one, the last 12 weeks. */
 export function getDefaultPeriod(terms: Term[], nowMs: number): SelectedPeriod {
   const [currentTerm] = terms

@@ -30,7 +30,7 @@ export function sortByName<Item extends NamedStudent>(items: Item[], nameOrder: 
   );
 }
 
-/** The imported names or, without them, `displayName` split before its last word. */
+/** The imported names or, without them, `displayName` split at a comma or before its last word. */
 export function splitName({ displayName, firstName, lastName }: NamedStudent): {
   firstName: string;
   lastName: string;
@@ -39,6 +39,10 @@ export function splitName({ displayName, firstName, lastName }: NamedStudent): {
     return { firstName, lastName };
   }
   const words = getNameWords(displayName);
+  const [beforeComma = '', afterComma] = words.join(' ').split(/, ?/);
+  if (afterComma) {
+    return { firstName: afterComma, lastName: beforeComma };
+  }
   const lastWord = words.length > 1 ? words.pop() : undefined;
   return lastWord === undefined
     ? { firstName: displayName, lastName: '' }

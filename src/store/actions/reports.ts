@@ -6,7 +6,11 @@ import {
   type ReportRoster,
   type StudentReport,
 } from '../../domain/results/studentReport';
-import { createTermReport, type TermReport } from '../../domain/results/termReport';
+import {
+  createTermReport,
+  sortArchivedLast,
+  type TermReport,
+} from '../../domain/results/termReport';
 import { listClassIds } from '../../domain/roster/roster';
 import type { Student } from '../../domain/roster/student';
 import { readSessionTotals, readStudentSessions } from '../../services/storage/readHistory';
@@ -50,7 +54,7 @@ export async function readClassReports(
   return {
     reports:
       classId === undefined
-        ? sortByClass(reports)
+        ? sortByClass(reports, sortArchivedLast(roster.classes))
         : reports.filter(report => isClassMember(report, classId)),
     unreadableIds,
   };
