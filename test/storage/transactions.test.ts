@@ -2,7 +2,7 @@ import { InvalidWriteError } from '../../src/services/storage/storageErrors';
 import { loadAppStores } from '../../src/store/loadAppStores';
 import { createSegments } from '../support/seed';
 import { advanceTimersBySeconds } from '../support/timers';
-import { createDevice, launchStores } from './storageSupport';
+import { createDevice, launchSession, launchStores } from './storageSupport';
 
 async function launchWithClass() {
   const device = await createDevice();
@@ -34,6 +34,22 @@ test('a transaction with an invalid write restores the stores that it had change
   const { settingsStore } = await runFailingTransaction();
 
   expect(settingsStore.getState().settings.defaultMaxHr).toBe(200);
+});
+
+test('a failed transaction loses no batch of the running session', async () => {
+  const { stores, classId, ref } = await launchSession();
+  const { addStudents, updateClass } = stores.rosterStore.getState();
+  await advanceTimersBySeconds(5);
+
+  expect(() =>
+    stores.database.runTransaction(() => {
+      addStudents(classId, [{ displayName: 'Mia Chen' }]);
+      updateClass(classId, { mvpaGoalMinutes: NaN });
+    }),
+  ).toThrow(InvalidWriteError);
+  await advanceTimersBySeconds(5);
+
+  expect((await stores.repository.readRecording(ref)).isIncomplete).toBe(false);
 });
 
 test('the error log has the type, key and schema path of an invalid write', async () => {

@@ -128,9 +128,14 @@ export class Database {
    * one joins that transaction.
    */
   runTransaction<Result>(callback: (transaction: Transaction) => Result): Result {
-    if (this.openTransaction) {
-      return callback(this.openTransaction);
-    }
+    return this.openTransaction
+      ? callback(this.openTransaction)
+      : this.runIndependentTransaction(callback);
+  }
+
+  /** Like `runTransaction`, but commits even if an enclosing transaction then throws. */
+  runIndependentTransaction<Result>(callback: (transaction: Transaction) => Result): Result {
+    const enclosingTransaction = this.openTransaction;
     const transaction = new Transaction(this.chunkCountByList);
     this.openTransaction = transaction;
     try {
@@ -142,7 +147,7 @@ export class Database {
       this.errorLog.recordError('transaction', error);
       throw error;
     } finally {
-      this.openTransaction = null;
+      this.openTransaction = enclosingTransaction;
     }
   }
 

@@ -77,7 +77,8 @@ export class SessionRepository {
   saveRunningSession(session: Session, batch: SamplesByStudent, batchCount: number): number {
     const hasSamples = Object.keys(batch).length > 0;
     const sampleKeyCount = hasSamples ? batchCount + 1 : batchCount;
-    this.database.runTransaction(transaction => {
+    // A running session is never rolled back, and its next record refers to this batch.
+    this.database.runIndependentTransaction(transaction => {
       if (hasSamples) {
         transaction.writeValue(getSampleKey(session, batchCount), encodeSamples(batch));
       }
