@@ -26,9 +26,13 @@ export function describeCorrection(
   formatters: Formatters,
 ): string {
   const names = joinStudentNames(report, correction.studentIds);
+  const describeLimit = (label: string, limitMs?: number): string =>
+    limitMs === undefined
+      ? ''
+      : `, ${label} ${formatSessionTime(report.session, limitMs, formatters)}`;
   const limitText =
-    correction.type === 'swap' && correction.untilMs !== undefined
-      ? `, up to ${formatSessionTime(report.session, correction.untilMs, formatters)}`
+    correction.type === 'swap'
+      ? describeLimit('from', correction.sinceMs) + describeLimit('up to', correction.untilMs)
       : '';
   return `${CORRECTION_LABELS[correction.type]}: ${names}${limitText}`;
 }

@@ -1,8 +1,10 @@
 export function mapValues<Input, Output>(
   record: Record<string, Input>,
-  transform: (value: Input) => Output,
+  transform: (value: Input, key: string) => Output,
 ): Record<string, Output> {
-  return Object.fromEntries(Object.entries(record).map(([key, value]) => [key, transform(value)]));
+  return Object.fromEntries(
+    Object.entries(record).map(([key, value]) => [key, transform(value, key)]),
+  );
 }
 
 export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {

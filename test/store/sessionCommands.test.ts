@@ -211,3 +211,31 @@ test('Resume adds a student who joined the class while the session was interrupt
 
   expect(selectLiveSession(stores.sessionStore.getState())!.participants).toHaveLength(3);
 });
+
+test('a swap leaves a student the readings of a strap that she had before', async () => {
+  const { setStrapLoans, swapStraps, anaId, leoId, endAndGetResults } = await launchCommands();
+  await advanceTimersBySeconds(61);
+  setStrapLoans([{ strapId: STRAP_ID, studentId: leoId }]);
+  await advanceTimersBySeconds(31);
+
+  swapStraps([leoId, anaId]);
+
+  expect(await endAndGetResults()).toMatchObject({
+    ana: { mvpaSeconds: 90 },
+    leo: { mvpaSeconds: 0 },
+  });
+});
+
+test("Resume keeps a student's highest bpm", async () => {
+  const { services, killApp } = await launchSession();
+  await advanceTimersBySeconds(5);
+  services.heartRateSource.emitEvent({ type: 'reading', strapId: STRAP_ID, bpm: 165 });
+  await advanceTimersBySeconds(25);
+  killApp();
+  const { stores } = await launchStores(services);
+
+  await resumeSession(stores);
+
+  const [ana] = selectLiveSession(stores.sessionStore.getState())!.participants;
+  expect(ana!.progress.peakBpm).toBe(165);
+});

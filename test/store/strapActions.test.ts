@@ -170,6 +170,18 @@ describe("two students who wore each other's straps", () => {
     expect(await endAndReadZoneSeconds(stores, ben)).toEqual([120, 0, 0, 0, 0]);
   });
 
+  test('get the earlier readings also after a change of strap that was undone', async () => {
+    const { stores, ana, ben, blue01, startSession, undoChange } = await launchHandoutClass();
+    startSession();
+    await advanceTimersBySeconds(61);
+    unassignStrap(stores, ana);
+    undoChange();
+
+    swapStudentStraps(stores, { strap: blue01, student: ana }, ben);
+
+    expect(await endAndReadZoneSeconds(stores, ben)).toEqual([0, 0, 0, 60, 0]);
+  });
+
   test('are not swapped back by a repeated call', async () => {
     const { stores, ana, ben, blue01, listLabels } = await launchWithSwap();
 
@@ -185,5 +197,31 @@ describe("two students who wore each other's straps", () => {
     startSession();
 
     expect(listLabels()).toEqual(['Blue 02', 'Blue 01', null, null]);
+  });
+});
+
+describe('a swap after one of the two gave up a strap', () => {
+  /** Ben gives up Blue 02 at second 65. At second 106, he turns out to wear Ana's strap. */
+  async function launchWithLateSwap() {
+    const fixture = await launchHandoutClass();
+    const { stores, ana, ben, blue01 } = fixture;
+    fixture.startSession();
+    await advanceTimersBySeconds(65);
+    unassignStrap(stores, ben);
+    await advanceTimersBySeconds(41);
+    swapStudentStraps(stores, { strap: blue01, student: ana }, ben);
+    return fixture;
+  }
+
+  test('moves only the readings since then', async () => {
+    const { stores, ben } = await launchWithLateSwap();
+
+    expect(await endAndReadZoneSeconds(stores, ben)).toEqual([64, 0, 0, 40, 0]);
+  });
+
+  test("ends the other student's time then", async () => {
+    const { stores, ana } = await launchWithLateSwap();
+
+    expect(await endAndReadZoneSeconds(stores, ana)).toEqual([0, 0, 0, 64, 0]);
   });
 });

@@ -2,12 +2,24 @@ import type { Sample } from './sample';
 
 const MAX_KEPT_INTERVAL_MS = 10_000;
 
+interface BatchContext {
+  /** The sample before the first of the batch. */
+  previousSample?: Sample;
+  /** The student's highest bpm. The first reading that has it is kept. */
+  peakBpm?: number;
+}
+
 /** Drops the strap readings of one student that change neither zone time nor alerts. */
-export function downsampleReadings(samples: Sample[], previousSample?: Sample): Sample[] {
+export function downsampleReadings(
+  samples: Sample[],
+  { previousSample, peakBpm = Infinity }: BatchContext = {},
+): Sample[] {
+  const peakSample = samples.find(({ bpm }) => bpm === peakBpm);
   const keptSamples: Sample[] = [];
   samples.forEach((sample, index) => {
     const twoBefore = index === 1 ? previousSample : samples[index - 2];
     if (
+      sample === peakSample ||
       mayEndStreak(sample, twoBefore) ||
       !isRedundant(sample, keptSamples[keptSamples.length - 1], samples[index + 1])
     ) {

@@ -1,5 +1,5 @@
 import { createStrapSamples, type Sample } from './sample';
-import type { Participant, SessionRecording } from './session';
+import { listCorrections, type Participant, type SessionRecording } from './session';
 
 /**
  * The samples that count for `participant`: the stored ones after Undo, the session's corrections,
@@ -12,10 +12,7 @@ export function getEffectiveSamples(
   const { session, samples } = recording;
   const { studentId } = participant;
   const ownSamples = removeUndoneRatings(samples[studentId] ?? []);
-  const isCorrected = session.corrections.some(({ studentIds }) => studentIds.includes(studentId));
-  const correctedSamples = isCorrected
-    ? replaceReadings(ownSamples, getCorrectedReadings(recording, participant))
-    : ownSamples;
+  const correctedSamples = applyCorrections(ownSamples, recording, participant);
   return removeExcusedTime(correctedSamples, participant).filter(({ t }) => t <= session.elapsedMs);
 }
 
@@ -35,6 +32,33 @@ function removeUndoneRatings(samples: Sample[]): Sample[] {
   return samples.filter(sample => sample.source !== 'undo' && !undoneRatings.has(sample));
 }
 
+function applyCorrections(
+  ownSamples: Sample[],
+  recording: SessionRecording,
+  participant: Participant,
+): Sample[] {
+  const corrections = listCorrections(recording.session, participant.studentId);
+  if (corrections.length === 0) {
+    return ownSamples;
+  }
+  const samples = replaceReadings(ownSamples, getCorrectedReadings(recording, participant));
+  const swapStartsMs = corrections.flatMap(correction =>
+    correction.type === 'swap' ? (correction.sinceMs ?? []) : [],
+  );
+  return swapStartsMs.reduce(endReading, samples);
+}
+
+/** Inserts a reset at `endMs` if a strap reading precedes it. */
+function endReading(samples: Sample[], endMs: number): Sample[] {
+  const earlier = samples.filter(({ t }) => t <= endMs);
+  const lastSample = earlier[earlier.length - 1];
+  if (lastSample?.source !== 'strap') {
+    return samples;
+  }
+  const reset: Sample = { t: endMs, source: 'reset', zone: lastSample.zone };
+  return [...earlier, reset, ...samples.slice(earlier.length)];
+}
+
 /** A swapped reading takes its zone from the max HR of the student who receives it. */
 function getCorrectedReadings(
   { session, samples }: SessionRecording,
@@ -47,8 +71,8 @@ function getCorrectedReadings(
     } else {
       const [firstId, secondId] = correction.studentIds;
       const [first = [], second = []] = [corrected[firstId], corrected[secondId]];
-      corrected[firstId] = joinSamples(second, first, correction.untilMs);
-      corrected[secondId] = joinSamples(first, second, correction.untilMs);
+      corrected[firstId] = replaceRange(first, second, correction);
+      corrected[secondId] = replaceRange(second, first, correction);
     }
   }
   const readings = (corrected[participant.studentId] ?? []).flatMap(({ source, bpm, ...fields }) =>
@@ -57,10 +81,15 @@ function getCorrectedReadings(
   return createStrapSamples(readings, participant.maxHr, session.thresholds);
 }
 
-function joinSamples(earlier: Sample[], later: Sample[], boundaryMs = Infinity): Sample[] {
+function replaceRange(
+  samples: Sample[],
+  replacements: Sample[],
+  { sinceMs = -Infinity, untilMs = Infinity }: { sinceMs?: number; untilMs?: number },
+): Sample[] {
   return [
-    ...earlier.filter(({ t }) => t <= boundaryMs),
-    ...later.filter(({ t }) => t > boundaryMs),
+    ...samples.filter(({ t }) => t <= sinceMs),
+    ...replacements.filter(({ t }) => t > sinceMs && t <= untilMs),
+    ...samples.filter(({ t }) => t > untilMs),
   ];
 }
 

@@ -6,7 +6,12 @@ import { downsampleReadings } from './downsample';
 import { getEffectiveSamples } from './effectiveSamples';
 import { getCreditedMs, measurementSourceSchema, type Sample, type SampleSource } from './sample';
 import { advanceSegments } from './segmentTimer';
-import type { Session, SessionRecording, StudentSessionResult } from './session';
+import {
+  listCorrections,
+  type Session,
+  type SessionRecording,
+  type StudentSessionResult,
+} from './session';
 
 const CONFIRMATION_TIMEOUT_MS = 30_000;
 const DISCARD_LIMIT_MS = MINUTE_MS;
@@ -24,7 +29,12 @@ export function createEndedRecording(
       originalEndMs: endMs,
       pulseEntries: undefined,
     },
-    samples: mapValues(samples, studentSamples => downsampleReadings(studentSamples)),
+    // A reading that is redundant for its own student can count for the one who received it.
+    samples: mapValues(samples, (studentSamples, studentId) =>
+      listCorrections(session, studentId).length > 0
+        ? studentSamples
+        : downsampleReadings(studentSamples),
+    ),
   };
   return { ...recording, session: setEndTime(recording, endMs) };
 }

@@ -19,6 +19,8 @@ const participantSchema = z.object({
   targetMinutes: z.number(),
   /** True if the student had a strap at the last update, whether or not it sent a reading. */
   hasStrap: z.boolean().optional(),
+  /** The session time at which the student last gave up a strap. */
+  strapReleasedAtMs: z.number().optional(),
   isAbsent: z.boolean(),
   /** Session time. Only a student who was added during the session has it. */
   joinedAtMs: z.number().optional(),
@@ -60,7 +62,8 @@ const correctionSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('swap'),
     studentIds: z.tuple([z.string(), z.string()]),
-    /** Later readings are not swapped. Without it, all are. */
+    /** Only the readings after `sinceMs` and up to `untilMs` are swapped. */
+    sinceMs: z.number().optional(),
     untilMs: z.number().optional(),
   }),
   z.object({ type: z.literal('exclusion'), studentIds: z.tuple([z.string()]) }),
@@ -178,6 +181,10 @@ export function createParticipant(
 
 export function getSessionRef({ id, classId, startedAt }: SessionRef): SessionRef {
   return { id, classId, startedAt };
+}
+
+export function listCorrections({ corrections }: Session, studentId: string): Correction[] {
+  return corrections.filter(({ studentIds }) => studentIds.includes(studentId));
 }
 
 export function findParticipant<Item extends Participant>(

@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/shallow';
 import type { LiveSession } from '../../domain/session/liveSession';
-import { createHoldContinuations } from '../../domain/straps/interruptedHolds';
+import { createHoldContinuations, restoreReleaseTimes } from '../../domain/session/sessionStraps';
 import { relinkAssignments } from '../../domain/straps/relink';
 import type { StrapAssignment } from '../../domain/straps/strap';
 import type { AppStores } from '../AppStores';
@@ -57,16 +57,19 @@ function createUndo(stores: AppStores, classId: string): () => void {
     // The loans of a session that has ended must not pass to the next one.
     if (selectClassSession(sessionStore.getState(), classId)?.id === previousSession?.id) {
       updateLoans(stores, classId, () => relinkAssignments(previousLoans, straps));
-      continueHolds(stores, previousSession);
+      restoreParticipants(stores, previousSession);
     }
   };
 }
 
 /** A reading from a strap that was given by mistake has replaced the student's rating. */
-function continueHolds({ sessionStore }: AppStores, previousSession?: LiveSession): void {
+function restoreParticipants({ sessionStore }: AppStores, previousSession?: LiveSession): void {
   const { lifecycle } = sessionStore.getState();
   if (previousSession && lifecycle.status === 'running') {
     const drafts = createHoldContinuations(previousSession, lifecycle.session);
-    lifecycle.runner.updateSession(session => session, drafts);
+    lifecycle.runner.updateSession(
+      session => restoreReleaseTimes(previousSession, session),
+      drafts,
+    );
   }
 }

@@ -1,7 +1,8 @@
 import { downsampleReadings } from '../../domain/session/downsample';
+import type { LiveSession } from '../../domain/session/liveSession';
 import { appendSamples, type SamplesByStudent } from '../../domain/session/sample';
 import { getSegmentIndex } from '../../domain/session/segments';
-import type { Session } from '../../domain/session/session';
+import { findParticipant, type Session } from '../../domain/session/session';
 import type { SessionRepository, StoredRecording } from '../../services/storage/SessionRepository';
 
 const SAVE_INTERVAL_MS = 10_000;
@@ -40,11 +41,12 @@ export class SessionRecorder {
     return getSegmentIndex(session) !== getSegmentIndex(this.savedSession);
   }
 
-  saveBatch(session: Session): void {
+  saveBatch(session: LiveSession): void {
     const batch: SamplesByStudent = {};
     for (const [studentId, samples] of Object.entries(this.unsavedSamples)) {
-      const [lastSaved] = this.savedSamples[studentId]?.slice(-1) ?? [];
-      batch[studentId] = downsampleReadings(samples, lastSaved);
+      const [previousSample] = this.savedSamples[studentId]?.slice(-1) ?? [];
+      const peakBpm = findParticipant(session, studentId)?.progress.peakBpm;
+      batch[studentId] = downsampleReadings(samples, { previousSample, peakBpm });
     }
     this.batchCount = this.repository.saveRunningSession(session, batch, this.batchCount);
     this.savedSession = session;
