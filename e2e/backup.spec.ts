@@ -17,12 +17,12 @@ const PICKER_TAP_COUNT = 1;
 async function exportReports(page: Page) {
   await openTab(page, 'History');
   await tapControl(page.getByRole('button', { name: /^7B.*MVPA/ }).first());
-  const lessonFile = await downloadFile(page, 'Export CSV');
+  const sessionFile = await downloadFile(page, 'Export CSV');
   await pressButton(page, 'Done');
   await pressButton(page, 'Term report');
   const termFile = await downloadFile(page, 'Export CSV');
   await pressButton(page, 'Back');
-  return [lessonFile, termFile].map(({ buffer }) => buffer.toString());
+  return [sessionFile, termFile].map(({ buffer }) => buffer.toString());
 }
 
 test('a backup of the samples restores on a fresh install with identical exports', async ({

@@ -1,6 +1,5 @@
 import { doubleTapControl, expect, loadSamples, openTab, pressButton, test } from './fixtures';
-
-const VIEWPORTS = { tablet: { width: 1180, height: 820 }, phone: { width: 390, height: 844 } };
+import { VIEWPORTS } from './viewports';
 
 for (const [device, viewport] of Object.entries(VIEWPORTS)) {
   test.describe(`on a ${device}, a double tap`, () => {

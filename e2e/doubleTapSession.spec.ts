@@ -9,10 +9,9 @@ import {
   test,
 } from './fixtures';
 import { advanceSession } from './screens/visitSession';
+import { VIEWPORTS } from './viewports';
 
 type Box = Record<'x' | 'y' | 'width' | 'height', number>;
-
-const VIEWPORTS = { tablet: { width: 1180, height: 820 }, phone: { width: 390, height: 844 } };
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });

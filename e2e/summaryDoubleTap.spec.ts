@@ -1,7 +1,6 @@
 import { doubleTapControl, expect, loadSamples, pressButton, tapControl, test } from './fixtures';
 import { openSummary } from './summarySteps';
-
-const VIEWPORTS = { tablet: { width: 1180, height: 820 }, phone: { width: 390, height: 844 } };
+import { VIEWPORTS } from './viewports';
 
 for (const [device, viewport] of Object.entries(VIEWPORTS)) {
   test.describe(`on a ${device}'s summary, a double tap`, () => {

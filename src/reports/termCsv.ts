@@ -19,7 +19,7 @@ import { VERDICT_LABELS } from './verdictLabels';
 
 const GROUP_HEADERS = ['MVPA share with straps', 'MVPA share rated'];
 
-/** One row per student. A student who moved has one row, with the lessons of both classes. */
+/** One row per student. A student who moved has one row, with the sessions of both classes. */
 export function listStudentCsvRows(report: TermReport, students: StudentReport[]): CsvCell[][] {
   return [
     [

@@ -10,7 +10,8 @@ import type { HeartRateEvent } from '../services/heartRate/HeartRateSource';
 import type { Services } from '../services/Services';
 import { getMonotonicMs } from '../utils/monotonicTime';
 import { SECOND_MS } from '../utils/time';
-import { selectBluetoothError, selectRotationSeconds, type RadioState } from './radioStore';
+import { selectIsScanning } from './radioSelectors';
+import { selectRotationSeconds, type RadioState } from './radioStore';
 
 export interface StrapCheckState {
   /** Updated once a second until it is finished. */
@@ -72,8 +73,11 @@ export function createStrapCheckStore({
     function advanceCheck(): void {
       const radio = radioStore.getState();
       const { check } = get();
-      const isRadioReady = radio.permission === 'granted' && selectBluetoothError(radio) === null;
-      if (check === null || !isRadioReady || services.appState.currentState === 'background') {
+      if (
+        check === null ||
+        !selectIsScanning(radio) ||
+        services.appState.currentState === 'background'
+      ) {
         // A gap would be blamed on the straps, so the minute starts again.
         resetCheck();
         return;

@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Student } from '../domain/roster/student';
 import { addAssignment, createAssignment, type StrapPair } from '../domain/straps/assignments';
 import { applyDetections, type NearbyStrap } from '../domain/straps/detections';
 import { relinkAssignments, relinkStrap } from '../domain/straps/relink';
@@ -20,7 +19,6 @@ export interface StrapState extends StrapInventory {
   labelStrap(strap: Strap, label: string | undefined): void;
   /** Stores the `label` of each strap, in one write. */
   labelStraps(labelledStraps: Strap[]): void;
-  assignStrap(strap: Strap, student: Student): void;
   /** Stores all `pairs` in one write. */
   assignPairs(pairs: StrapPair[]): void;
   /** Gives the class its part of the earlier `assignments`, except for forgotten straps. */
@@ -92,8 +90,6 @@ export async function loadStrapStore(
         });
         saveInventory({ straps });
       },
-
-      assignStrap: (strap, student) => get().assignPairs([{ strap, student }]),
 
       assignPairs(pairs) {
         saveInventory({

@@ -78,7 +78,7 @@ describe('on a fresh install', () => {
     expect(screen.getByLabelText('Recovery code')).toHaveDisplayValue(OTHER_CODE);
   });
 
-  test('a damaged file says so', async () => {
+  test('a corrupt file is reported as damaged', async () => {
     const { file } = await renderFreshInstall();
     file.archive.textByName.set('part-0.json', '{}');
     await chooseFile();

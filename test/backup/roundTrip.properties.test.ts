@@ -51,7 +51,7 @@ async function storeClass(
   const schoolClass = stores.rosterStore.getState().addClass(name);
   const students = stores.rosterStore.getState().addStudents(schoolClass.id, drafts);
   students.forEach((student, index) =>
-    stores.strapStore.getState().assignStrap({ id: `strap-${index}` }, student),
+    stores.strapStore.getState().assignPairs([{ strap: { id: `strap-${index}` }, student }]),
   );
   for (const { startedAt, readings } of sessions) {
     const session = createSession({

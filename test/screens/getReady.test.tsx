@@ -144,7 +144,7 @@ test('Next group passes over the wearers of a stored session', async () => {
   });
   await seedSession(services, classId, { seconds: 10 });
   await runWithStores(services, ({ strapStore }) =>
-    strapStore.getState().assignStrap(ANA.strap!, students[1]!),
+    strapStore.getState().assignPairs([{ strap: ANA.strap!, student: students[1]! }]),
   );
   await renderApp(services);
   await pressButton('Get ready for 7B');

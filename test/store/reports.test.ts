@@ -38,7 +38,7 @@ async function loadMovedStudent() {
   return { stores, formerClass, currentClass, anaId: ana!.id };
 }
 
-async function readLessonCounts(stores: AppStores, classId?: string) {
+async function readSessionCounts(stores: AppStores, classId?: string) {
   const { reports } = await readClassReports(stores, REPORT_PERIOD, classId);
   return reports.map(({ displayName, grade }) => `${displayName}: ${grade.countedCount}`);
 }
@@ -46,19 +46,19 @@ async function readLessonCounts(stores: AppStores, classId?: string) {
 test('the former class lists a moved student with all of her lessons', async () => {
   const { stores, formerClass } = await loadMovedStudent();
 
-  expect(await readLessonCounts(stores, formerClass.id)).toEqual(['Ana Ruiz: 3', 'Leo Park: 2']);
+  expect(await readSessionCounts(stores, formerClass.id)).toEqual(['Ana Ruiz: 3', 'Leo Park: 2']);
 });
 
 test('the current class lists her with the same lessons, and no former classmate', async () => {
   const { stores, currentClass } = await loadMovedStudent();
 
-  expect(await readLessonCounts(stores, currentClass.id)).toEqual(['Ana Ruiz: 3', 'Mia Chen: 1']);
+  expect(await readSessionCounts(stores, currentClass.id)).toEqual(['Ana Ruiz: 3', 'Mia Chen: 1']);
 });
 
 test('all classes together list her once, with the archived class last', async () => {
   const { stores } = await loadMovedStudent();
 
-  expect(await readLessonCounts(stores)).toEqual(['Ana Ruiz: 3', 'Mia Chen: 1', 'Leo Park: 2']);
+  expect(await readSessionCounts(stores)).toEqual(['Ana Ruiz: 3', 'Mia Chen: 1', 'Leo Park: 2']);
 });
 
 test('her own report has both classes', async () => {
@@ -82,5 +82,5 @@ test('reports follow the name order of the settings', async () => {
 
   stores.settingsStore.getState().updateSettings({ nameOrder: 'lastName' });
 
-  expect(await readLessonCounts(stores, currentClass.id)).toEqual(['Mia Chen: 1', 'Ana Ruiz: 3']);
+  expect(await readSessionCounts(stores, currentClass.id)).toEqual(['Mia Chen: 1', 'Ana Ruiz: 3']);
 });

@@ -57,7 +57,7 @@ export function seedClass(services: FakeServices, seed: ClassSeed = {}) {
       const strap = studentSeeds[index]?.strap;
       if (strap) {
         strapStore.getState().labelStrap(strap, strap.label);
-        strapStore.getState().assignStrap(strap, student);
+        strapStore.getState().assignPairs([{ strap, student }]);
       }
       if (strap?.bpm !== undefined) {
         services.heartRateSource.startStream({ ...strap, bpm: strap.bpm });

@@ -1,4 +1,4 @@
-import { getMedian } from '../../utils/getMedian';
+import { getMedian } from '../../utils/math';
 import { SECOND_MS } from '../../utils/time';
 import type { RadioSnapshot } from './connection';
 

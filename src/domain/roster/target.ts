@@ -7,7 +7,7 @@ import type { SchoolClass } from './schoolClass';
 /** The guideline for PE: half of the session in MVPA. */
 export const MVPA_GUIDELINE_SHARE = 0.5;
 
-export const DEFAULT_GOAL_MINUTES = 30;
+const MIN_GOAL_MINUTES = 30;
 
 export const targetFieldSchema = createIntegerSchema('The target', 1, 120).optional();
 
@@ -22,5 +22,5 @@ export function getClassTargetMinutes(
 
 /** The class goal that the students' targets add up to. */
 export function sumTargets(targetsMinutes: number[]): number {
-  return Math.max(Math.round(getSum(targetsMinutes)), DEFAULT_GOAL_MINUTES);
+  return Math.max(Math.round(getSum(targetsMinutes)), MIN_GOAL_MINUTES);
 }

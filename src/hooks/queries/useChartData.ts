@@ -1,7 +1,7 @@
 import { useQuery, type QueryObserverOptions, type UseQueryResult } from '@tanstack/react-query';
 import { getSessionTimeline, type SessionTimeline } from '../../domain/results/sessionTimeline';
 import type { SessionRecording, SessionRef } from '../../domain/session/session';
-import { HISTORY_QUERY_KEY } from '../../services/queryClient';
+import { HISTORY_QUERY_KEY, UNCACHED_QUERY_OPTIONS } from '../../services/queryClient';
 import type { SessionRepository } from '../../services/storage/SessionRepository';
 import { useStores } from '../useStores';
 
@@ -26,13 +26,11 @@ function getQueryOptions(
   ref: SessionRef,
 ): QueryObserverOptions<ChartData> {
   return {
+    ...UNCACHED_QUERY_OPTIONS,
     queryKey: [HISTORY_QUERY_KEY, 'chartData', ref.id],
     async queryFn() {
       const recording = await repository.readRecording(ref);
       return { recording, timeline: getSessionTimeline(recording) };
     },
-    // A recording holds megabytes of samples: it is neither kept nor compared.
-    gcTime: 0,
-    structuralSharing: false,
   };
 }

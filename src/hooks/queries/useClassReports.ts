@@ -1,9 +1,8 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { TermReport } from '../../domain/results/termReport';
-import { HISTORY_QUERY_KEY } from '../../services/queryClient';
+import { HISTORY_QUERY_KEY, UNCACHED_QUERY_OPTIONS } from '../../services/queryClient';
 import { readClassReports, type StudentReports } from '../../store/actions/reports';
 import { useStores } from '../useStores';
-import { REPORT_QUERY_OPTIONS } from './useTermReport';
 
 /** The students of `report`. A page is one of its classes, since each needs that class's records. */
 export function useClassReports(
@@ -13,7 +12,7 @@ export function useClassReports(
   const stores = useStores();
   const classIds = classes.map(({ schoolClass }) => schoolClass.id);
   return useInfiniteQuery({
-    ...REPORT_QUERY_OPTIONS,
+    ...UNCACHED_QUERY_OPTIONS,
     queryKey: [HISTORY_QUERY_KEY, 'classes', classIds, period],
     queryFn: ({ pageParam: classIndex }) => readClassReports(stores, period, classIds[classIndex]),
     initialPageParam: 0,

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { SessionRef } from '../../domain/session/session';
-import { HISTORY_QUERY_KEY } from '../../services/queryClient';
+import { HISTORY_QUERY_KEY, UNCACHED_QUERY_OPTIONS } from '../../services/queryClient';
 import type { StoredRecording } from '../../services/storage/SessionRepository';
 import { useStores } from '../useStores';
 
@@ -8,10 +8,8 @@ import { useStores } from '../useStores';
 export function useInterruptedRecording(ref: SessionRef): UseQueryResult<StoredRecording> {
   const { repository } = useStores();
   return useQuery({
+    ...UNCACHED_QUERY_OPTIONS,
     queryKey: [HISTORY_QUERY_KEY, 'interruptedRecording', ref.id],
     queryFn: () => repository.readRecording(ref),
-    // A recording holds megabytes of samples: it is neither kept nor compared.
-    gcTime: 0,
-    structuralSharing: false,
   });
 }

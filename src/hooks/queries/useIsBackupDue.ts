@@ -5,7 +5,7 @@ import { countSessions } from '../../services/storage/countSessions';
 import { useBackupStore, useRosterStore, useSessionStore, useStores } from '../useStores';
 import { useToday } from '../useToday';
 
-/** False during a lesson, and for the rest of a day on which the reminder was dismissed. */
+/** False during a session, and for the rest of a day on which the reminder was dismissed. */
 export function useIsBackupDue(): boolean {
   const { repository } = useStores();
   const today = useToday();

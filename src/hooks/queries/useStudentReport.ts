@@ -1,9 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Period } from '../../domain/results/period';
-import { HISTORY_QUERY_KEY } from '../../services/queryClient';
+import { HISTORY_QUERY_KEY, UNCACHED_QUERY_OPTIONS } from '../../services/queryClient';
 import { readStudentReport, type StudentReports } from '../../store/actions/reports';
 import { useStores } from '../useStores';
-import { REPORT_QUERY_OPTIONS } from './useTermReport';
 
 /** Without `period`, the report has all of the student's sessions. */
 export function useStudentReport(
@@ -12,7 +11,7 @@ export function useStudentReport(
 ): UseQueryResult<StudentReports> {
   const stores = useStores();
   return useQuery({
-    ...REPORT_QUERY_OPTIONS,
+    ...UNCACHED_QUERY_OPTIONS,
     queryKey: [HISTORY_QUERY_KEY, 'student', studentId, period],
     queryFn: () => readStudentReport(stores, studentId, period),
   });

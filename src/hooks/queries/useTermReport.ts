@@ -1,12 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { SelectedPeriod } from '../../domain/results/period';
 import type { TermReport } from '../../domain/results/termReport';
-import { HISTORY_QUERY_KEY } from '../../services/queryClient';
+import { HISTORY_QUERY_KEY, UNCACHED_QUERY_OPTIONS } from '../../services/queryClient';
 import { readTermReport } from '../../store/actions/reports';
 import { useStores } from '../useStores';
-
-/** A report holds names, which can change or be deleted once its screen has closed. */
-export const REPORT_QUERY_OPTIONS = { gcTime: 0, structuralSharing: false };
 
 /** The report of `classId`, or of every class. */
 export function useTermReport(
@@ -15,7 +12,7 @@ export function useTermReport(
 ): UseQueryResult<TermReport> {
   const stores = useStores();
   return useQuery({
-    ...REPORT_QUERY_OPTIONS,
+    ...UNCACHED_QUERY_OPTIONS,
     queryKey: [HISTORY_QUERY_KEY, 'term', classId, period],
     queryFn: () => readTermReport(stores, period, classId),
   });

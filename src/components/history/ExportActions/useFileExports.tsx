@@ -58,7 +58,7 @@ export function useFileExports(fileExports: FileExport[]): ButtonProps[] {
     const { label } = fileExport;
     const isLocked = 'buildPdf' in fileExport && !isPro;
     const fileIcon = 'buildPdf' in fileExport ? FileText : Sheet;
-    const start = (): void => runAction(fileExport);
+    const startExport = (): void => runAction(fileExport);
     return {
       label,
       variant: 'secondary',
@@ -66,7 +66,9 @@ export function useFileExports(fileExports: FileExport[]): ButtonProps[] {
       isBusy: isPending && label === lastLabel,
       // Only one share sheet can be open.
       isDisabled: isPending && label !== lastLabel,
-      onPress: isLocked ? () => openDialog(<PaywallDialog reason="pdf" onUnlock={start} />) : start,
+      onPress: isLocked
+        ? () => openDialog(<PaywallDialog reason="pdf" onUnlock={startExport} />)
+        : startExport,
     };
   });
 }

@@ -3,7 +3,7 @@ import { useDialog } from '../../../hooks/useDialog';
 import { TextButton } from '../../ui/TextButton';
 import { RestoreDialog } from './RestoreDialog';
 
-/** For a screen on which no lesson can be running. It needs no loaded stores. */
+/** For a screen on which no session can be running. It needs no loaded stores. */
 export function RestoreButton(): JSX.Element {
   const { openDialog } = useDialog();
   return <TextButton label="Restore from a backup" onPress={() => openDialog(<RestoreDialog />)} />;

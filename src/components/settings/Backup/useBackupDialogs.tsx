@@ -15,7 +15,7 @@ export function useBackupDialogs(): BackupDialogs {
   const isIdle = useSessionStore(state => state.lifecycle.status === 'idle');
   const ensureRecoveryCode = useBackupStore(state => state.ensureRecoveryCode);
 
-  const lessonDialog = (
+  const activeSessionDialog = (
     <Dialog
       icon={Timer}
       title="End the lesson first"
@@ -27,8 +27,8 @@ export function useBackupDialogs(): BackupDialogs {
   return {
     openBackup() {
       ensureRecoveryCode();
-      openDialog(isIdle ? <BackupDialog /> : lessonDialog);
+      openDialog(isIdle ? <BackupDialog /> : activeSessionDialog);
     },
-    openRestore: () => openDialog(isIdle ? <RestoreDialog /> : lessonDialog),
+    openRestore: () => openDialog(isIdle ? <RestoreDialog /> : activeSessionDialog),
   };
 }

@@ -1,5 +1,4 @@
-import { getMedian } from '../../../utils/getMedian';
-import { getSum } from '../../../utils/math';
+import { getMedian, getSum } from '../../../utils/math';
 import { SECOND_MS } from '../../../utils/time';
 import type { ConnectionReport } from '../../bluetooth/connection';
 import { getFreshness, getRotationTimeouts } from '../../session/freshness';

@@ -1,4 +1,4 @@
-import { getMedian } from '../../../utils/getMedian';
+import { getMedian } from '../../../utils/math';
 import type { ConnectionReport } from '../../bluetooth/connection';
 import { getSignalStrength } from '../signal';
 import type { Strap } from '../strap';
