@@ -110,7 +110,10 @@ export function getOriginalEndMs({ originalEndMs, elapsedMs }: Session): number 
 /** Only a swap that was made during the session has `untilMs`. */
 function isReverseSwap(first: Correction, second: Correction): boolean {
   return (
-    [first, second].every(item => item.type === 'swap' && item.untilMs !== undefined) &&
+    first.type === 'swap' &&
+    second.type === 'swap' &&
+    [first, second].every(({ untilMs }) => untilMs !== undefined) &&
+    first.sinceMs === second.sinceMs &&
     first.studentIds.every(studentId => second.studentIds.includes(studentId))
   );
 }

@@ -3,6 +3,7 @@ import {
   correctAttendance,
   correctEndTime,
   correctSittingOutStart,
+  listActiveCorrections,
   setCorrections,
 } from '../../../src/domain/session/corrections';
 import type { Correction } from '../../../src/domain/session/session';
@@ -76,6 +77,17 @@ describe('setCorrections', () => {
 
     expect(getMeanMvpaSeconds(totals)).toBe(600);
   });
+});
+
+test('a swap with a later start does not reverse an earlier swap', () => {
+  const corrections = [
+    { ...SWAP, untilMs: 60_000 },
+    { ...SWAP, sinceMs: 120_000, untilMs: 180_000 },
+  ];
+
+  const { session } = buildCorrectedReport(recording => setCorrections(recording, corrections));
+
+  expect(listActiveCorrections(session)).toHaveLength(2);
 });
 
 describe('sitting out', () => {
