@@ -73,7 +73,7 @@ test('"Still the same" is not offered 3 minutes after the expiry', async () => {
   expect(screen.queryByText('Still the same')).not.toBeOnTheScreen();
 });
 
-test('a 45-minute lesson for 36 observed students takes 24 taps and is 99% measured', async () => {
+test('a 45-minute lesson for 36 observed students takes 24 taps and measures them all', async () => {
   const students = Array.from({ length: 36 }, (_, index) => ({ displayName: `Pupil ${index}` }));
   await renderAppWithClass({ students });
   const pressSpy = jest.spyOn(fireEvent, 'press');
@@ -95,7 +95,7 @@ test('a 45-minute lesson for 36 observed students takes 24 taps and is 99% measu
   await advanceSeconds(1);
 
   expect(pressSpy).toHaveBeenCalledTimes(24);
-  expect(screen.getByText('99%')).toBeOnTheScreen();
+  expect(screen.getByText('36 of 36')).toBeOnTheScreen();
 });
 
 test('"Still the same" says how many students it could not renew', async () => {
