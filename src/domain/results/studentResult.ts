@@ -1,7 +1,7 @@
 import { getSum } from '../../utils/math';
 import { MINUTE_MS, SECOND_MS } from '../../utils/time';
 import { MVPA_GUIDELINE_SHARE } from '../roster/target';
-import { getAttendance, getOwnTimeMs, type Attendance } from '../session/attendance';
+import { getFinalAttendance, getOwnTimeMs, type Attendance } from '../session/attendance';
 import type { Participant, Session, StudentSessionResult } from '../session/session';
 import { getMvpaTime, mapZones } from '../zones';
 
@@ -63,7 +63,7 @@ function createStudentResult(
     targetMinutes: isFormat1Session(session)
       ? (session.elapsedMs * MVPA_GUIDELINE_SHARE) / MINUTE_MS
       : participant.targetMinutes,
-    attendance: getAttendance(participant),
+    attendance: getFinalAttendance(participant, session.elapsedMs),
     secondsInZone,
     sources,
     ownSeconds,

@@ -13,6 +13,12 @@ export function getAttendance(participant: AttendanceFields): Attendance {
   return getExcusedSinceMs(participant) === undefined ? 'present' : 'sittingOut';
 }
 
+/** Like `getAttendance`, but ignores sitting out that starts after the session's end. */
+export function getFinalAttendance(participant: AttendanceFields, endMs: number): Attendance {
+  const startsAfterEnd = (getExcusedSinceMs(participant) ?? 0) > endMs;
+  return startsAfterEnd && !participant.isAbsent ? 'present' : getAttendance(participant);
+}
+
 export function isPresent(participant: AttendanceFields): boolean {
   return getAttendance(participant) === 'present';
 }

@@ -29,7 +29,7 @@ export function correctAttendance(
         return changeAttendance(participant, attendance, 0);
       case 'sittingOut':
         return changeAttendance(
-          participant,
+          removeLaterRanges(participant, recording.session.elapsedMs),
           attendance,
           isIncomplete ? recording.session.elapsedMs : getLastMeasuredMs(recording, participant),
         );
@@ -116,6 +116,13 @@ function isReverseSwap(first: Correction, second: Correction): boolean {
     first.sinceMs === second.sinceMs &&
     first.studentIds.every(studentId => second.studentIds.includes(studentId))
   );
+}
+
+function removeLaterRanges(participant: Participant, endMs: number): Participant {
+  return {
+    ...participant,
+    excusedRanges: participant.excusedRanges?.filter(({ startMs }) => startMs <= endMs),
+  };
 }
 
 function getLastMeasuredMs(recording: SessionRecording, participant: Participant): number {

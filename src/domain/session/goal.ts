@@ -2,7 +2,7 @@ import { getSum } from '../../utils/math';
 import { MINUTE_MS, SECOND_MS } from '../../utils/time';
 import { sumTargets } from '../roster/target';
 import { getMvpaTime } from '../zones';
-import { getAttendance } from './attendance';
+import { getFinalAttendance } from './attendance';
 import type { LiveParticipant, LiveSession } from './liveSession';
 import { getMsInZone } from './progress';
 import type { Participant, Session } from './session';
@@ -11,6 +11,7 @@ import type { Participant, Session } from './session';
 export function getLiveGoalMinutes(session: LiveSession): number {
   const targetsMinutes = session.participants.map(participant =>
     getGoalShareMinutes(
+      session,
       participant,
       participant.progress.lastSample && getStudentMvpaMs(participant, session),
     ),
@@ -27,7 +28,7 @@ export function getEndedGoalMinutes(session: Session): number {
     ]),
   );
   const targetsMinutes = session.participants.map(participant =>
-    getGoalShareMinutes(participant, mvpaMsByStudent.get(participant.studentId) ?? null),
+    getGoalShareMinutes(session, participant, mvpaMsByStudent.get(participant.studentId) ?? null),
   );
   return session.mvpaGoalMinutes ?? sumTargets(targetsMinutes);
 }
@@ -45,8 +46,12 @@ export function getClassMvpaMinutes(session: LiveSession): number {
 }
 
 /** What one student adds to the class goal. `mvpaMs` is null for a student without a sample. */
-function getGoalShareMinutes(participant: Participant, mvpaMs: number | null): number {
-  switch (getAttendance(participant)) {
+function getGoalShareMinutes(
+  { elapsedMs }: Session,
+  participant: Participant,
+  mvpaMs: number | null,
+): number {
+  switch (getFinalAttendance(participant, elapsedMs)) {
     case 'present':
       return participant.hasStrap || mvpaMs !== null ? participant.targetMinutes : 0;
     case 'sittingOut':

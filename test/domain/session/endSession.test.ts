@@ -1,10 +1,15 @@
+import { listStudentResults } from '../../../src/domain/results/studentResult';
 import { listEarlierEnds } from '../../../src/domain/session/earlierEnd';
 import {
   createEndedRecording,
   getConfirmedEndMs,
   setEndTime,
 } from '../../../src/domain/session/endSession';
-import { addParticipants, type LiveSession } from '../../../src/domain/session/liveSession';
+import {
+  addParticipants,
+  setLiveAttendance,
+  type LiveSession,
+} from '../../../src/domain/session/liveSession';
 import type { Sample } from '../../../src/domain/session/sample';
 import { skipSegment } from '../../../src/domain/session/segmentTimer';
 import { HOUR_MS, MINUTE_MS } from '../../../src/utils/time';
@@ -82,6 +87,15 @@ describe('ending before the last update', () => {
     const { results } = createEndedRecording({ session, samples: {} }, 60_000).session;
 
     expect(results.map(({ studentId }) => studentId)).toEqual([STUDENT_ID]);
+  });
+
+  test('counts a student who sat out later as present', () => {
+    const rated = advanceSessionTo(createTestSession(), 120_000, [createSample('observed', 3)]);
+    const session = setLiveAttendance(rated, STUDENT_ID, 'sittingOut');
+
+    const ended = createEndedRecording({ session, samples }, 60_000).session;
+
+    expect(listStudentResults(ended)).toMatchObject([{ attendance: 'present' }]);
   });
 
   test('counts no later sample', () => {
