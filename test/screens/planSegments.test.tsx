@@ -142,6 +142,17 @@ describe('intervals', () => {
       expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
     },
   );
+
+  test('lose the error on Rounds once a shorter phase makes them fit', async () => {
+    await renderPlans();
+    await pressButton('Add intervals');
+    await typeText('Go seconds', '600');
+    await pressButton('Add intervals');
+
+    await typeText('Go seconds', '20');
+
+    expect(screen.queryByText(/fit in 60 minutes/)).not.toBeOnTheScreen();
+  });
 });
 
 test('two tapped zones make a target of the range between them', async () => {

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Tags from 'lucide-react-native/icons/tags';
-import { useEffect, type JSX } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import type { JSX } from 'react';
+import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 import { zoneNameFieldsSchema } from '../../../domain/roster/classForm';
@@ -35,20 +35,6 @@ export function ZoneNamesDialog({ schoolClass }: ZoneNamesDialogProps): JSX.Elem
     defaultValues: { names: schoolClass.zoneNames },
   });
 
-  const {
-    control,
-    trigger,
-    formState: { isSubmitted },
-  } = form;
-  const typedNames = useWatch({ control, name: 'names' });
-
-  // The form validates only the changed field, but a duplicate's error is on the other one.
-  useEffect(() => {
-    if (isSubmitted) {
-      trigger();
-    }
-  }, [isSubmitted, trigger, typedNames]);
-
   function restoreDefaultNames(): void {
     form.reset({ names: DEFAULT_ZONE_NAMES }, { keepDefaultValues: true });
   }
@@ -70,7 +56,7 @@ export function ZoneNamesDialog({ schoolClass }: ZoneNamesDialogProps): JSX.Elem
               </AppText>
             </View>
             <FormField
-              control={control}
+              control={form.control}
               name={FIELD_NAMES[zone]}
               label={`Zone ${zone} name`}
               hidesLabel

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, type JSX } from 'react';
+import type { JSX } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
@@ -32,15 +32,8 @@ export function ThresholdsDialog(): JSX.Element {
     resolver: zodResolver(formSchema),
     defaultValues: { thresholds: thresholds.map(String) },
   });
-  const { control, formState, setValue, trigger } = form;
+  const { control, setValue } = form;
   const thresholdTexts = useWatch({ control, name: 'thresholds' });
-
-  // An edit can fix a neighbour's error, and the form revalidates only the edited field.
-  useEffect(() => {
-    if (formState.isSubmitted) {
-      trigger();
-    }
-  }, [formState.isSubmitted, thresholdTexts, trigger]);
 
   function handleUseDefaults(): void {
     setValue('thresholds', DEFAULT_SETTINGS.thresholds.map(String), { shouldDirty: true });

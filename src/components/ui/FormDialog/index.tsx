@@ -1,5 +1,5 @@
-import { useRef, type JSX } from 'react';
-import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useEffect, useRef, type JSX } from 'react';
+import { useFormState, useWatch, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useDialog } from '../../../hooks/useDialog';
 import { Dialog, type DialogProps } from '../Dialog';
 import { DiscardDialog } from '../DiscardDialog';
@@ -30,9 +30,19 @@ export function FormDialog<Input extends FieldValues, Output>({
   ...dialogProps
 }: FormDialogProps<Input, Output>): JSX.Element {
   const { openDialog, closeDialog } = useDialog();
-  const { isDirty } = useFormState({ control: form.control });
+  const { control, trigger } = form;
+  const { isDirty, isSubmitted, isSubmitSuccessful } = useFormState({ control });
+  const typedValues = useWatch({ control });
+  const wasRejected = isSubmitted && !isSubmitSuccessful;
   // The form's own `isSubmitting` changes only with the next render, which a second tap can precede.
   const isSubmitting = useRef(false);
+
+  // An edit can fix another field's error, and the form revalidates only the edited field.
+  useEffect(() => {
+    if (wasRejected) {
+      trigger();
+    }
+  }, [trigger, typedValues, wasRejected]);
 
   const submitForm = form.handleSubmit(values => {
     if (!staysOpen) {
