@@ -37,7 +37,7 @@ export function SegmentTitle(): JSX.Element {
           ellipsizeMode="middle"
           style={styles.text}
         >
-          {className}
+          {segment ? `· ${className}` : className}
         </AppText>
       </View>
       <View style={styles.titleRow}>
@@ -62,6 +62,6 @@ export function SegmentTitle(): JSX.Element {
 const styles = StyleSheet.create({
   text: { flex: 1 },
   titleRow: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
-  captionRow: { flexDirection: 'row', gap: SPACING.sm },
+  captionRow: { flexDirection: 'row', gap: SPACING.xs },
   shrinkable: { flexShrink: 1 },
 });
