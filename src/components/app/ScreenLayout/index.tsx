@@ -1,45 +1,20 @@
-import type { JSX, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useBreakpoints } from '../../../hooks/useBreakpoints';
-import { useTabBarInset } from '../../../hooks/useTabBarInset';
-import { SPACING } from '../../../theme';
+import type { JSX } from 'react';
 import { ScreenFrame } from '../ScreenFrame';
+import { ScreenContent, type ScreenContentProps } from './ScreenContent';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
-interface ScreenLayoutProps extends TitleBarProps {
-  /** When false, `children` fill the space between the title and the tab bar. */
-  isScrollable?: boolean;
-  children: ReactNode;
-}
+type ScreenLayoutProps = TitleBarProps & ScreenContentProps;
 
 /** A titled screen. It spaces `children` vertically, and keeps them clear of the tab bar. */
 export function ScreenLayout({
-  isScrollable = false,
+  isScrollable,
   children,
   ...titleBarProps
 }: ScreenLayoutProps): JSX.Element {
-  const { screenMargin } = useBreakpoints();
-  const tabBarInset = useTabBarInset();
-  const padding = { paddingBottom: tabBarInset + SPACING.md, paddingHorizontal: screenMargin };
-
   return (
     <ScreenFrame hasOwnToast={titleBarProps.showsToast}>
       <TitleBar {...titleBarProps} />
-      {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.scrollingContent, padding]}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={[styles.fixedContent, padding]}>{children}</View>
-      )}
+      <ScreenContent isScrollable={isScrollable}>{children}</ScreenContent>
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollingContent: { flexGrow: 1, gap: SPACING.md },
-  fixedContent: { flex: 1, gap: SPACING.md },
-});
