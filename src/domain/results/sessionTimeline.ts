@@ -2,10 +2,11 @@ import { getSum } from '../../utils/math';
 import { MINUTE_MS, SECOND_MS } from '../../utils/time';
 import { listTargetZones, type Segment } from '../plans/plan';
 import { getOwnTimeMs } from '../session/attendance';
+import { hasLongOverrun } from '../session/earlierEnd';
 import { getEffectiveSamples } from '../session/effectiveSamples';
 import { getCreditedMs, type Sample, type TimeRange } from '../session/sample';
 import { getSegmentRanges } from '../session/segments';
-import type { SessionRecording } from '../session/session';
+import type { Session, SessionRecording } from '../session/session';
 import { getMvpaTime, getZoneValue, mapZones, type Zone, type ZoneValues } from '../zones';
 import type { SessionTotals } from './sessionTotals';
 
@@ -21,7 +22,7 @@ export interface SegmentResult extends TimelineInterval, Pick<Segment, 'name' | 
 }
 
 export interface SessionTimeline {
-  /** Charts run from 0 to `endMs`, which omits a long unmeasured end of the session. */
+  /** Charts run from 0 to `endMs`, which omits the unmeasured end of a session left running. */
   endMs: number;
   binDurationMs: number;
   bins: TimelineInterval[];
@@ -61,7 +62,7 @@ export function getSessionTimeline(
     return { startMs, endMs, totals: { secondsInZone, mvpaSeconds, ownSeconds } };
   }
 
-  const endMs = getTimelineEndMs(zoneRanges, session.elapsedMs);
+  const endMs = getTimelineEndMs(zoneRanges, session);
   const binDurationMs = getBinDurationMs(endMs);
   const bins = Array.from({ length: Math.ceil(endMs / binDurationMs) }, (_, index) =>
     measureInterval(index * binDurationMs, Math.min((index + 1) * binDurationMs, endMs)),
@@ -133,9 +134,13 @@ function sumZoneSeconds(ranges: ZoneRange[], startMs: number, endMs: number): Zo
   return mapZones(zone => msByZone[zone] / SECOND_MS);
 }
 
-function getTimelineEndMs(zoneRanges: ZoneRange[], elapsedMs: number): number {
+function getTimelineEndMs(zoneRanges: ZoneRange[], session: Session): number {
+  const { elapsedMs } = session;
   const lastMeasuredMs = zoneRanges.reduce((maxMs, range) => Math.max(maxMs, range.endMs), 0);
-  const wasLeftRunning = lastMeasuredMs > 0 && elapsedMs - lastMeasuredMs > MAX_UNMEASURED_END_MS;
+  const wasLeftRunning =
+    hasLongOverrun(session) &&
+    lastMeasuredMs > 0 &&
+    elapsedMs - lastMeasuredMs > MAX_UNMEASURED_END_MS;
   return wasLeftRunning ? lastMeasuredMs : elapsedMs;
 }
 

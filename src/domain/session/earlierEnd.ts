@@ -26,10 +26,8 @@ export interface EarlierEnd {
 /** The earlier end times to offer for a session that has overrun. The more probable one is first. */
 export function listEarlierEnds(recording: SessionRecording): EarlierEnd[] {
   const { session } = recording;
-  const plannedMs = getPlannedMs(session.segments);
   const plannedEndMs = findPlannedEndMs(session);
-  const offersGap =
-    session.elapsedMs >= (plannedMs > 0 ? plannedMs + GAP_OVERRUN_MS : UNPLANNED_GAP_LENGTH_MS);
+  const offersGap = hasLongOverrun(session);
   if (plannedEndMs === undefined && !offersGap) {
     return [];
   }
@@ -48,6 +46,12 @@ export function listEarlierEnds(recording: SessionRecording): EarlierEnd[] {
           omittedMeasuredMs: getTimeAfterMs(measuredRanges, endMs),
         },
   );
+}
+
+/** True for a session so long that it may have been left running. */
+export function hasLongOverrun({ segments, elapsedMs }: Session): boolean {
+  const plannedMs = getPlannedMs(segments);
+  return elapsedMs >= (plannedMs > 0 ? plannedMs + GAP_OVERRUN_MS : UNPLANNED_GAP_LENGTH_MS);
 }
 
 export function hasGap(earlierEnds: EarlierEnd[]): boolean {

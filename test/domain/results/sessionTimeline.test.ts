@@ -57,6 +57,12 @@ describe('the zone mix', () => {
     expect(buildSessionTimeline({ seconds, students: [{}] }).bins).toHaveLength(expectedCount);
   });
 
+  test('of a 40-minute lesson with one rating keeps its 35 unmeasured minutes', () => {
+    const timeline = buildSessionTimeline({ seconds: 2400, students: [OBSERVED_STUDENT] });
+
+    expect(timeline.endMs).toBe(2_400_000);
+  });
+
   test('of a lesson left running overnight ends with the last measurement', () => {
     const timeline = buildSessionTimeline({
       seconds: OVERNIGHT_SECONDS,
