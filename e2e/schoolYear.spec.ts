@@ -93,6 +93,14 @@ test("History reads earlier months until a class's lessons fill the list", async
   await expect(page.getByText('November 2026')).toBeAttached();
 });
 
+test("on a phone, the term report opens with its class's chip in view", async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+
+  await openTermReport(page, 'Year 10 Games');
+
+  await expect(page.getByRole('radio', { name: 'Year 10 Games' })).toBeInViewport({ ratio: 1 });
+});
+
 test("a class's grades take at most 6 taps from Classes", async ({ page }) => {
   const initialTapCount = getTapCount(page);
 

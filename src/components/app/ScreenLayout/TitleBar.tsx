@@ -51,7 +51,7 @@ export function TitleBar({
             {title}
           </AppText>
           {subtitle !== undefined && (
-            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            <AppText variant="caption" color="textSecondary" numberOfLines={3}>
               {subtitle}
             </AppText>
           )}

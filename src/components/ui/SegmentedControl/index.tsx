@@ -4,6 +4,7 @@ import { CONTROL_HEIGHT, RADII, SPACING, useTheme } from '../../../theme';
 import { truncateMiddle } from '../../../utils/text';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
+import { useSelectionScroll } from './useSelectionScroll';
 
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
@@ -28,6 +29,9 @@ export function SegmentedControl<Value>({
   fillsRow = false,
 }: SegmentedControlProps<Value>): JSX.Element {
   const { colors } = useTheme();
+  const { scrollViewRef, handleViewportLayout, handleOptionLayout } = useSelectionScroll(
+    options.findIndex(({ value }) => value === selectedValue),
+  );
   const selectedStyle = { backgroundColor: colors.primary, borderColor: colors.primary };
   const unselectedStyle = { backgroundColor: colors.card, borderColor: colors.border };
 
@@ -37,7 +41,7 @@ export function SegmentedControl<Value>({
       aria-label={accessibilityLabel}
       style={[styles.group, !isScrollable && styles.wrapping, fillsRow && styles.fullRow]}
     >
-      {options.map(({ value, label }) => {
+      {options.map(({ value, label }, index) => {
         const isSelected = value === selectedValue;
         return (
           <AppPressable
@@ -46,6 +50,7 @@ export function SegmentedControl<Value>({
             aria-label={label}
             aria-checked={isSelected}
             onPress={() => onSelect(value)}
+            onLayout={isScrollable ? event => handleOptionLayout(index, event) : undefined}
             style={[
               styles.option,
               fillsRow && styles.growing,
@@ -67,7 +72,13 @@ export function SegmentedControl<Value>({
   );
 
   return isScrollable ? (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onLayout={handleViewportLayout}
+      style={styles.scrollView}
+    >
       {group}
     </ScrollView>
   ) : (
