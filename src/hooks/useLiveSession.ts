@@ -39,6 +39,11 @@ export function useRunningClassId(): string | undefined {
   return useSessionStore(state => selectLiveSession(state)?.classId);
 }
 
+/** Unlike a comparison with `useRunningClassId`, it does not render for another class's session. */
+export function useIsClassRunning(classId: string): boolean {
+  return useSessionStore(state => selectLiveSession(state)?.classId === classId);
+}
+
 /** The class whose session is running or interrupted. */
 export function useActiveClassId(): string | undefined {
   return useSessionStore(selectActiveClassId);

@@ -10,6 +10,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import type { JSX } from 'react';
 import { FloatingTabBar } from '../components/app/FloatingTabBar';
+import { usePreloadedSessions } from '../hooks/queries/useSessionPages';
 import { ClassesScreen } from '../screens/ClassesScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -19,6 +20,8 @@ import type { TabParamList } from '../types/navigation';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function BottomTabs(): JSX.Element {
+  usePreloadedSessions();
+
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Classes" component={ClassesScreen} options={createOptions(Users)} />

@@ -8,7 +8,7 @@ import { RosterCard } from '../components/classes/ClassDetail/RosterCard';
 import { SessionSetup } from '../components/classes/ClassDetail/SessionSetup';
 import { useGetReadyAction } from '../components/straps/GetReadyButton/useGetReadyAction';
 import { findAssignedStrap } from '../domain/straps/strap';
-import { useRunningClassId } from '../hooks/useLiveSession';
+import { useIsClassRunning } from '../hooks/useLiveSession';
 import { useRoster, useSchoolClass } from '../hooks/useRoster';
 import { useSessionNavigation } from '../hooks/useSessionNavigation';
 import { useStrapStore } from '../hooks/useStores';
@@ -23,7 +23,7 @@ export function ClassDetailScreen({
   const schoolClass = useSchoolClass(classId);
   const roster = useRoster(classId);
   const getReadyAction = useGetReadyAction(classId);
-  const isRunning = useRunningClassId() === classId;
+  const isRunning = useIsClassRunning(classId);
   const strapCount = useStrapStore(
     state => roster.filter(student => findAssignedStrap(state, student.id)).length,
   );

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions, type AppStateStatus } from 'react-native';
+import { Dimensions, View, type AppStateStatus } from 'react-native';
 import { App } from '../../App';
 import { createAppStore, type AppStore } from '../../src/store/appStore';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
@@ -13,6 +13,9 @@ export const PHONE_SIZE = { width: 390, height: 844 };
 const UPDATE_ROUND_COUNT = 3;
 
 let appStore: AppStore | undefined;
+
+// Jest has no layout engine, so every view measures as large as the window.
+Object.assign(View.prototype, { getBoundingClientRect: () => Dimensions.get('window') });
 
 beforeEach(() => setWindowSize(TABLET_SIZE));
 

@@ -16,7 +16,6 @@ import { Divider } from '../../ui/Divider';
 import { EmptyState } from '../../ui/EmptyState';
 import { NameOrderButton } from '../NameOrderButton';
 import { AddStudentDialog } from '../StudentForm/AddStudentDialog';
-import { EditStudentDialog } from '../StudentForm/EditStudentDialog';
 import { StudentRow } from './StudentRow';
 
 interface RosterCardProps {
@@ -93,7 +92,6 @@ export function RosterCard({ classId, roster }: RosterCardProps): JSX.Element {
           <StudentRow
             student={student}
             hasDuplicateInitials={duplicateInitials.has(student.initials)}
-            onPress={() => openDialog(<EditStudentDialog student={student} />)}
           />
         )}
       />

@@ -1,29 +1,30 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Eye from 'lucide-react-native/icons/eye';
-import type { JSX } from 'react';
+import { memo, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Student } from '../../../domain/roster/student';
 import { getStrapTitle } from '../../../domain/straps/strap';
 import { useAssignedStrap } from '../../../hooks/useAssignedStrap';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
+import { useDialog } from '../../../hooks/useDialog';
 import { SPACING, useTheme } from '../../../theme';
 import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
 import { IconBadge } from '../../ui/IconBadge';
+import { EditStudentDialog } from '../StudentForm/EditStudentDialog';
 
 interface StudentRowProps {
   student: Student;
   hasDuplicateInitials: boolean;
-  onPress(): void;
 }
 
-export function StudentRow({
+export const StudentRow = memo(function StudentRowView({
   student,
   hasDuplicateInitials,
-  onPress,
 }: StudentRowProps): JSX.Element {
+  const { openDialog } = useDialog();
   const { colors } = useTheme();
   const { isWide } = useBreakpoints();
   const strap = useAssignedStrap(student.id);
@@ -43,7 +44,7 @@ export function StudentRow({
   return (
     <AppPressable
       aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={onPress}
+      onPress={() => openDialog(<EditStudentDialog student={student} />)}
       style={styles.row}
     >
       <IconBadge text={student.initials} />
@@ -79,7 +80,7 @@ export function StudentRow({
       <ChevronRight color={colors.text} size={20} />
     </AppPressable>
   );
-}
+});
 
 function describeStudentOptions({ targetMinutes, isHiddenOnWall }: Student): string {
   return [

@@ -9,7 +9,7 @@ import type { SchoolClass } from '../../../domain/roster/schoolClass';
 import { useLastSessionTotals } from '../../../hooks/queries/useLastSessionTotals';
 import { useDialog } from '../../../hooks/useDialog';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useRunningClassId } from '../../../hooks/useLiveSession';
+import { useIsClassRunning } from '../../../hooks/useLiveSession';
 import { useRoster } from '../../../hooks/useRoster';
 import { useSessionNavigation } from '../../../hooks/useSessionNavigation';
 import { SPACING } from '../../../theme';
@@ -43,7 +43,7 @@ export function ClassCard({ schoolClass }: ClassCardProps): JSX.Element {
   const { startAndOpenSession } = useSessionNavigation();
   const { data: totals, status } = useLastSessionTotals(classId);
   const studentCount = useRoster(classId).length;
-  const isRunning = useRunningClassId() === classId;
+  const isRunning = useIsClassRunning(classId);
   const startLabel = isRunning ? 'Open lesson' : 'Start lesson';
 
   const openDetail = (): void => navigation.navigate('ClassDetail', { classId });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { SPACING } from '../../../theme';
 import { Card } from '../../ui/Card';
+import { DeferredContent } from '../../ui/DeferredContent';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { ClassFilter } from '../ClassFilter';
 import { SessionList } from './SessionList';
@@ -48,7 +49,9 @@ export function HistoryPanes({ classId, onSelectClass }: HistoryPanesProps): JSX
         )}
         {(isWide || pane === 'students') && (
           <Card style={styles.pane}>
-            <StudentList classId={classId} />
+            <DeferredContent>
+              <StudentList classId={classId} />
+            </DeferredContent>
           </Card>
         )}
       </View>

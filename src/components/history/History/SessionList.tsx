@@ -57,6 +57,7 @@ export function SessionList({ classId }: SessionListProps): JSX.Element {
       )}
       ItemSeparatorComponent={Divider}
       initialNumToRender={8}
+      maxToRenderPerBatch={5}
       windowSize={5}
       onEndReached={() => loadNextPage(query)}
       ListEmptyComponent={

@@ -44,48 +44,56 @@ export function CurvePlot({ curve, endMs, hasBpmAxis }: CurvePlotProps): JSX.Ele
   });
 
   return (
-    <View accessible role="img" aria-label={describeCurve(curve)} onLayout={onLayout}>
-      <Svg width={width} height={height}>
-        {bands.map(band => (
-          <Rect
-            key={band.zone}
-            x={Y_AXIS_WIDTH}
-            y={band.y}
-            width={plotWidth}
-            height={band.height}
-            fill={ZONE_COLORS[band.zone].fill}
-            opacity={BAND_OPACITY}
-          />
-        ))}
-        {bands
-          .filter(band => hasBpmAxis && band.height >= LABEL_FONT.fontSize)
-          .map(band => (
-            <SvgText
+    <View
+      accessible
+      role="img"
+      aria-label={describeCurve(curve)}
+      onLayout={onLayout}
+      style={{ height }}
+    >
+      {width > 0 && (
+        <Svg width={width} height={height}>
+          {bands.map(band => (
+            <Rect
               key={band.zone}
-              x={Y_AXIS_WIDTH - PLOT_MARGIN}
+              x={Y_AXIS_WIDTH}
               y={band.y}
-              alignmentBaseline="central"
-              textAnchor="end"
-              fill={colors.textSecondary}
-              {...LABEL_FONT}
-            >
-              {band.maxBpm}
-            </SvgText>
+              width={plotWidth}
+              height={band.height}
+              fill={ZONE_COLORS[band.zone].fill}
+              opacity={BAND_OPACITY}
+            />
           ))}
-        {curve.lines.map((line, index) => (
-          <SourceLine
-            key={index}
-            source="strap"
-            points={line.map(({ t, bpm }) => getPoint(t, bpm))}
-          />
-        ))}
-        {curve.observations.map((hold, index) => (
-          <SourceLine key={index} source="observed" points={getHoldPoints(hold)} />
-        ))}
-        {curve.pulseChecks.map((hold, index) => (
-          <SourceLine key={index} source="pulseCheck" points={getHoldPoints(hold)} />
-        ))}
-      </Svg>
+          {bands
+            .filter(band => hasBpmAxis && band.height >= LABEL_FONT.fontSize)
+            .map(band => (
+              <SvgText
+                key={band.zone}
+                x={Y_AXIS_WIDTH - PLOT_MARGIN}
+                y={band.y}
+                alignmentBaseline="central"
+                textAnchor="end"
+                fill={colors.textSecondary}
+                {...LABEL_FONT}
+              >
+                {band.maxBpm}
+              </SvgText>
+            ))}
+          {curve.lines.map((line, index) => (
+            <SourceLine
+              key={index}
+              source="strap"
+              points={line.map(({ t, bpm }) => getPoint(t, bpm))}
+            />
+          ))}
+          {curve.observations.map((hold, index) => (
+            <SourceLine key={index} source="observed" points={getHoldPoints(hold)} />
+          ))}
+          {curve.pulseChecks.map((hold, index) => (
+            <SourceLine key={index} source="pulseCheck" points={getHoldPoints(hold)} />
+          ))}
+        </Svg>
+      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { JSX } from 'react';
+import { memo, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Attendance } from '../../../domain/session/attendance';
 import { CONTROL_HEIGHT, RADII, SPACING, useTheme } from '../../../theme';
@@ -9,18 +9,21 @@ import { AppText } from '../../ui/AppText';
 import { ATTENDANCE_LABELS } from '../AttendanceControl';
 
 interface AttendanceCheckboxProps {
+  studentId: string;
   name: string;
   shortName: string;
   attendance: Attendance;
-  onPress(): void;
+  /** Needs a stable identity, or one tap renders every checkbox. */
+  onToggle(studentId: string, attendance: Attendance): void;
 }
 
 /** Ticked for a present student. The few who are not present stand out. */
-export function AttendanceCheckbox({
+export const AttendanceCheckbox = memo(function AttendanceCheckboxView({
+  studentId,
   name,
   shortName,
   attendance,
-  onPress,
+  onToggle,
 }: AttendanceCheckboxProps): JSX.Element {
   const { colors } = useTheme();
   const isChecked = attendance === 'present';
@@ -34,7 +37,7 @@ export function AttendanceCheckbox({
       role="checkbox"
       aria-checked={isChecked}
       aria-label={`${name}, ${ATTENDANCE_LABELS[attendance]}`}
-      onPress={() => onPress()}
+      onPress={() => onToggle(studentId, attendance)}
       style={[styles.checkbox, colorStyle]}
     >
       <Icon color={isChecked ? colors.success : colors.textSecondary} size={20} />
@@ -44,7 +47,7 @@ export function AttendanceCheckbox({
       </View>
     </AppPressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   checkbox: {

@@ -1,7 +1,7 @@
-import { useRef, type JSX } from 'react';
+import { useCallback, useRef, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shortenNames } from '../../../domain/roster/shortNames';
-import { getAttendance } from '../../../domain/session/attendance';
+import { getAttendance, type Attendance } from '../../../domain/session/attendance';
 import { useBreakpoints } from '../../../hooks/useBreakpoints';
 import { useDialog } from '../../../hooks/useDialog';
 import { useLiveSession } from '../../../hooks/useLiveSession';
@@ -31,17 +31,20 @@ export function AttendanceDialog(): JSX.Element {
   // The absences marked in this dialog. A second tap undoes one, which restores the student's rating.
   const undoByStudent = useRef(new Map<string, Undo>()).current;
 
-  function toggleAttendance(studentId: string): void {
-    const undoAbsence = undoByStudent.get(studentId);
-    if (undoAbsence) {
-      undoByStudent.delete(studentId);
-      undoAbsence();
-    } else if (attendanceByStudent[studentId] === 'present') {
-      undoByStudent.set(studentId, setAttendance(studentId, 'absent'));
-    } else {
-      setAttendance(studentId, 'present');
-    }
-  }
+  const toggleAttendance = useCallback(
+    (studentId: string, attendance: Attendance) => {
+      const undoAbsence = undoByStudent.get(studentId);
+      if (undoAbsence) {
+        undoByStudent.delete(studentId);
+        undoAbsence();
+      } else if (attendance === 'present') {
+        undoByStudent.set(studentId, setAttendance(studentId, 'absent'));
+      } else {
+        setAttendance(studentId, 'present');
+      }
+    },
+    [setAttendance, undoByStudent],
+  );
 
   function handleClose(): void {
     closeDialog();
@@ -78,10 +81,11 @@ export function AttendanceDialog(): JSX.Element {
         {roster.map(({ id, displayName }, index) => (
           <View key={id} style={[styles.cell, isNarrow && styles.narrowCell]}>
             <AttendanceCheckbox
+              studentId={id}
               name={displayName}
               shortName={shortNames[index] ?? displayName}
               attendance={attendanceByStudent[id] ?? 'present'}
-              onPress={() => toggleAttendance(id)}
+              onToggle={toggleAttendance}
             />
           </View>
         ))}

@@ -1,11 +1,10 @@
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StudentStatus } from '../../../domain/session/studentStatus';
-import { SPACING } from '../../../theme';
 import type { StatusDescription } from './describeStatus';
 import { StatusRing } from './StatusRing';
+import { TileCaption } from './TileCaption';
 import type { TileMetrics } from './tileMetrics';
-import { TileText } from './TileText';
 
 interface TileStatusProps {
   status: StudentStatus;
@@ -23,30 +22,19 @@ export function TileStatus({ status, description, metrics, color }: TileStatusPr
       {(hasZone || !metrics.isDense) && (
         <StatusRing status={status} icon={description.icon} size={metrics.ringSize} color={color} />
       )}
-      <View style={styles.text}>
-        <TileText
-          text={description.headline}
-          size={hasZone ? metrics.headlineSize : metrics.detailSize}
-          color={color}
-          lineCount={hasZone || metrics.isDense ? 1 : 2}
-        />
-        <View style={styles.detail}>
-          {status.kind === 'fresh' && <View style={[styles.dot, { backgroundColor: color }]} />}
-          <TileText
-            text={description.warning ?? description.detail}
-            variant={description.warning ? 'heading' : 'body'}
-            size={metrics.detailSize}
-            color={color}
-          />
-        </View>
-      </View>
+      <TileCaption
+        headline={description.headline}
+        detail={description.detail}
+        warning={description.warning}
+        hasZone={hasZone}
+        isFresh={status.kind === 'fresh'}
+        metrics={metrics}
+        color={color}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   status: { alignItems: 'center', flex: 1, flexDirection: 'row' },
-  text: { flex: 1 },
-  detail: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs },
-  dot: { borderRadius: 3, height: 6, width: 6 },
 });

@@ -3,7 +3,7 @@ import type { Strap } from '../../../domain/straps/strap';
 import { hasLoan, type StudentStrap } from '../../../domain/straps/studentStraps';
 import { useAction } from '../../../hooks/mutations/useAction';
 import { useDialog } from '../../../hooks/useDialog';
-import { useRunningClassId } from '../../../hooks/useLiveSession';
+import { useIsClassRunning } from '../../../hooks/useLiveSession';
 import { releaseStrap, setOwnStrap } from '../../../store/actions/straps';
 import type { ButtonProps } from '../../ui/Button';
 import { CompactButtonRow } from '../../ui/CompactButtonRow';
@@ -20,7 +20,7 @@ interface CurrentStrapActionsProps {
 export function CurrentStrapActions({ entry, strap }: CurrentStrapActionsProps): JSX.Element {
   const { student, attendance, isOwn } = entry;
   const { openDialog, closeAllDialogs } = useDialog();
-  const isRunning = useRunningClassId() === student.classId;
+  const isRunning = useIsClassRunning(student.classId);
   const returnStrap = useAction(releaseStrap);
   const markOwnStrap = useAction(setOwnStrap);
 

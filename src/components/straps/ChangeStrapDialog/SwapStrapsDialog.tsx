@@ -3,7 +3,7 @@ import type { JSX } from 'react';
 import type { StrapPair } from '../../../domain/straps/assignments';
 import { getStrapTitle } from '../../../domain/straps/strap';
 import { useAction } from '../../../hooks/mutations/useAction';
-import { useRunningClassId } from '../../../hooks/useLiveSession';
+import { useIsClassRunning } from '../../../hooks/useLiveSession';
 import { useStudentStraps } from '../../../hooks/useStudentStraps';
 import { swapStudentStraps } from '../../../store/actions/straps';
 import { ClassmateDialog } from './ClassmateDialog';
@@ -11,7 +11,7 @@ import { ClassmateDialog } from './ClassmateDialog';
 /** Asks who has put on the strap that `student` should be wearing. */
 export function SwapStrapsDialog({ strap, student }: StrapPair): JSX.Element {
   const swapWith = useAction(swapStudentStraps);
-  const isRunning = useRunningClassId() === student.classId;
+  const isRunning = useIsClassRunning(student.classId);
   const classmates = useStudentStraps(student.classId).filter(
     entry => entry.attendance !== 'absent' && entry.student.id !== student.id,
   );

@@ -34,6 +34,7 @@ export function StrapList({
     <Card style={styles.card}>
       <FlatList
         data={straps}
+        windowSize={5}
         keyExtractor={strap => strap.id}
         renderItem={({ item: strap }) => (
           <StrapRow

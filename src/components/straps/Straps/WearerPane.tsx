@@ -1,4 +1,4 @@
-import type { JSX } from 'react';
+import { memo, type JSX } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getStrapTitle, type Strap } from '../../../domain/straps/strap';
 import { useStudentStraps } from '../../../hooks/useStudentStraps';
@@ -13,7 +13,11 @@ interface WearerPaneProps {
   classId: string | undefined;
 }
 
-export function WearerPane({ strap, classId }: WearerPaneProps): JSX.Element {
+/** Memoized, because the screen renders for each strap that a scan finds. */
+export const WearerPane = memo(function WearerPaneView({
+  strap,
+  classId,
+}: WearerPaneProps): JSX.Element {
   const { colors } = useTheme();
   const entries = useStudentStraps(classId);
 
@@ -39,7 +43,7 @@ export function WearerPane({ strap, classId }: WearerPaneProps): JSX.Element {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flex: 3, padding: 0 },

@@ -1,12 +1,5 @@
-import { useState, type JSX, type ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type LayoutChangeEvent,
-  type LayoutRectangle,
-} from 'react-native';
+import { useLayoutEffect, useRef, useState, type JSX, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { getBestColumnCount, getCellSize } from '../../../utils/gridLayout';
 
 interface TileGridProps {
@@ -29,14 +22,20 @@ export function TileGrid({
   renderCells,
   ...constraints
 }: TileGridProps): JSX.Element {
-  const windowSize = useWindowDimensions();
-  const [measured, setMeasured] = useState<LayoutRectangle | null>(null);
-  const { width, height } = measured ?? windowSize;
+  const viewport = useRef<View>(null);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+
+  // Measured before the first frame, so that the cells are rendered once, at their final size.
+  useLayoutEffect(() => {
+    if (viewport.current) {
+      setSize(viewport.current.getBoundingClientRect());
+    }
+  }, []);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that another one covers can report an empty layout.
     if (layout.width > 0) {
-      setMeasured(layout);
+      setSize(layout);
     }
   }
 
@@ -52,22 +51,19 @@ export function TileGrid({
     : getCellSize({ ...constraints, width, height }, columnCount);
 
   return (
-    <ScrollView
-      scrollEnabled={isScrolling}
-      onLayout={handleLayout}
-      style={[styles.viewport, measured === null && styles.unmeasured]}
-      contentContainerStyle={styles.content}
-    >
-      <View style={[styles.cells, { width: columnCount * cellSize.width }]}>
-        {renderCells(cellSize)}
-      </View>
-    </ScrollView>
+    <View ref={viewport} onLayout={handleLayout} style={styles.viewport}>
+      <ScrollView scrollEnabled={isScrolling} contentContainerStyle={styles.content}>
+        <View style={[styles.cells, { width: columnCount * cellSize.width }]}>
+          {width > 0 && renderCells(cellSize)}
+        </View>
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
-  unmeasured: { opacity: 0 },
+
   content: { alignItems: 'center', flexGrow: 1, justifyContent: 'center' },
   cells: { flexDirection: 'row', flexWrap: 'wrap' },
 });
