@@ -11,6 +11,10 @@ interface HistoryFilter {
   period?: Period;
 }
 
+interface StudentFilter extends HistoryFilter {
+  studentId?: string;
+}
+
 interface StoredStudentSessions {
   /** Oldest first. */
   sessions: StudentSession[];
@@ -41,7 +45,7 @@ export async function readClassRecords(
 /** Reads records, but no samples. The UI can respond between two months. */
 export async function readStudentSessions(
   repository: SessionRepository,
-  filter: HistoryFilter,
+  { studentId, ...filter }: StudentFilter,
 ): Promise<StoredStudentSessions> {
   const sessions: StudentSession[] = [];
   const unreadableIds: string[] = [];
@@ -51,7 +55,10 @@ export async function readStudentSessions(
     for (const totals of monthTotals) {
       const record = recordsById.get(totals.id);
       if (record) {
-        sessions.push(...listStudentSessions(record, totals));
+        const results = record.results.filter(
+          result => studentId === undefined || result.studentId === studentId,
+        );
+        sessions.push(...listStudentSessions({ ...record, results }, totals));
       } else {
         unreadableIds.push(totals.id);
       }

@@ -71,9 +71,9 @@ export async function readStudentReport(
   const { sessions, unreadableIds } = await readStudentSessions(stores.repository, {
     classIds,
     period,
+    studentId,
   });
-  const ownSessions = sessions.filter(({ result }) => result.studentId === studentId);
-  return { reports: createStudentReports(ownSessions, roster), unreadableIds };
+  return { reports: createStudentReports(sessions, roster), unreadableIds };
 }
 
 function getReportRoster({ rosterStore, settingsStore }: AppStores): ReportRoster {
