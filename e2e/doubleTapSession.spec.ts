@@ -66,7 +66,7 @@ for (const [device, viewport] of Object.entries(VIEWPORTS)) {
     test('a double tap in the list of alerts acknowledges one', async ({ page }) => {
       for (let index = 0; index < 3; index += 1) {
         await pressButton(page, /Tap to rate/);
-        await pressButton(page, /^Rate .*: zone 5/);
+        await pressButton(page, /^Rate (?!all).*: zone 5/);
       }
       await advanceSession(page, 120);
       await pressButton(page, '3 alerts');

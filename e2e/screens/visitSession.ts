@@ -7,7 +7,7 @@ export async function visitSession(page: Page, className: string, visitScreen: S
   await page.clock.runFor('00:02');
   await pressButton(page, 'Rate all: zone 3, Steady');
   await pressButton(page, /, Steady, .* left$/);
-  await pressButton(page, /^Rate .*: zone 5/);
+  await pressButton(page, /^Rate (?!all).*: zone 5/);
   await advanceSession(page, 200);
   await visitScreen('live-board');
   await pressButton(page, /^Ana Ruiz/);
