@@ -3,6 +3,7 @@ import { test as baseTest, expect, type Locator, type Page } from '@playwright/t
 export { expect };
 
 const DOUBLE_TAP_MS = 400;
+const DEFERRED_DIALOG_MS = 300;
 const PAUSE_MARGIN_MS = 2_000;
 
 const tapCounts = new WeakMap<Page, number>();
@@ -79,9 +80,18 @@ export async function openTeacherControls(page: Page) {
   await page.mouse.up();
 }
 
-/** Waits until no dialog is fading. The pulsing rings never finish, so they are ignored. */
+/** Waits until no dialog is fading. One that opens during a fade-out starts its fade just after it. */
 export async function waitForTransitions(page: Page) {
-  await page.waitForFunction(() =>
-    document.getAnimations().every(({ effect }) => effect?.getTiming().iterations === Infinity),
+  await waitForAnimations(page);
+  await page.waitForTimeout(DEFERRED_DIALOG_MS);
+  await waitForAnimations(page);
+}
+
+/** The pulsing rings never finish, so they are ignored. The modal gets its role after its fade-in. */
+async function waitForAnimations(page: Page) {
+  await page.waitForFunction(
+    () =>
+      document.querySelector('[aria-modal]:not([role])') === null &&
+      document.getAnimations().every(({ effect }) => effect?.getTiming().iterations === Infinity),
   );
 }
