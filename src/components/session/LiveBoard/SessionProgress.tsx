@@ -36,10 +36,12 @@ export function SessionProgress(): JSX.Element {
             {isCrowded ? 'MVPA' : 'Class MVPA'}
           </AppText>
           <AppText
-            variant={isCompact ? 'captionStrong' : 'bodyStrong'}
+            variant={isCompact ? 'label' : 'bodyStrong'}
             color={mvpaMinutes >= goalMinutes ? 'accent' : 'onPanel'}
           >
-            {isCompact ? `${mvpaMinutes}/${goalMinutes}` : `${mvpaMinutes} / ${goalMinutes} min`}
+            {isCompact
+              ? `${mvpaMinutes}/${goalMinutes} min`
+              : `${mvpaMinutes} / ${goalMinutes} min`}
           </AppText>
         </View>
         <ProgressBar
