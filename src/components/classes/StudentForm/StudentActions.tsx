@@ -3,11 +3,11 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Trash from 'lucide-react-native/icons/trash';
 import type { JSX } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useActiveClassId } from '../../../hooks/useLiveSession';
-import { SPACING } from '../../../theme';
 import { AppText } from '../../ui/AppText';
-import { Button, type ButtonProps } from '../../ui/Button';
+import type { ButtonProps } from '../../ui/Button';
+import { CompactButtonRow } from '../../ui/CompactButtonRow';
 import { Divider } from '../../ui/Divider';
 
 interface StudentActionsProps {
@@ -53,17 +53,7 @@ export function StudentActions({
   return (
     <>
       <Divider />
-      <View style={styles.actions}>
-        {actions.map(action => (
-          <Button
-            key={action.label}
-            variant="secondary"
-            isCompact
-            style={styles.action}
-            {...action}
-          />
-        ))}
-      </View>
+      <CompactButtonRow actions={actions.map(action => ({ ...action, style: styles.action }))} />
       {hasActiveSession && (
         <AppText variant="caption" color="textSecondary">
           End the running lesson before you delete this student or move them. A new age, max HR or
@@ -75,6 +65,5 @@ export function StudentActions({
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   action: { flexBasis: '40%', flexGrow: 1 },
 });
