@@ -3,7 +3,6 @@ import { test as baseTest, expect, type Locator, type Page } from '@playwright/t
 export { expect };
 
 const DOUBLE_TAP_MS = 400;
-const DEFERRED_DIALOG_MS = 300;
 const PAUSE_MARGIN_MS = 2_000;
 
 const tapCounts = new WeakMap<Page, number>();
@@ -29,6 +28,7 @@ export async function pressButton(page: Page, name: string | RegExp) {
 /** One deliberate tap: it comes after the double-tap guard of the previous one has expired. */
 export async function tapControl(control: Locator) {
   const page = control.page();
+  await waitForFadeOut(page);
   await page.clock.fastForward(DOUBLE_TAP_MS);
   await control.click();
   tapCounts.set(page, getTapCount(page) + 1);
@@ -45,6 +45,7 @@ export async function doubleTapControl(
   intervalMs = 150,
   position?: { x: number; y: number },
 ) {
+  await waitForFadeOut(control.page());
   await control.hover({ position });
   await doubleTapAtPointer(control.page(), intervalMs);
 }
@@ -80,18 +81,20 @@ export async function openTeacherControls(page: Page) {
   await page.mouse.up();
 }
 
-/** Waits until no dialog is fading. One that opens during a fade-out starts its fade just after it. */
+/** Waits until no dialog is fading. The pulsing rings never finish, so they are ignored. */
 export async function waitForTransitions(page: Page) {
-  await waitForAnimations(page);
-  await page.waitForTimeout(DEFERRED_DIALOG_MS);
-  await waitForAnimations(page);
-}
-
-/** The pulsing rings never finish, so they are ignored. The modal gets its role after its fade-in. */
-async function waitForAnimations(page: Page) {
   await page.waitForFunction(
     () =>
+      // The modal gets its role at the end of its fade-in.
       document.querySelector('[aria-modal]:not([role])') === null &&
       document.getAnimations().every(({ effect }) => effect?.getTiming().iterations === Infinity),
   );
+}
+
+/** A dialog that is opened during a fade-out appears only after it. */
+async function waitForFadeOut(page: Page) {
+  await page.waitForFunction(() => {
+    const modal = document.querySelector('[aria-modal]');
+    return modal === null || getComputedStyle(modal).pointerEvents !== 'none';
+  });
 }

@@ -36,7 +36,7 @@ export function DialogProvider({ children }: DialogProviderProps): JSX.Element {
       dispatch({ type: 'close', fromId });
     }
     return {
-      openDialog: content => dispatch({ type: 'open', content }),
+      openDialog: content => dispatch({ type: 'open', openerId: ownId, content }),
       closeDialog: onClosed => closeFrom(ownId, onClosed),
       closeAllDialogs: onClosed => closeFrom(0, onClosed),
     };

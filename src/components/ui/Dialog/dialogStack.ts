@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 export interface DialogEntry {
   /** Increases towards the top of the stack. */
   id: number;
+  /** The dialog that opened this one, or 0 for a screen. */
+  openerId: number;
   content: ReactElement;
 }
 
@@ -14,15 +16,20 @@ export interface DialogStack {
 }
 
 export type DialogStackAction =
-  { type: 'open'; content: ReactElement } | { type: 'close'; fromId: number };
+  { type: 'open'; openerId: number; content: ReactElement } | { type: 'close'; fromId: number };
 
 export const EMPTY_DIALOG_STACK: DialogStack = { entries: [], isOpen: false, lastId: 0 };
 
 export function reduceDialogStack(stack: DialogStack, action: DialogStackAction): DialogStack {
   const openEntries = stack.isOpen ? stack.entries : [];
   if (action.type === 'open') {
+    const { openerId, content } = action;
     const id = stack.lastId + 1;
-    return { entries: [...openEntries, { id, content: action.content }], isOpen: true, lastId: id };
+    // A second tap can reach a control before its dialog covers it, and must not stack a copy.
+    const otherEntries = openEntries.filter(
+      entry => entry.openerId !== openerId || entry.content.type !== content.type,
+    );
+    return { entries: [...otherEntries, { id, openerId, content }], isOpen: true, lastId: id };
   }
   const index = action.fromId === 0 ? 0 : openEntries.findIndex(({ id }) => id === action.fromId);
   // A late call from a dialog that has already closed must not close a newer one.
