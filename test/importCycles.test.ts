@@ -8,7 +8,11 @@ const SUFFIXES = ['.ts', '.tsx', '/index.ts', '/index.tsx'];
 
 function readImportGraph(directories: string[]) {
   const paths = directories
-    .flatMap(directory => readdirSync(directory, { encoding: 'utf8', recursive: true }).map(path => join(directory, path)))
+    .flatMap(directory =>
+      readdirSync(directory, { encoding: 'utf8', recursive: true }).map(path =>
+        join(directory, path),
+      ),
+    )
     .filter(path => /\.tsx?$/.test(path));
   const listImports = (path: string) =>
     preProcessFile(readFileSync(path, 'utf8'))
