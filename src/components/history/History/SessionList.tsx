@@ -1,10 +1,11 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { useMemo, type JSX } from 'react';
+import { useEffect, useMemo, useState, type JSX } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { groupSessionsByMonth } from '../../../domain/results/termTotals';
 import { loadNextPage } from '../../../hooks/queries/loadNextPage';
 import { useSessionPages } from '../../../hooks/queries/useSessionPages';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useMeasuredSize } from '../../../hooks/useMeasuredSize';
 import { SPACING } from '../../../theme';
 import { Divider } from '../../ui/Divider';
 import { EmptyState } from '../../ui/EmptyState';
@@ -30,6 +31,15 @@ export function SessionList({ classId }: SessionListProps): JSX.Element {
       })),
     [query.data],
   );
+  const { height: listHeight, onLayout } = useMeasuredSize();
+  const [contentHeight, setContentHeight] = useState(Infinity);
+
+  // `onEndReached` fires once per content height, and that call can come before a page is readable.
+  useEffect(() => {
+    if (contentHeight < listHeight) {
+      loadNextPage(query);
+    }
+  }, [contentHeight, listHeight, query]);
 
   if (query.isPending) {
     return (
@@ -45,7 +55,7 @@ export function SessionList({ classId }: SessionListProps): JSX.Element {
     <SectionList
       sections={sections}
       stickySectionHeadersEnabled
-      // `onEndReached` fires again only when the content's height changes, so rows must not stretch it.
+      // Rows must not stretch the content, since its height decides whether another page is read.
       contentContainerStyle={sections.length === 0 && styles.emptyContent}
       renderSectionHeader={({ section }) => (
         <SessionGroupHeader title={formatMonth(section.month)} sessions={section.data} />
@@ -59,6 +69,8 @@ export function SessionList({ classId }: SessionListProps): JSX.Element {
       initialNumToRender={8}
       maxToRenderPerBatch={5}
       windowSize={5}
+      onLayout={onLayout}
+      onContentSizeChange={(_, height) => setContentHeight(height)}
       onEndReached={() => loadNextPage(query)}
       ListEmptyComponent={
         <EmptyState
